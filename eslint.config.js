@@ -1,0 +1,99 @@
+const expo = require('eslint-config-expo/flat');
+const typescript = require('typescript-eslint');
+
+// Top to bottom. A layer imports from its own line and from those below it.
+const LAYERS = [
+  ['features'],
+  ['providers', 'hooks'],
+  ['actions'],
+  ['repositories'],
+  ['services'],
+  ['db'],
+  ['ui', 'i18n'],
+  ['core'],
+];
+const WITHOUT_REACT = ['actions', 'repositories', 'db', 'i18n', 'core'];
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+
+const EVERYWHERE = [
+  { name: 'lucide-react-native', message: 'Import each icon by its own path.' },
+  { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web.' },
+];
+
+function imports(files, forbiddenFolders, packages = []) {
+  const folders = [...forbiddenFolders, 'testing'].join('|');
+  const upwards = { regex: `^@/(${folders})(/|$)`, message: 'Imports point down the layers.' };
+  return {
+    files,
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [...EVERYWHERE, ...packages], patterns: [upwards] },
+      ],
+    },
+  };
+}
+
+const missingFromHermes = (selector) => ({ selector, message: 'Hermes lacks this.' });
+const ITERATOR_HELPERS = 'map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray';
+
+module.exports = [
+  { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results', 'playwright-report'] },
+  ...expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    languageOptions: {
+      parser: typescript.parser,
+      parserOptions: { project: './tsconfig.lint.json', tsconfigRootDir: __dirname },
+    },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
+      // TypeScript checks these, and faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['*.js', '**/*.mjs', 'src/testing/jest/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+  },
+  ...LAYERS.flatMap((line, index) =>
+    line.map((layer) =>
+      imports(
+        [`src/${layer}/**`],
+        LAYERS.slice(0, index).flat(),
+        WITHOUT_REACT.includes(layer) ? [{ name: 'react' }] : [],
+      ),
+    ),
+  ),
+  imports(['app/**'], []),
+  imports(['server/**'], LAYERS.slice(0, -1).flat()),
+  {
+    files: ['app/**', 'src/**'],
+    ignores: [...TESTS, '**/*.web.*', 'src/testing/**'],
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'WebAssembly', 'document', 'window'],
+      'no-restricted-syntax': [
+        'error',
+        missingFromHermes(
+          'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|formatToParts)$/]',
+        ),
+        missingFromHermes('Literal[regex.flags=/v/]'),
+        missingFromHermes(
+          'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
+        ),
+        missingFromHermes(
+          `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/]` +
+            '[object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+            '[object.callee.object.name!="Object"]',
+        ),
+      ],
+    },
+  },
+];

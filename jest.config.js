@@ -1,0 +1,42 @@
+const shared = {
+  roots: ['<rootDir>/src'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+};
+
+const untranspiled = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'gifted-charts-core',
+  'lucide-react-native',
+  '@shopify/flash-list',
+];
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/__tests__/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setupPhone.js'],
+  transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      roots: ['<rootDir>/src', '<rootDir>/server'],
+      testEnvironment: 'node',
+      testMatch: ['**/__tests__/**/*.test.ts'],
+      transformIgnorePatterns: ['node_modules/(?!expo|@expo)'],
+      setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setupLogic.js'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};
