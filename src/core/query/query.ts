@@ -1,0 +1,103 @@
+import type { DeadlineKind } from '../model';
+
+export const QUERY_VERSION = 1;
+
+export type PropertySubject = `property:${string}`;
+
+export type Subject =
+  | 'category'
+  | 'location'
+  | 'brand'
+  | 'value'
+  | 'deadline'
+  | DeadlineKind
+  | 'purchaseDate'
+  | 'added'
+  | 'photo'
+  | 'invoice'
+  | PropertySubject;
+
+/**
+ * Operands are stored text: ids, choices, `YYYY-MM-DD` days and plain numbers. Amounts are in
+ * major units, so that they keep their meaning when the currency changes.
+ */
+export type Test =
+  /** A null among the values stands for "not set". */
+  | { op: 'anyOf' | 'noneOf'; values: (string | null)[] }
+  | { op: 'equals' | 'contains'; value: string }
+  | { op: 'range'; min: string | null; max: string | null }
+  | { op: 'nextDays' | 'lastDays'; days: number }
+  | { op: 'set' | 'unset' | 'past' };
+
+export type Operator = Test['op'];
+export type Condition = { subject: Subject } & Test;
+
+export const BUILT_IN_SORTS = ['name', 'value', 'added', 'purchaseDate', 'deadline'] as const;
+
+export interface Sort {
+  by: (typeof BUILT_IN_SORTS)[number] | PropertySubject;
+  descending: boolean;
+}
+
+/** Any question about the inventory. Conditions combine with AND, one for each subject. */
+export interface ItemQuery {
+  version: typeof QUERY_VERSION;
+  text: string;
+  conditions: Condition[];
+  /** Null is best match while searching, and newest first otherwise. */
+  sort: Sort | null;
+  /** The last names, by id, of deleted things that the query still mentions. */
+  formerNames?: Record<string, string>;
+}
+
+export interface SavedView {
+  id: string;
+  name: string;
+  query: ItemQuery;
+}
+
+export const ALL_ITEMS: ItemQuery = {
+  version: QUERY_VERSION,
+  text: '',
+  conditions: [],
+  sort: null,
+};
+export const NEWEST_FIRST: Sort = { by: 'added', descending: true };
+
+export const queryOf = (parts: Partial<ItemQuery>): ItemQuery => ({ ...ALL_ITEMS, ...parts });
+
+export const propertySubject = (id: string): PropertySubject => `property:${id}`;
+
+export function propertyIdOf(subject: string): string | null {
+  return subject.startsWith('property:') ? subject.slice('property:'.length) : null;
+}
+
+export const isSearching = ({ text }: ItemQuery): boolean => text.trim() !== '';
+
+export function isNarrowed(query: ItemQuery): boolean {
+  return isSearching(query) || query.conditions.length > 0;
+}
+
+export function conditionOn(query: ItemQuery, subject: Subject): Condition | undefined {
+  return query.conditions.find((condition) => condition.subject === subject);
+}
+
+/** Sets, replaces or (with null) removes the condition on a subject. Others keep their places. */
+export function withTest(query: ItemQuery, subject: Subject, test: Test | null): ItemQuery {
+  const replacement = test ? [{ ...test, subject }] : [];
+  const conditions = conditionOn(query, subject)
+    ? query.conditions.flatMap((each) => (each.subject === subject ? replacement : each))
+    : [...query.conditions, ...replacement];
+  return { ...query, conditions };
+}
+
+/** Equal for queries that ask the same thing, whatever order they were put together in. */
+export function canonicalForm({ text, conditions, sort }: ItemQuery): string {
+  const parts = conditions.map((condition) =>
+    JSON.stringify(
+      'values' in condition ? { ...condition, values: [...condition.values].sort() } : condition,
+      ['subject', 'op', 'values', 'value', 'min', 'max', 'days'],
+    ),
+  );
+  return JSON.stringify([text.trim(), parts.sort(), sort && [sort.by, sort.descending]]);
+}

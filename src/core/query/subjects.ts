@@ -1,0 +1,96 @@
+import { parseDay } from '../days';
+import type { Catalog, PropertyDef, PropertyType } from '../model';
+import { NO, YES } from '../properties';
+import { propertyIdOf, type Condition, type Operator, type Subject } from './query';
+
+export type SubjectType = PropertyType | 'group' | 'amount' | 'deadline' | 'itemDate' | 'file';
+
+/** The one list of what can be asked of each type. The first operator is the default. */
+export const OPERATORS: Record<SubjectType, readonly [Operator, ...Operator[]]> = {
+  group: ['anyOf', 'noneOf'],
+  choice: ['anyOf', 'noneOf'],
+  boolean: ['anyOf'],
+  text: ['contains', 'equals', 'set', 'unset'],
+  number: ['range', 'equals', 'set', 'unset'],
+  date: ['range', 'equals', 'set', 'unset'],
+  amount: ['range', 'unset'],
+  deadline: ['nextDays', 'past'],
+  itemDate: ['range', 'lastDays'],
+  file: ['set', 'unset'],
+};
+
+export const BUILT_IN_SUBJECTS = {
+  category: 'group',
+  location: 'group',
+  value: 'amount',
+  deadline: 'deadline',
+  warranty: 'deadline',
+  expiry: 'deadline',
+  contract: 'deadline',
+  brand: 'text',
+  purchaseDate: 'itemDate',
+  added: 'itemDate',
+  photo: 'file',
+  invoice: 'file',
+} as const satisfies Partial<Record<Subject, SubjectType>>;
+
+export type BuiltInSubject = keyof typeof BUILT_IN_SUBJECTS;
+
+export const MAX_DAYS = 36_500;
+
+export function isBuiltIn(subject: string): subject is BuiltInSubject {
+  return Object.hasOwn(BUILT_IN_SUBJECTS, subject);
+}
+
+export function propertyOf(subject: string, catalog: Catalog): PropertyDef | undefined {
+  const id = propertyIdOf(subject);
+  return catalog.properties.find((property) => property.id === id);
+}
+
+/** Undefined for a property that is gone. */
+export function typeOf(subject: Subject, catalog: Catalog): SubjectType | undefined {
+  return isBuiltIn(subject) ? BUILT_IN_SUBJECTS[subject] : propertyOf(subject, catalog)?.type;
+}
+
+/** The values that "any of" can name: group ids, choices, or yes and no. */
+export function optionsOf(subject: Subject, catalog: Catalog): string[] {
+  if (subject === 'category' || subject === 'location') return catalog[subject].map(({ id }) => id);
+  const property = propertyOf(subject, catalog);
+  return property?.type === 'boolean' ? [YES, NO] : (property?.choices ?? []);
+}
+
+function operandFits(type: SubjectType, operand: string | null): boolean {
+  if (operand === null || type === 'text') return true;
+  const isNumeric = type === 'number' || type === 'amount';
+  return isNumeric ? /^-?\d{1,16}(\.\d{1,16})?$/.test(operand) : parseDay(operand).ok;
+}
+
+export function testFits(condition: Condition, type: SubjectType): boolean {
+  if (!OPERATORS[type].includes(condition.op)) return false;
+  if ('value' in condition) return operandFits(type, condition.value);
+  if ('min' in condition)
+    return operandFits(type, condition.min) && operandFits(type, condition.max);
+  return true;
+}
+
+export type Flaw =
+  { kind: 'propertyGone' } | { kind: 'typeChanged' } | { kind: 'optionsGone'; values: string[] };
+
+/** What a condition needs that the catalog no longer has. */
+export function flawOf(condition: Condition, catalog: Catalog): Flaw | null {
+  const type = typeOf(condition.subject, catalog);
+  if (!type) return { kind: 'propertyGone' };
+  if (!testFits(condition, type)) return { kind: 'typeChanged' };
+  if (!('values' in condition)) return null;
+  const options = new Set(optionsOf(condition.subject, catalog));
+  const values = condition.values.filter(
+    (value): value is string => value !== null && !options.has(value),
+  );
+  return values.length > 0 ? { kind: 'optionsGone', values } : null;
+}
+
+/** A flawed condition must never widen a result, so it matches nothing unless it only narrows. */
+export function isBlocked(condition: Condition, catalog: Catalog): boolean {
+  const flaw = flawOf(condition, catalog);
+  return flaw !== null && !(flaw.kind === 'optionsGone' && condition.op === 'anyOf');
+}

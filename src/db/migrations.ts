@@ -1,0 +1,43 @@
+import { ASSISTANT_TABLES } from './schema/assistant';
+import { BACKUP_TABLES } from './schema/backup';
+import { INVENTORY_TABLES } from './schema/inventory';
+import { REMINDER_TABLES } from './schema/reminders';
+import { SEARCH_TABLES } from './schema/search';
+import { SETTINGS_TABLES } from './schema/settings';
+import { inTransaction } from './transaction';
+import type { Driver } from './types';
+
+/** Entry n takes a database from version n to n + 1. Released entries never change. */
+export const MIGRATIONS: readonly string[] = [
+  [
+    INVENTORY_TABLES,
+    SETTINGS_TABLES,
+    SEARCH_TABLES,
+    REMINDER_TABLES,
+    BACKUP_TABLES,
+    ASSISTANT_TABLES,
+  ].join('\n'),
+];
+
+export class NewerDatabaseError extends Error {}
+
+export async function migrate(driver: Driver, migrations: readonly string[]): Promise<void> {
+  const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  // Checked before any pragma, since changing the journal mode writes to the file.
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(`Database version ${version} is newer than ${migrations.length}.`);
+  }
+  await driver.exec(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -32768;
+  `);
+  for (const [index, script] of migrations.entries()) {
+    if (index < version) continue;
+    await inTransaction(driver, () =>
+      driver.exec(`${script}\nPRAGMA user_version = ${index + 1};`),
+    );
+  }
+}

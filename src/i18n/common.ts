@@ -1,0 +1,39 @@
+export const count = (n: number): string => n.toLocaleString();
+
+export const counted = (n: number, one: string, many = `${one}s`): string =>
+  `${count(n)} ${n === 1 ? one : many}`;
+
+export const commonCopy = {
+  appName: 'Personal Inventory',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  none: 'None',
+  notSet: 'Not set',
+  no: 'No',
+  yes: 'Yes',
+  retry: 'Retry',
+  save: 'Save',
+  needsInternet: 'Needs internet',
+  items: (n: number): string => counted(n, 'item'),
+  clearField: (label: string): string => `Clear ${label}`,
+  remove: (label: string): string => `Remove ${label}`,
+  searchIn: (label: string): string => `Find in ${label}`,
+  nothingFound: 'Nothing matches.',
+  moreOptions: (n: number): string => `${count(n)} more. Type to narrow the list.`,
+  create: (name: string): string => `Create “${name}”`,
+  nameTaken: (name: string): string => `“${name}” already exists. Choose another name.`,
+  diskFull: 'The device’s storage is full. Free some space and try again.',
+  failed: (cause: string): string => `That didn’t work: ${cause}`,
+  readFailed: 'Couldn’t load this',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+};

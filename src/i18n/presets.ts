@@ -1,0 +1,38 @@
+import type { GroupKind, PropertyDef } from '@/core/model';
+
+export const GROUP_PRESETS: Record<GroupKind, { name: string; icon: string }[]> = {
+  category: [
+    { name: 'Electronics', icon: '💻' },
+    { name: 'Furniture', icon: '🛋️' },
+    { name: 'Tools', icon: '🔧' },
+    { name: 'Appliances', icon: '🔌' },
+    { name: 'Clothing', icon: '👕' },
+    { name: 'Jewellery', icon: '💍' },
+    { name: 'Books', icon: '📚' },
+    { name: 'Sports', icon: '🚲' },
+  ],
+  location: [
+    { name: 'Living room', icon: '🛋️' },
+    { name: 'Kitchen', icon: '🍳' },
+    { name: 'Bedroom', icon: '🛏️' },
+    { name: 'Office', icon: '💻' },
+    { name: 'Garage', icon: '🚗' },
+    { name: 'Basement', icon: '📦' },
+  ],
+};
+
+export const PROPERTY_PRESETS: Omit<PropertyDef, 'id'>[] = [
+  { name: 'Serial number', type: 'text', choices: [] },
+  { name: 'Model', type: 'text', choices: [] },
+  { name: 'Condition', type: 'choice', choices: ['Mint', 'Good', 'Worn', 'Broken'] },
+  { name: 'Year', type: 'number', choices: [] },
+  { name: 'Insured', type: 'boolean', choices: [] },
+  { name: 'Last serviced', type: 'date', choices: [] },
+];
+
+export const GROUP_ICONS = [
+  ...new Set([...GROUP_PRESETS.category, ...GROUP_PRESETS.location].map(({ icon }) => icon)),
+  ...['🏠', '🌳', '🎸', '🧸', '🎨', '🥫', '🗂️'],
+];
+
+export const DEFAULT_GROUP_ICON: Record<GroupKind, string> = { category: '🏷️', location: '📍' };

@@ -1,0 +1,45 @@
+import type { Problem } from '@/core/parsed';
+import { Refusal } from '@/core/refusal';
+
+import { commonCopy, count, counted } from './common';
+
+export function describeProblem(problem: Problem): string {
+  switch (problem.kind) {
+    case 'required':
+      return 'This can’t be empty.';
+    case 'notANumber':
+      return 'This isn’t a number. Use digits and at most one decimal mark.';
+    case 'negative':
+      return 'An amount can’t be negative.';
+    case 'notWhole':
+      return 'Enter a whole number.';
+    case 'notADate':
+      return 'This isn’t a complete date.';
+    case 'notAChoice':
+      return 'This is not one of the choices.';
+    case 'ambiguousMark':
+      return `“${problem.mark}” could mean thousands or decimals here. Leave out the thousands mark.`;
+    case 'otherCurrency':
+      return `This looks like another currency. Enter the amount in ${problem.currency}.`;
+    case 'tooManyDecimals':
+      return problem.limit === 0
+        ? 'This currency has no decimal places.'
+        : `Too many decimal places: this currency has ${problem.limit}.`;
+    case 'tooLong':
+      return `Too long: use at most ${counted(problem.limit, 'character')}.`;
+    case 'tooSmall':
+      return `Too small: the least is ${count(problem.limit)}.`;
+    case 'tooLarge':
+      return `Too large: the most is ${count(problem.limit)}.`;
+  }
+}
+
+// As SQLite, browsers, Android and iOS word it.
+const DISK_FULL = /disk is full|QuotaExceeded|ENOSPC|No space left|enough space|out of space/i;
+
+/** Words anything thrown for the owner. */
+export function describeError(error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  if (DISK_FULL.test(String(error))) return commonCopy.diskFull;
+  return commonCopy.failed(error instanceof Error ? error.message : String(error));
+}
