@@ -1,0 +1,106 @@
+import { LIMITS } from '@/core/limits';
+import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
+import { rememberName, replaceGroup } from '@/core/query/rewrite';
+import { Refusal } from '@/core/refusal';
+import { clipLine, isSameName } from '@/core/text';
+import type { Writer } from '@/db/types';
+import { organizeCopy } from '@/i18n/organize';
+import { deleteGroupRow, directlyIn, listGroups, writeGroups } from '@/repositories/groups';
+import { seqsWhere } from '@/repositories/items';
+import { indexItems } from '@/repositories/search/indexing';
+import { rewriteViews } from '@/repositories/views';
+
+import type { AppContext } from './context';
+import { regroup } from './items';
+import { requireFreeName } from './validation';
+
+export type GroupInput = Pick<Group, 'name'> & Partial<Omit<Group, 'path'>>;
+
+async function reindexGroups(
+  sql: Writer,
+  kind: GroupKind,
+  groups: readonly Group[],
+): Promise<void> {
+  for (const { id } of groups) await indexItems(sql, await seqsWhere(sql, directlyIn(kind, id)));
+}
+
+/** Creates a category or location, or changes the one with `input.id`. Gives its id. */
+export function saveGroup(
+  context: AppContext,
+  kind: GroupKind,
+  input: GroupInput,
+): Promise<string> {
+  return context.db.write(async (sql) => {
+    const { id = context.newId(), color = null, icon = null, parentId = null } = input;
+    const groups = await listGroups(sql, kind);
+    const before = groups.find((group) => group.id === id);
+    const children = groups.filter((group) => group.parentId === id);
+    const parent = groups.find((group) => group.id === parentId && group.id !== id);
+    if (parentId !== null && (parent?.parentId !== null || children.length > 0)) {
+      throw new Refusal(organizeCopy.oneLevel, 'parentId');
+    }
+    const siblings = groups.filter((group) => group.parentId === parentId && group.id !== id);
+    const name = requireFreeName(input.name, siblings);
+
+    await writeGroups(sql, kind, [{ id, name, color, icon, parentId }]);
+    if (before && (before.name !== name || before.parentId !== parentId)) {
+      await reindexGroups(sql, kind, [before, ...children]);
+    }
+    return id;
+  });
+}
+
+/** "Garage" from "House" becomes "Garage (House)" where its new siblings have a Garage. */
+function nameAmong(child: Group, siblings: readonly Pick<Group, 'name'>[]): string {
+  const [formerParent] = child.path.split(PATH_SEPARATOR);
+  let name = child.name;
+  for (let attempt = 1; siblings.some((other) => isSameName(other.name, name)); attempt += 1) {
+    const suffix = attempt === 1 ? ` (${clipLine(formerParent ?? '', 20)})` : ` (${attempt})`;
+    name = clipLine(child.name, LIMITS.labelLength - suffix.length) + suffix;
+  }
+  return name;
+}
+
+/**
+ * Deletes a category or location. Its items go to `successorId`, or are left without one. Its
+ * children keep their items, and move inside the successor where that can hold them, or to the top.
+ */
+export function deleteGroup(
+  context: AppContext,
+  kind: GroupKind,
+  id: string,
+  successorId: string | null,
+): Promise<void> {
+  return context.db.write(async (sql) => {
+    const groups = await listGroups(sql, kind);
+    const doomed = groups.find((group) => group.id === id);
+    if (!doomed) return;
+    const others = groups.filter((group) => group !== doomed);
+    const successor = others.find((group) => group.id === successorId);
+    if (successorId !== null && !successor) throw new Refusal(organizeCopy.successorGone);
+
+    const children = others.filter((group) => group.parentId === id);
+    const parentId = successor?.parentId === null ? successor.id : null;
+    const siblings = others.filter((group) => group.parentId === parentId);
+    for (const child of children) {
+      const moved = { ...child, parentId, name: nameAmong(child, siblings) };
+      siblings.push(moved);
+      await writeGroups(sql, kind, [moved]);
+    }
+    await reindexGroups(sql, kind, children);
+    await regroup(context, sql, await seqsWhere(sql, directlyIn(kind, id)), kind, successorId);
+    await deleteGroupRow(sql, kind, id);
+
+    const heirs = successor && [successor, ...(parentId === null ? children : [])];
+    await rewriteViews(sql, (query) =>
+      heirs
+        ? replaceGroup(
+            query,
+            kind,
+            id,
+            heirs.map((heir) => heir.id),
+          )
+        : rememberName(query, doomed),
+    );
+  });
+}

@@ -1,0 +1,123 @@
+import { LIMITS } from '@/core/limits';
+import type { PropertyDef } from '@/core/model';
+import { parsePropertyValue, propertyValueToInput } from '@/core/properties';
+import { rememberName, replaceChoices, replaceProperty } from '@/core/query/rewrite';
+import { Refusal } from '@/core/refusal';
+import { isSameName, parseLine } from '@/core/text';
+import type { Writer } from '@/db/types';
+import { organizeCopy } from '@/i18n/organize';
+import {
+  countClashes,
+  deletePropertyRow,
+  listHeldValues,
+  listHolders,
+  listProperties,
+  moveValues,
+  writeProperties,
+  type HeldValue,
+} from '@/repositories/properties';
+import { indexItems } from '@/repositories/search/indexing';
+import { rewriteViews } from '@/repositories/views';
+
+import type { AppContext } from './context';
+import { requireFreeName, requireValid } from './validation';
+
+export type PropertyInput = Pick<PropertyDef, 'name' | 'type'> & Partial<PropertyDef>;
+
+/** What becomes of held values that no longer fit: another value, or null to clear them. */
+export type ValueDecisions = ReadonlyMap<string, string | null>;
+
+/** Thrown, with nothing changed, until the owner has decided about each of `values`. */
+export class ValuesAtRisk extends Refusal {
+  constructor(readonly values: HeldValue[]) {
+    super(organizeCopy.valuesAtRisk.title);
+  }
+}
+
+function requireChoices(typed: readonly string[]): string[] {
+  const filled = typed.filter((text) => text.trim() !== '');
+  if (filled.length === 0 || filled.length > LIMITS.choices) {
+    throw new Refusal(organizeCopy.choiceCount(LIMITS.choices), 'choices');
+  }
+  return filled
+    .map((text) => requireValid(parseLine(text, LIMITS.labelLength), 'choices'))
+    .filter((choice, index, all) => all.findIndex((other) => isSameName(other, choice)) === index);
+}
+
+/** Carries the values and views of `source` over to `target`, which may be its new definition. */
+async function convertValues(
+  { locale }: AppContext,
+  sql: Writer,
+  source: PropertyDef,
+  target: PropertyDef,
+  decisions: ValueDecisions,
+): Promise<void> {
+  const replacements = new Map<string, string>();
+  const held = await listHeldValues(sql, source.id);
+  for (const value of [...source.choices, ...held.map((entry) => entry.value)]) {
+    const text = decisions.get(value) ?? propertyValueToInput(source, value, locale);
+    const parsed = parsePropertyValue(target, text, locale);
+    if (parsed.ok) replacements.set(value, parsed.value);
+  }
+  const atRisk = held.filter(
+    ({ value }) => !replacements.has(value) && decisions.get(value) !== null,
+  );
+  if (atRisk.length > 0) throw new ValuesAtRisk(atRisk);
+
+  const holders = await listHolders(sql, source.id);
+  await moveValues(sql, source.id, target, replacements);
+  await indexItems(sql, holders);
+  await rewriteViews(sql, (query) =>
+    replaceProperty(replaceChoices(query, source.id, replacements), source.id, target.id),
+  );
+}
+
+/** Creates a property, or changes the one with `input.id`. Gives its id. */
+export function saveProperty(
+  context: AppContext,
+  input: PropertyInput,
+  decisions: ValueDecisions = new Map(),
+): Promise<string> {
+  return context.db.write(async (sql) => {
+    const { id = context.newId(), type, choices = [] } = input;
+    const properties = await listProperties(sql);
+    const before = properties.find((property) => property.id === id);
+    const others = properties.filter((property) => property !== before);
+    const property = {
+      id,
+      type,
+      name: requireFreeName(input.name, others),
+      choices: type === 'choice' ? requireChoices(choices) : [],
+    };
+    await writeProperties(sql, [property]);
+    if (before) await convertValues(context, sql, before, property, decisions);
+    return id;
+  });
+}
+
+/** Deletes a property. Its values go to `successorId`, or are cleared. */
+export function deleteProperty(
+  context: AppContext,
+  id: string,
+  successorId: string | null,
+): Promise<void> {
+  return context.db.write(async (sql) => {
+    const properties = await listProperties(sql);
+    const source = properties.find((property) => property.id === id);
+    if (!source) return;
+    if (successorId !== null) {
+      const target = properties.find((other) => other.id === successorId && other !== source);
+      if (target?.type !== source.type) throw new Refusal(organizeCopy.successorGone);
+      const clashes = await countClashes(sql, id, target.id);
+      if (clashes > 0) throw new Refusal(organizeCopy.valuesClash(clashes, target.name));
+      const choices =
+        target.type === 'choice' ? requireChoices([...target.choices, ...source.choices]) : [];
+      await writeProperties(sql, [{ ...target, choices }]);
+      await convertValues(context, sql, source, { ...target, choices }, new Map());
+    }
+    const holders = await listHolders(sql, id);
+    await deletePropertyRow(sql, id);
+    await indexItems(sql, holders);
+    await rewriteViews(sql, (query) => rememberName(query, source));
+  });
+}

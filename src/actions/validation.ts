@@ -1,0 +1,19 @@
+import { LIMITS } from '@/core/limits';
+import type { Parsed } from '@/core/parsed';
+import { Refusal } from '@/core/refusal';
+import { isSameName, parseLine } from '@/core/text';
+import { commonCopy } from '@/i18n/common';
+import { describeProblem } from '@/i18n/problems';
+
+export function requireValid<T>(parsed: Parsed<T>, field: string): T {
+  if (parsed.ok) return parsed.value;
+  throw new Refusal(describeProblem(parsed.problem), field);
+}
+
+/** Cleans the name of a category, location, property or view, and refuses one that is taken. */
+export function requireFreeName(typed: string, taken: readonly { name: string }[]): string {
+  const name = requireValid(parseLine(typed, LIMITS.labelLength), 'name');
+  const twin = taken.find((other) => isSameName(other.name, name));
+  if (twin) throw new Refusal(commonCopy.nameTaken(twin.name), 'name');
+  return name;
+}

@@ -1,0 +1,25 @@
+import type { ItemFields, PropertyType } from '@/core/model';
+import { fold } from '@/core/search/fold';
+import { sortKey } from '@/core/sortKey';
+
+/** Stored beside an item, so that SQL can sort and compare in ways that only our code knows. */
+export function itemKeys({ name, brand }: Pick<ItemFields, 'name' | 'brand'>): {
+  nameKey: string;
+  brandKey: string | null;
+} {
+  return { nameKey: sortKey(name), brandKey: brand === null ? null : comparableText(brand) };
+}
+
+export function propertyKeys(
+  type: PropertyType,
+  value: string,
+): { textKey: string; orderKey: string | number } {
+  if (type === 'number') return { textKey: value, orderKey: Number(value) };
+  if (type === 'date') return { textKey: value, orderKey: value };
+  return { textKey: comparableText(value), orderKey: sortKey(value) };
+}
+
+/** The form in which filters compare text. */
+export function comparableText(text: string): string {
+  return fold(text);
+}

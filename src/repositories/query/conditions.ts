@@ -1,0 +1,159 @@
+import { addDays, FIRST_DAY, LAST_DAY, startOfDay } from '@/core/days';
+import {
+  DEADLINE_FIELDS,
+  DEADLINE_KINDS,
+  type Day,
+  type Group,
+  type PropertyDef,
+} from '@/core/model';
+import { toMinor } from '@/core/money';
+import type { Condition, ItemQuery, Test } from '@/core/query/query';
+import { isSearching } from '@/core/query/query';
+import { isBlocked, propertyOf } from '@/core/query/subjects';
+import { fragment, joinFragments, listOf, trusted } from '@/db/statements';
+import type { Bindable, Fragment, Reader } from '@/db/types';
+
+import { GROUP_COLUMN } from '../groups';
+import { comparableText, propertyKeys } from '../keys';
+import { matchCondition } from '../search/matching';
+import type { QueryScope } from './scope';
+
+const NOTHING = trusted('0');
+
+const not = (where: Fragment): Fragment => fragment`NOT coalesce(${where}, 0)`;
+
+export function allOf(parts: readonly Fragment[]): Fragment {
+  return parts.length === 0 ? trusted('1') : fragment`(${joinFragments(parts, ') AND (')})`;
+}
+
+function between(column: string, min: Bindable, max: Bindable): Fragment {
+  const value = trusted(column);
+  return allOf([
+    min === null ? fragment`${value} IS NOT NULL` : fragment`${value} >= ${min}`,
+    ...(max === null ? [] : [fragment`${value} <= ${max}`]),
+  ]);
+}
+
+function rangeOf(column: string, test: Test, convert: (operand: string) => Bindable): Fragment {
+  if (!('min' in test)) return NOTHING;
+  const [min = null, max = null] = [test.min, test.max].map((end) =>
+    end === null ? null : convert(end),
+  );
+  return between(column, min, max);
+}
+
+function textTest(column: string, test: Test): Fragment {
+  if (!('value' in test)) return trusted(`${column} IS ${test.op === 'set' ? 'NOT ' : ''}NULL`);
+  const key = comparableText(test.value);
+  return test.op === 'equals'
+    ? fragment`${trusted(column)} = ${key}`
+    : fragment`instr(${trusted(column)}, ${key}) > 0`;
+}
+
+/** `holds` matches items with one of the values, and `unset` those with no value at all. */
+function optionTest(test: Test, holds: (values: string[]) => Fragment, unset: Fragment): Fragment {
+  if (!('values' in test)) return NOTHING;
+  const named = test.values.filter((value) => value !== null);
+  const parts = [
+    ...(named.length > 0 ? [holds(named)] : []),
+    ...(test.values.includes(null) ? [unset] : []),
+  ];
+  const any = fragment`(${joinFragments(parts, ' OR ')})`;
+  return test.op === 'anyOf' ? any : not(any);
+}
+
+function groupTest(column: string, groups: readonly Group[], test: Test): Fragment {
+  const holds = (ids: string[]): Fragment => {
+    const named = new Set<string | null>(ids);
+    const members = groups.filter(({ id, parentId }) => named.has(id) || named.has(parentId));
+    return fragment`${trusted(column)} IN ${listOf(members.map(({ id }) => id))}`;
+  };
+  return optionTest(test, holds, trusted(`${column} IS NULL`));
+}
+
+function propertyTest({ id, type }: PropertyDef, test: Test): Fragment {
+  const holding = (where: Fragment): Fragment =>
+    fragment`i.seq IN (SELECT itemSeq FROM property_values WHERE propertyId = ${id} AND ${where})`;
+  const isSet = holding(trusted('1'));
+  const orderKey = (operand: string): Bindable => propertyKeys(type, operand).orderKey;
+
+  if (test.op === 'set') return isSet;
+  if (test.op === 'unset') return not(isSet);
+  if (test.op === 'range') return holding(rangeOf('orderKey', test, orderKey));
+  if (!('value' in test)) {
+    return optionTest(test, (values) => holding(fragment`value IN ${listOf(values)}`), not(isSet));
+  }
+  return holding(
+    type === 'text' ? textTest('textKey', test) : fragment`orderKey = ${orderKey(test.value)}`,
+  );
+}
+
+/** The first and last day that a test admits, counted from today where it is relative. */
+function daysOf(test: Test, today: Day): [Day, Day] {
+  if (test.op === 'range') return [test.min ?? FIRST_DAY, test.max ?? LAST_DAY];
+  if (test.op === 'nextDays') return [today, addDays(today, test.days)];
+  if (test.op === 'lastDays') return [addDays(today, -test.days), today];
+  return [FIRST_DAY, addDays(today, -1)];
+}
+
+function addedBetween([first, last]: [Day, Day]): Fragment {
+  const from = fragment`i.createdAt >= ${startOfDay(first).toISOString()}`;
+  if (last >= addDays(LAST_DAY, -1)) return from;
+  return fragment`${from} AND i.createdAt < ${startOfDay(addDays(last, 1)).toISOString()}`;
+}
+
+function conditionToSql(condition: Condition, { today, currency, catalog }: QueryScope): Fragment {
+  if (isBlocked(condition, catalog)) return NOTHING;
+  const { subject } = condition;
+  const having = (owners: string): Fragment =>
+    trusted(`i.seq ${condition.op === 'set' ? '' : 'NOT '}IN (${owners})`);
+  const dayTest = (column: string): Fragment => between(`i.${column}`, ...daysOf(condition, today));
+
+  switch (subject) {
+    case 'category':
+    case 'location':
+      return groupTest(`i.${GROUP_COLUMN[subject]}`, catalog[subject], condition);
+    case 'brand':
+      return textTest('i.brandKey', condition);
+    case 'value':
+      return condition.op === 'unset'
+        ? trusted('i.valueMinor IS NULL')
+        : rangeOf('i.valueMinor', condition, (major) => toMinor(major, currency));
+    case 'deadline':
+      return joinFragments(
+        DEADLINE_KINDS.map((kind) => dayTest(DEADLINE_FIELDS[kind])),
+        ' OR ',
+      );
+    case 'warranty':
+    case 'expiry':
+    case 'contract':
+      return dayTest(DEADLINE_FIELDS[subject]);
+    case 'purchaseDate':
+      return dayTest('purchaseDate');
+    case 'added':
+      return addedBetween(daysOf(condition, today));
+    case 'photo':
+      return having('SELECT itemSeq FROM photos');
+    case 'invoice':
+      return having("SELECT itemSeq FROM attachments WHERE kind = 'invoice'");
+    default: {
+      const property = propertyOf(subject, catalog);
+      return property ? propertyTest(property, condition) : NOTHING;
+    }
+  }
+}
+
+/** The conditions alone, over items aliased `i`. */
+export function filterToSql(conditions: readonly Condition[], scope: QueryScope): Fragment {
+  return allOf(conditions.map((condition) => conditionToSql(condition, scope)));
+}
+
+/** The conditions and the search text, over items aliased `i`. Guesses never meet it. */
+export async function queryToSql(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+): Promise<Fragment> {
+  const filter = filterToSql(query.conditions, scope);
+  return isSearching(query) ? allOf([await matchCondition(sql, query.text), filter]) : filter;
+}

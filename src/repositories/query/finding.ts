@@ -1,0 +1,58 @@
+import type { Totals } from '@/core/model';
+import { isSearching, type ItemQuery } from '@/core/query/query';
+import type { FoundPage } from '@/core/search/results';
+import type { Reader } from '@/db/types';
+
+import { rankedPage, readMarkedRows } from '../search/matching';
+import { readSummaries } from '../summaries';
+import { readTotals } from '../totals';
+import { filterToSql, queryToSql } from './conditions';
+import { orderedSeqs } from './ordering';
+import type { QueryScope } from './scope';
+
+export const PAGE_SIZE = 30;
+
+/** One page of the Item List. This is the only read that may hold guesses. */
+export async function findPage(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+  offset = 0,
+  limit = PAGE_SIZE,
+): Promise<FoundPage> {
+  const { text, conditions, sort } = query;
+  const searching = isSearching(query);
+  if (sort || !searching) {
+    const where = await queryToSql(sql, query, scope);
+    const seqs = await orderedSeqs(sql, where, sort, scope, { offset, limit: limit + 1 });
+    const page = seqs.slice(0, limit);
+    if (!searching || page.length > 0) {
+      const rows = await (searching ? readMarkedRows(sql, text, page) : readSummaries(sql, page));
+      return { rows, guess: null, hasMore: seqs.length > limit };
+    }
+  }
+  const where = conditions.length > 0 ? filterToSql(conditions, scope) : null;
+  return rankedPage(sql, { text, where, offset, limit });
+}
+
+export async function findTotals(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+): Promise<Totals> {
+  return readTotals(sql, await queryToSql(sql, query, scope));
+}
+
+/** The keys of all true matches, in the query's order; by name where that is best match. */
+export async function findAllSeqs(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+): Promise<number[]> {
+  const sort =
+    query.sort ?? (isSearching(query) ? { by: 'name' as const, descending: false } : null);
+  return orderedSeqs(sql, await queryToSql(sql, query, scope), sort, scope, {
+    offset: 0,
+    limit: -1,
+  });
+}

@@ -1,0 +1,5 @@
+import type { Drive } from './types';
+
+export function createDrive(): Drive {
+  return {};
+}

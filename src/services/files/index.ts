@@ -1,0 +1,5 @@
+import type { FileStore } from './types';
+
+export function createFileStore(): FileStore {
+  return {};
+}

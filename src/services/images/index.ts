@@ -1,0 +1,5 @@
+import type { Images } from './types';
+
+export function createImages(): Images {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifier } from './types';
+
+export function createNotifier(): Notifier {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ProductLookup } from './types';
+
+export function createProductLookup(): ProductLookup {
+  return {};
+}

@@ -1,0 +1,22 @@
+import { OpenElsewhereError } from './errors';
+
+// On a reload, the page before this one may take a moment to let go.
+const LOCK_WAIT_MS = 1500;
+
+let holdsLock = false;
+
+/** Makes this tab the only one with the database, and asks the browser never to evict it. */
+export async function claimStorage(): Promise<void> {
+  if (holdsLock) return;
+  await new Promise<void>((resolve, reject) => {
+    navigator.locks
+      .request('inventory-database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+        resolve();
+        return new Promise<never>(() => undefined);
+      })
+      .catch(() => reject(new OpenElsewhereError()));
+  });
+  holdsLock = true;
+  // Not awaited: Firefox asks the owner first.
+  void navigator.storage.persist();
+}

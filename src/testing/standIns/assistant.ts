@@ -1,0 +1,5 @@
+import type { Assistant } from '@/services/assistant/types';
+
+export function createAssistantStandIn(): Assistant {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Drive } from '@/services/drive/types';
+
+export function createDriveStandIn(): Drive {
+  return {};
+}

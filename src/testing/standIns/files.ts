@@ -1,0 +1,5 @@
+import type { FileStore } from '@/services/files/types';
+
+export function createFileStoreStandIn(): FileStore {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Images } from '@/services/images/types';
+
+export function createImagesStandIn(): Images {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Notifier } from '@/services/notifier/types';
+
+export function createNotifierStandIn(): Notifier {
+  return {};
+}

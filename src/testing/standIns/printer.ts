@@ -1,0 +1,5 @@
+import type { Printer } from '@/services/printer/types';
+
+export function createPrinterStandIn(): Printer {
+  return {};
+}

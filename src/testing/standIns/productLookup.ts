@@ -1,0 +1,5 @@
+import type { ProductLookup } from '@/services/productLookup/types';
+
+export function createProductLookupStandIn(): ProductLookup {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Sharing } from '@/services/sharing/types';
+
+export function createSharingStandIn(): Sharing {
+  return {};
+}
