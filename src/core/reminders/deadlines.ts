@@ -1,0 +1,48 @@
+import type { Day, DeadlineKind } from '../model';
+import { clockOf, onDay, shift } from './localTime';
+import { ONE_OFF, type Lead, type LocalTime, type Reminder } from './model';
+
+export const ALERT_DAYS_BEFORE = [30, 1] as const;
+
+export const deadlineId = (itemId: string, kind: DeadlineKind): string => `${itemId}:${kind}`;
+
+/** A deadline holds for the whole of its day. */
+export const deadlineDueAt = (day: Day): LocalTime => onDay(day, '23:59');
+
+export function deadlineAlerts(day: Day, clock: string): LocalTime[] {
+  return ALERT_DAYS_BEFORE.map((days) => shift(onDay(day, clock), -days, 'days'));
+}
+
+export function deadlineReminder(
+  item: { id: string; name: string },
+  kind: DeadlineKind,
+  day: Day,
+  done: boolean,
+): Reminder {
+  const dueAt = deadlineDueAt(day);
+  return {
+    ...ONE_OFF,
+    id: deadlineId(item.id, kind),
+    itemId: item.id,
+    source: kind,
+    title: item.name,
+    anchor: dueAt,
+    dueAt,
+    done,
+    snoozedUntil: null,
+    lead: null,
+    history: [],
+  };
+}
+
+export function timeBefore(deadline: Day, lead: Lead, clock: string): LocalTime {
+  return shift(onDay(deadline, clock), -lead.amount, lead.unit);
+}
+
+/** A reminder whose deadline is removed stays where it is, rather than vanish unnoticed. */
+export function followLead(reminder: Reminder, lead: Lead, deadline: Day | null): Reminder {
+  if (deadline === null) return { ...reminder, lead: null };
+  const dueAt = timeBefore(deadline, lead, clockOf(reminder.anchor));
+  if (dueAt === reminder.dueAt) return reminder;
+  return { ...reminder, anchor: dueAt, dueAt, done: false, snoozedUntil: null };
+}
