@@ -10,3 +10,16 @@ export async function filePathsOf(sql: Reader, seqs: readonly number[]): Promise
   );
   return rows.flatMap(({ filePath, thumbPath }) => (thumbPath ? [filePath, thumbPath] : filePath));
 }
+
+/** Those of the paths that no photo or attachment names. */
+export async function unnamedPaths(sql: Reader, paths: readonly string[]): Promise<string[]> {
+  const asked = JSON.stringify(paths);
+  const rows = await sql.all<{ value: string }>(
+    `SELECT value FROM json_each(?)
+     EXCEPT SELECT filePath FROM photos WHERE filePath IN ${JSON_LIST}
+     EXCEPT SELECT thumbPath FROM photos WHERE thumbPath IN ${JSON_LIST}
+     EXCEPT SELECT filePath FROM attachments WHERE filePath IN ${JSON_LIST}`,
+    [asked, asked, asked, asked],
+  );
+  return rows.map(({ value }) => value);
+}

@@ -1,7 +1,46 @@
+import { unnamedPaths } from '@/repositories/filePaths';
+import { isTemporary } from '@/services/files/paths';
+import type { FileHold } from '@/services/files/types';
+
 import type { AppContext } from '../context';
+
+// Whatever a failure leaves behind, the next launch sweeps.
+const ignore = (): void => undefined;
 
 /** Removes those of these files that no row names. Runs after the commit, and never throws. */
 export async function releaseFiles(
-  _context: AppContext,
-  _paths: readonly string[],
-): Promise<void> {}
+  { db, files }: AppContext,
+  paths: readonly string[],
+): Promise<void> {
+  // Holds before rows: a hold ends only after its job has written the rows.
+  const free = files.unheld(paths);
+  const unused = free.every(isTemporary)
+    ? free
+    : await db.read((sql) => unnamedPaths(sql, free), { background: true }).catch(() => []);
+  for (const path of unused) await files.remove(path).catch(ignore);
+}
+
+/** Removes the hold's temporary files, and its stored files that no row names. */
+export function endHold(context: AppContext, hold: FileHold): Promise<void> {
+  return releaseFiles(context, hold.end());
+}
+
+/** Runs a job that makes or reads files, and clears up after it however it ends. */
+export async function withFiles<T>(
+  context: AppContext,
+  job: (hold: FileHold) => Promise<T>,
+): Promise<T> {
+  const hold = context.files.hold();
+  try {
+    return await job(hold);
+  } finally {
+    await endHold(context, hold);
+  }
+}
+
+/** Removes what a crash or an earlier launch left behind. */
+export async function sweepFiles(context: AppContext): Promise<void> {
+  for (const lifetime of ['temporary', 'stored'] as const) {
+    await releaseFiles(context, await context.files.list(lifetime).catch(() => []));
+  }
+}

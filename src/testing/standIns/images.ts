@@ -1,5 +1,34 @@
-import type { Images } from '@/services/images/types';
+import { readFileSync } from 'node:fs';
+
+import { Refusal } from '@/core/refusal';
+import { captureCopy } from '@/i18n/capture';
+import { fitWithin } from '@/services/images/fit';
+import type { Images, Size } from '@/services/images/types';
+
+import { scratchFile } from './files';
+
+/** The content of a file that the stand-in takes for an image. The label survives resizing. */
+export const fakeImage = ({ width, height }: Size, label = ''): string =>
+  `image ${width}x${height} ${label}`;
 
 export function createImagesStandIn(): Images {
-  return {};
+  return {
+    async decode(uri, job) {
+      const [, width, height, label] =
+        /^image (\d+)x(\d+) (.*)/.exec(readFileSync(uri, 'utf8')) ?? [];
+      if (!width) throw new Refusal(captureCopy.unreadableImage);
+      const original = { width: Number(width), height: Number(height) };
+      return job({
+        ...original,
+        async save({ longEdge }) {
+          const size = fitWithin(original, longEdge);
+          return { ...size, uri: scratchFile('image.jpg', fakeImage(size, label)) };
+        },
+        async base64({ longEdge }) {
+          const size = fitWithin(original, longEdge);
+          return { ...size, base64: Buffer.from(fakeImage(size, label)).toString('base64') };
+        },
+      });
+    },
+  };
 }

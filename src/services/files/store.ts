@@ -1,0 +1,80 @@
+import { Refusal } from '@/core/refusal';
+import { captureCopy } from '@/i18n/capture';
+
+import { isTemporary, pathAt, placeOf, safeFileName } from './paths';
+import type { Disk, FileHold, FileStore, Lifetime, Place } from './types';
+
+interface Held {
+  paths: Set<string>;
+  allStored: boolean;
+}
+
+export function storeOn(disk: Disk, newId: () => string): FileStore {
+  const outbox: Held = { paths: new Set(), allStored: false };
+  const holds = new Set([outbox]);
+
+  function reserve(held: Held, lifetime: Lifetime, extension: string): Place & { path: string } {
+    const name = `${newId()}.${/^[a-z\d]{1,8}$/i.test(extension) ? extension : 'bin'}`;
+    const path = pathAt(lifetime, name);
+    held.paths.add(path);
+    return { lifetime, name, path };
+  }
+
+  function hold(): FileHold {
+    const held: Held = { paths: new Set(), allStored: false };
+    holds.add(held);
+    return {
+      async create(lifetime, extension) {
+        const place = reserve(held, lifetime, extension);
+        return { ...(await disk.create(place)), path: place.path };
+      },
+      async adopt(lifetime, extension, uri) {
+        const place = reserve(held, lifetime, extension);
+        await disk.adopt(place, uri);
+        return place.path;
+      },
+      async pick(types) {
+        const place = reserve(held, 'temporary', 'bin');
+        const picked = await disk.pick(place, types);
+        return picked && { ...picked, path: place.path };
+      },
+      keep: (paths) => paths.forEach((path) => held.paths.add(path)),
+      keepAllStored: () => void (held.allStored = true),
+      end() {
+        holds.delete(held);
+        return [...held.paths];
+      },
+    };
+  }
+
+  function isFree(path: string): boolean {
+    for (const held of holds) {
+      if (held.allStored && !isTemporary(path)) held.paths.add(path);
+      if (held.paths.has(path)) return false;
+    }
+    return true;
+  }
+
+  async function ask<T>(path: string, question: (place: Place) => Promise<T>): Promise<T | null> {
+    const place = placeOf(path);
+    return place && question(place);
+  }
+
+  async function existing(path: string): Promise<Place> {
+    const place = placeOf(path);
+    if (!place || (await disk.size(place)) === null) throw new Refusal(captureCopy.fileMissing);
+    return place;
+  }
+
+  return {
+    hold,
+    unheld: (paths) => paths.filter(isFree),
+    uri: (path) => ask(path, disk.uri),
+    size: (path) => ask(path, disk.size),
+    open: async (path) => disk.open(await existing(path)),
+    list: async (lifetime) => (await disk.list(lifetime)).map((name) => pathAt(lifetime, name)),
+    remove: async (path) => void (await ask(path, disk.remove)),
+    handOut: async (path, name) =>
+      disk.handOut(await existing(path), reserve(outbox, 'temporary', 'out'), safeFileName(name)),
+  };
+}
