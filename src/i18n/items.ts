@@ -28,12 +28,9 @@ export const itemCopy = {
   },
   chooser: {
     title: 'Add an item',
-    photo: 'Photo',
-    photoHint: 'Take a picture or choose one',
-    barcode: 'Barcode',
-    barcodeHint: 'Scan the code on the package',
-    manual: 'Manual',
-    manualHint: 'Type the details',
+    photo: { title: 'Photo', hint: 'Take a picture or choose one', button: 'Add with the camera' },
+    barcode: { title: 'Barcode', hint: 'Scan the code on the package', button: 'Add by scanning' },
+    manual: { title: 'Manual', hint: 'Type the details', button: 'Add by typing' },
   },
   editor: {
     newTitle: 'New item',
@@ -49,10 +46,9 @@ export const itemCopy = {
   detail: {
     title: 'Item',
     details: 'Details',
-    lineTotal: 'Total value',
+    valuation: 'Valuation',
     valueFrom: { manual: 'Entered by you', ai: 'AI estimate', invoice: 'From the invoice' },
     added: 'Added',
-    updated: 'Last changed',
     showAllIn: (name: string): string => `Show items in ${name}`,
     duplicate: 'Duplicate',
     duplicated: 'This is the copy.',

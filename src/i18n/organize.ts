@@ -42,12 +42,12 @@ export const organizeCopy = {
   valuesAtRisk: {
     title: 'Some values no longer fit',
     choiceIntro: 'Items hold values that are not among the choices. Reassign or clear each.',
-    otherIntro: (n: number): string =>
-      `These values don’t fit the new type. Saving clears them from ${commonCopy.items(n)}.`,
+    otherIntro: 'These values don’t fit the new type. Saving clears them.',
     heldBy: (value: string, n: number): string => `${value} (${commonCopy.items(n)})`,
     more: (n: number): string => `${counted(n, 'other value')} will be cleared too.`,
     clear: 'Clear',
-    confirm: 'Apply and save',
+    clearAndSave: (n: number): string => `Clear from ${commonCopy.items(n)} and save`,
+    reassignAndSave: 'Reassign and save',
   },
   remove: {
     title: (name: string): string => `Delete “${name}”?`,

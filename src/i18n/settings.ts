@@ -2,7 +2,9 @@ import { counted } from './common';
 
 export const settingsCopy = {
   title: 'Settings',
-  general: 'General',
+  active: 'Active',
+  backup: 'Backup & Restore',
+  export: 'Export PDF',
   currency: {
     label: 'Currency',
     question: (to: string): string => `Change the currency to ${to}?`,

@@ -1,5 +1,6 @@
 export const shellCopy = {
   tabs: { items: 'Items', organize: 'Organize', discover: 'Discover', reminders: 'Reminders' },
+  withDue: (tab: string, n: number): string => `${tab}, ${n} due`,
   gate: {
     failed: 'Couldn’t open your inventory',
     newerTitle: 'Update the app',

@@ -1,0 +1,127 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { commonCopy } from '@/i18n/common';
+
+import { AppText } from './AppText';
+import type { Icon } from './Button';
+import { layout } from './layout';
+import { Tappable } from './Tappable';
+import { ROUND, space, useTheme } from './theme';
+
+interface ChipProps {
+  label: string;
+  spokenLabel?: string;
+  onPress: () => void;
+  icon?: Icon;
+  /** A quieter ending, such as a count. */
+  detail?: string;
+  selected?: boolean;
+  warning?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  onRemove?: () => void;
+}
+
+export function Chip({
+  label,
+  spokenLabel,
+  onPress,
+  icon: Glyph,
+  detail,
+  selected = false,
+  warning,
+  role = 'button',
+  onRemove,
+}: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const signal = warning ? 'warning' : selected ? 'accent' : null;
+  const ink = colors[signal ?? 'text'];
+  const shape = {
+    backgroundColor: colors[signal ? (`${signal}Soft` as const) : 'card'],
+    borderColor: colors[signal ?? 'border'],
+  };
+  return (
+    <View style={styles.chip}>
+      {/* Drawn apart from the targets, so that it can be slimmer than they are. */}
+      <View style={[styles.shape, shape]} />
+      <Tappable
+        label={spokenLabel ?? null}
+        role={role}
+        aria-checked={role === 'button' ? undefined : selected}
+        onPress={onPress}
+        style={[styles.body, onRemove && styles.beforeRemove]}
+      >
+        {Glyph && <Glyph size={16} color={colors[signal ?? 'accent']} />}
+        <AppText variant="smallStrong" color={ink} numberOfLines={1} style={layout.shrink}>
+          {label}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="small" tone={signal ?? 'muted'}>
+            {detail}
+          </AppText>
+        )}
+      </Tappable>
+      {onRemove && (
+        <Tappable label={commonCopy.remove(label)} onPress={onRemove} style={layout.centered}>
+          <X size={16} color={ink} />
+        </Tappable>
+      )}
+    </View>
+  );
+}
+
+/** One line of chips that scrolls sideways, from edge to edge of the screen. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ChipCloud({
+  children,
+  label,
+}: {
+  children: ReactNode;
+  label?: string;
+}): ReactElement {
+  return (
+    <View style={styles.cloud} role={label ? 'radiogroup' : undefined} aria-label={label}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { flexDirection: 'row', maxWidth: '100%', flexShrink: 0 },
+  shape: {
+    position: 'absolute',
+    top: 5,
+    bottom: 5,
+    left: 0,
+    right: 0,
+    borderWidth: 1,
+    borderRadius: ROUND,
+  },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexShrink: 1,
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+  },
+  beforeRemove: { paddingRight: 0 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  line: { gap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },
+  cloud: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { layout } from './layout';
+import { useTheme } from './theme';
+
+interface OverlayProps {
+  label: string;
+  onClose: () => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A dimmed layer over the app. Back, Escape and a tap outside all close it. */
+export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        aria-hidden
+        style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors.scrim }]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[layout.grow, styles.passThrough]}>
+        <View onAccessibilityEscape={onClose} style={[layout.grow, styles.passThrough, style]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });

@@ -1,0 +1,136 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+
+import { fold } from '@/core/search/fold';
+import { cleanLine, isSameName } from '@/core/text';
+import { commonCopy } from '@/i18n/common';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { Option } from './ChoiceField';
+import type { FieldProps } from './Field';
+import { FieldButton } from './FieldButton';
+import { Column } from './layout';
+import { CheckRow } from './ListRow';
+import { SearchBox } from './SearchBox';
+import { Sheet } from './Sheet';
+
+export const SEARCHABLE_FROM = 9;
+const MOST_SHOWN = 60;
+
+export function narrowOptions<Entry extends { label: string }>(
+  options: readonly Entry[],
+  typed: string,
+): readonly Entry[] {
+  const words = fold(typed).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return options;
+  return options.filter(({ label }) => {
+    const folded = fold(label);
+    return words.every((word) => folded.includes(word));
+  });
+}
+
+interface PickerProps {
+  options: readonly Option<string>[];
+  /** Undefined where nothing is chosen yet, not even "none". */
+  value: string | null | undefined;
+  onChange: (value: string | null) => void;
+  /** Offers "no value", under this name. */
+  noneLabel?: string;
+  /** Offers to create what was typed. Resolves to its value, or undefined if that failed. */
+  onCreate?: (name: string) => Promise<string | undefined>;
+}
+
+export function PickerSheet({
+  title,
+  options,
+  value,
+  onChange,
+  noneLabel,
+  onCreate,
+  onClose,
+}: PickerProps & { title: string; onClose: () => void }): ReactElement {
+  const [typed, setTyped] = useState('');
+  const name = cleanLine(typed);
+  const matching = narrowOptions(options, name);
+  const creatable =
+    onCreate && name !== '' && !options.some(({ label }) => isSameName(label, name));
+
+  function choose(chosen: string | null | undefined): void {
+    if (chosen === undefined) return;
+    onClose();
+    onChange(chosen);
+  }
+
+  const searchable = onCreate || options.length >= SEARCHABLE_FROM;
+  const rows: Option<string | null>[] = [
+    ...(noneLabel && name === '' ? [{ value: null, label: noneLabel }] : []),
+    ...matching.slice(0, MOST_SHOWN),
+  ];
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      tall={options.length >= SEARCHABLE_FROM}
+      header={
+        searchable && (
+          <SearchBox
+            label={onCreate ? commonCopy.findOrCreate : commonCopy.find}
+            value={typed}
+            onChangeText={setTyped}
+          />
+        )
+      }
+    >
+      {creatable && (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={commonCopy.create(name)}
+          onPress={() => void onCreate(name).then(choose)}
+        />
+      )}
+      <Column gap="none" role="radiogroup" aria-label={title}>
+        {rows.map((option) => (
+          <CheckRow
+            key={option.value ?? ''}
+            bare
+            role="radio"
+            title={option.label}
+            checked={option.value === value}
+            onChange={() => choose(option.value)}
+          />
+        ))}
+      </Column>
+      {matching.length > MOST_SHOWN && (
+        <AppText tone="muted">{commonCopy.moreOptions(matching.length - MOST_SHOWN)}</AppText>
+      )}
+      {rows.length === 0 && !onCreate && <AppText tone="muted">{commonCopy.nothingFound}</AppText>}
+    </Sheet>
+  );
+}
+
+/** One of many options, chosen in a sheet. */
+export function PickerField({
+  label,
+  hint,
+  error,
+  ...picker
+}: PickerProps & FieldProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <FieldButton
+        label={label}
+        hint={hint}
+        error={error}
+        icon={ChevronDown}
+        text={picker.options.find(({ value }) => value === picker.value)?.label}
+        placeholder={picker.noneLabel ?? commonCopy.choose}
+        onPress={() => setOpen(true)}
+      />
+      {open && <PickerSheet {...picker} title={label} onClose={() => setOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { commonCopy } from '@/i18n/common';
+import { settingsCopy } from '@/i18n/settings';
+
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Column, Inline, layout } from './layout';
+import { space, useTheme } from './theme';
+
+/** Also works on a screen that was opened by a link, with nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface ScreenProps {
+  /** Without one there is no header. */
+  title?: string;
+  /** A tab has the gear where other screens have Back. */
+  tab?: boolean;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False for content that scrolls by itself. It then gets no padding either. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  tab,
+  actions,
+  footer,
+  scroll = true,
+  scrollRef,
+  children,
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearance = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: tab ? 0 : bottom,
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[layout.grow, { backgroundColor: colors.page }]}
+    >
+      <View style={[layout.grow, clearance]}>
+        {title !== undefined && (
+          <Inline gap="none" style={[layout.page, styles.header, tab && styles.tabHeader]}>
+            {!tab && <IconButton icon={ArrowLeft} label={commonCopy.back} onPress={goBack} />}
+            <AppText
+              variant={tab ? 'title' : 'heading'}
+              role="heading"
+              numberOfLines={1}
+              style={layout.grow}
+            >
+              {title}
+            </AppText>
+            {actions}
+            {tab && (
+              <IconButton
+                icon={Settings}
+                label={settingsCopy.title}
+                onPress={() => router.push('/settings')}
+              />
+            )}
+          </Inline>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[layout.page, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[layout.grow, layout.page]}>{children}</View>
+        )}
+        {footer && <Footer>{footer}</Footer>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Footer({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.rule, { borderColor: useTheme().colors.border }]}>
+      <Column gap="xs" style={[layout.page, styles.footer]}>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingHorizontal: space.xs },
+  tabHeader: { paddingLeft: space.lg },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xl,
+  },
+  rule: { borderTopWidth: StyleSheet.hairlineWidth },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { TAP_SIZE } from './theme';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  /** What a screen reader says. Null where the text inside says it all. */
+  label: string | null;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Everything that can be tapped is one of these, so each has a role, a name and a thumb's size. */
+export function Tappable({
+  label,
+  role = 'button',
+  style,
+  onPress,
+  ...props
+}: TappableProps): ReactElement {
+  // react-native-web presses on Space for buttons only, but people expect it of checkboxes too.
+  const keys = Platform.OS === 'web' &&
+    role !== 'button' &&
+    !props.disabled && {
+      onKeyDown(event: KeyboardEvent) {
+        if (event.key !== ' ') return;
+        event.preventDefault();
+        onPress();
+      },
+    };
+  return (
+    <Pressable
+      {...props}
+      {...keys}
+      role={role}
+      aria-label={label ?? undefined}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TAP_SIZE, minWidth: TAP_SIZE },
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});
