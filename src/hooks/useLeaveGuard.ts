@@ -1,0 +1,25 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef } from 'react';
+
+import { commonCopy } from '@/i18n/common';
+import { confirm } from '@/ui/confirm';
+
+import { useUnloadGuard } from './useUnloadGuard';
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({ ...commonCopy.discard, destructive: true });
+}
+
+/** Asks before a screen with unsaved changes is left. Call the result once they are saved. */
+export function useLeaveGuard(unsaved: boolean): () => void {
+  const navigation = useNavigation();
+  const released = useRef(false);
+  useUnloadGuard(unsaved);
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
+  });
+  return () => {
+    released.current = true;
+  };
+}

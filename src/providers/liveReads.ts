@@ -1,0 +1,38 @@
+import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+
+import type { Database, Reader } from '@/db/types';
+
+// Every word of the SQL that a read has run. The tables that it depends on are among them.
+const wordsRead = new WeakMap<QueryKey, Set<string>>();
+
+/** Notes what a read touches, so that nobody has to list its tables and keep the list right. */
+export function watchedReader(sql: Reader, key: QueryKey): Reader {
+  const words = wordsRead.get(key) ?? new Set();
+  wordsRead.set(key, words);
+  function noted(statement: string): string {
+    for (const word of statement.match(/\b[a-z_]+\b/g) ?? []) words.add(word);
+    return statement;
+  }
+  return {
+    all: (statement, params) => sql.all(noted(statement), params),
+    first: (statement, params) => sql.first(noted(statement), params),
+  };
+}
+
+/** A query client whose reads run again whenever a table that they touched changes. */
+export function createLiveClient(db: Database): QueryClient {
+  const client = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, gcTime: 30_000, retry: false },
+    },
+  });
+  db.onChange((tables) => {
+    const predicate = ({ queryKey }: Query): boolean =>
+      [...tables].some((table) => wordsRead.get(queryKey)?.has(table));
+    // Kept, these would flash their old rows when their screen comes back.
+    client.removeQueries({ predicate, type: 'inactive' });
+    // Invalidating alone would let a first read that is under way count as fresh.
+    void client.cancelQueries({ predicate }).then(() => client.invalidateQueries({ predicate }));
+  });
+  return client;
+}
