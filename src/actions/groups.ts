@@ -50,6 +50,28 @@ export function saveGroup(
   });
 }
 
+/** Finds or creates a group by name. A location may be typed with its parent: "House > Garage". */
+export async function createGroupAtPath(
+  context: AppContext,
+  kind: GroupKind,
+  path: string,
+  color: string | null = null,
+): Promise<string> {
+  const names = kind === 'location' ? path.split(/[>›]/) : [path];
+  if (names.length > 2) throw new Refusal(organizeCopy.oneLevel);
+  for (const name of names) requireFreeName(name, []);
+  const groups = await context.db.read((sql) => listGroups(sql, kind));
+  let id = '';
+  for (const name of names) {
+    const parentId = id || null;
+    const twin = groups.find(
+      (group) => group.parentId === parentId && isSameName(group.name, name),
+    );
+    id = twin?.id ?? (await saveGroup(context, kind, { name, parentId, color }));
+  }
+  return id;
+}
+
 /** "Garage" from "House" becomes "Garage (House)" where its new siblings have a Garage. */
 function nameAmong(child: Group, siblings: readonly Pick<Group, 'name'>[]): string {
   const [formerParent] = child.path.split(PATH_SEPARATOR);

@@ -3,6 +3,8 @@ import { sortByName } from '@/core/sortKey';
 import { fragment, trusted, upsertRows } from '@/db/statements';
 import type { Fragment, Reader, Writer } from '@/db/types';
 
+import { EVERY_ITEM } from './totals';
+
 export type GroupRow = Omit<Group, 'path'>;
 
 export const GROUP_COLUMN = { category: 'categoryId', location: 'locationId' } as const;
@@ -49,4 +51,30 @@ export async function deleteGroupRow(sql: Writer, kind: GroupKind, id: string): 
 /** Items, aliased `i`, that name this very group. */
 export function directlyIn(kind: GroupKind, id: string): Fragment {
   return fragment`i.${trusted(GROUP_COLUMN[kind])} = ${id}`;
+}
+
+/** How many of the items that meet `where` name each group; those that name none are under ''. */
+export async function countByGroup(
+  sql: Reader,
+  kind: GroupKind,
+  where: Fragment = EVERY_ITEM,
+): Promise<Record<string, number>> {
+  const column = `i.${GROUP_COLUMN[kind]}`;
+  const rows = await sql.all<{ id: string | null; count: number }>(
+    `SELECT ${column} AS id, count(*) AS count FROM items i WHERE ${where.sql} GROUP BY ${column}`,
+    where.params,
+  );
+  return Object.fromEntries(rows.map(({ id, count }) => [id ?? '', count]));
+}
+
+/** Adds each child's count to its parent's, since a location includes its children. */
+export function withChildren(
+  counts: Record<string, number>,
+  groups: readonly Group[],
+): Record<string, number> {
+  const totals = { ...counts };
+  for (const { id, parentId } of groups) {
+    if (parentId !== null) totals[parentId] = (totals[parentId] ?? 0) + (counts[id] ?? 0);
+  }
+  return totals;
 }

@@ -1,0 +1,1 @@
+export { ChangeItemScreen as default } from '@/features/items/editor/ChangeItemScreen';

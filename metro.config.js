@@ -1,0 +1,19 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const { EXPO_PUBLIC_TEST_TOOLS: testTools, ...environment } = process.env;
+
+config.resolver.assetExts.push('wasm');
+
+// Swapped here and not behind an `if`, so that no other build can hold the test tools.
+const SWAPS = testTools === '1' ? { '@/providers/testTools': '@/testing/tools' } : {};
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, SWAPS[name] ?? name, platform);
+
+// An export writes these settings into the code, so a cached file must not outlive them.
+if (process.env.NODE_ENV === 'production') {
+  const settings = Object.entries(environment).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  config.cacheVersion = JSON.stringify(settings.sort());
+}
+
+module.exports = config;

@@ -1,0 +1,3 @@
+export function BackupRuntime(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FileSweep(): null {
+  return null;
+}

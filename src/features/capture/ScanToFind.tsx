@@ -1,0 +1,3 @@
+export function ScanToFind(_props: { onScanned: (searchText: string) => void }): null {
+  return null;
+}

@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { FoundItem } from '@/core/search/results';
+import { useBasics } from '@/hooks/useApp';
+import { itemCopy } from '@/i18n/items';
+import { AppText } from '@/ui/AppText';
+import { Column, Inline, layout, useCardStyle } from '@/ui/layout';
+import { CheckMark } from '@/ui/ListRow';
+import { Pill } from '@/ui/Pill';
+import { Tappable } from '@/ui/Tappable';
+import { space, useTheme } from '@/ui/theme';
+
+import { Thumbnail } from './Thumbnail';
+
+interface ItemCardProps {
+  item: FoundItem;
+  onPress: (id: string) => void;
+  onLongPress?: (id: string) => void;
+  grid?: boolean;
+  /** Set while items are being picked. */
+  selected?: boolean;
+}
+
+export const ItemCard = memo(function ItemCard({
+  item,
+  onPress,
+  onLongPress,
+  grid,
+  selected,
+}: ItemCardProps): ReactElement {
+  const { money } = useBasics();
+  const { colors } = useTheme();
+  const picking = selected !== undefined;
+  return (
+    <Tappable
+      label={null}
+      testID="item-card"
+      role={picking ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      onPress={() => onPress(item.id)}
+      onLongPress={onLongPress && (() => onLongPress(item.id))}
+      style={[
+        useCardStyle(),
+        styles.card,
+        grid ? styles.tile : layout.inline,
+        selected && { borderColor: colors.accent },
+      ]}
+    >
+      <Thumbnail item={item} size={grid ? undefined : 56} />
+      <Column gap="xs" grow={!grid}>
+        <AppText variant="strong" numberOfLines={2}>
+          {item.name}
+        </AppText>
+        {(item.categoryName || item.locationPath) && (
+          <Inline wrap style={styles.places}>
+            {item.categoryName && <Pill color={item.categoryColor}>{item.categoryName}</Pill>}
+            {item.locationPath && (
+              <AppText variant="small" tone="muted" numberOfLines={1} style={layout.shrink}>
+                {item.locationPath}
+              </AppText>
+            )}
+          </Inline>
+        )}
+      </Column>
+      <View style={grid ? styles.tileValue : styles.value}>
+        {item.valueMinor !== null && (
+          <AppText variant="control">{money.format(item.valueMinor)}</AppText>
+        )}
+        {item.quantity > 1 && (
+          <AppText variant="small" tone="muted">
+            {itemCopy.list.pieces(item.quantity)}
+          </AppText>
+        )}
+      </View>
+      {picking && (
+        <View style={styles.mark}>
+          <CheckMark checked={selected} />
+        </View>
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.md },
+  tile: { flexGrow: 1, gap: space.sm },
+  places: { rowGap: 2 },
+  value: { alignItems: 'flex-end', maxWidth: '40%' },
+  tileValue: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+    marginTop: 'auto',
+  },
+  mark: { position: 'absolute', top: space.sm, left: space.sm },
+});

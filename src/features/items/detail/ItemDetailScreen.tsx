@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import { deleteItems, duplicateItem } from '@/actions/items';
+import { GROUP_KINDS, type Item } from '@/core/model';
+import { useAction } from '@/hooks/useAction';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { commonCopy } from '@/i18n/common';
+import { itemCopy } from '@/i18n/items';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Chip, ChipCloud } from '@/ui/Chip';
+import { confirm } from '@/ui/confirm';
+import { Column, Inline } from '@/ui/layout';
+import { goBack, Screen } from '@/ui/Screen';
+import { showToast } from '@/ui/toast';
+
+import { ItemAttachments } from '../../capture/ItemAttachments';
+import { ItemPhotos } from '../../capture/ItemPhotos';
+import { ItemReminders } from '../../reminders/ItemReminders';
+import { ItemOutputs } from '../../reports/ItemOutputs';
+import { openGroup } from '../links';
+import { WithItem } from '../WithItem';
+import { ItemFacts } from './ItemFacts';
+
+const copy = itemCopy.detail;
+const GROUP_GLYPHS = { category: Tag, location: MapPin };
+
+function ItemDetail({ item }: { item: Item }): ReactElement {
+  const app = useApp();
+  const { catalog } = useBasics().scope;
+  const { run } = useAction();
+  const { id, name } = item;
+
+  async function duplicate(): Promise<void> {
+    router.replace({ pathname: '/item/[id]', params: { id: await duplicateItem(app, id) } });
+    showToast(copy.duplicated);
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: copy.deleteTitle(name),
+      message: copy.deleteMessage,
+      confirm: commonCopy.delete,
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await deleteItems(app, [id]);
+    goBack();
+    showToast(copy.deleted(name));
+  }
+
+  const edit = (): void => router.push({ pathname: '/item/[id]/edit', params: { id } });
+  return (
+    <Screen
+      title={copy.title}
+      footer={<Button icon={Pencil} label={commonCopy.edit} onPress={edit} />}
+    >
+      <ItemPhotos item={item} />
+      <Column gap="xs">
+        <AppText variant="title" role="heading" selectable>
+          {name}
+        </AppText>
+        {item.brand && <AppText tone="muted">{item.brand}</AppText>}
+        <ChipCloud>
+          {GROUP_KINDS.map((kind) => {
+            const group = catalog[kind].find((each) => each.id === item[`${kind}Id`]);
+            return (
+              group && (
+                <Chip
+                  key={kind}
+                  icon={GROUP_GLYPHS[kind]}
+                  label={group.path}
+                  spokenLabel={copy.showAllIn(group.path)}
+                  onPress={() => openGroup(kind, group.id)}
+                />
+              )
+            );
+          })}
+        </ChipCloud>
+      </Column>
+      <ItemFacts item={item} />
+      <ItemAttachments item={item} />
+      <ItemReminders item={item} />
+      <Column gap="sm">
+        <ItemOutputs item={item} />
+        <Inline wrap>
+          <Button
+            grow
+            variant="secondary"
+            icon={Copy}
+            label={copy.duplicate}
+            onPress={() => void run(duplicate)}
+          />
+          <Button
+            grow
+            variant="danger"
+            icon={Trash}
+            label={commonCopy.delete}
+            onPress={() => void run(remove)}
+          />
+        </Inline>
+      </Column>
+    </Screen>
+  );
+}
+
+export function ItemDetailScreen(): ReactElement {
+  return <WithItem title={copy.title}>{(item) => <ItemDetail item={item} />}</WithItem>;
+}

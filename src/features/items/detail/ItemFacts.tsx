@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { dayAt } from '@/core/days';
+import type { Day, Item } from '@/core/model';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { count } from '@/i18n/common';
+import { itemCopy } from '@/i18n/items';
+import { showPropertyValue } from '@/i18n/propertyValues';
+import { AppText } from '@/ui/AppText';
+import { Card, Inline, Section } from '@/ui/layout';
+
+type Fact = readonly [label: string, value: string | null | undefined];
+
+function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): ReactElement | null {
+  const known = facts.filter(([, value]) => value);
+  if (known.length === 0) return null;
+  return (
+    <Section title={title}>
+      <Card>
+        {known.map(([label, value]) => (
+          <Inline key={label} gap="lg" style={styles.fact}>
+            <AppText tone="muted" style={styles.label}>
+              {label}
+            </AppText>
+            <AppText selectable style={styles.value}>
+              {value}
+            </AppText>
+          </Inline>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+export function ItemFacts({ item }: { item: Item }): ReactElement {
+  const { locale } = useApp();
+  const { money, formatDay, scope } = useBasics();
+  const { fields, detail, editor } = itemCopy;
+  const day = (value: Day | null): string | null => value && formatDay(value);
+  const amount = (minor: number | null): string | null =>
+    minor === null ? null : money.format(minor);
+  const valuation = item.valueSource && [
+    detail.valueFrom[item.valueSource],
+    day(item.valueUpdatedAt && dayAt(item.valueUpdatedAt)),
+    item.valueNote,
+  ];
+
+  return (
+    <>
+      <Facts
+        title={detail.details}
+        facts={[
+          [fields.currentValue, amount(item.currentValueMinor)],
+          [detail.valuation, valuation?.filter(Boolean).join(' · ')],
+          [fields.quantity, count(item.quantity)],
+          [fields.purchasePrice, amount(item.purchasePriceMinor)],
+          [fields.purchaseDate, day(item.purchaseDate)],
+          [fields.barcode, item.barcode],
+          [detail.added, day(dayAt(item.createdAt))],
+        ]}
+      />
+      <Facts
+        title={editor.deadlines}
+        facts={[
+          [fields.warrantyEnd, day(item.warrantyEnd)],
+          [fields.expiryDate, day(item.expiryDate)],
+          [fields.contractEnd, day(item.contractEnd)],
+        ]}
+      />
+      <Facts
+        title={editor.properties}
+        facts={scope.catalog.properties.map((property) => {
+          const stored = item.properties[property.id];
+          return [property.name, stored && showPropertyValue(property, stored, locale, formatDay)];
+        })}
+      />
+      {item.notes && (
+        <Section title={fields.notes}>
+          <Card>
+            <AppText selectable>{item.notes}</AppText>
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fact: { alignItems: 'flex-start' },
+  label: { maxWidth: '50%' },
+  value: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { editItem } from '@/actions/items';
+import type { Item } from '@/core/model';
+import { useApp } from '@/hooks/useApp';
+import { itemCopy } from '@/i18n/items';
+
+import { WithItem } from '../WithItem';
+import { Editor } from './Editor';
+import { useEntry } from './useEntry';
+
+function ItemChanger({ item }: { item: Item }): ReactElement {
+  const app = useApp();
+  return (
+    <Editor
+      title={itemCopy.editor.editTitle}
+      form={useEntry(item)}
+      save={(input) => editItem(app, item.id, input).then(() => item.id)}
+      onSaved={(id) => router.dismissTo({ pathname: '/item/[id]', params: { id } })}
+    />
+  );
+}
+
+export function ChangeItemScreen(): ReactElement {
+  return (
+    <WithItem title={itemCopy.editor.editTitle}>{(item) => <ItemChanger item={item} />}</WithItem>
+  );
+}

@@ -1,0 +1,99 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+
+import type { ItemInput } from '@/core/model';
+import { useAction } from '@/hooks/useAction';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { commonCopy } from '@/i18n/common';
+import { itemCopy } from '@/i18n/items';
+import { Button } from '@/ui/Button';
+import { Disclosure } from '@/ui/Disclosure';
+import { Inline } from '@/ui/layout';
+import { Screen } from '@/ui/Screen';
+import { showFailure } from '@/ui/toast';
+
+import { AssistantPanel } from '../../assistant/AssistantPanel';
+import { PhotosField } from '../../capture/PhotosField';
+import { MAIN_FIELDS, MainFields, MoreFields } from './EntryFields';
+import type { EntryState } from './useEntry';
+
+interface EditorProps {
+  title: string;
+  form: EntryState;
+  notice?: ReactNode;
+  /** Resolves to the item's id. */
+  save: (item: ItemInput) => Promise<string>;
+  onSaved: (id: string) => void;
+  /** Set for a new item, which can be followed by another. */
+  onAnother?: (saved: ItemInput) => void;
+}
+
+export function Editor({
+  title,
+  form,
+  notice,
+  save,
+  onSaved,
+  onAnother,
+}: EditorProps): ReactElement {
+  const { entry, onChange } = form;
+  const [expanded, setExpanded] = useState(false);
+  const [round, setRound] = useState(0);
+  const scroller = useRef<ScrollView>(null);
+  const leaving = useRef(false);
+  const releaseGuard = useLeaveGuard(form.unsaved);
+  const { run, busy } = useAction();
+
+  async function submit(another: boolean): Promise<void> {
+    // A save can finish between the two taps of a double tap.
+    if (leaving.current) return;
+    const parsed = form.check();
+    if (!parsed.ok) {
+      const keys = Object.keys(parsed.problems);
+      if (keys.some((key) => !MAIN_FIELDS.includes(key))) setExpanded(true);
+      if (keys.some((key) => MAIN_FIELDS.includes(key))) scroller.current?.scrollTo({ y: 0 });
+      showFailure(itemCopy.editor.fixFields);
+      return;
+    }
+    const id = await save(parsed.item);
+    if (another) {
+      onAnother?.(parsed.item);
+      setRound(round + 1);
+      scroller.current?.scrollTo({ y: 0 });
+    } else {
+      leaving.current = true;
+      releaseGuard();
+      onSaved(id);
+    }
+  }
+
+  const footer = (
+    <Inline wrap>
+      {onAnother && (
+        <Button
+          variant="secondary"
+          label={itemCopy.editor.saveAndAddAnother}
+          disabled={busy}
+          onPress={() => void run(() => submit(true))}
+        />
+      )}
+      <Button
+        grow
+        label={commonCopy.save}
+        disabled={busy}
+        onPress={() => void run(() => submit(false))}
+      />
+    </Inline>
+  );
+  return (
+    <Screen title={title} footer={footer} scrollRef={scroller}>
+      {notice}
+      <PhotosField entry={entry} onChange={onChange} />
+      <MainFields key={`fields ${round}`} {...form} autoFocus={round > 0} />
+      <AssistantPanel key={`assistant ${round}`} entry={entry} onChange={onChange} />
+      <Disclosure title={itemCopy.editor.moreDetails} open={expanded} onToggle={setExpanded}>
+        <MoreFields {...form} />
+      </Disclosure>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+
+import { mentions } from '@/core/query/rewrite';
+import { Refusal } from '@/core/refusal';
+import type { Reader } from '@/db/types';
+import { useAction } from '@/hooks/useAction';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { commonCopy } from '@/i18n/common';
+import { organizeCopy } from '@/i18n/organize';
+import { listViews } from '@/repositories/views';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import type { Option } from '@/ui/ChoiceField';
+import { Column } from '@/ui/layout';
+import { Loaded } from '@/ui/Loaded';
+import { PickerField } from '@/ui/Picker';
+import { Sheet } from '@/ui/Sheet';
+
+interface DeleteSheetProps {
+  target: { id: string; name: string };
+  childCount?: number;
+  countUsers: (sql: Reader) => Promise<number>;
+  successors: Option<string>[];
+  remove: (successorId: string | null) => Promise<void>;
+  onClose: () => void;
+}
+
+const copy = organizeCopy.remove;
+
+/** Says what a delete touches, and asks whether to reassign or clear. */
+export function DeleteSheet({
+  target,
+  childCount = 0,
+  countUsers,
+  successors,
+  remove,
+  onClose,
+}: DeleteSheetProps): ReactElement {
+  const [successorId, setSuccessorId] = useState<string | null>(null);
+  const { run, errors } = useAction(['successor']);
+  const impact = useLiveRead(['delete impact', target.id], async (sql) => ({
+    items: await countUsers(sql),
+    views: (await listViews(sql)).filter(({ query }) => mentions(query, target.id)).length,
+  }));
+
+  async function reassign(): Promise<void> {
+    if (successorId === null) throw new Refusal(copy.chooseSuccessor, 'successor');
+    await remove(successorId);
+  }
+
+  return (
+    <Sheet title={copy.title(target.name)} onClose={onClose}>
+      <Loaded read={impact}>
+        {({ items, views }) => {
+          const inUse = items + views + childCount > 0;
+          return (
+            <>
+              <Column gap="sm">
+                <AppText>{items > 0 ? copy.used(items) : copy.unused}</AppText>
+                {childCount > 0 && <AppText>{copy.children(childCount)}</AppText>}
+                {views > 0 && <AppText>{copy.views(views)}</AppText>}
+              </Column>
+              {inUse && successors.length > 0 && (
+                <Column gap="sm">
+                  <PickerField
+                    label={copy.successor}
+                    options={successors}
+                    value={successorId}
+                    error={errors.successor}
+                    onChange={setSuccessorId}
+                  />
+                  <Button label={copy.reassign} onPress={() => void run(reassign)} />
+                </Column>
+              )}
+              <Button
+                variant="danger"
+                label={inUse ? copy.clear : commonCopy.delete}
+                onPress={() => void run(() => remove(null))}
+              />
+            </>
+          );
+        }}
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,43 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement, ReactNode } from 'react';
+
+import { confirmDiscard } from '@/hooks/useLeaveGuard';
+import { commonCopy } from '@/i18n/common';
+import { Button } from '@/ui/Button';
+import { Inline } from '@/ui/layout';
+import { Sheet } from '@/ui/Sheet';
+
+interface FormSheetProps {
+  title: string;
+  unsaved: boolean;
+  onSave: () => void;
+  onDelete?: () => void;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function FormSheet({
+  title,
+  unsaved,
+  onSave,
+  onDelete,
+  onClose,
+  children,
+}: FormSheetProps): ReactElement {
+  async function close(): Promise<void> {
+    if (!unsaved || (await confirmDiscard())) onClose();
+  }
+  const footer = (
+    <Inline wrap>
+      {onDelete && (
+        <Button variant="danger" icon={Trash} label={commonCopy.delete} onPress={onDelete} />
+      )}
+      <Button grow label={commonCopy.save} onPress={onSave} />
+    </Inline>
+  );
+  return (
+    <Sheet title={title} footer={footer} onClose={() => void close()}>
+      {children}
+    </Sheet>
+  );
+}

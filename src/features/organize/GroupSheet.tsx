@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+
+import { deleteGroup, saveGroup } from '@/actions/groups';
+import type { Group, GroupKind } from '@/core/model';
+import { useAction } from '@/hooks/useAction';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { organizeCopy } from '@/i18n/organize';
+import { DEFAULT_GROUP_ICON, GROUP_ICONS } from '@/i18n/presets';
+import { directlyIn } from '@/repositories/groups';
+import { readTotals } from '@/repositories/totals';
+import { ChoiceField } from '@/ui/ChoiceField';
+import { PickerField } from '@/ui/Picker';
+import { Swatches } from '@/ui/Swatches';
+import { TextField } from '@/ui/TextField';
+import { TILE_COLORS, tileColorAt } from '@/ui/theme/palettes';
+
+import { DeleteSheet } from './DeleteSheet';
+import { FormSheet } from './FormSheet';
+import { groupOptions } from './GroupPicker';
+
+interface GroupSheetProps {
+  kind: GroupKind;
+  /** Absent for a new one. */
+  group?: Group;
+  onClose: () => void;
+}
+
+const COLORS = Object.entries(TILE_COLORS).map(([label, color]) => ({
+  label,
+  color,
+  value: color,
+}));
+const { fields } = organizeCopy;
+
+export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElement {
+  const app = useApp();
+  const others = useBasics().scope.catalog[kind].filter(({ id }) => id !== group?.id);
+  const [start] = useState<Omit<Group, 'id' | 'path'>>(
+    group ?? { name: '', icon: null, color: tileColorAt(others.length), parentId: null },
+  );
+  const [draft, setDraft] = useState(start);
+  const [deleting, setDeleting] = useState(false);
+  const { run, errors } = useAction(['name', 'parentId']);
+  const change = (part: Partial<Group>): void => setDraft({ ...draft, ...part });
+  const save = (): void => void run(() => saveGroup(app, kind, draft).then(onClose));
+  const icons = [
+    { value: null, label: DEFAULT_GROUP_ICON[kind] },
+    ...GROUP_ICONS.map((icon) => ({ value: icon, label: icon })),
+  ];
+
+  return (
+    <FormSheet
+      title={organizeCopy[group ? 'editTitle' : 'add'][kind]}
+      unsaved={draft !== start}
+      onSave={save}
+      onDelete={group && (() => setDeleting(true))}
+      onClose={onClose}
+    >
+      <TextField
+        label={fields.name}
+        value={draft.name}
+        error={errors.name}
+        onChangeText={(name) => change({ name })}
+        onSubmitEditing={save}
+      />
+      {kind === 'location' && (
+        <PickerField
+          label={fields.parent}
+          noneLabel={fields.noParent}
+          options={groupOptions(others.filter(({ parentId }) => parentId === null))}
+          value={draft.parentId}
+          error={errors.parentId}
+          onChange={(parentId) => change({ parentId })}
+        />
+      )}
+      <Swatches<string | null>
+        label={fields.color}
+        options={COLORS}
+        value={draft.color}
+        onChange={(color) => change({ color })}
+      />
+      <ChoiceField
+        label={fields.icon}
+        options={icons}
+        value={draft.icon}
+        onChange={(icon) => change({ icon })}
+      />
+      {deleting && group && (
+        <DeleteSheet
+          target={group}
+          childCount={others.filter(({ parentId }) => parentId === group.id).length}
+          countUsers={async (sql) => (await readTotals(sql, directlyIn(kind, group.id))).count}
+          successors={groupOptions(others)}
+          remove={(successorId) => deleteGroup(app, kind, group.id, successorId).then(onClose)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { saveGroup } from '@/actions/groups';
+import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { commonCopy } from '@/i18n/common';
+import { organizeCopy } from '@/i18n/organize';
+import { DEFAULT_GROUP_ICON, GROUP_PRESETS } from '@/i18n/presets';
+import { countByGroup, withChildren } from '@/repositories/groups';
+import { AppText, Emoji } from '@/ui/AppText';
+import { IconButton } from '@/ui/Button';
+import { Loaded } from '@/ui/Loaded';
+import { Notice } from '@/ui/Notice';
+import { Tappable } from '@/ui/Tappable';
+import { space, useTheme } from '@/ui/theme';
+import { inkOn } from '@/ui/theme/color';
+import { TILE_COLORS, tileColorAt } from '@/ui/theme/palettes';
+
+import { openGroup } from '../items/links';
+import { Presets } from './Presets';
+
+interface GroupTilesProps {
+  kind: GroupKind;
+  onEdit: (id: string) => void;
+}
+
+function Tile({
+  kind,
+  group,
+  count,
+  onEdit,
+}: GroupTilesProps & { group: Group; count: number }): ReactElement {
+  const { radius } = useTheme();
+  const fill = group.color ?? TILE_COLORS.Slate;
+  const ink = inkOn(fill);
+  const parent = group.path.slice(0, -(PATH_SEPARATOR + group.name).length);
+  return (
+    <View style={styles.cell}>
+      <Tappable
+        label={null}
+        onPress={() => openGroup(kind, group.id)}
+        style={[styles.tile, { backgroundColor: fill, borderRadius: radius.card }]}
+      >
+        <Emoji symbol={group.icon ?? DEFAULT_GROUP_ICON[kind]} size={34} />
+        <View>
+          <AppText variant="heading" color={ink} numberOfLines={3}>
+            {group.name}
+          </AppText>
+          <AppText variant="small" color={ink}>
+            {commonCopy.items(count)}
+            {parent && ` · ${organizeCopy.inside(parent)}`}
+          </AppText>
+        </View>
+      </Tappable>
+      <View style={styles.edit}>
+        <IconButton
+          icon={Pencil}
+          color={ink}
+          label={organizeCopy.edit(group.path)}
+          onPress={() => onEdit(group.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
+  const app = useApp();
+  const groups = useBasics().scope.catalog[kind];
+  const direct = useLiveRead(['group counts', kind], (sql) => countByGroup(sql, kind), {
+    background: true,
+  });
+  const presets = (
+    <Presets
+      presets={GROUP_PRESETS[kind]}
+      existing={groups}
+      add={(preset) => saveGroup(app, kind, { ...preset, color: tileColorAt(groups.length) })}
+    />
+  );
+  return (
+    <Loaded read={direct}>
+      {(data) => {
+        const counts = withChildren(data, groups);
+        return (
+          <FlashList
+            data={groups}
+            numColumns={2}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <Tile kind={kind} group={item} count={counts[item.id] ?? 0} onEdit={onEdit} />
+            )}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+            ListEmptyComponent={<Notice {...organizeCopy.empty[kind]} />}
+            ListFooterComponent={presets}
+            ListFooterComponentStyle={styles.footer}
+          />
+        );
+      }}
+    </Loaded>
+  );
+}
+
+const HALF_GAP = space.md / 2;
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg - HALF_GAP },
+  footer: { paddingHorizontal: HALF_GAP, paddingVertical: space.lg },
+  cell: { flexGrow: 1, padding: HALF_GAP },
+  tile: {
+    flexGrow: 1,
+    minHeight: 132,
+    gap: space.sm,
+    padding: space.md,
+    justifyContent: 'space-between',
+  },
+  edit: { position: 'absolute', top: HALF_GAP, right: HALF_GAP },
+});

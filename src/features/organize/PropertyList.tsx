@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { saveProperty } from '@/actions/properties';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { commonCopy } from '@/i18n/common';
+import { organizeCopy } from '@/i18n/organize';
+import { PROPERTY_PRESETS } from '@/i18n/presets';
+import { countHolders } from '@/repositories/properties';
+import { Card } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { space } from '@/ui/theme';
+
+import { Presets } from './Presets';
+
+export function PropertyList({ onEdit }: { onEdit: (id: string) => void }): ReactElement {
+  const app = useApp();
+  const { properties } = useBasics().scope.catalog;
+  const { data: holders } = useLiveRead(['property holders'], countHolders, { background: true });
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {properties.length === 0 ? (
+        <Notice {...organizeCopy.empty.property} />
+      ) : (
+        <Card flush>
+          {properties.map(({ id, name, type }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={organizeCopy.types[type]}
+              detail={holders && commonCopy.items(holders[id] ?? 0)}
+              onPress={() => onEdit(id)}
+            />
+          ))}
+        </Card>
+      )}
+      <Presets
+        presets={PROPERTY_PRESETS}
+        existing={properties}
+        add={(preset) => saveProperty(app, preset)}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+});

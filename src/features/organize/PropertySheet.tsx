@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+
+import {
+  deleteProperty,
+  saveProperty,
+  ValuesAtRisk,
+  type ValueDecisions,
+} from '@/actions/properties';
+import type { PropertyDef } from '@/core/model';
+import { useAction } from '@/hooks/useAction';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { organizeCopy } from '@/i18n/organize';
+import { countHolders, type HeldValue } from '@/repositories/properties';
+import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
+import { TextField } from '@/ui/TextField';
+
+import { DeleteSheet } from './DeleteSheet';
+import { FormSheet } from './FormSheet';
+import { ValuesAtRiskSheet } from './ValuesAtRiskSheet';
+
+const { fields } = organizeCopy;
+
+/** `property` is absent for a new one. */
+export function PropertySheet({
+  property,
+  onClose,
+}: {
+  property?: PropertyDef;
+  onClose: () => void;
+}): ReactElement {
+  const app = useApp();
+  const { properties } = useBasics().scope.catalog;
+  const [start] = useState<Omit<PropertyDef, 'id'>>(
+    property ?? { name: '', type: 'text', choices: [] },
+  );
+  const [draft, setDraft] = useState(start);
+  const [atRisk, setAtRisk] = useState<HeldValue[] | null>(null);
+  const [deleting, setDeleting] = useState(false);
+  const { run, errors } = useAction(['name', 'choices']);
+  const change = (part: Partial<PropertyDef>): void => setDraft({ ...draft, ...part });
+
+  const save = (decisions?: ValueDecisions): void =>
+    void run(async () => {
+      try {
+        await saveProperty(app, draft, decisions);
+        onClose();
+      } catch (error) {
+        if (!(error instanceof ValuesAtRisk)) throw error;
+        setAtRisk(error.values);
+      }
+    });
+
+  return (
+    <FormSheet
+      title={organizeCopy[property ? 'editTitle' : 'add'].property}
+      unsaved={draft !== start}
+      onSave={() => save()}
+      onDelete={property && (() => setDeleting(true))}
+      onClose={onClose}
+    >
+      <TextField
+        label={fields.name}
+        value={draft.name}
+        error={errors.name}
+        onChangeText={(name) => change({ name })}
+      />
+      <ChoiceField
+        label={fields.type}
+        options={optionsFrom(organizeCopy.types)}
+        value={draft.type}
+        onChange={(type) => change({ type })}
+      />
+      {draft.type === 'choice' && (
+        <TextField
+          multiline
+          label={fields.choices}
+          hint={fields.choicesHint}
+          error={errors.choices}
+          value={draft.choices.join('\n')}
+          onChangeText={(text) => change({ choices: text.split('\n') })}
+        />
+      )}
+      {atRisk && (
+        <ValuesAtRiskSheet
+          values={atRisk}
+          choices={draft.type === 'choice' ? draft.choices : []}
+          onDecide={save}
+          onClose={() => setAtRisk(null)}
+        />
+      )}
+      {deleting && property && (
+        <DeleteSheet
+          target={property}
+          countUsers={async (sql) => (await countHolders(sql))[property.id] ?? 0}
+          successors={properties
+            .filter(({ id, type }) => id !== property.id && type === property.type)
+            .map(({ id, name }) => ({ value: id, label: name }))}
+          remove={(successorId) => deleteProperty(app, property.id, successorId).then(onClose)}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </FormSheet>
+  );
+}

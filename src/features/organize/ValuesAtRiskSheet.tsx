@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+
+import type { ValueDecisions } from '@/actions/properties';
+import { cleanLine } from '@/core/text';
+import { organizeCopy } from '@/i18n/organize';
+import type { HeldValue } from '@/repositories/properties';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { PickerField } from '@/ui/Picker';
+import { Sheet } from '@/ui/Sheet';
+
+interface ValuesAtRiskSheetProps {
+  values: readonly HeldValue[];
+  /** What a value can be reassigned to. With none, it can only be cleared. */
+  choices: readonly string[];
+  onDecide: (decisions: ValueDecisions) => void;
+  onClose: () => void;
+}
+
+const MOST_LISTED = 30;
+const copy = organizeCopy.valuesAtRisk;
+
+export function ValuesAtRiskSheet({
+  values,
+  choices,
+  onDecide,
+  onClose,
+}: ValuesAtRiskSheetProps): ReactElement {
+  const [decisions, setDecisions] = useState<ValueDecisions>(
+    new Map(values.map(({ value }) => [value, null])),
+  );
+  const options = [...new Set(choices.map(cleanLine))]
+    .filter(Boolean)
+    .map((choice) => ({ value: choice, label: choice }));
+  const cleared = values.reduce(
+    (sum, { value, count }) => sum + (decisions.get(value) === null ? count : 0),
+    0,
+  );
+
+  const footer = (
+    <Button
+      variant={cleared > 0 ? 'danger' : 'primary'}
+      label={cleared > 0 ? copy.clearAndSave(cleared) : copy.reassignAndSave}
+      onPress={() => onDecide(decisions)}
+    />
+  );
+  return (
+    <Sheet title={copy.title} footer={footer} onClose={onClose}>
+      <AppText>{options.length > 0 ? copy.choiceIntro : copy.otherIntro}</AppText>
+      {values.slice(0, MOST_LISTED).map(({ value, count }) =>
+        options.length > 0 ? (
+          <PickerField
+            key={value}
+            label={copy.heldBy(value, count)}
+            noneLabel={copy.clear}
+            options={options}
+            value={decisions.get(value)}
+            onChange={(choice) => setDecisions(new Map(decisions).set(value, choice))}
+          />
+        ) : (
+          <AppText key={value} tone="muted">
+            {copy.heldBy(value, count)}
+          </AppText>
+        ),
+      )}
+      {values.length > MOST_LISTED && (
+        <AppText tone="muted">{copy.more(values.length - MOST_LISTED)}</AppText>
+      )}
+    </Sheet>
+  );
+}

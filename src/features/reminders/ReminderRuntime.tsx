@@ -1,0 +1,3 @@
+export function ReminderRuntime(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function SearchIndexGate({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function AppearanceSettings(): null {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+
+import { useBasics } from '@/hooks/useApp';
+import { shellCopy } from '@/i18n/shell';
+import { GateFailure } from '@/providers/GateFailure';
+import { ReadinessGate } from '@/providers/ReadinessGate';
+import { DialogHost } from '@/ui/confirm';
+import { ToastHost } from '@/ui/toast';
+
+import { BackupRuntime } from '../backup/BackupRuntime';
+import { FileSweep } from '../capture/FileSweep';
+import { EntitlementWatch } from '../premium/EntitlementWatch';
+import { ReminderRuntime } from '../reminders/ReminderRuntime';
+import { SearchIndexGate } from '../search/SearchIndexGate';
+import { Onboarding } from './Onboarding';
+
+void preventAutoHideAsync();
+
+function App(): ReactElement {
+  const { settings } = useBasics();
+  useEffect(() => hideSplash(), []);
+  return (
+    <>
+      {settings.onboarded ? (
+        <SearchIndexGate>
+          <Stack screenOptions={{ headerShown: false }} />
+          <EntitlementWatch />
+          <ReminderRuntime />
+          <BackupRuntime />
+          <FileSweep />
+        </SearchIndexGate>
+      ) : (
+        <Onboarding />
+      )}
+      <DialogHost />
+      <ToastHost />
+    </>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  return (
+    <ReadinessGate>
+      <App />
+    </ReadinessGate>
+  );
+}
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  return <GateFailure title={shellCopy.crashed} error={error} retry={retry} />;
+}
