@@ -1,6 +1,10 @@
 const shared = {
   roots: ['<rootDir>/src'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
 };
 
 const untranspiled = [
@@ -10,7 +14,6 @@ const untranspiled = [
   '@expo',
   'standard-navigation',
   'gifted-charts-core',
-  'lucide-react-native',
   '@shopify/flash-list',
 ];
 

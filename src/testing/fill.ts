@@ -1,15 +1,15 @@
 import type { AppContext } from '@/actions/context';
-import { saveGroup } from '@/actions/groups';
+import { createGroupAtPath } from '@/actions/groups';
 import { addItems } from '@/actions/items';
 import { buyPremium } from '@/actions/premium';
 import { saveProperty, type PropertyInput } from '@/actions/properties';
 import { BLANK_ITEM } from '@/core/item';
 import { LIMITS } from '@/core/limits';
-import { PATH_SEPARATOR, type GroupKind, type ItemInput } from '@/core/model';
-import { clipLine, isSameName } from '@/core/text';
-import { listGroups } from '@/repositories/groups';
+import { type GroupKind, type ItemInput } from '@/core/model';
+import { isSameName } from '@/core/text';
 import { listProperties } from '@/repositories/properties';
 import { countItems } from '@/repositories/totals';
+import { tileColorAt } from '@/ui/theme/palettes';
 
 /** An item that names its category, its location ("House › Garage") and its properties. */
 export interface Seed extends Partial<ItemInput> {
@@ -37,21 +37,12 @@ export async function fill(
     knownIds.set(key, id);
     return id;
   }
-  async function groupId(kind: GroupKind, path: string | undefined): Promise<string | null> {
-    let id: string | null = null;
-    for (const part of path ? path.split(PATH_SEPARATOR) : []) {
-      const parentId: string | null = id;
-      id = await remembered(`${kind}/${parentId}/${part}`, async () => {
-        const name = clipLine(part, LIMITS.labelLength);
-        const groups = await db.read((sql) => listGroups(sql, kind));
-        const twin = groups.find(
-          (each) => each.parentId === parentId && isSameName(each.name, name),
-        );
-        return twin?.id ?? saveGroup(context, kind, { name, parentId });
-      });
-    }
-    return id;
-  }
+  const groupId = async (kind: GroupKind, path: string | undefined): Promise<string | null> =>
+    path
+      ? remembered(`${kind}/${path}`, () =>
+          createGroupAtPath(context, kind, path, tileColorAt(knownIds.size)),
+        )
+      : null;
   const propertyId = (input: PropertyInput): Promise<string> =>
     remembered(`property/${input.name}`, async () => {
       const twin = (await db.read(listProperties)).find(({ name }) => isSameName(name, input.name));

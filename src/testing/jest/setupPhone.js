@@ -1,1 +1,6 @@
 require('./setupLogic');
+require('./mocks/platform');
+require('./mocks/capture');
+require('./mocks/reminders');
+require('./mocks/reports');
+require('./mocks/backup');

@@ -1,0 +1,5 @@
+import type { AppContext } from '@/actions/context';
+
+export function captureTools(_context: AppContext) {
+  return {};
+}

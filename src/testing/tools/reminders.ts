@@ -1,0 +1,5 @@
+import type { AppContext } from '@/actions/context';
+
+export function remindersTools(_context: AppContext) {
+  return {};
+}
