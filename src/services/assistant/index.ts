@@ -1,5 +1,6 @@
+import { createHttpAssistant } from './httpAssistant';
 import type { Assistant } from './types';
 
 export function createAssistant(): Assistant {
-  return {};
+  return createHttpAssistant(process.env.EXPO_PUBLIC_ASSIST_URL ?? '');
 }

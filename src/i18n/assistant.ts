@@ -1,0 +1,42 @@
+import { counted } from './common';
+
+export const assistantCopy = {
+  title: 'AI assistant',
+  tasks: { recognize: 'Recognize', invoice: 'Evaluate invoice', value: 'Estimate value' },
+  evaluateNamed: (name: string): string => `Evaluate invoice “${name}”`,
+  consent:
+    'Sends a photo, an invoice or an item’s details to the assistant’s server and its AI model, only when you ask.',
+  cost: 'Each answer costs 1 credit.',
+  balance: 'AI credits',
+  creditsLeft: (n: number): string => `${counted(n, 'credit')} left`,
+  renews: (day: string): string => `Renews on ${day}`,
+  balanceUnknown: 'Shown once the server can be reached',
+  noCredits: (day: string): string => `No credits left until ${day}`,
+  noServer: 'No assistant server is set up in this version of the app.',
+  turnedOff: 'The AI assistant is turned off in Settings.',
+  needs: {
+    recognize: 'Add a photo or a barcode first.',
+    invoice: 'Attach an invoice first.',
+    value: 'Enter a name first.',
+  },
+  fileMissing: 'This file is missing or empty. Add it again.',
+  pdfTooLarge: (megabytes: number): string =>
+    `The assistant reads PDFs of up to ${megabytes} MB. Attach a photo of the invoice instead.`,
+  unreadable: "Couldn't read this, try again",
+  busy: 'The assistant is busy. Wait a minute and try again.',
+  dailyCap: 'The assistant has reached its limit for today. Try again tomorrow.',
+  review: {
+    title: 'Suggestions',
+    sample: 'This is a sample answer. No AI model is connected, so it is not about your item.',
+    invoiceDetails: 'Invoice details',
+    current: (value: string): string => `Now: ${value}`,
+    newCategory: 'Creates this category.',
+    addedToNotes: 'Added below your notes.',
+    keptWithInvoice: 'Kept with the invoice.',
+    noCurrency: (currency: string): string =>
+      `No currency was found. Check that it is ${currency}.`,
+    otherCurrency: (theirs: string, ours: string): string =>
+      `This is in ${theirs}, so it can’t be saved as ${ours}.`,
+    accept: 'Accept selected',
+  },
+};
