@@ -1,1 +1,29 @@
-export type Notifier = object;
+import type { Answer, Notice } from '@/core/reminders/notice';
+
+/** `askable`: not granted, but the system would show its question. */
+export type Permission = 'granted' | 'askable' | 'denied' | 'unsupported';
+
+export type SystemPage = 'notifications' | 'exactAlarms' | 'unusedApps';
+
+export interface NotifierListener {
+  onAnswer: (answer: Answer) => void;
+  /** A notification was shown while the app was open, or the permission changed. */
+  onChange: () => void;
+}
+
+export interface Notifier {
+  /** The most notifications that may be waiting at once. */
+  capacity: number;
+  onlyWhileOpen: boolean;
+  permission: () => Promise<Permission>;
+  askPermission: () => Promise<Permission>;
+  /** A notice whose time has come is delivered at once. */
+  schedule: (notice: Notice) => Promise<void>;
+  cancel: (id: string) => Promise<void>;
+  /** What has not been delivered. Android also lists alarms that it has forgotten. */
+  pending: () => Promise<Notice[]>;
+  /** Also reports the answer that started the app. Returns the way to stop. */
+  listen: (listener: NotifierListener) => () => void;
+  /** The system settings that bear on delivery, and the way to open each. */
+  systemPages: Partial<Record<SystemPage, () => Promise<void>>>;
+}

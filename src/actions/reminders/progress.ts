@@ -1,0 +1,110 @@
+import { Refusal } from '@/core/refusal';
+import { instantOf, isLocalTime } from '@/core/reminders/localTime';
+import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
+import type { Answer } from '@/core/reminders/notice';
+import {
+  anHourAfter,
+  complete,
+  currentOccurrence,
+  isOpenOccurrence,
+  skip,
+  snooze,
+} from '@/core/reminders/progress';
+import type { Writer } from '@/db/types';
+import { reminderCopy } from '@/i18n/reminders';
+import { readReminder, writeReminders } from '@/repositories/reminders/rows';
+
+import type { AppContext } from '../context';
+import { requireReminder } from './editing';
+
+/** A step that can be taken back. */
+export interface Change {
+  before: NamedReminder;
+  after: NamedReminder;
+}
+
+type Shown = Pick<Reminder, 'id' | 'dueAt'>;
+
+async function apply(sql: Writer, before: NamedReminder, next: Reminder): Promise<Change> {
+  const after = { ...before, ...next };
+  await writeReminders(sql, [after]);
+  return { before, after };
+}
+
+/** Acts on the occurrence that was on screen, so that a double tap cannot reach the next one. */
+function advance(
+  { db, clock }: AppContext,
+  shown: Shown,
+  step: (reminder: Reminder, occurrence: LocalTime, now: number) => Reminder,
+): Promise<Change> {
+  return db.write(async (sql) => {
+    const reminder = await requireReminder(sql, shown.id);
+    if (reminder.done || reminder.dueAt !== shown.dueAt) throw new Refusal(reminderCopy.changed);
+    const now = clock.now();
+    return apply(sql, reminder, step(reminder, currentOccurrence(reminder, now), now));
+  });
+}
+
+export const completeReminder = (context: AppContext, shown: Shown): Promise<Change> =>
+  advance(context, shown, complete);
+
+export const skipOccurrence = (context: AppContext, shown: Shown): Promise<Change> =>
+  advance(context, shown, skip);
+
+export function snoozeReminder(
+  context: AppContext,
+  shown: Shown,
+  until: LocalTime,
+): Promise<Change> {
+  return advance(context, shown, (reminder, occurrence, now) => {
+    if (!isLocalTime(until) || instantOf(until) <= now) throw new Refusal(reminderCopy.snooze.past);
+    if (reminder.source === 'custom' && until <= occurrence) {
+      throw new Refusal(reminderCopy.snooze.beforeDue);
+    }
+    return snooze(reminder, occurrence, until);
+  });
+}
+
+export function reopenReminder({ db }: AppContext, id: string): Promise<Change> {
+  return db.write(async (sql) => {
+    const reminder = await requireReminder(sql, id);
+    const history = reminder.done ? reminder.history.slice(1) : reminder.history;
+    return apply(sql, reminder, { ...reminder, done: false, history });
+  });
+}
+
+export function undoChange({ db }: AppContext, { before, after }: Change): Promise<void> {
+  return db.write(async (sql) => {
+    const current = await requireReminder(sql, before.id);
+    if (JSON.stringify(current) !== JSON.stringify(after)) throw new Refusal(reminderCopy.changed);
+    await writeReminders(sql, [before]);
+  });
+}
+
+export interface AnswerOutcome {
+  /** Null if it has been deleted, or the notification was about no single one. */
+  reminder: NamedReminder | null;
+  /** Null if the answer only opens it, or came too late to apply. */
+  change: Change | null;
+}
+
+/** Applying an answer makes it stale, so it takes effect once however often it is reported. */
+export function answerNotification(
+  { db, clock }: AppContext,
+  { action, notice: { subject, moment } }: Answer,
+): Promise<AnswerOutcome> {
+  return db.write(async (sql) => {
+    const reminder = subject && (await readReminder(sql, subject.reminderId));
+    if (!reminder || action === 'open' || !isOpenOccurrence(reminder, subject.occurrence)) {
+      return { reminder, change: null };
+    }
+    const { occurrence } = subject;
+    const isSnoozedSince = occurrence === reminder.dueAt && (reminder.snoozedUntil ?? '') > moment;
+    if (action === 'snooze' && isSnoozedSince) return { reminder, change: null };
+    const next =
+      action === 'done'
+        ? complete(reminder, occurrence, clock.now())
+        : snooze(reminder, occurrence, anHourAfter(clock.now()));
+    return { reminder, change: await apply(sql, reminder, next) };
+  });
+}

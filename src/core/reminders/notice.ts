@@ -1,0 +1,39 @@
+import type { LocalTime, Source } from './model';
+
+/** The occurrence that a notification was sent for. */
+export interface Subject {
+  reminderId: string;
+  source: Source;
+  occurrence: LocalTime;
+}
+
+/** A notification. Scheduling an id again replaces the one that is waiting. */
+export interface Notice {
+  id: string;
+  /** The instant at which it is to be delivered. */
+  at: number;
+  /** The clock time that it stands for; for the refill notice, the first that is not armed. */
+  moment: LocalTime;
+  title: string;
+  body: string;
+  /** With a subject it offers Done and Snooze; without one it opens the tab. */
+  subject: Subject | null;
+}
+
+export interface Answer {
+  action: 'open' | 'done' | 'snooze';
+  notice: Notice;
+}
+
+/** Two places are kept free of alerts: one to ask the owner to open the app, one for a test. */
+export const REFILL_ID = 'refill';
+export const TEST_ID = 'test';
+export const roomIn = (capacity: number): number => capacity - 2;
+
+/** What was handed to the system, kept so that it is known to have been delivered. */
+export interface ArmedRecord {
+  notificationId: string;
+  reminderId: string | null;
+  moment: LocalTime;
+  armedFor: number;
+}

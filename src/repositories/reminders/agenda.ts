@@ -1,0 +1,62 @@
+import type { Day, DeadlineKind } from '@/core/model';
+import { deadlineDueAt } from '@/core/reminders/deadlines';
+import { dayOf } from '@/core/reminders/localTime';
+import type { LocalTime, NamedReminder } from '@/core/reminders/model';
+import type { Reader } from '@/db/types';
+
+import { selectReminders } from './rows';
+
+// These repeat the conditions of the partial indexes word for word, or SQLite cannot use them.
+const OPEN_DEADLINES = `reminders INDEXED BY reminders_open_deadlines
+  WHERE done = 0 AND source <> 'custom'`;
+const SELF_TIMED = `INDEXED BY reminders_self_timed
+  WHERE done = 0 AND (source = 'custom' OR snoozedUntil IS NOT NULL)`;
+
+/** Open custom reminders and snoozed deadlines. */
+export function readSelfTimed(sql: Reader): Promise<NamedReminder[]> {
+  return selectReminders(sql, `${SELF_TIMED} ORDER BY r.id`);
+}
+
+export async function readDeadlineDays(sql: Reader, from: Day, limit: number): Promise<Day[]> {
+  const rows = await sql.all<{ dueAt: LocalTime }>(
+    `SELECT DISTINCT dueAt FROM ${OPEN_DEADLINES} AND dueAt >= ? ORDER BY dueAt LIMIT ?`,
+    [from, limit],
+  );
+  return rows.map(({ dueAt }) => dayOf(dueAt));
+}
+
+export interface DeadlineBrief {
+  id: string;
+  source: DeadlineKind;
+  title: string;
+  dueAt: LocalTime;
+}
+
+export interface DeadlinesOfDay {
+  count: number;
+  first: DeadlineBrief[];
+}
+
+/** How many open deadlines each of the days has, and the first few of them. */
+export async function readDeadlinesOn(
+  sql: Reader,
+  days: readonly Day[],
+  named: number,
+): Promise<Map<Day, DeadlinesOfDay>> {
+  if (days.length === 0) return new Map();
+  const rows = await sql.all<{ dueAt: LocalTime; count: number; first: string }>(
+    `SELECT day.value AS dueAt,
+       (SELECT count(*) FROM ${OPEN_DEADLINES} AND dueAt = day.value) AS count,
+       (SELECT json_group_array(
+           json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt))
+        FROM (SELECT * FROM ${OPEN_DEADLINES} AND dueAt = day.value LIMIT ?)) AS first
+     FROM json_each(?) day`,
+    [named, JSON.stringify([...new Set(days)].map(deadlineDueAt))],
+  );
+  return new Map(
+    rows.map(({ dueAt, count, first }) => [
+      dayOf(dueAt),
+      { count, first: JSON.parse(first) as DeadlineBrief[] },
+    ]),
+  );
+}

@@ -1,0 +1,155 @@
+import { allowNotifications } from '@/actions/reminders/delivery';
+import type { NotificationStatus } from '@/actions/reminders/pass';
+import { answerNotification } from '@/actions/reminders/progress';
+import { syncNotifications } from '@/actions/reminders/syncing';
+import { DAY, HOUR, MINUTE } from '@/core/reminders/localTime';
+import type { Answer } from '@/core/reminders/notice';
+import { hasPremium } from '@/repositories/entitlement';
+import { ALL_REMINDERS, listReminders } from '@/repositories/reminders/listing';
+import { readSettings } from '@/repositories/settings';
+
+import { seededRandom, type Random } from '../random';
+import { createAuditor, EMPTY_TALLY, type Tally, type Wishes } from './audit';
+import type { Delivery } from './expoDouble';
+import { createHabits } from './ownerHabits';
+import { createTestPhone, type TestPhone } from './testPhone';
+import { setZone } from './zone';
+
+const ZONES = [
+  'Europe/Berlin',
+  'America/New_York',
+  'America/Los_Angeles',
+  'Asia/Tokyo',
+  'Asia/Kolkata',
+  'Australia/Lord_Howe',
+  'Pacific/Auckland',
+  'Pacific/Honolulu',
+  'Pacific/Kiritimati',
+];
+
+export interface Outcome {
+  tally: Tally;
+  faults: string[];
+}
+
+function timeAway(random: Random): number {
+  if (random.chance(0.12)) return 60 * DAY + random.below(150 * DAY);
+  return MINUTE + random.below(random.pick([3 * HOUR, 2 * DAY, 30 * DAY]));
+}
+
+/** A pass that may be refused or cut short at any of its first calls. Null after a crash. */
+function troubledPass(phone: TestPhone, random: Random): Promise<NotificationStatus | null> {
+  const trouble = random.chance(0.15)
+    ? random.pick(['crash', 'refuse', 'refuseRest'] as const)
+    : null;
+  let callsLeft = random.below(random.pick([4, 40]));
+  return new Promise<NotificationStatus | null>((resolve) => {
+    phone.system.fault = () => {
+      callsLeft -= 1;
+      if (!trouble || callsLeft >= 0) return null;
+      if (trouble !== 'crash')
+        return trouble === 'refuseRest' || callsLeft === -1 ? 'refuse' : null;
+      resolve(null);
+      return 'crash';
+    };
+    void syncNotifications(phone.app).then(resolve);
+  }).then((status) => {
+    phone.system.fault = () => null;
+    if (!status) phone.relaunch();
+    return status;
+  });
+}
+
+function readWishes({ app, system }: TestPhone): Promise<Wishes & { isPremium: boolean }> {
+  return app.db.read(async (sql) => {
+    const isPremium = await hasPremium(sql, app.clock.now());
+    return {
+      isPremium,
+      isNotified: isPremium && system.grant === 'granted',
+      open: await listReminders(sql, ALL_REMINDERS, false, -1),
+      alertTime: (await readSettings(sql)).alertTime,
+    };
+  });
+}
+
+async function pressButton(phone: TestPhone, delivery: Delivery, random: Random): Promise<void> {
+  const answers: Answer[] = [];
+  phone.system.respond(delivery, random.pick(['done', 'snooze']));
+  phone.app.notifier.listen({ onAnswer: (answer) => answers.push(answer), onChange() {} })();
+  for (const answer of answers) await answerNotification(phone.app, answer);
+}
+
+/** Lets time pass with the app closed. Tells whether the system has stopped the app for good. */
+async function stayAway(phone: TestPhone, until: number, random: Random): Promise<boolean> {
+  const { clock, system } = phone;
+  const span = until - clock.now();
+  const isHibernating = span > 100 * DAY && random.chance(0.5);
+  const isStopped = isHibernating || random.chance(0.03);
+  await phone.waitUntil(clock.now() + (isHibernating ? 90 * DAY : random.below(span)));
+  if (isHibernating) system.hibernate();
+  else if (isStopped) system.forceStop();
+  else if (random.chance(0.15))
+    system.reboot(Math.min(until, clock.now() + random.below(9 * HOUR)));
+  if (random.chance(0.15)) setZone(random.pick(ZONES));
+  await phone.waitUntil(until);
+  return isStopped;
+}
+
+/** Plays one owner's years with the real actions, pass and phone driver, and audits the result. */
+async function simulateOwner(seed: number, days: number): Promise<Outcome> {
+  const random = seededRandom(seed);
+  setZone(random.pick(ZONES));
+  const phone = await createTestPhone(seed % 2 === 0 ? 'ios' : 'android', {
+    lateness: () => (seed % 4 === 1 ? random.below(HOUR) : 0),
+  });
+  const { clock, system } = phone;
+  const habits = createHabits(phone, random);
+  const auditor = createAuditor();
+
+  async function pass(mustSucceed: boolean): Promise<void> {
+    let status = await troubledPass(phone, random);
+    // An owner who sees the app die while saving starts it again, and an open app retries.
+    if (mustSucceed && (!status || status.failed)) status = await syncNotifications(phone.app);
+    if (status && !status.failed) auditor.passEnded(status.firstUnarmed);
+  }
+
+  await habits.moveIn();
+  await pass(true);
+  for (const end = clock.now() + days * DAY; clock.now() < end;) {
+    const until = clock.now() + timeAway(random);
+    const wishes = await readWishes(phone);
+    auditor.expect(wishes, clock.now(), until);
+    const wasStopped = await stayAway(phone, until, random);
+    const latest = system.delivered.findLast(({ notice }) => notice.subject);
+    auditor.observe(system.delivered.splice(0), system.lost.splice(0));
+    auditor.settle(until);
+
+    if (wasStopped || random.chance(0.4)) phone.relaunch();
+    await pass(false);
+    if (!wasStopped && random.chance(0.35)) continue; // A glance, or the background task.
+    if (system.grant === 'unasked') await allowNotifications(phone.app);
+    if (latest && random.chance(0.4)) await pressButton(phone, latest, random);
+    for (let steps = random.below(3); steps > 0; steps -= 1) {
+      await habits.act(wishes.open, wishes.isPremium);
+    }
+    await pass(true);
+  }
+  system.misuses.forEach((misuse) => auditor.fault('misuses', misuse));
+  await phone.app.db.close();
+  setZone();
+  return { tally: auditor.tally, faults: auditor.faults.map((fault) => `owner ${seed}, ${fault}`) };
+}
+
+export function addOutcomes(outcomes: readonly Outcome[]): Outcome {
+  const tally = { ...EMPTY_TALLY };
+  for (const key of Object.keys(tally) as (keyof Tally)[]) {
+    tally[key] = outcomes.reduce((sum, outcome) => sum + outcome.tally[key], 0);
+  }
+  return { tally, faults: outcomes.flatMap(({ faults }) => faults) };
+}
+
+export async function simulateOwners(seeds: readonly number[], days: number): Promise<Outcome> {
+  const outcomes: Outcome[] = [];
+  for (const seed of seeds) outcomes.push(await simulateOwner(seed, days));
+  return addOutcomes(outcomes);
+}
