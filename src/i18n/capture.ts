@@ -1,4 +1,95 @@
+import type { BarcodeProblem } from '@/core/barcode';
+
+import { commonCopy, count, counted } from './common';
+
+// Rounded up, so that a file just past a limit never reads as equal to it.
+const megabytes = (bytes: number): string => `${count(Math.ceil(bytes / 104_857.6) / 10)} MB`;
+
 export const captureCopy = {
   fileMissing: 'This file is no longer on the device.',
   unreadableImage: 'This image can’t be read. It may be damaged, or in an unknown format.',
+  unreadableAttachment: 'This is neither a PDF nor an image that can be read.',
+  tooLarge: (size: number, limit: number): string =>
+    `This file is too large: it has ${megabytes(size)}, and the limit is ${megabytes(limit)}.`,
+  about: (name: string, problem: string): string => `“${name}” was not added. ${problem}`,
+  noRoom: (room: number): string =>
+    `There was room for ${counted(room, 'more file')}, so the rest were left out.`,
+  shotName: 'Photo',
+  camera: {
+    whyTitle: 'Use the camera',
+    why: {
+      photo:
+        'The camera photographs your belongings and invoices. The pictures stay on this device.',
+      barcode: 'The camera reads the barcode. It takes no picture.',
+    },
+    allow: 'Allow camera',
+    deniedTitle: 'Camera access is off',
+    denied:
+      'This app isn’t allowed to use the camera. Turn it on in settings, or go on without it.',
+    openSettings: 'Open settings',
+    browserSettings: 'Allow the camera in the site settings, behind the icon in the address bar.',
+    failedTitle: 'The camera didn’t start',
+    failed: 'Another app may be using it. Try again, or go on without it.',
+    take: 'Take photo',
+    gallery: 'Choose from gallery',
+    manual: 'Enter details manually',
+  },
+  photos: {
+    screenTitle: 'Photo',
+    title: (n: number, limit: number): string => `Photos · ${n} / ${limit}`,
+    camera: 'Camera',
+    gallery: 'Gallery',
+    addFromCamera: 'Add a photo with the camera',
+    addFromGallery: 'Add photos from the gallery',
+    position: (index: number, total: number): string => `Photo ${index + 1} of ${total}`,
+    cover: 'Cover',
+    makeCover: 'Make cover',
+    remove: 'Remove photo',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    missing: 'Photo missing',
+  },
+  kinds: { invoice: 'Invoice', document: 'Document' },
+  attachments: {
+    title: 'Invoices and documents',
+    hint: (limit: number): string => `A PDF or a photo, up to ${megabytes(limit)} each.`,
+    file: 'File',
+    addFile: 'Attach a file',
+    addFromCamera: 'Attach with the camera',
+    addFromGallery: 'Attach from the gallery',
+    cameraTitle: 'Photograph a document',
+    kindOf: (name: string): string => `Kind of ${name}`,
+    share: 'Share',
+  },
+  barcode: {
+    screenTitle: 'Barcode',
+    findTitle: 'Find by barcode',
+    aim: 'Point the camera at an EAN or UPC barcode.',
+    typed: 'Or type the number',
+    submit: 'Look up',
+    problems: {
+      notDigits: 'A barcode number has digits only.',
+      length: 'Enter all 8, 12 or 13 digits, also the small ones at each end.',
+      checkDigit: 'These digits don’t add up to a barcode. One may be mistyped.',
+    } satisfies Record<BarcodeProblem, string>,
+    owned: (code: string): string => `${code} is already in your inventory.`,
+    addAnyway: 'Add as another item',
+    notOwned: (code: string): string => `No item has the barcode ${code}.`,
+    add: 'Add as a new item',
+    searchText: 'Search all fields',
+  },
+  lookup: {
+    looking: 'Looking up the barcode…',
+    found: 'Product details and picture from Open Food Facts (ODbL, CC BY-SA).',
+    nameless: 'Open Food Facts has no name for this product. Type one.',
+    noImage: 'The picture couldn’t be added.',
+    unknown: 'Open Food Facts doesn’t know this barcode. Type the name.',
+    busy: 'Open Food Facts is busy. Try again in a minute, or type the name.',
+    noAnswer: 'Open Food Facts didn’t answer. Try again, or type the name.',
+    offline: `${commonCopy.needsInternet}. Only the barcode is filled in.`,
+    source: 'View on Open Food Facts',
+    standIn: 'Demo: the answer comes from a made-up list, not from Open Food Facts.',
+  },
 };

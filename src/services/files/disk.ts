@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
+import { pickImages } from './gallery';
 import type { Disk, Lifetime, Place } from './types';
 
 // Looked up on each use and never saved: iOS moves the app's folder on updates.
@@ -32,6 +33,8 @@ export const disk: Disk = {
     await disk.adopt(place, asset.uri);
     return { name: asset.name, size: fileAt(place).size };
   },
+
+  pickImages,
 
   async uri(place) {
     const file = fileAt(place);

@@ -1,12 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
+import { pickImages } from './gallery';
 import type { Disk, Lifetime, Place } from './types';
 
 // Far more than a screen shows. Each URL pins a little memory until it is revoked.
 const URLS_KEPT = 300;
 
 const folders: Partial<Record<Lifetime, Promise<FileSystemDirectoryHandle>>> = {};
-/** Picked files are read where they are, since a copy of a backup could fill the quota. */
+/** Picked and adopted temporary files are read where they are, since a copy of a backup could fill the quota. */
 const picked = new Map<string, Blob>();
 const urls = new Map<string, string>();
 /** Temporary files that a download may still be reading. The next launch sweeps them. */
@@ -49,6 +50,7 @@ export const disk: Disk = {
   async adopt(place, uri) {
     const blob = await (await fetch(uri)).blob();
     URL.revokeObjectURL(uri);
+    if (place.lifetime === 'temporary') return void picked.set(place.name, blob);
     const writable = await writableAt(place);
     await writable.write(blob);
     await writable.close();
@@ -62,6 +64,8 @@ export const disk: Disk = {
     picked.set(place.name, asset.file);
     return { name: asset.name, size: asset.file.size };
   },
+
+  pickImages,
 
   async uri(place) {
     const blob = urls.has(place.name) ? null : await blobAt(place).catch(nullIfMissing);

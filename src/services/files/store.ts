@@ -2,7 +2,7 @@ import { Refusal } from '@/core/refusal';
 import { captureCopy } from '@/i18n/capture';
 
 import { isTemporary, pathAt, placeOf, safeFileName } from './paths';
-import type { Disk, FileHold, FileStore, Lifetime, Place } from './types';
+import type { Disk, FileHold, FileStore, Lifetime, PickedFile, Place } from './types';
 
 interface Held {
   paths: Set<string>;
@@ -37,6 +37,15 @@ export function storeOn(disk: Disk, newId: () => string): FileStore {
         const place = reserve(held, 'temporary', 'bin');
         const picked = await disk.pick(place, types);
         return picked && { ...picked, path: place.path };
+      },
+      async pickImages(limit) {
+        const picked: PickedFile[] = [];
+        for (const { uri, name } of await disk.pickImages(limit)) {
+          const place = reserve(held, 'temporary', 'jpg');
+          await disk.adopt(place, uri);
+          picked.push({ path: place.path, name, size: (await disk.size(place)) ?? 0 });
+        }
+        return picked;
       },
       keep: (paths) => paths.forEach((path) => held.paths.add(path)),
       keepAllStored: () => void (held.allStored = true),

@@ -30,6 +30,8 @@ export interface FileHold {
   adopt: (lifetime: Lifetime, extension: string, uri: string) => Promise<string>;
   /** Opens the document picker for these media types. Null if the owner cancels. */
   pick: (types: readonly string[]) => Promise<PickedFile | null>;
+  /** Opens the gallery. A browser ignores the limit. */
+  pickImages: (limit: number) => Promise<PickedFile[]>;
   keep: (paths: readonly string[]) => void;
   /** Call it before reading the rows that name the files. */
   keepAllStored: () => void;
@@ -68,6 +70,7 @@ export interface Disk {
   create: (place: Place) => Promise<FileWriter>;
   adopt: (place: Place, uri: string) => Promise<void>;
   pick: (place: Place, types: readonly string[]) => Promise<Omit<PickedFile, 'path'> | null>;
+  pickImages: (limit: number) => Promise<{ uri: string; name: string }[]>;
   uri: (place: Place) => Promise<string | null>;
   size: (place: Place) => Promise<number | null>;
   open: (place: Place) => Promise<FileReader>;

@@ -21,6 +21,8 @@ export function scratchFile(name: string, content: Uint8Array | string): string 
 interface Controls {
   /** What the document picker gives next, such as a `scratchFile`. Null cancels. */
   nextPick: string | null;
+  /** What the gallery gives next. These files are moved. */
+  nextImages: string[];
   /** Writes past this many more bytes fail as on a full disk. */
   freeBytes: number;
 }
@@ -62,6 +64,7 @@ function nodeDisk(controls: Controls): Disk {
       fs.copyFileSync(controls.nextPick, at(place));
       return { name: basename(controls.nextPick), size: fs.statSync(at(place)).size };
     },
+    pickImages: async () => controls.nextImages.map((uri) => ({ uri, name: basename(uri) })),
     uri: async (place) => (fs.existsSync(at(place)) ? at(place) : null),
     size: async (place) => fs.statSync(at(place), { throwIfNoEntry: false })?.size ?? null,
     async open(place) {
@@ -86,7 +89,7 @@ function nodeDisk(controls: Controls): Disk {
 }
 
 export function createFileStoreStandIn(): FileStore & Controls & Helpers {
-  const controls: Controls = { nextPick: null, freeBytes: Infinity };
+  const controls: Controls = { nextPick: null, nextImages: [], freeBytes: Infinity };
   const store = storeOn(nodeDisk(controls), () => crypto.randomUUID());
   const helpers: Helpers = {
     async put(extension, content) {
