@@ -1,0 +1,125 @@
+import { readFileSync } from 'node:fs';
+
+import { LIMITS } from '@/core/limits';
+import { itemsWithBarcode } from '@/repositories/barcodes';
+import { createTestContext, type TestContext } from '@/testing/context';
+import { fill } from '@/testing/fill';
+import { scratchFile } from '@/testing/standIns/files';
+import { fakeImage } from '@/testing/standIns/images';
+
+import { endHold } from '../../files/release';
+import { FROM_FILES, openAttachment, takeInAttachments } from '../attachments';
+import { takeInPhotos } from '../intake';
+import { lookUpBarcode } from '../products';
+
+const { signal } = new AbortController();
+const image = (width: number, height: number) => fakeImage({ width, height });
+let context: TestContext;
+const content = async (path = '') => String(await context.files.bytes(path));
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+describe('photos', () => {
+  test('are bounded, never enlarged, and leave no original behind', async () => {
+    context.files.nextImages = [
+      scratchFile('big.jpg', image(3000, 4000)),
+      scratchFile('notes.jpg', 'words'),
+      scratchFile('small.jpg', image(200, 100)),
+      scratchFile('extra.jpg', image(10, 10)),
+    ];
+    const hold = context.files.hold();
+    const { added, problems } = await takeInPhotos(context, hold, { from: 'gallery' }, 2);
+    expect(added).toMatchObject([
+      { width: 1050, height: 1400 },
+      { width: 200, height: 100 },
+    ]);
+    expect(await content(added[0]?.thumbPath)).toBe(image(240, 320));
+    expect(problems).toEqual([
+      expect.stringMatching(/notes\.jpg.*can’t be read/),
+      expect.stringMatching(/room for 2/),
+    ]);
+    expect(await context.files.list('temporary')).toEqual([]);
+  });
+
+  test.each([0, 20, 40])(
+    'name a disk that fills up after %i bytes, and leave nothing',
+    async (free) => {
+      context.files.freeBytes = free;
+      const hold = context.files.hold();
+      const uri = scratchFile('shot.jpg', image(4000, 3000));
+      expect(await takeInPhotos(context, hold, { from: 'camera', uri }, 10)).toEqual({
+        added: [],
+        problems: [expect.stringContaining('storage is full')],
+      });
+      await endHold(context, hold);
+      expect(await context.files.list('stored')).toEqual([]);
+    },
+  );
+});
+
+describe('attachments', () => {
+  function attach(name: string, bytes: string | Uint8Array) {
+    context.files.nextPick = scratchFile(name, bytes);
+    return takeInAttachments(context, context.files.hold(), FROM_FILES);
+  }
+
+  test('keep a PDF as it is, whatever its name, and open under that name', async () => {
+    const { added } = await attach('Invoice 12.2026', '\n%PDF-1.7 body');
+    await openAttachment(context, added[0]!);
+    const [opened] = context.sharing.opened;
+    expect(opened).toMatchObject({ name: 'Invoice 12.2026.pdf', mime: 'application/pdf' });
+    expect(readFileSync(opened!.uri, 'utf8')).toBe('\n%PDF-1.7 body');
+  });
+
+  test.each([
+    [image(3000, 4000), image(2121, 2828)],
+    [image(800, 7000), image(800, 7000)],
+  ])('keep %s legible', async (original, stored) => {
+    const [added] = (await attach('receipt.HEIC', original)).added;
+    expect(added).toMatchObject({ name: 'receipt.jpg', mime: 'image/jpeg' });
+    expect(await content(added?.filePath)).toBe(stored);
+  });
+
+  test('take 25 MB and no more, and only a PDF or an image', async () => {
+    const pdf = (size: number) => Buffer.alloc(size, '%PDF-');
+    expect((await attach('a.pdf', pdf(LIMITS.attachmentBytes))).added).toHaveLength(1);
+    expect((await attach('b.pdf', pdf(LIMITS.attachmentBytes + 1))).problems).toEqual([
+      expect.stringMatching(/b\.pdf.*25\.1 MB.*limit is 25 MB/),
+    ]);
+    expect((await attach('c.pdf', '')).problems).toEqual([
+      expect.stringContaining('neither a PDF'),
+    ]);
+    expect(await context.files.list('temporary')).toEqual([]);
+  });
+});
+
+describe('barcodes', () => {
+  test('a UPC-E is also looked up in its long form', async () => {
+    context.productLookup.replies['0042100005264'] = {
+      status: 1,
+      product: { product_name: 'Gum' },
+    };
+    expect(await lookUpBarcode(context, '04252614', signal)).toMatchObject({
+      product: { name: 'Gum' },
+    });
+  });
+
+  test('nothing is asked while offline', async () => {
+    const find = jest.spyOn(context.productLookup, 'find');
+    context.network.online = false;
+    expect(await lookUpBarcode(context, '04252614', signal)).toEqual({ outcome: 'offline' });
+    expect(find).not.toHaveBeenCalled();
+  });
+
+  test('an item is found however its code was saved', async () => {
+    const same = ['04252614', '042100005264', '0042100005264', '0 42100-00526 4'];
+    await fill(
+      context,
+      [...same, '4006381333931'].map((barcode) => ({ name: barcode, barcode })),
+    );
+    const found = await context.db.read((sql) => itemsWithBarcode(sql, '0042100005264'));
+    expect(found.map(({ name }) => name).reverse()).toEqual(same);
+  });
+});
