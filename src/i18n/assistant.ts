@@ -1,4 +1,12 @@
+import { LIMITS } from '@/core/limits';
+import { cleanLine, clipLine } from '@/core/text';
+
 import { counted } from './common';
+
+function shortened(text: string): string {
+  const start = clipLine(text, LIMITS.nameLength);
+  return start === cleanLine(text) ? start : `${start}…`;
+}
 
 export const assistantCopy = {
   title: 'AI assistant',
@@ -6,17 +14,15 @@ export const assistantCopy = {
   evaluateNamed: (name: string): string => `Evaluate invoice “${name}”`,
   consent:
     'Sends a photo, an invoice or an item’s details to the assistant’s server and its AI model, only when you ask.',
-  cost: 'Each answer costs 1 credit.',
-  balance: 'AI credits',
-  creditsLeft: (n: number): string => `${counted(n, 'credit')} left`,
-  renews: (day: string): string => `Renews on ${day}`,
-  balanceUnknown: 'Shown once the server can be reached',
+  balance: (n: number, day: string): string =>
+    `Balance: ${counted(n, 'credit')}. Each answer costs 1.\nRenews on ${day}.`,
+  balanceUnknown: 'Your credits show once the server can be reached.',
   noCredits: (day: string): string => `No credits left until ${day}`,
   noServer: 'No assistant server is set up in this version of the app.',
   turnedOff: 'The AI assistant is turned off in Settings.',
   needs: {
     recognize: 'Add a photo or a barcode first.',
-    invoice: 'Attach an invoice first.',
+    invoice: 'Attach an invoice first, under More details.',
     value: 'Enter a name first.',
   },
   fileMissing: 'This file is missing or empty. Add it again.',
@@ -29,7 +35,8 @@ export const assistantCopy = {
     title: 'Suggestions',
     sample: 'This is a sample answer. No AI model is connected, so it is not about your item.',
     invoiceDetails: 'Invoice details',
-    current: (value: string): string => `Now: ${value}`,
+    beside: (current: string, remark?: string): string =>
+      [`Now: ${shortened(current) || 'empty'}`, remark].filter(Boolean).join('\n'),
     newCategory: 'Creates this category.',
     addedToNotes: 'Added below your notes.',
     keptWithInvoice: 'Kept with the invoice.',
@@ -37,6 +44,7 @@ export const assistantCopy = {
       `No currency was found. Check that it is ${currency}.`,
     otherCurrency: (theirs: string, ours: string): string =>
       `This is in ${theirs}, so it can’t be saved as ${ours}.`,
-    accept: 'Accept selected',
+    accept: 'Accept',
+    accepted: 'Accepted',
   },
 };

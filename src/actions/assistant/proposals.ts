@@ -137,15 +137,10 @@ export function proposalsFor(suggestion: Suggestion, situation: Situation): Prop
   }
 }
 
-/** Gives the changes for the editor, and creates a category that was among the accepted. */
-export async function acceptProposals(
+/** Gives the change for the editor. A new category is created only now. */
+export async function acceptProposal(
   context: AppContext,
-  accepted: readonly Proposal[],
+  { change, newCategory: name }: Proposal,
 ): Promise<Partial<ItemEntry>> {
-  const changes: Partial<ItemEntry> = {};
-  for (const { change, newCategory: name } of accepted) {
-    Object.assign(changes, change);
-    if (name) changes.categoryId = await saveGroup(context, 'category', { name });
-  }
-  return changes;
+  return name ? { categoryId: await saveGroup(context, 'category', { name }) } : (change ?? {});
 }

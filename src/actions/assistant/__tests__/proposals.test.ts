@@ -10,7 +10,7 @@ import { readItem } from '@/repositories/items';
 import { createTestContext } from '@/testing/context';
 import { LOCALES } from '@/testing/locales';
 
-import { acceptProposals, proposalsFor } from '../proposals';
+import { acceptProposal, proposalsFor } from '../proposals';
 
 const invoice = {
   kind: 'invoice',
@@ -29,8 +29,10 @@ function situationWith(fields: Partial<ItemEntry> = {}, currency = 'USD', locale
 async function acceptAllAndSave(suggestion: Suggestion) {
   const app = await createTestContext();
   const situation = situationWith();
-  const changes = await acceptProposals(app, proposalsFor(suggestion, situation));
-  const parsed = parseEntry({ ...situation.entry, ...changes }, situation);
+  for (const proposal of proposalsFor(suggestion, situation)) {
+    Object.assign(situation.entry, await acceptProposal(app, proposal));
+  }
+  const parsed = parseEntry(situation.entry, situation);
   if (!parsed.ok) throw new Error('The accepted entry does not parse.');
   const id = await addItem(app, parsed.item);
   return app.db.read((sql) => readItem(sql, id));
@@ -48,12 +50,12 @@ it('creates a category only on acceptance, reuses it, and adds to the notes', as
   const [name, category, notes] = proposalsFor(seen, situationWith({ notes: 'A gift.' }));
 
   expect(name).toMatchObject({ current: 'Lamp', suggested: 'Arc' });
-  expect(await acceptProposals(app, [notes!])).toEqual({ notes: 'A gift.\n\nBrass.' });
+  expect(await acceptProposal(app, notes!)).toEqual({ notes: 'A gift.\n\nBrass.' });
   expect(await readCategories()).toEqual([]);
-  const accepted = await acceptProposals(app, [category!]);
+  const accepted = await acceptProposal(app, category!);
   const situation = { ...situationWith(), categories: await readCategories() };
   const [, again] = proposalsFor({ ...seen, category: 'LIGHTS' }, situation);
-  expect(await acceptProposals(app, [again!])).toEqual(accepted);
+  expect(await acceptProposal(app, again!)).toEqual(accepted);
   expect(await readCategories()).toMatchObject([{ id: accepted.categoryId, name: 'Lights' }]);
 });
 
