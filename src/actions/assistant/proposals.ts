@@ -1,13 +1,15 @@
 import type { Suggestion } from '@/core/assist/wire';
+import { parseDay } from '@/core/days';
 import type { ItemEntry } from '@/core/itemEntry';
 import type { AttachmentFile, Day, DeviceLocale, Group, InvoiceFacts } from '@/core/model';
 import { moneyFor, toMinor, type Money } from '@/core/money';
 import { isSameName } from '@/core/text';
 import { assistantCopy } from '@/i18n/assistant';
 import { itemCopy } from '@/i18n/items';
+import { tileColorAt } from '@/ui/theme/palettes';
 
 import type { AppContext } from '../context';
-import { saveGroup } from '../groups';
+import { saveGroup, type GroupInput } from '../groups';
 
 /** One field of a suggestion, beside what the item has now. */
 export interface Proposal {
@@ -17,7 +19,7 @@ export interface Proposal {
   remark?: string;
   /** Null where it can only be shown. */
   change: Partial<ItemEntry> | null;
-  newCategory?: string;
+  newCategory?: GroupInput;
 }
 
 export interface Situation {
@@ -67,9 +69,9 @@ function proposeCategory(name: string, { entry, categories }: Situation): Propos
   const current = categories.find(({ id }) => id === entry.categoryId)?.name ?? '';
   const known = categories.find((category) => isSameName(category.name, name));
   const shown = { label: fields.category, current, suggested: known?.name ?? name };
-  return known
-    ? { ...shown, change: { categoryId: known.id } }
-    : { ...shown, remark: review.newCategory, change: {}, newCategory: name };
+  if (known) return { ...shown, change: { categoryId: known.id } };
+  const newCategory = { name, color: tileColorAt(categories.length) };
+  return { ...shown, remark: review.newCategory, change: {}, newCategory };
 }
 
 function proposeNotes(description: string, { entry }: Situation): Proposal {
@@ -86,12 +88,13 @@ function proposeInvoice(facts: InvoiceFacts, situation: Situation): (Proposal | 
       .filter(Boolean)
       .join(' · ');
   const { date, price, currency, seller } = facts;
+  const bought = parseDay(entry.purchaseDate);
   const purchase = price !== null && proposeAmount('purchasePrice', price, currency, situation);
   const source = { valueSource: 'invoice', valueNote: seller } as const;
   return [
     date !== null && {
       label: fields.purchaseDate,
-      current: entry.purchaseDate && formatDay(entry.purchaseDate),
+      current: bought.ok ? formatDay(bought.value) : entry.purchaseDate,
       suggested: formatDay(date),
       change: { purchaseDate: date },
     },
@@ -140,7 +143,8 @@ export function proposalsFor(suggestion: Suggestion, situation: Situation): Prop
 /** Gives the change for the editor. A new category is created only now. */
 export async function acceptProposal(
   context: AppContext,
-  { change, newCategory: name }: Proposal,
+  { change, newCategory }: Proposal,
 ): Promise<Partial<ItemEntry>> {
-  return name ? { categoryId: await saveGroup(context, 'category', { name }) } : (change ?? {});
+  if (!newCategory) return change ?? {};
+  return { categoryId: await saveGroup(context, 'category', newCategory) };
 }

@@ -12,7 +12,7 @@ export function assistantTools(context: AppContext) {
         const canvas = new OffscreenCanvas(3000, 1500);
         canvas.getContext('2d')?.fillRect(0, 0, 1500, 1500);
         const uri = URL.createObjectURL(await canvas.convertToBlob());
-        const photos = [await storePhoto(context, hold, uri)];
+        const photos = [await storePhoto(context, hold, await hold.adopt('temporary', 'png', uri))];
         const attachments = await Promise.all(
           invoiceNames.map(async (name) => {
             const file = await hold.create('stored', 'pdf');

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { addItem } from '@/actions/items';
 import type { Suggestion } from '@/core/assist/wire';
+import { dayFormatter } from '@/core/days';
 import { BLANK_ITEM } from '@/core/item';
 import { parseEntry, toEntry, type ItemEntry } from '@/core/itemEntry';
 import { moneyFor } from '@/core/money';
@@ -23,7 +24,7 @@ const invoice = {
 function situationWith(fields: Partial<ItemEntry> = {}, currency = 'USD', locale = LOCALES.us) {
   const rules = { money: moneyFor(currency, locale), locale, properties: [] };
   const entry = { ...toEntry(BLANK_ITEM, rules), name: 'Lamp', attachments: [invoice], ...fields };
-  return { ...rules, entry, invoice, categories: [], formatDay: String };
+  return { ...rules, entry, invoice, categories: [], formatDay: dayFormatter(locale.tag) };
 }
 
 async function acceptAllAndSave(suggestion: Suggestion) {
@@ -83,6 +84,12 @@ it.each([
     });
   },
 );
+
+it('copes with a purchase date that is still being typed', () => {
+  const facts = { date: '2026-05-04', price: null, currency: null, seller: null };
+  const [date] = proposalsFor({ task: 'invoice', ...facts }, situationWith({ purchaseDate: '?' }));
+  expect(date).toMatchObject({ current: '?', suggested: 'May 4, 2026' });
+});
 
 it('shows an estimate in another currency as such', () => {
   const estimate = { task: 'value', value: 500, currency: 'JPY', sourceNote: 'Used' } as const;
