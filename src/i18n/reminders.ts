@@ -1,7 +1,10 @@
 import type { DeadlineKind } from '@/core/model';
-import type { ReminderProblem } from '@/core/reminders/input';
+import type { QuickChoice, ReminderProblem } from '@/core/reminders/input';
+import type { Lead, LeadUnit, Repeat, Series, Source } from '@/core/reminders/model';
+import type { Section } from '@/core/reminders/sections';
+import { REPEAT_UNITS } from '@/core/reminders/series';
 
-import { count } from './common';
+import { count, counted } from './common';
 import { describeProblem } from './problems';
 
 const DEADLINE_ENDS: Record<DeadlineKind, string> = {
@@ -10,8 +13,93 @@ const DEADLINE_ENDS: Record<DeadlineKind, string> = {
   contract: 'Contract ends',
 };
 
+const DEADLINE_ENDED: Record<DeadlineKind, string> = {
+  warranty: 'Warranty ended',
+  expiry: 'Expired',
+  contract: 'Contract ended',
+};
+const BEFORE: Record<DeadlineKind, string> = {
+  warranty: 'the warranty ends',
+  expiry: 'it expires',
+  contract: 'the contract ends',
+};
+const REPEATS: Record<Repeat, string> = {
+  none: 'None',
+  daily: 'Daily',
+  weekly: 'Weekly',
+  monthly: 'Monthly',
+  yearly: 'Yearly',
+};
+const UNITS = { days: 'day', weeks: 'week', months: 'month', years: 'year' };
+
+function describeRepeat({ repeat, every, fromCompletion }: Series): string | null {
+  if (repeat === 'none') return null;
+  const step = counted(every, UNITS[REPEAT_UNITS[repeat]]);
+  if (fromCompletion) return `${step} after it is done`;
+  return every === 1 ? REPEATS[repeat] : `Every ${step}`;
+}
+
 export const reminderCopy = {
-  deadline: (kind: DeadlineKind, day: string): string => `${DEADLINE_ENDS[kind]} ${day}`,
+  title: 'Reminders',
+  one: 'Reminder',
+  add: 'New reminder',
+  addToItem: 'Add reminder',
+  locked: (label: string): string => `${label}, locked: needs Premium`,
+  find: 'Find a reminder',
+  kind: 'Kind',
+  allKinds: 'All',
+  kinds: {
+    custom: 'My own',
+    warranty: 'Warranty',
+    expiry: 'Expiry',
+    contract: 'Contract',
+  } satisfies Record<Source, string>,
+  sections: {
+    overdue: 'Overdue',
+    today: 'Today',
+    week: 'Next 7 days',
+    later: 'Later',
+    done: 'Done',
+  } satisfies Record<Section, string>,
+  showMore: 'Show more',
+  showMoreOf: (section: string): string => `Show more of ${section}`,
+  empty: {
+    title: 'Nothing to remember yet',
+    body: 'Give an item a warranty end, an expiry date or a contract end, and it appears here.',
+  },
+  noMatch: {
+    title: 'No reminder matches',
+    body: 'Try fewer words, or another kind.',
+    action: 'Show all',
+  },
+  repeat: describeRepeat,
+  until: (day: string): string => `until ${day}`,
+  lead: ({ kind, amount, unit }: Lead): string =>
+    amount === 0
+      ? `The day ${BEFORE[kind]}`
+      : `${counted(amount, UNITS[unit])} before ${BEFORE[kind]}`,
+  alerts: (days: readonly string[]): string => `Alerts ${days.join(' and ')}`,
+  snoozedUntil: (when: string): string => `Snoozed until ${when}`,
+  missed: (times: number, since: string): string => `Missed ${count(times)} times since ${since}`,
+  lastDone: (day: string): string => `Last done ${day}`,
+  history: 'Done on',
+  armed: (when: string): string => `A notification is set for ${when}.`,
+  markDone: (title: string): string => `Done: ${title}`,
+  optionsFor: (title: string): string => `Options for ${title}`,
+  reopen: 'Mark as not done',
+  skip: 'Skip this one',
+  openItem: 'Open item',
+  undo: 'Undo',
+  outcomes: { done: 'Done.', skipped: 'Skipped.', reopened: 'Marked as not done.' },
+  next: (when: string): string => `Next: ${when}`,
+  deleteTitle: (title: string): string => `Delete “${title}”?`,
+  deleteMessage: 'Its repeats, history and notifications go with it.',
+  deleted: 'Reminder deleted.',
+  goneTitle: 'Nothing here',
+  showAll: 'Show reminders',
+  stale: 'That notification was out of date, so nothing has changed.',
+  deadline: (kind: DeadlineKind, day: string, isPast = false): string =>
+    `${(isPast ? DEADLINE_ENDED : DEADLINE_ENDS)[kind]} ${day}`,
   gone: 'This reminder has been deleted.',
   itemGone: 'This item has been deleted. Choose another, or none.',
   changed: 'This reminder has changed in the meantime, so it was left as it is.',
@@ -20,9 +108,51 @@ export const reminderCopy = {
   tooMany: (limit: number): string =>
     `There are already ${count(limit)} open reminders. Complete or delete some first.`,
   snooze: {
+    title: 'Snooze',
+    fromNow: { hour: 'An hour', day: 'Tomorrow', week: 'A week' },
+    fromDue: { hour: 'An hour later', day: 'A day later', week: 'A week later' },
+    choose: 'Choose a time',
+    confirm: 'Snooze until then',
     past: 'Choose a date and time that are still ahead.',
     beforeDue: 'A snooze ends after the reminder is due. To bring it forward, edit it.',
   },
+};
+
+export const reminderFormCopy = {
+  editTitle: 'Edit reminder',
+  title: 'Title',
+  titleExample: 'Descale the coffee machine',
+  date: 'Date',
+  time: 'Time',
+  item: 'Item',
+  findItem: 'Find an item',
+  noItems: 'No item matches.',
+  guessed: 'Nothing matches exactly. These come close.',
+  moreItems: 'There are more. Type to narrow the list.',
+  quick: {
+    hour: 'In an hour',
+    tomorrow: 'Tomorrow morning',
+    week: 'In a week',
+    month: 'In a month',
+    halfYear: 'In 6 months',
+    year: 'In a year',
+  } satisfies Record<QuickChoice, string>,
+  when: 'When',
+  onADay: 'On a day',
+  before: (kind: DeadlineKind): string => `Before ${BEFORE[kind]}`,
+  leadAmount: 'How long before',
+  leadHint: (deadline: string): string => `${deadline}. The reminder moves if that date does.`,
+  leadUnit: 'Unit',
+  leadUnits: { days: 'Days', weeks: 'Weeks', months: 'Months' } satisfies Record<LeadUnit, string>,
+  repeat: 'Repeat',
+  repeats: REPEATS,
+  every: (repeat: keyof typeof REPEAT_UNITS): string => `Every … ${REPEAT_UNITS[repeat]}`,
+  endsOn: 'Ends on (optional)',
+  fromCompletion: 'Count from when I complete it',
+  fromCompletionHint: 'The next one is counted from the day you mark this one done.',
+  preview: 'Coming up',
+  previewIfOnTime: 'Coming up, if each is done on its day',
+  saved: 'Reminder saved.',
 };
 
 const PROBLEMS: Record<Extract<ReminderProblem, string>, string> = {
@@ -63,10 +193,43 @@ export const noticeCopy = {
 
 export const deliveryCopy = {
   off: {
-    needsPremium: { title: 'Notifications are part of Premium' },
-    askable: { title: 'Notifications are not on yet' },
-    denied: { title: 'Notifications are turned off' },
-    unsupported: { title: 'This browser can’t show notifications' },
-    unknown: { title: 'Notifications could not be set' },
+    needsPremium:
+      'Deadlines are listed here for free. Notifications and your own reminders are part of Premium.',
+    askable:
+      'Allow notifications, so that a deadline or reminder reaches you without your looking here.',
+    denied: 'Notifications are turned off, so reminders appear only in the app’s lists.',
+    unsupported:
+      'This browser can’t show notifications, so reminders appear only in the app’s lists.',
+    unknown: 'Notifications could not be set. The app keeps trying while it is open.',
   },
+  lapsed:
+    'Notifications have stopped because Premium is not active. Your reminders stay, and notify you again once it is.',
+  seePremium: 'See Premium',
+  allow: 'Allow notifications',
+  askTitle: 'Get this as a notification?',
+  notNow: 'Not now',
+  openSettings: 'Open settings',
+  browserSettings: 'Allow notifications in the site settings, beside your browser’s address bar.',
+  nothingToSend: 'Notifications are on. None is waiting.',
+  setThrough: (day: string): string => `Notifications are set through ${day}.`,
+  setUntil: (when: string): string => `Notifications are set only until ${when}.`,
+  laterOnes: 'Later ones are set whenever you open the app.',
+  someFailed: 'The system refused a change to them. The app keeps trying while it is open.',
+  onlyWhileOpen: 'In a browser they arrive only while the app is open.',
+  sendTest: 'Send a test notification',
+  testSent: 'Sent. It should arrive in a moment.',
+  androidLimits: 'Android may delay or stop them',
+  pages: {
+    exactAlarms: {
+      title: 'Allow alarms and reminders',
+      subtitle: 'Without this, Android may deliver a notification an hour or more late.',
+    },
+    unusedApps: {
+      title: 'Keep the app active when unused',
+      subtitle:
+        'Android cancels the notifications of an app that goes unopened for a few months. Turn off “Pause app activity if unused”.',
+    },
+  },
+  alertTime: 'Time of deadline alerts',
+  alertTimeHint: '30 days and 1 day before each warranty end, expiry date and contract end.',
 };

@@ -20,7 +20,7 @@ export async function openSystemPage(context: AppContext, page: SystemPage): Pro
 
 export async function sendTestNotification(context: AppContext): Promise<void> {
   const { access } = await syncNotifications(context);
-  if (access !== 'granted') throw new Refusal(deliveryCopy.off[access].title);
+  if (access !== 'granted') throw new Refusal(deliveryCopy.off[access]);
   const at = context.clock.now();
   const moment = localTimeAt(at);
   await context.notifier.schedule({ id: TEST_ID, at, moment, ...noticeCopy.test, subject: null });

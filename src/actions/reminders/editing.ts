@@ -26,7 +26,7 @@ async function requireCustom(sql: Reader, id: string): Promise<NamedReminder> {
   return reminder;
 }
 
-export async function requirePremium({ clock }: AppContext, sql: Reader): Promise<void> {
+async function requirePremium({ clock }: AppContext, sql: Reader): Promise<void> {
   if (!(await hasPremium(sql, clock.now()))) throw new PremiumNeeded(reminderCopy.needsPremium);
 }
 
@@ -46,13 +46,14 @@ export function saveReminder(
     if (input.itemId !== null && !item) throw new Refusal(reminderCopy.itemGone, 'itemId');
 
     const scope = { now: context.clock.now(), marks: context.locale, item, before };
-    const { value, problems } = readReminderInput(input, scope);
-    if (!value) {
+    const { title, timing, problems } = readReminderInput(input, scope);
+    if (!title || !timing) {
       const [[field, problem] = []] = Object.entries(problems);
       throw new Refusal(describeReminderProblem(problem) ?? '', field);
     }
     const reminder: NamedReminder = {
-      ...value,
+      ...timing,
+      title,
       id: id ?? context.newId(),
       source: 'custom',
       itemId: input.itemId,

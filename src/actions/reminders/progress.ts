@@ -57,9 +57,10 @@ export function snoozeReminder(
   until: LocalTime,
 ): Promise<Change> {
   return advance(context, shown, (reminder, occurrence, now) => {
-    if (!isLocalTime(until) || instantOf(until) <= now) throw new Refusal(reminderCopy.snooze.past);
+    if (!isLocalTime(until) || instantOf(until) <= now)
+      throw new Refusal(reminderCopy.snooze.past, 'until');
     if (reminder.source === 'custom' && until <= occurrence) {
-      throw new Refusal(reminderCopy.snooze.beforeDue);
+      throw new Refusal(reminderCopy.snooze.beforeDue, 'until');
     }
     return snooze(reminder, occurrence, until);
   });

@@ -5,7 +5,8 @@ import type { LocalTime } from './model';
 
 export interface TimeFormats {
   day: (day: Day) => string;
-  clock: (time: LocalTime) => string;
+  /** Without the year. */
+  shortDay: (time: LocalTime) => string;
   dayAndClock: (time: LocalTime) => string;
 }
 
@@ -15,15 +16,17 @@ const byLocale = new Map<string, TimeFormats>();
 export function timeFormats(localeTag: string): TimeFormats {
   const known = byLocale.get(localeTag);
   if (known) return known;
+  const formatter = (options: Intl.DateTimeFormatOptions): ((time: LocalTime) => string) => {
+    const format = new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
+    return (time) => format.format(toWall(time));
+  };
   const day = dayFormatter(localeTag);
-  const clockFormat = new Intl.DateTimeFormat(localeTag, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'UTC',
-  });
-  const clock = (time: LocalTime): string => clockFormat.format(toWall(time));
-  const dayAndClock = (time: LocalTime): string => `${day(dayOf(time))}, ${clock(time)}`;
-  const formats = { day, clock, dayAndClock };
+  const clock = formatter({ hour: 'numeric', minute: '2-digit' });
+  const formats: TimeFormats = {
+    day,
+    shortDay: formatter({ month: 'short', day: 'numeric' }),
+    dayAndClock: (time) => `${day(dayOf(time))}, ${clock(time)}`,
+  };
   byLocale.set(localeTag, formats);
   return formats;
 }

@@ -4,16 +4,18 @@ import { parseWholeNumber, type NumberMarks } from '../numbers';
 import { optional, type Parsed, type Problem } from '../parsed';
 import { parseLine } from '../text';
 import { timeBefore } from './deadlines';
-import { clockOf, dayOf, isLocalTime, onDay } from './localTime';
+import { clockOf, dayOf, isClock, onDay, shift } from './localTime';
 import {
   ONE_OFF,
   REMINDER_LIMITS,
   type Lead,
   type LeadUnit,
+  type LocalTime,
   type Reminder,
   type Repeat,
   type Series,
 } from './model';
+import { anHourAfter } from './progress';
 import { upcoming } from './series';
 
 /** The reminder form, as typed. */
@@ -46,7 +48,7 @@ export interface InputScope {
   before: Reminder | null;
 }
 
-export const MORNING = '09:00';
+const MORNING = '09:00';
 
 export function blankReminderInput(now: number): ReminderInput {
   return {
@@ -61,6 +63,20 @@ export function blankReminderInput(now: number): ReminderInput {
     leadKind: null,
     leadAmount: '1',
     leadUnit: 'months',
+  };
+}
+
+export type QuickChoice = 'hour' | 'tomorrow' | 'week' | 'month' | 'halfYear' | 'year';
+
+export function quickTimes(now: number): Record<QuickChoice, LocalTime> {
+  const thisMorning = onDay(dayAt(now), MORNING);
+  return {
+    hour: anHourAfter(now),
+    tomorrow: shift(thisMorning, 1, 'days'),
+    week: shift(thisMorning, 1, 'weeks'),
+    month: shift(thisMorning, 1, 'months'),
+    halfYear: shift(thisMorning, 6, 'months'),
+    year: shift(thisMorning, 1, 'years'),
   };
 }
 
@@ -91,7 +107,7 @@ function anchorDay(day: Day, rule: Omit<Series, 'anchor'>, before: Reminder | nu
 /** Chooses the first open occurrence of a series that is to begin at `start`. */
 function begin(
   series: Series & Pick<Reminder, 'lead'>,
-  start: string,
+  start: LocalTime,
   { now, before }: InputScope,
 ): Timing | 'past' | 'endsTooSoon' {
   if (series.endsOn !== null && series.endsOn < dayOf(start)) return 'endsTooSoon';
@@ -110,8 +126,7 @@ function begin(
   return { ...series, anchor, dueAt, done: false, snoozedUntil: null };
 }
 
-/** Everything of the form but its title, which the preview does without. */
-export function readTiming(
+function readTiming(
   input: ReminderInput,
   scope: InputScope,
 ): { timing: Timing | null; problems: ReminderProblems } {
@@ -129,7 +144,7 @@ export function readTiming(
     );
 
   const { clock, repeat, leadKind } = input;
-  if (!isLocalTime(onDay('2000-01-01', clock))) problems.clock = 'notATime';
+  if (!isClock(clock)) problems.clock = 'notATime';
   const lead: Lead | null = leadKind && {
     kind: leadKind,
     amount: amount('leadAmount', 0),
@@ -159,12 +174,13 @@ export function readTiming(
   return { timing: null, problems: { [timing === 'past' ? pastField : 'endsOn']: timing } };
 }
 
+/** `timing` is given even while the title is missing, for the form's preview. */
 export function readReminderInput(
   input: ReminderInput,
   scope: InputScope,
-): { value: (Timing & { title: string }) | null; problems: ReminderProblems } {
+): { title: string | null; timing: Timing | null; problems: ReminderProblems } {
   const title = parseLine(input.title, REMINDER_LIMITS.titleLength);
   const { timing, problems } = readTiming(input, scope);
-  if (!title.ok) return { value: null, problems: { title: title.problem, ...problems } };
-  return { value: timing && { ...timing, title: title.value }, problems };
+  if (title.ok) return { title: title.value, timing, problems };
+  return { title: null, timing, problems: { title: title.problem, ...problems } };
 }

@@ -24,6 +24,8 @@ export function isLocalTime(text: string): boolean {
   return !Number.isNaN(wall) && fromWall(wall) === text;
 }
 
+export const isClock = (text: string): boolean => isLocalTime(onDay('2000-01-01', text));
+
 export function offsetAt(instant: number): number {
   return -new Date(instant).getTimezoneOffset() * MINUTE;
 }

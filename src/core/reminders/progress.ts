@@ -10,7 +10,7 @@ import {
   shift,
   toWall,
 } from './localTime';
-import { REMINDER_LIMITS, type LocalTime, type Reminder } from './model';
+import { REMINDER_LIMITS, type LocalTime, type Reminder, type Series } from './model';
 import { isOccurrence, occurrenceAfter, passedSince, REPEAT_UNITS, upcoming } from './series';
 
 /** Where a reminder stands in the list. A snooze hides neither a deadline nor a later repeat. */
@@ -64,6 +64,16 @@ export function skip(reminder: Reminder, occurrence: LocalTime, now: number): Re
     1,
   );
   return moveOn(reminder, next);
+}
+
+/** What is to come. A series counted from completion is shown as if each were done on time. */
+export function nextTimes(
+  timing: Series & Pick<Reminder, 'dueAt'>,
+  now: number,
+  count: number,
+): LocalTime[] {
+  const after = Math.max(now, instantOf(timing.dueAt) - 1);
+  return upcoming({ ...timing, fromCompletion: false }, after, count);
 }
 
 export function snooze(reminder: Reminder, occurrence: LocalTime, until: LocalTime): Reminder {

@@ -1,5 +1,39 @@
-import type { Item } from '@/core/model';
+import { useState, type ReactElement } from 'react';
 
-export function ItemReminders(_props: { item: Item }): null {
-  return null;
+import type { Item } from '@/core/model';
+import type { NamedReminder } from '@/core/reminders/model';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { reminderCopy } from '@/i18n/reminders';
+import { listItemReminders } from '@/repositories/reminders/listing';
+import { Section } from '@/ui/layout';
+import { ReadFailure } from '@/ui/Loaded';
+
+import { AddReminderButton } from './AddReminderButton';
+import { DeliveryWarning } from './DeliveryStatus';
+import { useLocalTime } from './hooks';
+import { ReminderSheet } from './ReminderPanel';
+import { ReminderRow } from './ReminderRow';
+
+export function ItemReminders({ item: { id } }: { item: Item }): ReactElement {
+  const now = useLocalTime();
+  const [chosen, setChosen] = useState<NamedReminder | null>(null);
+  const read = useLiveRead(['itemReminders', id], (sql) => listItemReminders(sql, id));
+  const reminders = read.data ?? [];
+  return (
+    <Section title={reminderCopy.title}>
+      {read.error && <ReadFailure error={read.error} refetch={read.refetch} />}
+      {reminders.some(({ done }) => !done) && <DeliveryWarning />}
+      {reminders.map((reminder) => (
+        <ReminderRow
+          key={reminder.id}
+          besideItem
+          reminder={reminder}
+          now={now}
+          onOptions={setChosen}
+        />
+      ))}
+      <AddReminderButton itemId={id} />
+      {chosen && <ReminderSheet besideItem reminder={chosen} onClose={() => setChosen(null)} />}
+    </Section>
+  );
 }

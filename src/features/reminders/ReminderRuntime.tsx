@@ -1,3 +1,55 @@
+import { useEffect } from 'react';
+
+import type { AppContext } from '@/actions/context';
+import { answerNotification } from '@/actions/reminders/progress';
+import { keepNotificationsInSync, syncNotifications } from '@/actions/reminders/syncing';
+import { MINUTE, offsetAt } from '@/core/reminders/localTime';
+import type { Answer } from '@/core/reminders/notice';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { useClock } from '@/hooks/useClock';
+import { useOnForeground } from '@/hooks/useOnForeground';
+import { reminderCopy } from '@/i18n/reminders';
+import { showError, showToast } from '@/ui/toast';
+
+import { openItem } from '../items/links';
+import { announceChange } from './announce';
+import { useNotificationStatus } from './hooks';
+import { openReminder, openReminderTab } from './links';
+
+async function respond(app: AppContext, answer: Answer): Promise<void> {
+  const { reminder, change } = await answerNotification(app, answer);
+  if (change) {
+    announceChange(app, answer.action === 'done' ? 'done' : 'snoozed', change);
+  } else if (!reminder) {
+    openReminderTab();
+    if (answer.notice.subject) showToast(reminderCopy.gone);
+  } else if (answer.action !== 'open') {
+    showToast(reminderCopy.stale);
+  } else if (reminder.source !== 'custom' && reminder.itemId) {
+    openItem(reminder.itemId);
+  } else {
+    openReminder(reminder.id);
+  }
+}
+
+/** Keeps notifications armed while the app is open, and takes the answers to them. */
 export function ReminderRuntime(): null {
+  const app = useApp();
+  const { premium } = useBasics();
+  const hasFailed = useNotificationStatus()?.failed;
+  const zoneOffset = useClock(offsetAt);
+  const retryMinute = useClock((now) => (hasFailed ? Math.floor(now / MINUTE) : 0));
+
+  useEffect(() => keepNotificationsInSync(app), [app]);
+  useEffect(() => void syncNotifications(app), [app, premium, zoneOffset, retryMinute]);
+  useOnForeground(() => void syncNotifications(app));
+  useEffect(
+    () =>
+      app.notifier.listen({
+        onAnswer: (answer) => void respond(app, answer).catch(showError),
+        onChange: () => void syncNotifications(app),
+      }),
+    [app],
+  );
   return null;
 }

@@ -1,3 +1,9 @@
+import { useBasics } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { countDue } from '@/repositories/reminders/listing';
+
 export function useDueCount(): number {
-  return 0;
+  const { today } = useBasics().scope;
+  const options = { background: true, keepPrevious: true };
+  return useLiveRead(['dueReminders', today], (sql) => countDue(sql, today), options).data ?? 0;
 }

@@ -4,13 +4,11 @@ import { dayOf } from '@/core/reminders/localTime';
 import type { LocalTime, NamedReminder } from '@/core/reminders/model';
 import type { Reader } from '@/db/types';
 
-import { selectReminders } from './rows';
+import { selectReminders, SELF_TIMED } from './rows';
 
-// These repeat the conditions of the partial indexes word for word, or SQLite cannot use them.
+// SQLite uses a partial index only where its condition is repeated word for word.
 const OPEN_DEADLINES = `reminders INDEXED BY reminders_open_deadlines
   WHERE done = 0 AND source <> 'custom'`;
-const SELF_TIMED = `INDEXED BY reminders_self_timed
-  WHERE done = 0 AND (source = 'custom' OR snoozedUntil IS NOT NULL)`;
 
 /** Open custom reminders and snoozed deadlines. */
 export function readSelfTimed(sql: Reader): Promise<NamedReminder[]> {

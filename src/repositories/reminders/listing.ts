@@ -1,6 +1,7 @@
 import type { Day } from '@/core/model';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
-import type { NamedReminder, Source } from '@/core/reminders/model';
+import type { LocalTime, NamedReminder, Source } from '@/core/reminders/model';
+import { SECTIONS, spanOf, type Section } from '@/core/reminders/sections';
 import { fragment, joinFragments } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
@@ -13,44 +14,59 @@ export interface ReminderFilter {
 }
 
 export const ALL_REMINDERS: ReminderFilter = { source: null, text: '' };
-export const REMINDER_PAGE = 30;
 const MOST_WORDS = 20;
 
-function conditionOf({ source, text }: ReminderFilter, done: boolean): Fragment {
-  const words = comparableText(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
-  return joinFragments(
-    [
-      fragment`done = ${Number(done)}`,
-      ...(source ? [fragment`source = ${source}`] : []),
-      ...words.map((word) => fragment`instr(textKey, ${word})`),
-    ],
-    ' AND ',
-  );
+export interface SectionRows {
+  section: Section;
+  rows: NamedReminder[];
+  hasMore: boolean;
 }
 
-/** Open reminders from the earliest, or done ones from the latest. */
-export function listReminders(
+function narrowing({ source, text }: ReminderFilter): Fragment[] {
+  const words = comparableText(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
+  return [
+    ...(source ? [fragment`source = ${source}`] : []),
+    ...words.map((word) => fragment`instr(textKey, ${word})`),
+  ];
+}
+
+function placeOf(section: Section, now: LocalTime): Fragment {
+  if (section === 'done') return fragment`done = 1`;
+  const [after, until] = spanOf(section, now);
+  return fragment`done = 0 AND shownAt > ${after} AND shownAt <= ${until}`;
+}
+
+/** The first rows of each section that has any, so that a long one cannot bury the next. */
+export async function listSections(
   sql: Reader,
   filter: ReminderFilter,
-  done: boolean,
-  limit = REMINDER_PAGE,
-): Promise<NamedReminder[]> {
-  const where = conditionOf(filter, done);
-  return selectReminders(sql, `WHERE ${where.sql} ORDER BY shownAt ${done ? 'DESC' : ''} LIMIT ?`, [
-    ...where.params,
-    limit,
-  ]);
+  now: LocalTime,
+  limits: Record<Section, number>,
+): Promise<SectionRows[]> {
+  const sections: SectionRows[] = [];
+  for (const section of SECTIONS) {
+    const where = joinFragments([placeOf(section, now), ...narrowing(filter)], ' AND ');
+    const limit = limits[section];
+    const rows = await selectReminders(
+      sql,
+      `WHERE ${where.sql} ORDER BY shownAt ${section === 'done' ? 'DESC' : 'ASC'} LIMIT ?`,
+      [...where.params, limit + 1],
+    );
+    if (rows.length === 0) continue;
+    sections.push({ section, rows: rows.slice(0, limit), hasMore: rows.length > limit });
+  }
+  return sections;
 }
 
 export function listItemReminders(sql: Reader, itemId: string): Promise<NamedReminder[]> {
   return selectReminders(sql, 'WHERE r.itemId = ? ORDER BY +done, shownAt', [itemId]);
 }
 
-/** Overdue and today's reminders, counted no further than a badge can show. */
-export async function countDue(sql: Reader, today: Day, most: number): Promise<number> {
+/** Overdue and today's reminders. */
+export async function countDue(sql: Reader, today: Day): Promise<number> {
   const row = await sql.first<{ count: number }>(
-    'SELECT count(*) AS count FROM (SELECT 1 FROM reminders WHERE done = 0 AND shownAt <= ? LIMIT ?)',
-    [deadlineDueAt(today), most],
+    'SELECT count(*) AS count FROM reminders WHERE done = 0 AND shownAt <= ?',
+    [deadlineDueAt(today)],
   );
   return row?.count ?? 0;
 }

@@ -22,6 +22,10 @@ const COLUMNS = [
   'history',
 ] as const satisfies (keyof Reminder)[];
 
+/** Open custom reminders and snoozed deadlines, in the words of the index that holds them. */
+export const SELF_TIMED = `INDEXED BY reminders_self_timed
+  WHERE done = 0 AND (source = 'custom' OR snoozedUntil IS NOT NULL)`;
+
 type Row = Omit<NamedReminder, 'done' | 'fromCompletion' | 'lead' | 'history'> & {
   done: number;
   fromCompletion: number;
@@ -82,7 +86,7 @@ export async function deleteReminderRows(sql: Writer, ids: readonly string[]): P
 
 export async function countOpenCustom(sql: Reader): Promise<number> {
   const row = await sql.first<{ count: number }>(
-    "SELECT count(*) AS count FROM reminders WHERE done = 0 AND source = 'custom'",
+    `SELECT count(*) AS count FROM reminders ${SELF_TIMED} AND source = 'custom'`,
   );
   return row?.count ?? 0;
 }

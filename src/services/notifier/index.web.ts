@@ -20,6 +20,8 @@ export function createNotifier(): Notifier {
   const listeners = new Set<NotifierListener>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
+  const tellOfChange = (): void => listeners.forEach(({ onChange }) => onChange());
+
   function show(notice: Notice): void {
     const shown = new Notification(notice.title, { body: notice.body });
     shown.onclick = () => {
@@ -27,7 +29,7 @@ export function createNotifier(): Notifier {
       shown.close();
       listeners.forEach(({ onAnswer }) => onAnswer({ action: 'open', notice }));
     };
-    listeners.forEach(({ onChange }) => onChange());
+    tellOfChange();
   }
 
   function waitForNext(): void {
@@ -42,6 +44,12 @@ export function createNotifier(): Notifier {
     due.forEach(({ id }) => waiting.delete(id));
     waitForNext();
     due.forEach(show);
+  }
+
+  if (isSupported()) {
+    void navigator.permissions.query({ name: 'notifications' }).then((status) => {
+      status.addEventListener('change', tellOfChange);
+    });
   }
 
   return {

@@ -80,7 +80,10 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
     forceStop(): void {
       system.endProcess();
       if (phone === 'ios') return;
-      for (const alarm of alarms.values()) if (alarm.state === 'set') alarm.state = 'forgotten';
+      for (const alarm of alarms.values()) {
+        if (alarm.state === 'set')
+          Object.assign(alarm, { state: 'forgotten', firesAt: alarm.date });
+      }
     },
     hibernate(): void {
       system.forceStop();
@@ -166,7 +169,12 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
     },
     async cancelScheduledNotificationAsync(id: string) {
       await suffer();
+      const alarm = alarms.get(id);
       alarms.delete(id);
+      if (alarm?.state !== 'forgotten' || system.grant !== 'unasked') return;
+      // Hibernation took the permission too, so one that a journey jumped over cannot be sent.
+      const dropped = deliveryOf(alarm.request, clock.now());
+      if (new Date(dropped.notice.moment).getTime() <= clock.now()) system.lost.push(dropped);
     },
     getAllScheduledNotificationsAsync: async () =>
       [...alarms.values()].map(({ request }) => ({ ...request, trigger: null })),

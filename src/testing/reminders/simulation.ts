@@ -5,7 +5,7 @@ import { syncNotifications } from '@/actions/reminders/syncing';
 import { DAY, HOUR, MINUTE } from '@/core/reminders/localTime';
 import type { Answer } from '@/core/reminders/notice';
 import { hasPremium } from '@/repositories/entitlement';
-import { ALL_REMINDERS, listReminders } from '@/repositories/reminders/listing';
+import { selectReminders } from '@/repositories/reminders/rows';
 import { readSettings } from '@/repositories/settings';
 
 import { seededRandom, type Random } from '../random';
@@ -66,7 +66,7 @@ function readWishes({ app, system }: TestPhone): Promise<Wishes & { isPremium: b
     return {
       isPremium,
       isNotified: isPremium && system.grant === 'granted',
-      open: await listReminders(sql, ALL_REMINDERS, false, -1),
+      open: await selectReminders(sql, 'WHERE done = 0 ORDER BY r.rowid'),
       alertTime: (await readSettings(sql)).alertTime,
     };
   });

@@ -1,0 +1,6 @@
+// Screens run over the real phone driver; `require('expo-notifications').system` is the phone.
+jest.mock('expo-notifications', () => {
+  const { createExpoDouble } = require('../../reminders/expoDouble');
+  const { api, system } = createExpoDouble(require('react-native').Platform.OS, Date);
+  return { ...api, system };
+});

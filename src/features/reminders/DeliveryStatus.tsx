@@ -1,0 +1,141 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { AppContext } from '@/actions/context';
+import {
+  allowNotifications,
+  openSystemPage,
+  sendTestNotification,
+} from '@/actions/reminders/delivery';
+import type { NotificationStatus } from '@/actions/reminders/pass';
+import { syncNotifications } from '@/actions/reminders/syncing';
+import type { Day } from '@/core/model';
+import type { TimeFormats } from '@/core/reminders/formats';
+import { dayOf, shift } from '@/core/reminders/localTime';
+import { useAction } from '@/hooks/useAction';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { commonCopy } from '@/i18n/common';
+import { deliveryCopy as copy } from '@/i18n/reminders';
+import { countOpenCustom } from '@/repositories/reminders/rows';
+import { AppText } from '@/ui/AppText';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { Disclosure } from '@/ui/Disclosure';
+import { Column, Inline } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { space } from '@/ui/theme';
+import { showToast } from '@/ui/toast';
+
+import { useNotificationStatus, useTimeFormats } from './hooks';
+
+const ANDROID_PAGES = ['exactAlarms', 'unusedApps'] as const;
+
+async function openNotificationSettings(app: AppContext): Promise<void> {
+  if (app.notifier.systemPages.notifications) await openSystemPage(app, 'notifications');
+  else showToast(copy.browserSettings);
+}
+
+const REMEDIES = {
+  askable: { label: copy.allow, job: allowNotifications },
+  denied: { label: copy.openSettings, job: openNotificationSettings },
+  unknown: { label: commonCopy.retry, job: syncNotifications },
+  unsupported: null,
+};
+
+/** Why a Premium owner would get no notification, and what to do about it. */
+export function DeliveryWarning(): ReactElement | null {
+  const app = useApp();
+  const { run } = useAction();
+  const access = useNotificationStatus()?.access;
+  if (!access || access === 'granted' || access === 'needsPremium') return null;
+  const remedy = REMEDIES[access];
+  const actions = remedy
+    ? [{ label: remedy.label, onPress: () => void run<unknown>(() => remedy.job(app)) }]
+    : [];
+  return (
+    <Banner tone={access === 'askable' ? 'accent' : 'warning'} actions={actions}>
+      {copy.off[access]}
+    </Banner>
+  );
+}
+
+function PremiumBanner(): ReactElement {
+  const { entitlement } = useBasics();
+  const own = useLiveRead(['ownReminders'], countOpenCustom).data ?? 0;
+  const hasLapsed = own > 0 || entitlement.premium;
+  return (
+    <Banner
+      tone={hasLapsed ? 'warning' : 'accent'}
+      actions={[{ label: copy.seePremium, onPress: () => router.push('/premium') }]}
+    >
+      {hasLapsed ? copy.lapsed : copy.off.needsPremium}
+    </Banner>
+  );
+}
+
+function reach(
+  { lastArmed, firstUnarmed }: NotificationStatus,
+  today: Day,
+  formats: TimeFormats,
+): string {
+  if (firstUnarmed === null) {
+    return lastArmed ? copy.setThrough(formats.day(dayOf(lastArmed))) : copy.nothingToSend;
+  }
+  const extent =
+    dayOf(firstUnarmed) > today
+      ? copy.setThrough(formats.day(dayOf(shift(firstUnarmed, -1, 'days'))))
+      : copy.setUntil(formats.dayAndClock(firstUnarmed));
+  return `${extent} ${copy.laterOnes}`;
+}
+
+function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
+  const app = useApp();
+  const { run } = useAction();
+  const [showsPages, setShowsPages] = useState(false);
+  const { onlyWhileOpen, systemPages } = app.notifier;
+  const pages = ANDROID_PAGES.filter((page) => systemPages[page]);
+  const sentences = [
+    reach(status, useBasics().scope.today, useTimeFormats()),
+    status.failed && copy.someFailed,
+    onlyWhileOpen && copy.onlyWhileOpen,
+  ];
+
+  async function sendTest(): Promise<void> {
+    await sendTestNotification(app);
+    showToast(copy.testSent);
+  }
+
+  return (
+    <Column gap="none">
+      <AppText variant="small" tone={status.failed ? 'warning' : 'muted'}>
+        {sentences.filter(Boolean).join(' ')}
+      </AppText>
+      <Inline style={styles.flush}>
+        <Button variant="plain" label={copy.sendTest} onPress={() => void run(sendTest)} />
+      </Inline>
+      {pages.length > 0 && (
+        <Disclosure title={copy.androidLimits} open={showsPages} onToggle={setShowsPages}>
+          {pages.map((page) => (
+            <ListRow
+              key={page}
+              bare
+              {...copy.pages[page]}
+              onPress={() => void run(() => openSystemPage(app, page))}
+            />
+          ))}
+        </Disclosure>
+      )}
+    </Column>
+  );
+}
+
+/** Whether notifications will arrive, and for how long. */
+export function DeliveryStatus(): ReactElement {
+  const status = useNotificationStatus();
+  if (!useBasics().premium) return <PremiumBanner />;
+  return status?.access === 'granted' ? <StatusLine status={status} /> : <DeliveryWarning />;
+}
+
+const styles = StyleSheet.create({ flush: { marginLeft: -space.sm - 1 } });

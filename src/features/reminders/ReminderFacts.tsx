@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { deadlineAlerts } from '@/core/reminders/deadlines';
+import type { TimeFormats } from '@/core/reminders/formats';
+import { dayOf } from '@/core/reminders/localTime';
+import type { LocalTime, Reminder } from '@/core/reminders/model';
+import { shownAt } from '@/core/reminders/progress';
+import { passedSince } from '@/core/reminders/series';
+import { useBasics } from '@/hooks/useApp';
+import { reminderCopy as copy } from '@/i18n/reminders';
+import { AppText } from '@/ui/AppText';
+
+import { useTimeFormats } from './hooks';
+
+interface Facts {
+  when: string;
+  notes: (string | null | false | undefined)[];
+}
+
+function customFacts(reminder: Reminder, now: LocalTime, formats: TimeFormats): Facts {
+  const { dueAt, done, endsOn, lead, history } = reminder;
+  const passed = passedSince(reminder, dueAt, done ? dueAt : now);
+  const rule = [copy.repeat(reminder), endsOn && copy.until(formats.day(endsOn))];
+  return {
+    when: formats.dayAndClock(passed.latest),
+    notes: [
+      passed.count > 1 && copy.missed(passed.count, formats.day(dayOf(dueAt))),
+      lead ? copy.lead(lead) : rule.filter(Boolean).join(', '),
+      history[0] && copy.lastDone(formats.day(dayOf(history[0]))),
+    ],
+  };
+}
+
+/** When a reminder is due, and what else there is to know about its timing. */
+export function ReminderFacts({
+  reminder,
+  now,
+}: {
+  reminder: Reminder;
+  now: LocalTime;
+}): ReactElement {
+  const { alertTime } = useBasics().settings;
+  const formats = useTimeFormats();
+  const { source, dueAt, done, snoozedUntil } = reminder;
+  const { when, notes }: Facts =
+    source === 'custom'
+      ? customFacts(reminder, now, formats)
+      : {
+          when: copy.deadline(source, formats.day(dayOf(dueAt)), dayOf(dueAt) < dayOf(now)),
+          notes: [
+            !done && copy.alerts(deadlineAlerts(dayOf(dueAt), alertTime).map(formats.shortDay)),
+          ],
+        };
+  const note = notes.filter(Boolean).join(' · ');
+  const isOverdue = !done && shownAt(reminder) <= now;
+  return (
+    <>
+      <AppText variant="smallStrong" tone={isOverdue ? 'danger' : done ? 'muted' : 'text'}>
+        {when}
+      </AppText>
+      {snoozedUntil !== null && snoozedUntil > now && (
+        <AppText variant="smallStrong" tone="warning">
+          {copy.snoozedUntil(formats.dayAndClock(snoozedUntil))}
+        </AppText>
+      )}
+      {note !== '' && (
+        <AppText variant="small" tone="muted">
+          {note}
+        </AppText>
+      )}
+    </>
+  );
+}

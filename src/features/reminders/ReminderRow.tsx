@@ -1,0 +1,94 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { completeReminder, reopenReminder } from '@/actions/reminders/progress';
+import type { LocalTime, NamedReminder } from '@/core/reminders/model';
+import { useAction } from '@/hooks/useAction';
+import { useApp } from '@/hooks/useApp';
+import { reminderCopy as copy } from '@/i18n/reminders';
+import { AppText } from '@/ui/AppText';
+import { IconButton } from '@/ui/Button';
+import { Inline, layout, useCardStyle } from '@/ui/layout';
+import { CheckMark } from '@/ui/ListRow';
+import { Pill } from '@/ui/Pill';
+import { Tappable } from '@/ui/Tappable';
+import { space } from '@/ui/theme';
+
+import { openItem } from '../items/links';
+import { announceChange } from './announce';
+import { openReminder } from './links';
+import { ReminderFacts } from './ReminderFacts';
+
+interface ReminderRowProps {
+  reminder: NamedReminder;
+  now: LocalTime;
+  onOptions: (reminder: NamedReminder) => void;
+  /** On its item's own screen, where naming and opening the item would be idle. */
+  besideItem?: boolean;
+}
+
+/** The second tap of a double tap would land on the row that moves up, or the next repeat. */
+const DOUBLE_TAP_MS = 400;
+let lastTickAt = -Infinity;
+
+function isSecondTap(): boolean {
+  const previous = lastTickAt;
+  lastTickAt = performance.now();
+  return lastTickAt - previous < DOUBLE_TAP_MS;
+}
+
+export const ReminderRow = memo(function ReminderRow({
+  reminder,
+  now,
+  onOptions,
+  besideItem,
+}: ReminderRowProps): ReactElement {
+  const app = useApp();
+  const { run } = useAction();
+  const { id, itemId, itemName, source, done } = reminder;
+  const title = besideItem && source !== 'custom' ? copy.kinds[source] : reminder.title;
+
+  async function toggle(): Promise<void> {
+    if (isSecondTap()) return;
+    if (done) announceChange(app, 'reopened', await reopenReminder(app, id));
+    else announceChange(app, 'done', await completeReminder(app, reminder));
+  }
+
+  function open(): void {
+    if (besideItem) onOptions(reminder);
+    else if (itemId) openItem(itemId);
+    else openReminder(id);
+  }
+
+  return (
+    <Inline gap="none" testID="reminder-row" style={useCardStyle()}>
+      <Tappable
+        role="checkbox"
+        aria-checked={done}
+        label={copy.markDone(title)}
+        onPress={() => void run(toggle)}
+        style={layout.centered}
+      >
+        <CheckMark round checked={done} />
+      </Tappable>
+      <Tappable label={null} onPress={open} style={[layout.grow, styles.words]}>
+        <AppText variant="strong" tone={done ? 'muted' : 'text'} numberOfLines={2}>
+          {title}
+        </AppText>
+        <ReminderFacts reminder={reminder} now={now} />
+        {source === 'custom' && itemName && !besideItem && <Pill>{itemName}</Pill>}
+      </Tappable>
+      <IconButton
+        icon={Ellipsis}
+        tone="muted"
+        label={copy.optionsFor(title)}
+        onPress={() => onOptions(reminder)}
+      />
+    </Inline>
+  );
+});
+
+const styles = StyleSheet.create({
+  words: { alignItems: 'flex-start', gap: 2, paddingVertical: space.md },
+});
