@@ -1,5 +1,4 @@
-import { LIMITS } from '@/core/limits';
-import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
+import type { Group, GroupKind } from '@/core/model';
 import { rememberName, replaceGroup } from '@/core/query/rewrite';
 import { Refusal } from '@/core/refusal';
 import { clipLine, isSameName } from '@/core/text';
@@ -12,7 +11,7 @@ import { rewriteViews } from '@/repositories/views';
 
 import type { AppContext } from './context';
 import { regroup } from './items';
-import { requireFreeName } from './validation';
+import { nameNotAmong, requireFreeName } from './validation';
 
 export type GroupInput = Pick<Group, 'name'> & Partial<Omit<Group, 'path'>>;
 
@@ -72,17 +71,6 @@ export async function createGroupAtPath(
   return id;
 }
 
-/** "Garage" from "House" becomes "Garage (House)" where its new siblings have a Garage. */
-function nameAmong(child: Group, siblings: readonly Pick<Group, 'name'>[]): string {
-  const [formerParent] = child.path.split(PATH_SEPARATOR);
-  let name = child.name;
-  for (let attempt = 1; siblings.some((other) => isSameName(other.name, name)); attempt += 1) {
-    const suffix = attempt === 1 ? ` (${clipLine(formerParent ?? '', 20)})` : ` (${attempt})`;
-    name = clipLine(child.name, LIMITS.labelLength - suffix.length) + suffix;
-  }
-  return name;
-}
-
 /**
  * Deletes a category or location. Its items go to `successorId`, or are left without one. Its
  * children keep their items, and move inside the successor where that can hold them, or to the top.
@@ -105,7 +93,13 @@ export function deleteGroup(
     const parentId = successor?.parentId === null ? successor.id : null;
     const siblings = others.filter((group) => group.parentId === parentId);
     for (const child of children) {
-      const moved = { ...child, parentId, name: nameAmong(child, siblings) };
+      // "Garage" from "House" becomes "Garage (House)" where its new siblings have a Garage.
+      const name = nameNotAmong(
+        child.name,
+        siblings,
+        (attempt) => ` (${attempt === 1 ? clipLine(doomed.name, 20) : attempt})`,
+      );
+      const moved = { ...child, parentId, name };
       siblings.push(moved);
       await writeGroups(sql, kind, [moved]);
     }

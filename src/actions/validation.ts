@@ -1,7 +1,7 @@
 import { LIMITS } from '@/core/limits';
 import type { Parsed } from '@/core/parsed';
 import { Refusal } from '@/core/refusal';
-import { isSameName, parseLine } from '@/core/text';
+import { clipLine, isSameName, parseLine } from '@/core/text';
 import { commonCopy } from '@/i18n/common';
 import { describeProblem } from '@/i18n/problems';
 
@@ -16,4 +16,18 @@ export function requireFreeName(typed: string, taken: readonly { name: string }[
   const twin = taken.find((other) => isSameName(other.name, name));
   if (twin) throw new Refusal(commonCopy.nameTaken(twin.name), 'name');
   return name;
+}
+
+/** The name itself if it is free, or else with the first suffix, counted from 1, that makes it so. */
+export function nameNotAmong(
+  name: string,
+  taken: readonly { name: string }[],
+  suffixOf: (attempt: number) => string,
+): string {
+  let free = name;
+  for (let attempt = 1; taken.some((other) => isSameName(other.name, free)); attempt += 1) {
+    const suffix = suffixOf(attempt);
+    free = clipLine(name, LIMITS.labelLength - suffix.length) + suffix;
+  }
+  return free;
 }

@@ -8,6 +8,7 @@ export const LIMITS = {
   propertyTextLength: 500,
   notesLength: 10_000,
   choices: 200,
+  views: 100,
   quantity: 99_999,
   amountMinor: 9_999_999_999_999,
   /** Below 2^53, so that SQLite and JavaScript both hold every total exactly. */

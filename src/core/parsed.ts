@@ -1,6 +1,7 @@
 /** Why typed input cannot be used. `i18n/problems.ts` words each one. */
 export type Problem =
   | { kind: 'required' | 'notANumber' | 'negative' | 'notWhole' | 'notADate' | 'notAChoice' }
+  | { kind: 'reversedRange' }
   | { kind: 'ambiguousMark'; mark: string }
   | { kind: 'otherCurrency'; currency: string }
   | { kind: 'tooManyDecimals' | 'tooLong' | 'tooSmall' | 'tooLarge'; limit: number };

@@ -17,6 +17,8 @@ export function describeProblem(problem: Problem): string {
       return 'This isn’t a complete date.';
     case 'notAChoice':
       return 'This is not one of the choices.';
+    case 'reversedRange':
+      return 'The range is reversed: “To” comes before “From”.';
     case 'ambiguousMark':
       return `“${problem.mark}” could mean thousands or decimals here. Leave out the thousands mark.`;
     case 'otherCurrency':

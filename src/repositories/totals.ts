@@ -11,13 +11,23 @@ export const TOTAL_MINOR = 'total(i.valueMinor * i.quantity)';
 export const EVERY_ITEM = trusted('1');
 
 export async function readTotals(sql: Reader, where: Fragment = EVERY_ITEM): Promise<Totals> {
+  // SQLite does not see by itself that this narrow index holds all that is needed.
+  const source = where.sql === EVERY_ITEM.sql ? 'items i INDEXED BY items_by_value' : 'items i';
   const totals = await sql.first<Totals>(
-    `SELECT count(*) AS count, ${TOTAL_MINOR} AS totalMinor FROM items i WHERE ${where.sql}`,
+    `SELECT count(*) AS count, ${TOTAL_MINOR} AS totalMinor FROM ${source} WHERE ${where.sql}`,
     where.params,
   );
   return totals ?? { count: 0, totalMinor: 0 };
 }
 
-export async function countItems(sql: Reader): Promise<number> {
-  return (await sql.first<{ count: number }>('SELECT count(*) AS count FROM items'))?.count ?? 0;
+export async function countWhere(sql: Reader, where: Fragment): Promise<number> {
+  // Without a WHERE, SQLite counts pages and not rows.
+  const filter = where.sql === EVERY_ITEM.sql ? '' : `WHERE ${where.sql}`;
+  const row = await sql.first<{ count: number }>(
+    `SELECT count(*) AS count FROM items i ${filter}`,
+    where.params,
+  );
+  return row?.count ?? 0;
 }
+
+export const countItems = (sql: Reader): Promise<number> => countWhere(sql, EVERY_ITEM);

@@ -41,6 +41,19 @@ export const GENERATED_PROPERTIES: PropertyInput[] = [
   { name: 'Last serviced', type: 'date' },
 ];
 
+/** Rows that name files which do not exist: enough for filters, and for nothing that opens them. */
+export function fileRows(index: number): Pick<Seed, 'photos' | 'attachments'> {
+  const filePath = `missing-${index}.jpg`;
+  const kind = index % 10 === 0 ? 'document' : 'invoice';
+  return {
+    photos: index % 2 === 0 ? [{ filePath, thumbPath: filePath, width: 4, height: 3 }] : [],
+    attachments:
+      index % 5 === 0
+        ? [{ kind, name: 'Scan', filePath, mime: 'image/jpeg', extracted: null }]
+        : [],
+  };
+}
+
 /** A household of any size. Its vocabulary grows with it, as a real one's does. */
 export function generateSeeds(count: number, seed: number, today: Day): Seed[] {
   const { below, chance, pick, pickSkewed } = seededRandom(seed);

@@ -101,3 +101,7 @@ export function canonicalForm({ text, conditions, sort }: ItemQuery): string {
   );
   return JSON.stringify([text.trim(), parts.sort(), sort && [sort.by, sort.descending]]);
 }
+
+export function isChanged(view: SavedView, query: ItemQuery): boolean {
+  return canonicalForm(view.query) !== canonicalForm(query);
+}

@@ -1,5 +1,6 @@
 // Columns that end in Key are derived; see repositories/keys.ts. An item's `seq` is its short key
-// inside one database, and its `id` the one that links and backups use.
+// inside one database, and its `id` the one that links and backups use. Indexes carry value and
+// quantity so that counts and totals need not visit the rows.
 export const INVENTORY_TABLES = `
 CREATE TABLE categories (
   id TEXT PRIMARY KEY,
@@ -50,10 +51,11 @@ CREATE TABLE items (
   notes TEXT
 ) STRICT;
 CREATE INDEX items_by_name ON items (nameKey);
-CREATE INDEX items_by_added ON items (createdAt);
-CREATE INDEX items_by_value ON items (valueMinor);
-CREATE INDEX items_by_category ON items (categoryId);
-CREATE INDEX items_by_location ON items (locationId);
+CREATE INDEX items_by_added ON items (createdAt, seq, valueMinor, quantity);
+CREATE INDEX items_by_purchase ON items (purchaseDate, seq, valueMinor, quantity);
+CREATE INDEX items_by_value ON items (valueMinor, seq, quantity);
+CREATE INDEX items_by_category ON items (categoryId, locationId, valueMinor, quantity);
+CREATE INDEX items_by_location ON items (locationId, categoryId, valueMinor, quantity);
 CREATE INDEX items_by_warranty ON items (warrantyEnd) WHERE warrantyEnd IS NOT NULL;
 CREATE INDEX items_by_expiry ON items (expiryDate) WHERE expiryDate IS NOT NULL;
 CREATE INDEX items_by_contract ON items (contractEnd) WHERE contractEnd IS NOT NULL;
@@ -67,7 +69,7 @@ CREATE TABLE property_values (
   orderKey ANY NOT NULL,
   PRIMARY KEY (itemSeq, propertyId)
 ) STRICT, WITHOUT ROWID;
-CREATE INDEX property_values_by_property ON property_values (propertyId, orderKey);
+CREATE INDEX property_values_by_property ON property_values (propertyId, orderKey, itemSeq, textKey, value);
 
 CREATE TABLE photos (
   id TEXT PRIMARY KEY,

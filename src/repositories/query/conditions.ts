@@ -16,6 +16,7 @@ import type { Bindable, Fragment, Reader } from '@/db/types';
 import { GROUP_COLUMN } from '../groups';
 import { comparableText, propertyKeys } from '../keys';
 import { matchCondition } from '../search/matching';
+import { EVERY_ITEM } from '../totals';
 import type { QueryScope } from './scope';
 
 const NOTHING = trusted('0');
@@ -23,7 +24,7 @@ const NOTHING = trusted('0');
 const not = (where: Fragment): Fragment => fragment`NOT coalesce(${where}, 0)`;
 
 export function allOf(parts: readonly Fragment[]): Fragment {
-  return parts.length === 0 ? trusted('1') : fragment`(${joinFragments(parts, ') AND (')})`;
+  return parts.length === 0 ? EVERY_ITEM : fragment`(${joinFragments(parts, ') AND (')})`;
 }
 
 function between(column: string, min: Bindable, max: Bindable): Fragment {
@@ -74,14 +75,21 @@ function groupTest(column: string, groups: readonly Group[], test: Test): Fragme
 function propertyTest({ id, type }: PropertyDef, test: Test): Fragment {
   const holding = (where: Fragment): Fragment =>
     fragment`i.seq IN (SELECT itemSeq FROM property_values WHERE propertyId = ${id} AND ${where})`;
-  const isSet = holding(trusted('1'));
+  const unset = fragment`NOT EXISTS (SELECT 1 FROM property_values WHERE itemSeq = i.seq AND propertyId = ${id})`;
   const orderKey = (operand: string): Bindable => propertyKeys(type, operand).orderKey;
 
-  if (test.op === 'set') return isSet;
-  if (test.op === 'unset') return not(isSet);
+  if (test.op === 'set') return holding(trusted('1'));
+  if (test.op === 'unset') return unset;
   if (test.op === 'range') return holding(rangeOf('orderKey', test, orderKey));
   if (!('value' in test)) {
-    return optionTest(test, (values) => holding(fragment`value IN ${listOf(values)}`), not(isSet));
+    return optionTest(
+      test,
+      (values) =>
+        holding(
+          fragment`orderKey IN ${listOf(values.map(orderKey))} AND +value IN ${listOf(values)}`,
+        ),
+      unset,
+    );
   }
   return holding(
     type === 'text' ? textTest('textKey', test) : fragment`orderKey = ${orderKey(test.value)}`,

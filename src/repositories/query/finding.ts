@@ -56,3 +56,16 @@ export async function findAllSeqs(
     limit: -1,
   });
 }
+
+export async function findAllIds(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+): Promise<string[]> {
+  const where = await queryToSql(sql, query, scope);
+  const rows = await sql.all<{ id: string }>(
+    `SELECT i.id FROM items i WHERE ${where.sql}`,
+    where.params,
+  );
+  return rows.map(({ id }) => id);
+}

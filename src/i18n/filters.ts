@@ -1,0 +1,113 @@
+import type { Operator } from '@/core/query/query';
+import type { BuiltInSubject } from '@/core/query/subjects';
+
+import { commonCopy, count, counted } from './common';
+
+export const filterCopy = {
+  title: 'Filters',
+  active: (n: number): string => `Filters, ${n} active`,
+  show: (n: number | undefined): string =>
+    n === undefined ? 'Show items' : `Show ${commonCopy.items(n)}`,
+  clearAll: 'Clear all',
+  clear: 'Clear',
+  any: 'Any',
+  subjects: {
+    category: 'Category',
+    location: 'Location',
+    value: 'Value',
+    deadline: 'Deadline',
+    warranty: 'Warranty',
+    expiry: 'Expiry',
+    contract: 'Contract',
+    brand: 'Brand',
+    purchaseDate: 'Purchase date',
+    added: 'Date added',
+    photo: 'Photo',
+    invoice: 'Invoice',
+  } satisfies Record<BuiltInSubject, string>,
+  operators: {
+    anyOf: 'Any of',
+    noneOf: 'None of',
+    equals: 'Equals',
+    contains: 'Contains',
+    range: 'Range',
+    nextDays: 'Coming up',
+    lastDays: 'Recent',
+    set: 'Set',
+    unset: 'Not set',
+    past: 'Already past',
+  } satisfies Record<Operator, string>,
+  has: 'Has one',
+  hasNot: 'Has none',
+  noValue: 'No value',
+  anyKind: 'Any kind',
+  form: (subject: string): string => `${subject} condition`,
+  match: (subject: string): string => `How to match ${subject}`,
+  kind: 'Kind of deadline',
+  from: 'From',
+  to: 'To',
+  part: (subject: string, part: string): string => `${subject} ${part.toLowerCase()}`,
+  days: { nextDays: 'Within how many days', lastDays: 'In the last how many days' },
+  quickDays: 'Common spans',
+  dayCount: (n: number): string => counted(n, 'day'),
+  perPiece: (currency: string): string =>
+    `In ${currency}, per piece. Without a current value, the purchase price counts.`,
+  findIn: (subject: string): string => `Find in ${subject}`,
+  showMore: (n: number): string => `${count(n)} more`,
+  fixFirst: 'Fix the marked field',
+  sort: {
+    title: 'Sort',
+    by: 'Sort by',
+    direction: 'Direction',
+    bestMatch: 'Best match',
+    newest: 'Newest first',
+    name: 'Name',
+    nextDeadline: 'Next deadline',
+    spoken: (words: string): string => `Sort: ${words}`,
+    words: ['A to Z', 'Z to A'],
+    numbers: ['Low to high', 'High to low'],
+    dates: ['Earliest first', 'Latest first'],
+  },
+  missing: {
+    thing: (kind: string, name: string | undefined): string =>
+      name ? `The ${kind} “${name}” was deleted.` : `A ${kind} used here was deleted.`,
+    typeChanged: (name: string): string => `“${name}” now has another type.`,
+    blocked: 'Nothing is listed until you edit or remove that condition.',
+    unsorted: 'The newest items come first instead.',
+    option: (name: string | undefined): string => (name ? `${name} (deleted)` : 'Deleted'),
+    property: 'Deleted property',
+  },
+  suggestion: (subject: string, path: string): string =>
+    `Filter by ${subject.toLowerCase()} ${path}`,
+  totals: (n: number, total: string): string => `${commonCopy.items(n)} · ${total}`,
+  badLink: 'That link’s filter could not be read, so all items are shown.',
+  empty: {
+    title: 'No matching items',
+    searched: (text: string): string => `Nothing you own matches “${text}”.`,
+    filtered: 'Nothing meets all of this at once.',
+    without: (words: string, n: number): string =>
+      `Without “${words}” there ${n === 1 ? 'is' : 'are'} ${commonCopy.items(n)}.`,
+    lift: (words: string, n: number): string => `Lift “${words}” (${commonCopy.items(n)})`,
+    allFilters: 'all filters',
+    add: (name: string): string => `Add “${name}”`,
+  },
+};
+
+export const selectionCopy = {
+  start: 'Select',
+  stop: 'Stop selecting',
+  title: (n: number): string => `${count(n)} selected`,
+  all: 'Select all',
+  none: 'Select none',
+  location: 'Move',
+  category: 'Category',
+  export: 'Export',
+  pick: {
+    location: (n: number): string => `Move ${commonCopy.items(n)} to`,
+    category: (n: number): string => `Category for ${commonCopy.items(n)}`,
+  },
+  changed: (n: number): string => `Changed ${commonCopy.items(n)}`,
+  deleteTitle: (n: number): string => `Delete ${commonCopy.items(n)}?`,
+  deleteMessage: 'Photos, attachments and reminders are deleted too. This can’t be undone.',
+  deleted: (n: number): string => `Deleted ${commonCopy.items(n)}`,
+};

@@ -1,0 +1,140 @@
+import { dayAt, daysBetween } from '@/core/days';
+import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day, type Item } from '@/core/model';
+import { minorDigits } from '@/core/money';
+import {
+  NEWEST_FIRST,
+  propertyIdOf,
+  type Condition,
+  type ItemQuery,
+  type Subject,
+} from '@/core/query/query';
+import { isBlocked, typeOf } from '@/core/query/subjects';
+import { sortKey } from '@/core/sortKey';
+import { comparableText } from '@/repositories/keys';
+import type { QueryScope } from '@/repositories/query/scope';
+
+type Fact = string | number;
+
+const known = <T>(...facts: (T | null | undefined)[]): T[] =>
+  facts.filter((fact): fact is T => fact !== null && fact !== undefined);
+const worth = (item: Item): number | null => item.currentValueMinor ?? item.purchasePriceMinor;
+
+/** Everything that an item says about a subject; empty where it is not set. */
+function factsAbout(subject: Subject, { catalog }: QueryScope): (item: Item) => Fact[] {
+  const parents = new Map(catalog.location.map(({ id, parentId }) => [id, parentId]));
+  const propertyId = propertyIdOf(subject) ?? '';
+  const isNumber = typeOf(subject, catalog) === 'number';
+  const readers: Partial<Record<Subject, (item: Item) => Fact[]>> = {
+    category: (item) => known(item.categoryId),
+    location: (item) => known(item.locationId, parents.get(item.locationId ?? '')),
+    brand: (item) => known(item.brand),
+    value: (item) => known(worth(item)),
+    deadline: (item) => known(item.warrantyEnd, item.expiryDate, item.contractEnd),
+    purchaseDate: (item) => known(item.purchaseDate),
+    added: (item) => [dayAt(item.createdAt)],
+    photo: (item) => item.photos.map(({ filePath }) => filePath),
+    invoice: (item) =>
+      item.attachments.filter(({ kind }) => kind === 'invoice').map(({ filePath }) => filePath),
+  };
+  for (const kind of DEADLINE_KINDS) readers[kind] = (item) => known(item[DEADLINE_FIELDS[kind]]);
+  return (
+    readers[subject] ??
+    ((item) =>
+      known(item.properties[propertyId]).map((value) => (isNumber ? Number(value) : value)))
+  );
+}
+
+function judge(
+  condition: Condition,
+  { today, currency, catalog }: QueryScope,
+): (facts: Fact[]) => boolean {
+  if (isBlocked(condition, catalog)) return () => false;
+  const type = typeOf(condition.subject, catalog);
+  const typed = (operand: string): Fact => {
+    if (type === 'amount') return Math.round(Number(operand) * 10 ** minorDigits(currency));
+    return type === 'number' ? Number(operand) : operand;
+  };
+  const some = (holds: (fact: Fact) => boolean) => (facts: Fact[]) => facts.some(holds);
+  const daysAhead = (fact: Fact): number => daysBetween(today, fact as Day);
+
+  switch (condition.op) {
+    case 'set':
+    case 'unset':
+      return (facts) => facts.length > 0 === (condition.op === 'set');
+    case 'anyOf':
+    case 'noneOf':
+      return (facts) =>
+        condition.values.some((value) =>
+          value === null ? facts.length === 0 : facts.includes(value),
+        ) ===
+        (condition.op === 'anyOf');
+    case 'equals':
+    case 'contains': {
+      if (type !== 'text') return some((fact) => fact === typed(condition.value));
+      const wanted = comparableText(condition.value);
+      return some((fact) => {
+        const text = comparableText(String(fact));
+        return condition.op === 'equals' ? text === wanted : text.includes(wanted);
+      });
+    }
+    case 'range': {
+      const [min, max] = [condition.min, condition.max].map((end) =>
+        end === null ? undefined : typed(end),
+      );
+      return some((fact) => fact >= (min ?? fact) && fact <= (max ?? fact));
+    }
+    case 'nextDays':
+      return some((fact) => daysAhead(fact) >= 0 && daysAhead(fact) <= condition.days);
+    case 'lastDays':
+      return some((fact) => daysAhead(fact) <= 0 && daysAhead(fact) >= -condition.days);
+    case 'past':
+      return some((fact) => daysAhead(fact) < 0);
+  }
+}
+
+/**
+ * A query's conditions and sort in plain JavaScript, sharing no SQL with the app: the oracle of the
+ * property test and the peer in the benchmark. `items` are in the order in which they were added.
+ */
+export function evaluateQuery(
+  items: readonly Item[],
+  query: ItemQuery,
+  scope: QueryScope,
+): { ids: string[]; count: number; totalMinor: number } {
+  const checks = query.conditions.map((condition) => {
+    const [read, holds] = [factsAbout(condition.subject, scope), judge(condition, scope)];
+    return (item: Item) => holds(read(item));
+  });
+  const matches = items.filter((item) => checks.every((check) => check(item)));
+
+  const usable = query.sort && (query.sort.by === 'name' || typeOf(query.sort.by, scope.catalog));
+  const { by, descending } = (usable && query.sort) || NEWEST_FIRST;
+  const read = factsAbout(by === 'name' ? 'brand' : by, scope);
+  const isWords = ['text', 'choice', 'boolean'].includes(
+    (by !== 'name' && typeOf(by, scope.catalog)) || '',
+  );
+  function keyOf(item: Item): Fact | undefined {
+    if (by === 'name') return sortKey(item.name);
+    if (by === 'added') return item.createdAt;
+    const [fact] =
+      by === 'deadline'
+        ? read(item)
+            .filter((day) => day >= scope.today)
+            .sort()
+        : read(item);
+    return isWords && fact !== undefined ? sortKey(String(fact)) : fact;
+  }
+  const sign = descending ? -1 : 1;
+  const sorted = matches
+    .map((item, place) => ({ id: item.id, key: keyOf(item), place }))
+    .sort((a, b) => {
+      if (a.key === b.key) return sign * (a.place - b.place);
+      if (a.key === undefined || b.key === undefined) return a.key === undefined ? 1 : -1;
+      return a.key < b.key ? -sign : sign;
+    });
+  return {
+    ids: sorted.map(({ id }) => id),
+    count: matches.length,
+    totalMinor: matches.reduce((sum, item) => sum + (worth(item) ?? 0) * item.quantity, 0),
+  };
+}
