@@ -3,11 +3,12 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
-  type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import type { Reader } from '@/db/types';
 import { watchedReader } from '@/providers/liveReads';
+import type { Loadable } from '@/ui/Loaded';
 
 import { useApp } from './useApp';
 
@@ -20,20 +21,26 @@ interface Page {
 export function useLivePages<P extends Page>(
   key: QueryKey,
   readPage: (sql: Reader, offset: number) => Promise<P>,
-): UseInfiniteQueryResult<InfiniteData<P>> & { loadMore: () => void } {
+): Loadable<InfiniteData<P>> & { loadMore: () => void } {
   const { db } = useApp();
-  const pages = useInfiniteQuery({
+  const { data, error, refetch, fetchNextPage } = useInfiniteQuery({
     queryKey: key,
     queryFn: ({ queryKey, signal, pageParam }) =>
       db.read((sql) => readPage(watchedReader(sql, queryKey), pageParam), { signal }),
     initialPageParam: 0,
     getNextPageParam: (last, _, offset) => (last.hasMore ? offset + last.rows.length : undefined),
     placeholderData: keepPreviousData,
+    // Coming back to a key starts from its first page, not from all that were once scrolled through.
+    gcTime: 0,
   });
-  // A page added to rows that a write has outdated could skip or repeat one, so that rerun ends first.
-  async function loadMore(): Promise<void> {
-    const current = pages.isFetching ? await pages.refetch({ cancelRefetch: false }) : pages;
-    if (current.data?.pages.at(-1)?.hasMore) await pages.fetchNextPage({ cancelRefetch: false });
-  }
-  return { ...pages, loadMore: () => void loadMore() };
+
+  // Cancelling a rerun would add a page to outdated rows, so it is joined and then asked again.
+  const loadMore = useCallback(() => {
+    const before = data?.pages.length;
+    void fetchNextPage({ cancelRefetch: false }).then((result) => {
+      if (result.hasNextPage && result.data?.pages.length === before)
+        void fetchNextPage({ cancelRefetch: false });
+    });
+  }, [data, fetchNextPage]);
+  return { data, error, refetch, loadMore };
 }

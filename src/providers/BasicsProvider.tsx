@@ -24,18 +24,26 @@ export function BasicsProvider({ children }: { children: ReactNode }): ReactElem
   const today = useClock(dayAt);
   const premium = useClock((now) => data !== undefined && isPremiumAt(data.entitlement, now));
 
+  // Apart from the rest, because every query reruns when its scope is a new one.
+  const catalog = data?.catalog;
+  const currency = data?.settings.currency;
+  const scope = useMemo(
+    () => (catalog && currency ? { today, catalog, currency } : null),
+    [today, catalog, currency],
+  );
+
   const basics = useMemo(() => {
-    if (!data) return null;
-    const { settings, entitlement, catalog } = data;
+    if (!data || !scope) return null;
+    const { settings, entitlement } = data;
     return {
       settings,
       entitlement,
       premium,
-      scope: { today, catalog, currency: settings.currency },
+      scope,
       money: moneyFor(settings.currency, locale),
       formatDay: dayFormatter(locale.tag),
     };
-  }, [data, locale, premium, today]);
+  }, [data, locale, premium, scope]);
 
   if (!basics) return error ? <GateFailure error={error} retry={refetch} /> : null;
   return (

@@ -8,7 +8,7 @@ export interface Option<Value> {
   label: string;
 }
 
-interface ChoicesProps<Value> {
+export interface ChoicesProps<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;

@@ -1,50 +1,85 @@
-import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useState, type ReactElement } from 'react';
 
-import { queryOf } from '@/core/query/query';
-import { useBasics } from '@/hooks/useApp';
-import { useLivePages } from '@/hooks/useLivePages';
+import { LIMITS } from '@/core/limits';
+import { selectionCopy } from '@/i18n/filters';
 import { itemCopy } from '@/i18n/items';
-import { findPage } from '@/repositories/query/finding';
-import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
+import { Button, IconButton } from '@/ui/Button';
+import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
 
 import { AddChooser } from '../items/AddChooser';
-import { ItemCard } from '../items/ItemCard';
-import { openItem } from '../items/links';
-import { GuessNotice } from '../search/GuessNotice';
+import { useItemAllowance } from '../premium/useItemAllowance';
 import { SearchField } from '../search/SearchField';
+import { FilterSheet, type SheetFocus } from './filters/FilterSheet';
+import { useListState } from './listState';
+import { QueryBar } from './QueryBar';
+import { Results } from './results/Results';
+import { SelectionActions } from './selection/SelectionActions';
+import { useSelection } from './selection/useSelection';
+import { useFoundItems } from './useFoundItems';
+import { useQueryLink } from './useQueryLink';
+
+const copy = itemCopy.list;
 
 export function ItemListScreen(): ReactElement {
-  const { scope } = useBasics();
-  const [text, setText] = useState('');
+  useQueryLink();
+  const { query, change } = useListState();
+  const found = useFoundItems(query);
+  const selection = useSelection(found.data?.query);
+  const { count, isFull } = useItemAllowance();
   const [choosing, setChoosing] = useState(false);
-  const { data, loadMore } = useLivePages(['items', text], (sql, offset) =>
-    findPage(sql, queryOf({ text }), scope, offset),
+  const [focus, setFocus] = useState<SheetFocus | null>(null);
+  const setText = useCallback(
+    (text: string) => change((current) => ({ ...current, text })),
+    [change],
   );
-  const guess = data?.pages[0]?.guess;
+  const openPremium = (): void => router.push('/premium');
+
+  const frame = selection.ids
+    ? {
+        title: selectionCopy.title(selection.ids.size),
+        actions: <IconButton icon={X} label={selectionCopy.stop} onPress={selection.stop} />,
+        footer: <SelectionActions ids={selection.ids} onDone={selection.stop} />,
+      }
+    : {
+        title: copy.title,
+        actions: count !== undefined && (
+          <Button
+            variant="plain"
+            label={copy.freeCounter(count, LIMITS.freeItems)}
+            spokenLabel={copy.freeCounterLabel(count, LIMITS.freeItems)}
+            onPress={openPremium}
+          />
+        ),
+        footer: (
+          <Button
+            icon={Plus}
+            label={copy.add}
+            onPress={isFull ? openPremium : () => setChoosing(true)}
+          />
+        ),
+      };
+
   return (
-    <Screen
-      tab
-      scroll={false}
-      title={itemCopy.list.title}
-      footer={<Button icon={Plus} label={itemCopy.list.add} onPress={() => setChoosing(true)} />}
-    >
-      <SearchField text={text} onChange={setText} />
-      {guess && <GuessNotice guess={guess} typed={text} onAccept={setText} />}
-      <FlashList
-        data={data?.pages.flatMap(({ rows }) => rows)}
-        renderItem={({ item }) => <ItemCard item={item} onPress={openItem} />}
-        onEndReached={loadMore}
-        ListEmptyComponent={
-          data && (
-            <Notice emoji="📦" title={itemCopy.list.emptyTitle} body={itemCopy.list.emptyBody} />
-          )
-        }
-      />
+    <Screen tab scroll={false} {...frame}>
+      <SearchField text={query.text} onChange={setText} />
+      <QueryBar onFilter={setFocus} />
+      <Loaded read={found}>
+        {(data) => (
+          <Results
+            found={data}
+            selection={selection}
+            onEndReached={found.loadMore}
+            onEdit={setFocus}
+            onText={setText}
+          />
+        )}
+      </Loaded>
       {choosing && <AddChooser onClose={() => setChoosing(false)} />}
+      {focus && <FilterSheet focus={focus} onClose={() => setFocus(null)} />}
     </Screen>
   );
 }

@@ -5,9 +5,10 @@ import { View } from 'react-native';
 import { useBasics } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { Button } from '@/ui/Button';
-import { Choices, optionsFrom } from '@/ui/ChoiceField';
+import { optionsFrom } from '@/ui/ChoiceField';
 import { layout } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
+import { Segments } from '@/ui/Segments';
 
 import { GroupSheet } from './GroupSheet';
 import { GroupTiles } from './GroupTiles';
@@ -32,7 +33,7 @@ export function OrganizeScreen(): ReactElement {
       footer={<Button icon={Plus} label={organizeCopy.add[tab]} onPress={() => setEditing({})} />}
     >
       <View style={layout.gutters}>
-        <Choices
+        <Segments
           label={organizeCopy.show}
           options={optionsFrom(organizeCopy.tabs)}
           value={tab}

@@ -11,6 +11,7 @@ import { ToastHost } from '@/ui/toast';
 
 import { BackupRuntime } from '../backup/BackupRuntime';
 import { FileSweep } from '../capture/FileSweep';
+import { ListStateProvider } from '../finding/ListStateProvider';
 import { EntitlementWatch } from '../premium/EntitlementWatch';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
@@ -25,7 +26,9 @@ function App(): ReactElement {
     <>
       {settings.onboarded ? (
         <SearchIndexGate>
-          <Stack screenOptions={{ headerShown: false }} />
+          <ListStateProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </ListStateProvider>
           <EntitlementWatch />
           <ReminderRuntime />
           <BackupRuntime />

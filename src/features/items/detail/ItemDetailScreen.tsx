@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
@@ -22,6 +20,7 @@ import { showToast } from '@/ui/toast';
 
 import { ItemAttachments } from '../../capture/ItemAttachments';
 import { ItemPhotos } from '../../capture/ItemPhotos';
+import { GROUP_GLYPHS } from '../../organize/glyphs';
 import { ItemReminders } from '../../reminders/ItemReminders';
 import { ItemOutputs } from '../../reports/ItemOutputs';
 import { openGroup } from '../links';
@@ -29,7 +28,6 @@ import { WithItem } from '../WithItem';
 import { ItemFacts } from './ItemFacts';
 
 const copy = itemCopy.detail;
-const GROUP_GLYPHS = { category: Tag, location: MapPin };
 
 function ItemDetail({ item }: { item: Item }): ReactElement {
   const app = useApp();

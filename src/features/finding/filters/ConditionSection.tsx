@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+
+import { DEADLINE_KINDS } from '@/core/model';
+import { conditionOn, withTest, type Subject } from '@/core/query/query';
+import { testFits, typeOf } from '@/core/query/subjects';
+import { filterCopy } from '@/i18n/filters';
+import { conditionWords, flawWords, subjectName } from '@/i18n/queryWords';
+import { Banner } from '@/ui/Banner';
+import { ChoiceField } from '@/ui/ChoiceField';
+
+import { useListState } from '../listState';
+import { useVocabulary } from '../useVocabulary';
+import { Fold } from './Fold';
+import { OptionsEditor } from './OptionsEditor';
+import { TestEditor } from './TestEditor';
+import type { Attempt } from './types';
+
+interface ConditionSectionProps {
+  initialSubject: Subject;
+  alone: boolean;
+  invalid: boolean;
+  onInvalid: (invalid: boolean) => void;
+}
+
+const OPEN_AT_FIRST: Subject[] = ['category', 'location'];
+const DEADLINE_OPTIONS = [
+  { value: 'deadline' as const, label: filterCopy.anyKind },
+  ...DEADLINE_KINDS.map((kind) => ({ value: kind, label: filterCopy.subjects[kind] })),
+];
+
+export function ConditionSection({
+  initialSubject,
+  alone,
+  invalid,
+  onInvalid,
+}: ConditionSectionProps): ReactElement {
+  const { query, change } = useListState();
+  const words = useVocabulary(query);
+  // Only a deadline's subject changes, when it is narrowed to one kind.
+  const [subject, setSubject] = useState(initialSubject);
+  const [round, setRound] = useState(0);
+  const condition = conditionOn(query, subject);
+  const type = typeOf(subject, words.catalog);
+  const name = subjectName(type === 'deadline' ? 'deadline' : subject, words);
+  const flaw = condition && flawWords(condition, words);
+
+  function apply(attempt: Attempt): void {
+    onInvalid(attempt === 'invalid');
+    if (attempt !== 'invalid') change((current) => withTest(current, subject, attempt));
+  }
+
+  function clear(): void {
+    apply(null);
+    setRound(round + 1);
+  }
+
+  function narrowTo(kind: Subject): void {
+    if (condition) change((current) => withTest(withTest(current, subject, null), kind, condition));
+    setSubject(kind);
+  }
+
+  const Editor =
+    type === 'group' || type === 'choice' || type === 'boolean' ? OptionsEditor : TestEditor;
+  return (
+    <Fold
+      title={name}
+      summary={condition ? conditionWords(condition, words) : filterCopy.any}
+      active={condition !== undefined}
+      startOpen={alone || condition !== undefined || OPEN_AT_FIRST.includes(subject)}
+      held={invalid}
+      onClear={condition || invalid ? clear : undefined}
+    >
+      {flaw && <Banner tone="warning">{flaw}</Banner>}
+      {type && (
+        <Editor
+          key={round}
+          query={query}
+          subject={subject}
+          type={type}
+          name={name}
+          test={condition && testFits(condition, type) ? condition : undefined}
+          onChange={apply}
+        />
+      )}
+      {type === 'deadline' && (
+        <ChoiceField<Subject>
+          label={filterCopy.kind}
+          options={DEADLINE_OPTIONS}
+          value={subject}
+          onChange={narrowTo}
+        />
+      )}
+    </Fold>
+  );
+}

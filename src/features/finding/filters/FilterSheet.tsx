@@ -1,0 +1,107 @@
+import { useState, type ReactElement } from 'react';
+
+import { GROUP_KINDS, type Catalog } from '@/core/model';
+import { ALL_ITEMS, propertySubject, type ItemQuery, type Subject } from '@/core/query/query';
+import { typeOf } from '@/core/query/subjects';
+import { filterCopy } from '@/i18n/filters';
+import { sortWords } from '@/i18n/queryWords';
+import { countMatches } from '@/repositories/query/counts';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { Sheet } from '@/ui/Sheet';
+
+import { useListState } from '../listState';
+import { useQueryRead } from '../useQueryRead';
+import { useVocabulary } from '../useVocabulary';
+import { ConditionSection } from './ConditionSection';
+import { Fold } from './Fold';
+import { SortEditor } from './SortEditor';
+
+export type SheetFocus = 'all' | 'sort' | Subject;
+
+function subjectsToOffer({ conditions }: ItemQuery, catalog: Catalog): Subject[] {
+  const used = conditions.map(({ subject }) => subject);
+  const deadlines = used.filter((subject) => typeOf(subject, catalog) === 'deadline');
+  const offered: Subject[] = [
+    ...GROUP_KINDS.filter((kind) => catalog[kind].length > 0),
+    'value',
+    ...(deadlines.length > 0 ? deadlines : ['deadline' as const]),
+    'photo',
+    'invoice',
+    ...catalog.properties.map(({ id }) => propertySubject(id)),
+    'brand',
+    'purchaseDate',
+    'added',
+  ];
+  return [...new Set([...offered, ...used])];
+}
+
+/** Changes apply as they are made, so closing the sheet in any way loses nothing. */
+export function FilterSheet({
+  focus,
+  onClose,
+}: {
+  focus: SheetFocus;
+  onClose: () => void;
+}): ReactElement {
+  const { query, change } = useListState();
+  const words = useVocabulary(query);
+  const { data: matches } = useQueryRead('count', query, countMatches);
+  const [subjects] = useState(() =>
+    focus === 'all' ? subjectsToOffer(query, words.catalog) : focus === 'sort' ? [] : [focus],
+  );
+  const [invalid, setInvalid] = useState<Partial<Record<Subject, boolean>>>({});
+  const [round, setRound] = useState(0);
+  const stuck = Object.values(invalid).includes(true);
+
+  function clearAll(): void {
+    change(({ text }) => ({ ...ALL_ITEMS, text }));
+    setInvalid({});
+    setRound(round + 1);
+  }
+
+  const sortEditor = (
+    <SortEditor query={query} onChange={(sort) => change((current) => ({ ...current, sort }))} />
+  );
+  return (
+    <Sheet
+      title={focus === 'sort' ? filterCopy.sort.title : filterCopy.title}
+      tall={focus === 'all'}
+      onClose={onClose}
+      actions={
+        focus === 'all' && <Button variant="plain" label={filterCopy.clearAll} onPress={clearAll} />
+      }
+      footer={
+        <Button
+          label={stuck ? filterCopy.fixFirst : filterCopy.show(matches)}
+          disabled={stuck}
+          onPress={onClose}
+        />
+      }
+    >
+      <Column key={round} gap="sm">
+        {subjects.map((subject) => (
+          <ConditionSection
+            key={subject}
+            initialSubject={subject}
+            alone={focus !== 'all'}
+            invalid={invalid[subject] ?? false}
+            onInvalid={(isInvalid) =>
+              setInvalid((current) => ({ ...current, [subject]: isInvalid }))
+            }
+          />
+        ))}
+        {focus === 'sort' && sortEditor}
+        {focus === 'all' && (
+          <Fold
+            title={filterCopy.sort.title}
+            summary={sortWords(query, words)}
+            active={query.sort !== null}
+          >
+            {sortEditor}
+          </Fold>
+        )}
+      </Column>
+    </Sheet>
+  );
+}

@@ -1,0 +1,112 @@
+import { useState, type ReactElement } from 'react';
+
+import { OPERATORS, optionsOf } from '@/core/query/subjects';
+import { withTest } from '@/core/query/query';
+import { commonCopy, count } from '@/i18n/common';
+import { filterCopy } from '@/i18n/filters';
+import { optionName } from '@/i18n/queryWords';
+import { countMatches, countOptions, UNSET_OPTION } from '@/repositories/query/counts';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Chip, ChipCloud } from '@/ui/Chip';
+import { narrowOptions } from '@/ui/Picker';
+import { SearchBox } from '@/ui/SearchBox';
+import { Segments } from '@/ui/Segments';
+
+import { useQueryRead } from '../useQueryRead';
+import { useVocabulary } from '../useVocabulary';
+import type { EditorProps } from './types';
+
+const FIRST_SHOWN = 12;
+const MORE_SHOWN = 50;
+
+/** Categories, locations, choices, or yes and no, each with the number of items that it would give. */
+export function OptionsEditor({
+  query,
+  subject,
+  type,
+  name,
+  test,
+  onChange,
+}: EditorProps): ReactElement {
+  const words = useVocabulary(query);
+  const chosen = test && 'values' in test ? test.values : [];
+  const [excluding, setExcluding] = useState(test?.op === 'noneOf');
+  const [typed, setTyped] = useState('');
+  const [limit, setLimit] = useState(FIRST_SHOWN);
+  const others = withTest(query, subject, null);
+  const { data: counts } = useQueryRead(`options of ${subject}`, others, (sql, _, scope) =>
+    countOptions(sql, others, subject, scope),
+  );
+  const { data: total } = useQueryRead('count', others, countMatches);
+
+  // Values that were deleted stay on offer while they are chosen, so that they can be unticked.
+  const values = new Set([
+    ...optionsOf(subject, words.catalog),
+    ...chosen.filter((value) => value !== null),
+    null,
+  ]);
+  const options = [...values].map((value) => ({ value, label: optionName(subject, value, words) }));
+  const matching = narrowOptions(options, typed);
+  const shown = matching.filter(
+    ({ value }, index) => index < limit || value === null || chosen.includes(value),
+  );
+
+  function emit(exclude: boolean, next: (string | null)[]): void {
+    setExcluding(exclude);
+    onChange(next.length > 0 ? { op: exclude ? 'noneOf' : 'anyOf', values: next } : null);
+  }
+
+  function yieldOf(value: string | null): string | undefined {
+    if (!counts || total === undefined) return undefined;
+    const holders = counts[value ?? UNSET_OPTION] ?? 0;
+    return count(excluding ? Math.max(0, total - holders) : holders);
+  }
+
+  return (
+    <>
+      {OPERATORS[type].length > 1 && (
+        <Segments
+          label={filterCopy.match(name)}
+          options={[
+            { value: false, label: filterCopy.operators.anyOf },
+            { value: true, label: filterCopy.operators.noneOf },
+          ]}
+          value={excluding}
+          onChange={(exclude) => emit(exclude, chosen)}
+        />
+      )}
+      {options.length > FIRST_SHOWN + 1 && (
+        <SearchBox label={filterCopy.findIn(name)} value={typed} onChangeText={setTyped} />
+      )}
+      <ChipCloud>
+        {shown.map(({ value, label }) => {
+          const isChosen = chosen.includes(value);
+          return (
+            <Chip
+              key={value ?? UNSET_OPTION}
+              role="checkbox"
+              label={label}
+              detail={yieldOf(value)}
+              selected={isChosen}
+              onPress={() =>
+                emit(
+                  excluding,
+                  isChosen ? chosen.filter((each) => each !== value) : [...chosen, value],
+                )
+              }
+            />
+          );
+        })}
+        {shown.length < matching.length && (
+          <Button
+            variant="plain"
+            label={filterCopy.showMore(matching.length - shown.length)}
+            onPress={() => setLimit(limit + MORE_SHOWN)}
+          />
+        )}
+      </ChipCloud>
+      {matching.length === 0 && <AppText tone="muted">{commonCopy.nothingFound}</AppText>}
+    </>
+  );
+}

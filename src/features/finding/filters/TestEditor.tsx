@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { operandFormat } from '@/core/query/operands';
+import type { Operator } from '@/core/query/query';
+import { OPERATORS, type SubjectType } from '@/core/query/subjects';
+import {
+  parseTypedTest,
+  toTypedTest,
+  type TypedProblems,
+  type TypedTest,
+} from '@/core/query/typedTest';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { filterCopy } from '@/i18n/filters';
+import { describeProblem } from '@/i18n/problems';
+import { Choices } from '@/ui/ChoiceField';
+import { DateField } from '@/ui/DateField';
+import { FieldNote } from '@/ui/Field';
+import { Inline } from '@/ui/layout';
+import { Segments } from '@/ui/Segments';
+import { SIGNED_KEYPAD, TextField } from '@/ui/TextField';
+
+import type { EditorProps } from './types';
+
+const QUICK_DAYS = [7, 14, 30, 90].map((days) => ({
+  value: String(days),
+  label: filterCopy.dayCount(days),
+}));
+const KEYPADS = { amount: 'decimal-pad', number: SIGNED_KEYPAD } as const;
+
+function operatorName(op: Operator, type: SubjectType): string {
+  if (type === 'file') return op === 'set' ? filterCopy.has : filterCopy.hasNot;
+  return type === 'amount' && op === 'unset' ? filterCopy.noValue : filterCopy.operators[op];
+}
+
+/** Any condition that is not a list of options: an operator, and the operands that it takes. */
+export function TestEditor({ type, name, test, onChange }: EditorProps): ReactElement {
+  const { locale } = useApp();
+  const { money } = useBasics();
+  const format = operandFormat(type, money, locale);
+  const [typed, setTyped] = useState(() => toTypedTest(test, OPERATORS[type][0], format));
+  const { problems } = parseTypedTest(typed, format, locale);
+  const { op } = typed;
+
+  function update(part: Partial<TypedTest>): void {
+    const next = { ...typed, ...part };
+    const parsed = parseTypedTest(next, format, locale);
+    setTyped(next);
+    onChange(parsed.problems ? 'invalid' : parsed.test);
+  }
+
+  function input(key: keyof TypedProblems, label: string): ReactElement {
+    const problem = problems?.[key];
+    const field = {
+      label,
+      spokenLabel: filterCopy.part(name, label),
+      value: typed[key],
+      error: problem && describeProblem(problem),
+    };
+    const set = (text: string): void => update({ [key]: text });
+    if (key !== 'days' && (type === 'date' || type === 'itemDate'))
+      return <DateField {...field} onChange={set} />;
+    const keypad =
+      key === 'days'
+        ? 'number-pad'
+        : type === 'amount' || type === 'number'
+          ? KEYPADS[type]
+          : 'default';
+    return <TextField {...field} onChangeText={set} keyboardType={keypad} autoCorrect={false} />;
+  }
+
+  return (
+    <>
+      <Segments<Operator | null>
+        label={filterCopy.match(name)}
+        options={OPERATORS[type].map((value) => ({ value, label: operatorName(value, type) }))}
+        // With no operand to leave blank, "no condition" shows as no operator.
+        value={type === 'file' && !test ? null : op}
+        onChange={(chosen) => chosen && update({ op: chosen })}
+      />
+      {(op === 'equals' || op === 'contains') && input('value', filterCopy.operators[op])}
+      {op === 'range' && (
+        <Inline wrap style={styles.ends}>
+          <View style={styles.end}>{input('min', filterCopy.from)}</View>
+          <View style={styles.end}>{input('max', filterCopy.to)}</View>
+        </Inline>
+      )}
+      {type === 'amount' && op === 'range' && (
+        <FieldNote hint={filterCopy.perPiece(money.currency)} />
+      )}
+      {(op === 'nextDays' || op === 'lastDays') && (
+        <>
+          <Choices
+            label={filterCopy.quickDays}
+            options={QUICK_DAYS}
+            value={typed.days}
+            onChange={(days) => update({ days })}
+          />
+          {input('days', filterCopy.days[op])}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  ends: { alignItems: 'flex-start' },
+  end: { flexGrow: 1, flexBasis: 150 },
+});

@@ -1,0 +1,119 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { rememberSearch } from '@/actions/search';
+import { canonicalForm } from '@/core/query/query';
+import type { FoundItem } from '@/core/search/results';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { CONTENT_WIDTH, space } from '@/ui/theme';
+import { showError } from '@/ui/toast';
+
+import { ItemCard } from '../../items/ItemCard';
+import { openItem } from '../../items/links';
+import { GuessNotice } from '../../search/GuessNotice';
+import type { SheetFocus } from '../filters/FilterSheet';
+import type { Selection } from '../selection/useSelection';
+import type { Found } from '../useFoundItems';
+import { ChangedViewBanner } from '../views/ViewControls';
+import { ActiveConditions } from './ActiveConditions';
+import { GroupSuggestions } from './GroupSuggestions';
+import { AddSearched, NoResults } from './NoResults';
+import { TotalsLine } from './TotalsLine';
+
+interface ResultsProps {
+  found: Found;
+  selection: Selection;
+  onEndReached: () => void;
+  onEdit: (focus: SheetFocus) => void;
+  onText: (text: string) => void;
+}
+
+const NARROWEST_TILE = 170;
+const FREE_SCROLLING = { disabled: true };
+const idOf = ({ id }: FoundItem): string => id;
+
+export const Results = memo(function Results({
+  found,
+  selection,
+  onEndReached,
+  onEdit,
+  onText,
+}: ResultsProps): ReactElement {
+  const app = useApp();
+  const { query, rows, guess } = found;
+  const grid = useBasics().settings.layout === 'grid';
+  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
+  const columns = grid ? Math.max(2, Math.floor(width / NARROWEST_TILE)) : 1;
+
+  const list = useRef<FlashListRef<FoundItem>>(null);
+  const question = canonicalForm(query);
+  const searched = useRef(query.text);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+  // In a ref, so that cards which stay the same are not drawn again at each key.
+  useLayoutEffect(() => {
+    searched.current = query.text;
+  }, [query.text]);
+
+  const open = useCallback(
+    (id: string) => {
+      openItem(id);
+      rememberSearch(app, searched.current).catch(showError);
+    },
+    [app],
+  );
+  const { ids, toggle } = selection;
+  const renderItem = useCallback<ListRenderItem<FoundItem>>(
+    ({ item }) => (
+      <View style={styles.cell}>
+        <ItemCard
+          item={item}
+          grid={grid}
+          selected={ids?.has(item.id)}
+          onPress={ids ? toggle : open}
+          onLongPress={toggle}
+        />
+      </View>
+    ),
+    [grid, ids, open, toggle],
+  );
+
+  return (
+    <FlashList
+      key={columns}
+      ref={list}
+      data={rows}
+      numColumns={columns}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={FREE_SCROLLING}
+      keyboardShouldPersistTaps="handled"
+      // On the web this would blur the field at any scroll, the one back to the top included.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      contentContainerStyle={styles.content}
+      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <>
+          <ActiveConditions onEdit={onEdit} />
+          <ChangedViewBanner />
+          <GroupSuggestions query={query} />
+          {guess && <GuessNotice guess={guess} typed={query.text} onAccept={onText} />}
+          {!guess && rows.length > 0 && <TotalsLine query={query} selection={selection} />}
+        </>
+      }
+      ListEmptyComponent={<NoResults query={query} />}
+      ListFooterComponent={guess && rows.length > 0 ? <AddSearched text={query.text} /> : null}
+      ListFooterComponentStyle={styles.cell}
+    />
+  );
+});
+
+const HALF_GAP = space.xs;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg - HALF_GAP, paddingBottom: space.md },
+  header: { paddingHorizontal: HALF_GAP },
+  cell: { flexGrow: 1, padding: HALF_GAP },
+});

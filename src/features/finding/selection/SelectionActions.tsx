@@ -1,0 +1,123 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { deleteItems, moveItems } from '@/actions/items';
+import type { GroupKind } from '@/core/model';
+import { useAction } from '@/hooks/useAction';
+import { useApp } from '@/hooks/useApp';
+import { commonCopy } from '@/i18n/common';
+import { selectionCopy as copy } from '@/i18n/filters';
+import { AppText } from '@/ui/AppText';
+import { confirm } from '@/ui/confirm';
+import { Inline, layout } from '@/ui/layout';
+import { PickerSheet } from '@/ui/Picker';
+import { Tappable } from '@/ui/Tappable';
+import { useTheme } from '@/ui/theme';
+import { showToast } from '@/ui/toast';
+
+import { useGroupPicker } from '../../organize/GroupPicker';
+import { openExport } from '../../reports/openExport';
+
+interface TargetSheetProps {
+  kind: GroupKind;
+  count: number;
+  onChange: (id: string | null) => void;
+  onClose: () => void;
+}
+
+function TargetSheet({ kind, count, ...sheet }: TargetSheetProps): ReactElement {
+  return (
+    <PickerSheet
+      title={copy.pick[kind](count)}
+      value={undefined}
+      {...useGroupPicker(kind)}
+      {...sheet}
+    />
+  );
+}
+
+export function SelectionActions({
+  ids,
+  onDone,
+}: {
+  ids: ReadonlySet<string>;
+  onDone: () => void;
+}): ReactElement {
+  const app = useApp();
+  const { colors } = useTheme();
+  const [moving, setMoving] = useState<GroupKind | null>(null);
+  const { run, busy } = useAction();
+
+  async function move(kind: GroupKind, groupId: string | null): Promise<void> {
+    await moveItems(app, [...ids], kind, groupId);
+    showToast(copy.changed(ids.size));
+    onDone();
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: copy.deleteTitle(ids.size),
+      message: copy.deleteMessage,
+      confirm: commonCopy.delete,
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    showToast(copy.deleted(await deleteItems(app, [...ids])));
+    onDone();
+  }
+
+  const actions = [
+    {
+      label: copy.location,
+      Glyph: MapPin,
+      color: colors.accent,
+      onPress: () => setMoving('location'),
+    },
+    {
+      label: copy.category,
+      Glyph: Tag,
+      color: colors.accent,
+      onPress: () => setMoving('category'),
+    },
+    {
+      label: copy.export,
+      Glyph: FileText,
+      color: colors.accent,
+      onPress: () => openExport({ ids: [...ids] }),
+    },
+    {
+      label: commonCopy.delete,
+      Glyph: Trash,
+      color: colors.danger,
+      onPress: () => void run(remove),
+    },
+  ];
+  return (
+    <Inline gap="none">
+      {actions.map(({ label, Glyph, color, onPress }) => (
+        <Tappable
+          key={label}
+          label={label}
+          disabled={busy || ids.size === 0}
+          onPress={onPress}
+          style={[layout.grow, layout.centered]}
+        >
+          <Glyph size={22} color={color} />
+          <AppText variant="pill" color={color} centered>
+            {label}
+          </AppText>
+        </Tappable>
+      ))}
+      {moving && (
+        <TargetSheet
+          kind={moving}
+          count={ids.size}
+          onChange={(groupId) => void run(() => move(moving, groupId))}
+          onClose={() => setMoving(null)}
+        />
+      )}
+    </Inline>
+  );
+}

@@ -1,0 +1,128 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { addView, deleteView, duplicateView, moveView, renameView } from '@/actions/views';
+import { isSearching, type SavedView } from '@/core/query/query';
+import { useAction } from '@/hooks/useAction';
+import { useApp } from '@/hooks/useApp';
+import { commonCopy } from '@/i18n/common';
+import { conditionWords, sortWords } from '@/i18n/queryWords';
+import { SUGGESTED_VIEWS, viewCopy } from '@/i18n/views';
+import { countMatches } from '@/repositories/query/counts';
+import { AppText } from '@/ui/AppText';
+import { IconButton } from '@/ui/Button';
+import { confirm } from '@/ui/confirm';
+import { Card, Column, Inline } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { Sheet } from '@/ui/Sheet';
+import { space } from '@/ui/theme';
+
+import { Presets } from '../../organize/Presets';
+import { useListState } from '../listState';
+import { useQueryRead } from '../useQueryRead';
+import { useVocabulary } from '../useVocabulary';
+import { ViewNameSheet } from './ViewNameSheet';
+
+function ViewCard({ view, onOpen }: { view: SavedView; onOpen: () => void }): ReactElement {
+  const app = useApp();
+  const { views } = useListState();
+  const { id, name, query } = view;
+  const words = useVocabulary(query);
+  const { data: matches } = useQueryRead('count', query, countMatches);
+  const [renaming, setRenaming] = useState(false);
+  const { run } = useAction();
+  const { actions } = viewCopy;
+  const summary = [
+    ...(isSearching(query) ? [`“${query.text.trim()}”`] : []),
+    ...query.conditions.map((condition) => conditionWords(condition, words)),
+    ...(query.sort ? [sortWords(query, words)] : []),
+  ];
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: viewCopy.deleteTitle(name),
+      message: viewCopy.deleteMessage,
+      confirm: commonCopy.delete,
+    };
+    if (await confirm({ ...question, destructive: true })) await deleteView(app, id);
+  }
+
+  return (
+    <Card flush>
+      <ListRow
+        title={name}
+        subtitle={summary.join(' · ')}
+        detail={matches === undefined ? undefined : commonCopy.items(matches)}
+        onPress={onOpen}
+      />
+      <Inline gap="none" style={styles.tools}>
+        <IconButton
+          icon={ArrowUp}
+          label={actions.up(name)}
+          disabled={view === views[0]}
+          onPress={() => void run(() => moveView(app, id, -1))}
+        />
+        <IconButton
+          icon={ArrowDown}
+          label={actions.down(name)}
+          disabled={view === views.at(-1)}
+          onPress={() => void run(() => moveView(app, id, 1))}
+        />
+        <IconButton icon={Pencil} label={actions.rename(name)} onPress={() => setRenaming(true)} />
+        <IconButton
+          icon={Copy}
+          label={actions.duplicate(name)}
+          onPress={() => void run(() => duplicateView(app, id))}
+        />
+        <IconButton
+          icon={Trash}
+          tone="muted"
+          label={actions.delete(name)}
+          onPress={() => void run(remove)}
+        />
+      </Inline>
+      {renaming && (
+        <ViewNameSheet
+          title={viewCopy.rename}
+          initialName={name}
+          save={(typed) => renameView(app, id, typed)}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function ViewsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const app = useApp();
+  const { views, openView } = useListState();
+  function open(id: string): void {
+    openView(id);
+    onClose();
+  }
+  return (
+    <Sheet title={viewCopy.title} onClose={onClose}>
+      <Column gap="sm">
+        {views.length === 0 && <AppText tone="muted">{viewCopy.none}</AppText>}
+        {views.map((view) => (
+          <ViewCard key={view.id} view={view} onOpen={() => open(view.id)} />
+        ))}
+      </Column>
+      <Presets
+        title={viewCopy.suggested}
+        presets={SUGGESTED_VIEWS}
+        existing={views}
+        add={({ name, query }) => addView(app, name, query)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { justifyContent: 'flex-end', marginTop: -space.sm, paddingHorizontal: space.xs },
+});
