@@ -1,5 +1,31 @@
-import type { Item } from '@/core/model';
+import { useState, type ReactElement } from 'react';
 
-export function ItemPhotos(_props: { item: Item }): null {
-  return null;
+import type { Item } from '@/core/model';
+import { captureCopy } from '@/i18n/capture';
+import { Column, layout } from '@/ui/layout';
+import { Tappable } from '@/ui/Tappable';
+import { useTheme } from '@/ui/theme';
+
+import { PhotoStrip, PhotoViewer } from './PhotoGallery';
+import { StoredImage } from './StoredImage';
+
+export function ItemPhotos({ item: { photos } }: { item: Item }): ReactElement | null {
+  const { colors, radius } = useTheme();
+  const [shown, setShown] = useState<number | null>(null);
+  const [cover] = photos;
+  if (!cover) return null;
+  const frame = { aspectRatio: 4 / 3, backgroundColor: colors.quiet, borderRadius: radius.card };
+  return (
+    <Column gap="sm">
+      <Tappable
+        label={captureCopy.photos.viewCover}
+        onPress={() => setShown(0)}
+        style={[layout.clipped, frame]}
+      >
+        <StoredImage path={cover.filePath} label={null} fit="contain" />
+      </Tappable>
+      {photos.length > 1 && <PhotoStrip photos={photos} onShow={setShown} />}
+      {shown !== null && <PhotoViewer photos={photos} index={shown} onShow={setShown} />}
+    </Column>
+  );
 }

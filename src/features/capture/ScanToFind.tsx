@@ -1,3 +1,74 @@
-export function ScanToFind(_props: { onScanned: (searchText: string) => void }): null {
-  return null;
+import { router } from 'expo-router';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useState, type ReactElement } from 'react';
+
+import { captureCopy } from '@/i18n/capture';
+import { IconButton } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+
+import { openItem } from '../items/links';
+import { useItemAllowance } from '../premium/useItemAllowance';
+import { OwnedItems, type Scan } from './OwnedItems';
+import { Scanner } from './Scanner';
+
+const copy = captureCopy.barcode;
+
+interface ScanToFindProps {
+  onScanned: (searchText: string) => void;
+}
+
+function ScanSheet({
+  onScanned,
+  onClose,
+}: ScanToFindProps & { onClose: () => void }): ReactElement {
+  const [scan, setScan] = useState<Scan | null>(null);
+  const { isFull } = useItemAllowance();
+
+  function open(id: string): void {
+    onClose();
+    openItem(id);
+  }
+
+  function add(barcode: string): void {
+    onClose();
+    router.push(isFull ? '/premium' : { pathname: '/item/new', params: { barcode } });
+  }
+
+  function search(code: string): void {
+    onClose();
+    onScanned(code);
+  }
+
+  function onScan(next: Scan): void {
+    const [only, second] = next.items;
+    if (only && !second) open(only.id);
+    else setScan(next);
+  }
+
+  return (
+    <Sheet title={copy.findTitle} onClose={onClose}>
+      <Scanner onScan={onScan}>
+        {scan && (
+          <OwnedItems
+            scan={scan}
+            onOpen={open}
+            actions={[
+              { label: copy.add, onPress: () => add(scan.code) },
+              { label: copy.searchText, onPress: () => search(scan.code) },
+            ]}
+          />
+        )}
+      </Scanner>
+    </Sheet>
+  );
+}
+
+export function ScanToFind({ onScanned }: ScanToFindProps): ReactElement {
+  const [scanning, setScanning] = useState(false);
+  return (
+    <>
+      <IconButton icon={ScanBarcode} label={copy.findTitle} onPress={() => setScanning(true)} />
+      {scanning && <ScanSheet onScanned={onScanned} onClose={() => setScanning(false)} />}
+    </>
+  );
 }

@@ -21,6 +21,7 @@ interface EditorProps {
   title: string;
   form: EntryState;
   notice?: ReactNode;
+  startExpanded?: boolean;
   /** Resolves to the item's id. */
   save: (item: ItemInput) => Promise<string>;
   onSaved: (id: string) => void;
@@ -32,17 +33,19 @@ export function Editor({
   title,
   form,
   notice,
+  startExpanded = false,
   save,
   onSaved,
   onAnother,
 }: EditorProps): ReactElement {
   const { entry, onChange } = form;
-  const [expanded, setExpanded] = useState(false);
+  const [expanded, setExpanded] = useState(startExpanded);
   const [round, setRound] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const leaving = useRef(false);
   const releaseGuard = useLeaveGuard(form.unsaved);
   const { run, busy } = useAction();
+  const waiting = busy || form.draft.busy;
 
   async function submit(another: boolean): Promise<void> {
     // A save can finish between the two taps of a double tap.
@@ -73,14 +76,14 @@ export function Editor({
         <Button
           variant="secondary"
           label={itemCopy.editor.saveAndAddAnother}
-          disabled={busy}
+          disabled={waiting}
           onPress={() => void run(() => submit(true))}
         />
       )}
       <Button
         grow
         label={commonCopy.save}
-        disabled={busy}
+        disabled={waiting}
         onPress={() => void run(() => submit(false))}
       />
     </Inline>
@@ -88,7 +91,7 @@ export function Editor({
   return (
     <Screen title={title} footer={footer} scrollRef={scroller}>
       {notice}
-      <PhotosField entry={entry} onChange={onChange} />
+      <PhotosField {...form} />
       <MainFields key={`fields ${round}`} {...form} autoFocus={round > 0} />
       <AssistantPanel key={`assistant ${round}`} entry={entry} onChange={onChange} />
       <Disclosure title={itemCopy.editor.moreDetails} open={expanded} onToggle={setExpanded}>

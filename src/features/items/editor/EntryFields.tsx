@@ -100,7 +100,7 @@ export function MoreFields(form: EntryFieldsProps): ReactElement {
           </Column>
         </Section>
       )}
-      <AttachmentsField entry={entry} onChange={onChange} />
+      <AttachmentsField {...form} />
     </>
   );
 }

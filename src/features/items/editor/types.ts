@@ -1,5 +1,7 @@
 import type { ItemEntry } from '@/core/itemEntry';
 
+import type { DraftFiles } from '../../capture/useDraftFiles';
+
 export type EntryChange = Partial<ItemEntry> | ((entry: ItemEntry) => Partial<ItemEntry>);
 
 export interface EntryProps {
@@ -8,6 +10,10 @@ export interface EntryProps {
   onChange: (change: EntryChange) => void;
 }
 
-export interface EntryFieldsProps extends EntryProps {
+export interface EntryFilesProps extends EntryProps {
+  draft: DraftFiles;
+}
+
+export interface EntryFieldsProps extends EntryFilesProps {
   errorOf: (key: string) => string | undefined;
 }

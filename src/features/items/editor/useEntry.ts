@@ -1,10 +1,12 @@
 import { useCallback, useState } from 'react';
 
+import { pathsOf } from '@/core/files';
 import { parseEntry, toEntry, type ItemEntry } from '@/core/itemEntry';
 import type { ItemInput } from '@/core/model';
 import { useApp, useBasics } from '@/hooks/useApp';
 import { describeProblem } from '@/i18n/problems';
 
+import { useDraftFiles } from '../../capture/useDraftFiles';
 import type { EntryChange, EntryFieldsProps } from './types';
 
 export interface EntryState extends EntryFieldsProps {
@@ -21,6 +23,7 @@ export function useEntry(item: ItemInput): EntryState {
   const [start, setStart] = useState(() => toEntry(item, rules));
   const [entry, setEntry] = useState<ItemEntry>(start);
   const [checked, setChecked] = useState(false);
+  const draft = useDraftFiles(pathsOf(item));
   const parsed = checked ? parseEntry(entry, rules) : null;
 
   const onChange = useCallback((change: EntryChange) => {
@@ -33,6 +36,7 @@ export function useEntry(item: ItemInput): EntryState {
   return {
     entry,
     onChange,
+    draft,
     unsaved: JSON.stringify(entry) !== JSON.stringify(start),
     errorOf(key) {
       const problem = parsed?.ok === false ? parsed.problems[key] : undefined;

@@ -1,0 +1,1 @@
+export { BarcodeScreen as default } from '@/features/capture/BarcodeScreen';
