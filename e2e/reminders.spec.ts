@@ -1,0 +1,139 @@
+import type { Page } from '@playwright/test';
+
+import { button, cards, expect, field, openApp, openTab, test, text, visit } from './fixtures';
+
+const rows = (page: Page) => page.getByTestId('reminder-row').filter({ visible: true });
+const shown = (page: Page) =>
+  page.evaluate(() => notifications.map(({ title, body }) => `${title} | ${body}`));
+const pending = (page: Page) => page.evaluate(() => testTools.reminders.pending());
+
+/** A headless browser shows no notifications, so the API is replaced by one that keeps them. */
+async function start(page: Page, permission: string, { premium = true } = {}) {
+  await page.clock.install({ time: new Date('2027-01-06T14:00:00+01:00') });
+  await page.addInitScript((initial) => {
+    globalThis.notifications = [];
+    globalThis.Notification = class {
+      static permission = initial;
+      static requestPermission = async () => (this.permission = 'granted');
+      constructor(title, { body }) {
+        notifications.push(Object.assign(this, { title, body }));
+      }
+      close() {}
+    };
+  }, permission);
+  await openApp(page);
+  if (premium) await page.evaluate(() => testTools.buyPremium());
+}
+
+test('acceptance 8: "New reminder" is locked until Premium, and then a notification arrives', async ({
+  page,
+}) => {
+  await start(page, 'default', { premium: false });
+  await page.evaluate(() => testTools.fill([{ name: 'Drill', warrantyEnd: '2027-06-30' }]));
+  await openTab(page, 'Reminders');
+  await expect(rows(page)).toHaveText([/Drill.*Warranty ends Jun 30, 2027.*May 31 and Jun 29/]);
+  expect(await pending(page)).toEqual([]);
+  await button(page, /^New reminder, locked/).click();
+  await button(page, 'Buy Premium').click();
+  await expect(text(page, 'Welcome to Premium')).toBeVisible();
+
+  await visit(page, '/reminders');
+  await button(page, 'New reminder').click();
+  await field(page, 'Title').fill('Call the insurer');
+  await field(page, 'Date').fill('2027-01-06');
+  await field(page, 'Time').fill('13:58');
+  await button(page, 'Save').click();
+  await expect(text(page, /This is in the past/)).toBeVisible();
+  await field(page, 'Time').fill('14:02');
+  await button(page, 'Save').click();
+  await expect(text(page, 'Get this as a notification?')).toBeVisible();
+  await button(page, 'Allow notifications').click();
+  await expect(text(page, /set through Jun 29, 2027.*only while the app is open/)).toBeVisible();
+  expect(await shown(page)).toEqual([]);
+
+  await page.clock.fastForward('02:00');
+  await expect
+    .poll(() => shown(page))
+    .toEqual([expect.stringMatching(/^Call the insurer \| Jan 6, 2027, 2:02/)]);
+  await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: /Reminders.*1/ })).toBeVisible();
+  await page.evaluate(() => notifications[0].onclick());
+  await expect(page.getByRole('heading', { name: 'Call the insurer' })).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(rows(page)).toHaveText([/Drill/]);
+  await page.clock.fastForward('30:00');
+  expect(await shown(page)).toHaveLength(1);
+});
+
+test('denied, the reminders stay listed under a banner; lapsed, they can still be finished', async ({
+  page,
+}) => {
+  await start(page, 'denied');
+  await page.evaluate(() => testTools.reminders.add({ title: 'Water the fern' }));
+  await openTab(page, 'Reminders');
+  await expect(text(page, /Notifications are turned off/)).toBeVisible();
+  await button(page, 'Open settings').click();
+  await expect(text(page, /site settings/)).toBeVisible();
+  await expect(rows(page)).toHaveCount(1);
+  expect(await pending(page)).toEqual([]);
+
+  await page.evaluate(() => (Notification.permission = 'granted'));
+  expect(await pending(page)).toHaveLength(1);
+  await button(page, 'Send a test notification').click();
+  await expect.poll(() => shown(page)).toEqual([expect.stringMatching(/^Test notification/)]);
+
+  await page.evaluate(() => testTools.lapsePremium());
+  await expect(text(page, /Notifications have stopped/)).toBeVisible();
+  expect(await pending(page)).toEqual([]);
+  await page.getByRole('checkbox', { name: 'Done: Water the fern' }).click();
+  await expect(rows(page)).toHaveCount(0);
+  await button(page, 'Undo').click();
+  await page.evaluate(() => testTools.buyPremium());
+  await expect(text(page, /set through Jan 7, 2027/)).toBeVisible();
+});
+
+test('a repeat is previewed, snoozed, completed, found and deleted', async ({ page }) => {
+  await start(page, 'granted');
+  await page.evaluate(() =>
+    testTools.fill([{ name: 'Café machine' }, { name: 'Milk', expiryDate: '2027-01-09' }]),
+  );
+  await openTab(page, 'Reminders');
+  await button(page, 'New reminder').click();
+  await field(page, 'Title').fill('Descale');
+  await button(page, /^Item: /).click();
+  await field(page, 'Find an item').fill('cafe');
+  await page.getByRole('dialog').last().getByText('Café machine').click();
+  await field(page, 'Date').fill('2027-01-31');
+  await page.getByRole('radio', { name: 'Monthly' }).click();
+  await expect(page.getByTestId('coming-up')).toHaveText([/Jan 31/, /Feb 28/, /Mar 31/]);
+  await button(page, 'Save').click();
+
+  await field(page, 'Find a reminder').fill('cafe');
+  await expect(rows(page)).toHaveText([/Descale.*Jan 31.*Monthly.*Café machine/]);
+  await button(page, 'Options for Descale').click();
+  await button(page, 'A day later').click();
+  await expect(rows(page)).toHaveText([/Snoozed until Feb 1/]);
+  await page.getByRole('checkbox', { name: 'Done: Descale' }).dblclick({ delay: 60 });
+  await expect(rows(page)).toHaveText([/Feb 28.*Last done Jan 6/]);
+  await button(page, 'Options for Descale').click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'Delete “Descale”?')).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'No reminder matches')).toBeVisible();
+});
+
+test('a reminder added on an item follows that item’s contract', async ({ page }) => {
+  await start(page, 'granted');
+  await page.evaluate(() => testTools.fill([{ name: 'Router', contractEnd: '2027-09-30' }]));
+  await cards(page).click();
+  await button(page, 'Add reminder').click();
+  await field(page, 'Title').fill('Give notice');
+  await page.getByRole('radio', { name: 'Before the contract ends' }).click();
+  await field(page, 'How long before').fill('3');
+  await button(page, 'Save').click();
+  await expect(rows(page)).toHaveText([/Give notice.*Jun 30, 2027.*3 months before/, /Contract/]);
+  await button(page, 'Edit').click();
+  await field(page, 'Contract end').fill('2027-12-15');
+  await button(page, 'Save').click();
+  await expect(rows(page)).toHaveText([/Give notice.*Sep 15, 2027/, /Dec 15, 2027/]);
+});
