@@ -133,6 +133,7 @@ test('a reminder added on an item follows that item’s contract', async ({ page
   await button(page, 'Save').click();
   await expect(rows(page)).toHaveText([/Give notice.*Jun 30, 2027.*3 months before/, /Contract/]);
   await button(page, 'Edit').click();
+  await button(page, 'More details').click();
   await field(page, 'Contract end').fill('2027-12-15');
   await button(page, 'Save').click();
   await expect(rows(page)).toHaveText([/Give notice.*Sep 15, 2027/, /Dec 15, 2027/]);

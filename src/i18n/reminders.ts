@@ -35,7 +35,7 @@ const UNITS = { days: 'day', weeks: 'week', months: 'month', years: 'year' };
 function describeRepeat({ repeat, every, fromCompletion }: Series): string | null {
   if (repeat === 'none') return null;
   const step = counted(every, UNITS[REPEAT_UNITS[repeat]]);
-  if (fromCompletion) return `${step} after it is done`;
+  if (fromCompletion) return `Repeats ${step} after it is done`;
   return every === 1 ? REPEATS[repeat] : `Every ${step}`;
 }
 
@@ -79,6 +79,7 @@ export const reminderCopy = {
       ? `The day ${BEFORE[kind]}`
       : `${counted(amount, UNITS[unit])} before ${BEFORE[kind]}`,
   alerts: (days: readonly string[]): string => `Alerts ${days.join(' and ')}`,
+  pastAlert: (day: string): string => `${day} (past)`,
   snoozedUntil: (when: string): string => `Snoozed until ${when}`,
   missed: (times: number, since: string): string => `Missed ${count(times)} times since ${since}`,
   lastDone: (day: string): string => `Last done ${day}`,

@@ -26,10 +26,6 @@ async function requireCustom(sql: Reader, id: string): Promise<NamedReminder> {
   return reminder;
 }
 
-async function requirePremium({ clock }: AppContext, sql: Reader): Promise<void> {
-  if (!(await hasPremium(sql, clock.now()))) throw new PremiumNeeded(reminderCopy.needsPremium);
-}
-
 /** Adds a custom reminder, or changes the one with this id. Gives its id. */
 export function saveReminder(
   context: AppContext,
@@ -37,7 +33,8 @@ export function saveReminder(
   id?: string,
 ): Promise<string> {
   return context.db.write(async (sql) => {
-    await requirePremium(context, sql);
+    const now = context.clock.now();
+    if (!(await hasPremium(sql, now))) throw new PremiumNeeded(reminderCopy.needsPremium);
     const before = id === undefined ? null : await requireCustom(sql, id);
     if (!before && (await countOpenCustom(sql)) >= REMINDER_LIMITS.open) {
       throw new Refusal(reminderCopy.tooMany(REMINDER_LIMITS.open));
@@ -45,7 +42,7 @@ export function saveReminder(
     const item = input.itemId === null ? null : await readDatedItem(sql, input.itemId);
     if (input.itemId !== null && !item) throw new Refusal(reminderCopy.itemGone, 'itemId');
 
-    const scope = { now: context.clock.now(), marks: context.locale, item, before };
+    const scope = { now, marks: context.locale, item, before };
     const { title, timing, problems } = readReminderInput(input, scope);
     if (!title || !timing) {
       const [[field, problem] = []] = Object.entries(problems);

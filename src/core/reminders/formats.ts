@@ -8,6 +8,7 @@ export interface TimeFormats {
   /** Without the year. */
   shortDay: (time: LocalTime) => string;
   dayAndClock: (time: LocalTime) => string;
+  weekday: (time: LocalTime) => string;
 }
 
 // Formatters are slow to make, and every pass and every row needs them.
@@ -25,6 +26,7 @@ export function timeFormats(localeTag: string): TimeFormats {
   const formats: TimeFormats = {
     day,
     shortDay: formatter({ month: 'short', day: 'numeric' }),
+    weekday: formatter({ weekday: 'short' }),
     dayAndClock: (time) => `${day(dayOf(time))}, ${clock(time)}`,
   };
   byLocale.set(localeTag, formats);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { DeadlineKind } from '@/core/model';
 import { deadlineAlerts } from '@/core/reminders/deadlines';
 import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf } from '@/core/reminders/localTime';
@@ -31,6 +32,23 @@ function customFacts(reminder: Reminder, now: LocalTime, formats: TimeFormats): 
   };
 }
 
+function deadlineFacts(
+  { source, dueAt, done }: Reminder & { source: DeadlineKind },
+  now: LocalTime,
+  formats: TimeFormats,
+  alertTime: string,
+): Facts {
+  const day = dayOf(dueAt);
+  const hasEnded = day < dayOf(now);
+  const alerts = deadlineAlerts(day, alertTime).map((time) =>
+    time > now ? formats.shortDay(time) : copy.pastAlert(formats.shortDay(time)),
+  );
+  return {
+    when: copy.deadline(source, formats.day(day), hasEnded),
+    notes: [!done && !hasEnded && copy.alerts(alerts)],
+  };
+}
+
 /** When a reminder is due, and what else there is to know about its timing. */
 export function ReminderFacts({
   reminder,
@@ -41,16 +59,11 @@ export function ReminderFacts({
 }): ReactElement {
   const { alertTime } = useBasics().settings;
   const formats = useTimeFormats();
-  const { source, dueAt, done, snoozedUntil } = reminder;
-  const { when, notes }: Facts =
+  const { source, done, snoozedUntil } = reminder;
+  const { when, notes } =
     source === 'custom'
       ? customFacts(reminder, now, formats)
-      : {
-          when: copy.deadline(source, formats.day(dayOf(dueAt)), dayOf(dueAt) < dayOf(now)),
-          notes: [
-            !done && copy.alerts(deadlineAlerts(dayOf(dueAt), alertTime).map(formats.shortDay)),
-          ],
-        };
+      : deadlineFacts({ ...reminder, source }, now, formats, alertTime);
   const note = notes.filter(Boolean).join(' · ');
   const isOverdue = !done && shownAt(reminder) <= now;
   return (

@@ -29,7 +29,7 @@ interface ReminderRowProps {
 }
 
 /** The second tap of a double tap would land on the row that moves up, or the next repeat. */
-const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 300;
 let lastTickAt = -Infinity;
 
 function isSecondTap(): boolean {

@@ -42,14 +42,14 @@ import { TimingFields } from './TimingFields';
 const PREVIEWED = 3;
 
 function Preview({ timing, now }: { timing: Timing; now: number }): ReactElement | null {
-  const { dayAndClock } = useTimeFormats();
+  const { dayAndClock, weekday } = useTimeFormats();
   const times = timing.done ? [] : nextTimes(timing, now, PREVIEWED);
   if (times.length === 0) return null;
   return (
     <Section title={timing.fromCompletion ? copy.previewIfOnTime : copy.preview}>
       {times.map((time) => (
         <AppText key={time} testID="coming-up">
-          {dayAndClock(time)}
+          {weekday(time)}, {dayAndClock(time)}
         </AppText>
       ))}
     </Section>

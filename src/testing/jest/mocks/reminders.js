@@ -4,3 +4,4 @@ jest.mock('expo-notifications', () => {
   const { api, system } = createExpoDouble(require('react-native').Platform.OS, Date);
   return { ...api, system };
 });
+jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({})) }));
