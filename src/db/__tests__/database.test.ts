@@ -30,7 +30,9 @@ describe('migrations', () => {
 
   test('a migration that fails midway leaves the version before it', async () => {
     const broken = 'UPDATE a SET n = 9; UPDATE missing SET n = 1;';
-    await expect(openDatabase(openNodeDriver(path), [FIRST, broken])).rejects.toThrow(/missing/);
+    await expect(openDatabase(openNodeDriver(path), [FIRST, broken])).rejects.toMatchObject({
+      message: 'no such table: missing',
+    });
     const db = await openDatabase(openNodeDriver(path), [FIRST, 'UPDATE a SET n = n + 1;']);
     expect(await db.read((sql) => sql.all('SELECT n FROM a'))).toEqual([{ n: 2 }]);
     await db.close();
