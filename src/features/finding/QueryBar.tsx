@@ -22,6 +22,7 @@ export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }
   const words = useVocabulary(query);
   const [managing, setManaging] = useState(false);
   const active = query.conditions.length;
+  const manage = <Chip icon={Bookmark} label={viewCopy.title} onPress={() => setManaging(true)} />;
   return (
     <>
       <ChipScroller>
@@ -40,11 +41,12 @@ export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }
           selected={query.sort !== null}
           onPress={() => onFilter('sort')}
         />
-        <Chip icon={Bookmark} label={viewCopy.title} onPress={() => setManaging(true)} />
         <SaveViewButton />
+        {views.length === 0 && manage}
       </ChipScroller>
       {views.length > 0 && (
         <ChipScroller>
+          {manage}
           {views.map((view) => (
             <ViewChip
               key={view.id}

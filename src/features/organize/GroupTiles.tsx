@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { DEFAULT_GROUP_ICON, GROUP_PRESETS } from '@/i18n/presets';
 import { countByGroup, withChildren } from '@/repositories/groups';
 import { AppText, Emoji } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
+import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
 import { Notice } from '@/ui/Notice';
 import { Tappable } from '@/ui/Tappable';
@@ -86,14 +86,13 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
       {(data) => {
         const counts = withChildren(data, groups);
         return (
-          <FlashList
+          <List
             data={groups}
             numColumns={2}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <Tile kind={kind} group={item} count={counts[item.id] ?? 0} onEdit={onEdit} />
             )}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={styles.list}
             ListEmptyComponent={<Notice {...organizeCopy.empty[kind]} />}
             ListFooterComponent={presets}

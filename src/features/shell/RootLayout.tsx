@@ -3,6 +3,7 @@ import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
 import { useBasics } from '@/hooks/useApp';
+import '@/hooks/useUnloadGuard';
 import { shellCopy } from '@/i18n/shell';
 import { GateFailure } from '@/providers/GateFailure';
 import { ReadinessGate } from '@/providers/ReadinessGate';
@@ -15,6 +16,7 @@ import { ListStateProvider } from '../finding/ListStateProvider';
 import { EntitlementWatch } from '../premium/EntitlementWatch';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
+import { screenLayout, STACK_OPTIONS } from './navigation';
 import { Onboarding } from './Onboarding';
 
 void preventAutoHideAsync();
@@ -27,7 +29,7 @@ function App(): ReactElement {
       {settings.onboarded ? (
         <SearchIndexGate>
           <ListStateProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />
           </ListStateProvider>
           <EntitlementWatch />
           <ReminderRuntime />

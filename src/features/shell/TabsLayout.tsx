@@ -12,6 +12,7 @@ import { inkOn } from '@/ui/theme/color';
 import { FONTS } from '@/ui/theme/fonts';
 
 import { useDueCount } from '../reminders/useDueCount';
+import { screenLayout } from './navigation';
 
 const TABS = [
   { route: 'index', title: shellCopy.tabs.items, Glyph: Package },
@@ -27,6 +28,7 @@ export function TabsLayout(): ReactElement {
   const due = useDueCount();
   return (
     <Tabs
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,

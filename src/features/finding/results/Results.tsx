@@ -1,11 +1,12 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
 import { canonicalForm } from '@/core/query/query';
 import type { FoundItem } from '@/core/search/results';
 import { useApp, useBasics } from '@/hooks/useApp';
+import { List } from '@/ui/List';
+import type { ListHandle } from '@/ui/List/types';
 import { CONTENT_WIDTH, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 
@@ -30,7 +31,6 @@ interface ResultsProps {
 }
 
 const NARROWEST_TILE = 170;
-const FREE_SCROLLING = { disabled: true };
 const idOf = ({ id }: FoundItem): string => id;
 
 export const Results = memo(function Results({
@@ -46,7 +46,7 @@ export const Results = memo(function Results({
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
   const columns = grid ? Math.max(2, Math.floor(width / NARROWEST_TILE)) : 1;
 
-  const list = useRef<FlashListRef<FoundItem>>(null);
+  const list = useRef<ListHandle>(null);
   const question = canonicalForm(query);
   const searched = useRef(query.text);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
@@ -63,8 +63,8 @@ export const Results = memo(function Results({
     [app],
   );
   const { ids, toggle } = selection;
-  const renderItem = useCallback<ListRenderItem<FoundItem>>(
-    ({ item }) => (
+  const renderItem = useCallback(
+    ({ item }: { item: FoundItem }) => (
       <View style={styles.cell}>
         <ItemCard
           item={item}
@@ -79,19 +79,13 @@ export const Results = memo(function Results({
   );
 
   return (
-    <FlashList
-      key={columns}
+    <List
       ref={list}
       data={rows}
       numColumns={columns}
       keyExtractor={idOf}
       renderItem={renderItem}
       onEndReached={onEndReached}
-      onEndReachedThreshold={2}
-      maintainVisibleContentPosition={FREE_SCROLLING}
-      keyboardShouldPersistTaps="handled"
-      // On the web this would blur the field at any scroll, the one back to the top included.
-      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
