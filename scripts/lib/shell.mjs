@@ -8,7 +8,7 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export function toolOptions(env = {}) {
   return {
     cwd: ROOT,
-    stdio: 'inherit',
+    stdio: ['inherit', process.env.TOOLS_TO_STDERR ? 2 : 'inherit', 'inherit'],
     shell: process.platform === 'win32',
     env: {
       ...process.env,
