@@ -16,7 +16,11 @@ const WITHOUT_REACT = ['actions', 'repositories', 'db', 'i18n', 'core'];
 const TESTS = ['**/__tests__/**', 'e2e/**'];
 
 const EVERYWHERE = [
-  { name: 'lucide-react-native', message: 'Import each icon by its own path.' },
+  {
+    name: 'lucide-react-native',
+    allowTypeImports: true,
+    message: 'Import each icon by its own path.',
+  },
   { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web.' },
 ];
 
@@ -60,8 +64,10 @@ module.exports = [
     },
   },
   {
-    files: ['*.js', '**/*.mjs', 'src/testing/jest/*.js'],
+    files: ['*.js', '**/*.mjs', 'src/testing/jest/**'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    // That rule is for code that Metro bundles.
+    rules: { 'expo/no-env-var-destructuring': 'off' },
   },
   ...LAYERS.flatMap((line, index) =>
     line.map((layer) =>

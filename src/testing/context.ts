@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { buyPremium } from '@/actions/premium';
 import { prepareSettings } from '@/actions/settings';
 import type { DeviceLocale } from '@/core/model';
@@ -33,7 +35,6 @@ export async function createTestContext({
   driver = openNodeDriver(),
 }: TestOptions = {}) {
   let time = new Date(now).getTime();
-  const newId = (): string => crypto.randomUUID();
   const context = {
     db: await openDatabase(driver),
     clock: {
@@ -42,9 +43,9 @@ export async function createTestContext({
       advance: (milliseconds: number) => void (time += milliseconds),
     },
     locale,
-    newId,
+    newId: (): string => randomUUID(),
     assistant: createAssistantStandIn(),
-    billing: createLocalBilling(newId),
+    billing: createLocalBilling(randomUUID),
     drive: createDriveStandIn(),
     files: createFileStoreStandIn(),
     images: createImagesStandIn(),

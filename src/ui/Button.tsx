@@ -55,7 +55,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={ink} />
       ) : (
-        Glyph && <Glyph size={20} color={ink} />
+        Glyph && <Glyph size={20} color={ink} style={styles.glyph} />
       )}
       <AppText variant="control" color={ink} centered style={layout.shrink}>
         {label}
@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderWidth: 1,
   },
+  glyph: { flexShrink: 0 },
   plain: { paddingHorizontal: space.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
 });
