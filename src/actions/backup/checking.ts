@@ -1,0 +1,177 @@
+import type { ZodMiniType } from 'zod/mini';
+
+import {
+  BACKUP_LIMITS,
+  COUNTED,
+  partPath,
+  SECTIONS,
+  type Counts,
+  type Section,
+} from '@/core/backup/format';
+import type { Watch } from '@/core/backup/progress';
+import {
+  categoryRecord,
+  filesOf,
+  isStoredValue,
+  itemRecord,
+  locationRecord,
+  propertyRecord,
+  settingsRecord,
+  viewRecord,
+  type OwnerSettings,
+} from '@/core/backup/records';
+import type { Item, PropertyDef } from '@/core/model';
+import type { SavedView } from '@/core/query/query';
+import { backupCopy } from '@/i18n/backup';
+import type { GroupRow } from '@/repositories/groups';
+import { portableReminder, type PortableReminder } from '@/repositories/reminders/portable';
+
+import { startStep } from './meter';
+import { readJson, type OpenBackup } from './opening';
+import { damaged, requireAtMost } from './refusals';
+
+const { damage } = backupCopy;
+
+/** The small sections, which stay in memory. */
+export interface CheckedData {
+  settings: OwnerSettings;
+  categories: GroupRow[];
+  locations: GroupRow[];
+  properties: PropertyDef[];
+  views: SavedView[];
+  fileNames: Set<string>;
+}
+
+/** The large ones, which are passed on a part at a time. Items come first. */
+export type CheckedPart = { items: Item[] } | { reminders: PortableReminder[] };
+
+/** Gives the name of a field that does not agree with the records before it. */
+type Objection<T> = (record: T) => string | false | undefined;
+
+function isRepeat(seen: Set<string>, key: string): boolean {
+  return seen.size === seen.add(key).size;
+}
+
+/** Brings every record to the current format, and checks it alone and against the others. */
+export async function checkData(
+  { file, manifest, entry, upgrades }: OpenBackup,
+  watch: Watch,
+  onPart: (part: CheckedPart) => Promise<void>,
+): Promise<CheckedData> {
+  const partsOf = (section: Section): number => manifest.parts[section] ?? 0;
+  const partCount = SECTIONS.reduce((sum, section) => sum + partsOf(section), 0);
+  const advance = startStep(watch, 'checking', partCount);
+  const found = Object.fromEntries(COUNTED.map((key) => [key, 0])) as Counts;
+  function tally(key: keyof Counts, more: number): void {
+    found[key] += more;
+    if (found[key] > manifest.counts[key]) throw damaged(damage.miscounted(key));
+  }
+
+  async function eachPart<T>(
+    section: Section,
+    schema: ZodMiniType<T>,
+    objection: Objection<T>,
+    take: (records: T[]) => Promise<void> | void,
+  ): Promise<void> {
+    for (let number = 1; number <= partsOf(section); number += 1) {
+      const path = partPath(section, number);
+      const json = await readJson(file, entry(path));
+      if (!Array.isArray(json)) throw damaged(damage.unreadable(path));
+      const records: T[] = [];
+      for (const raw of json) {
+        const current = upgrades.reduce<unknown>((record, next) => next(section, record), raw);
+        const { data, error } = schema.safeParse(current);
+        const field = error ? (error.issues[0]?.path.join('.') ?? '') : objection(data);
+        if (typeof field === 'string')
+          throw damaged(damage.invalid(path, records.length + 1, field));
+        records.push(data as T);
+        if (records.length % 50 === 0) await advance(0);
+      }
+      await take(records);
+      await advance(1);
+    }
+  }
+
+  async function named<T extends { id: string; name: string }>(
+    section: Section & keyof Counts,
+    schema: ZodMiniType<T>,
+  ): Promise<Map<string, T>> {
+    const byId = new Map<string, T>();
+    const names = new Set<string>();
+    const namesAreUnique = section === 'categories' || section === 'properties';
+    const objection: Objection<T> = (record) => {
+      if (byId.has(record.id)) return 'id';
+      byId.set(record.id, record);
+      return namesAreUnique && isRepeat(names, record.name) && 'name';
+    };
+    await eachPart(section, schema, objection, ({ length }) => tally(section, length));
+    return byId;
+  }
+
+  let settings: OwnerSettings | undefined;
+  await eachPart(
+    'settings',
+    settingsRecord,
+    () => false,
+    ([first]) => void (settings = first),
+  );
+  if (!settings) throw damaged(damage.missing(partPath('settings', 1)));
+  const categories = await named('categories', categoryRecord);
+  const locations = await named('locations', locationRecord);
+  for (const { name, parentId } of locations.values()) {
+    if (parentId !== null && locations.get(parentId)?.parentId !== null) {
+      throw damaged(damage.nesting(name));
+    }
+  }
+  const properties = await named('properties', propertyRecord);
+  const views = await named('views', viewRecord);
+
+  const itemIds = new Set<string>();
+  const fileNames = new Set<string>();
+  const objectToItem: Objection<Item> = (item) => {
+    if (isRepeat(itemIds, item.id)) return 'id';
+    if (item.categoryId !== null && !categories.has(item.categoryId)) return 'categoryId';
+    if (item.locationId !== null && !locations.has(item.locationId)) return 'locationId';
+    return Object.entries(item.properties).some(([id, value]) => {
+      const property = properties.get(id);
+      return !property || !isStoredValue(property.type, value);
+    })
+      ? 'property value'
+      : false;
+  };
+  await eachPart('items', itemRecord, objectToItem, (items) => {
+    tally('items', items.length);
+    for (const item of items) {
+      tally('photos', item.photos.length);
+      tally('attachments', item.attachments.length);
+      filesOf(item).forEach((name) => fileNames.add(name));
+    }
+    requireAtMost(backupCopy.refusals.files, fileNames.size, BACKUP_LIMITS.files);
+    return onPart({ items });
+  });
+
+  const reminderKeys = new Set<string>();
+  const objectToReminder: Objection<PortableReminder> = (reminder) => {
+    const { source, itemId } = reminder;
+    if (itemId !== null && !itemIds.has(itemId)) return 'itemId';
+    return (
+      isRepeat(reminderKeys, source === 'custom' ? reminder.id : `${source}/${itemId}`) && 'id'
+    );
+  };
+  await eachPart('reminders', portableReminder, objectToReminder, (reminders) => {
+    tally('reminders', reminders.filter(({ source }) => source === 'custom').length);
+    return onPart({ reminders });
+  });
+
+  const short = COUNTED.find((key) => found[key] !== manifest.counts[key]);
+  if (short) throw damaged(damage.miscounted(short));
+  return {
+    settings,
+    categories: [...categories.values()].map((category) => ({ ...category, parentId: null })),
+    // Parents first, since a row must exist before another can refer to it.
+    locations: [...locations.values()].sort((a, b) => Number(!!a.parentId) - Number(!!b.parentId)),
+    properties: [...properties.values()],
+    views: [...views.values()],
+    fileNames,
+  };
+}

@@ -1,0 +1,117 @@
+import type { Manifest } from '@/core/backup/format';
+import { Stopped, type Watch } from '@/core/backup/progress';
+import { instantAt } from '@/core/days';
+import { PremiumNeeded, Refusal } from '@/core/refusal';
+import { driveCopy } from '@/i18n/backup';
+import { commonCopy } from '@/i18n/common';
+import { describeError } from '@/i18n/problems';
+import { UNUSED_DRIVE, writeDriveState, type DriveState } from '@/repositories/backup/driveState';
+import { hasPremium } from '@/repositories/entitlement';
+import { writeSettings } from '@/repositories/settings';
+import { AccessEnded, type DriveBackup } from '@/services/drive/types';
+
+import type { AppContext } from '../context';
+import { withFiles } from '../files/release';
+import { changeSettings } from '../settings';
+import { requireGoingOn, startStep } from './meter';
+import { withBackup } from './packing';
+import { restoreFrom, type RestoreWatch } from './restoring';
+import { writeNewFile } from './staging';
+
+const NO_FAILURE = { failedAt: null, failure: null };
+
+const note = ({ db }: AppContext, changes: Partial<DriveState>): Promise<void> =>
+  db.write((sql) => writeDriveState(sql, changes));
+
+/** Runs a job that needs Premium and the internet, and notes it if Google has ended the access. */
+async function onDrive<T>(context: AppContext, watch: Watch, job: () => Promise<T>): Promise<T> {
+  const { db, clock, network } = context;
+  if (!(await db.read((sql) => hasPremium(sql, clock.now())))) {
+    throw new PremiumNeeded(driveCopy.locked);
+  }
+  if (!(await network.isOnline())) throw new Refusal(commonCopy.needsInternet);
+  try {
+    return await job();
+  } catch (error) {
+    if (error instanceof AccessEnded) await changeSettings(context, { driveConnected: false });
+    // A request that was cut off by Stop fails in its own words.
+    requireGoingOn(watch);
+    throw error;
+  }
+}
+
+export function connectDrive(context: AppContext): Promise<void> {
+  return onDrive(context, {}, async () => {
+    if (!(await context.drive.connect())) return;
+    await context.db.write(async (sql) => {
+      await writeSettings(sql, { driveConnected: true });
+      // It may be another account, which has no backup yet.
+      await writeDriveState(sql, { ...NO_FAILURE, uploadedAt: null, settledAt: null });
+    });
+  });
+}
+
+export async function disconnectDrive({ db, drive }: AppContext): Promise<void> {
+  await drive.disconnect();
+  await db.write(async (sql) => {
+    await writeSettings(sql, { driveConnected: false });
+    await writeDriveState(sql, UNUSED_DRIVE);
+  });
+}
+
+export const setWeeklyBackup = (context: AppContext, weekly: boolean): Promise<void> =>
+  note(context, { weekly });
+
+/** Newest first. */
+export function listDriveBackups(context: AppContext): Promise<DriveBackup[]> {
+  return onDrive(context, {}, () => context.drive.list());
+}
+
+/** Null if `skipUnchanged` is set and Drive's newest backup already holds this data. */
+export async function backUpToDrive(
+  context: AppContext,
+  watch: Watch = {},
+  skipUnchanged = false,
+): Promise<Manifest | null> {
+  const { drive, files, clock } = context;
+  const now = (): string => instantAt(clock.now());
+  try {
+    const manifest = await onDrive(context, watch, () =>
+      withBackup(context, watch, async ({ fingerprint, finish }) => {
+        if (skipUnchanged && (await drive.list())[0]?.fingerprint === fingerprint) return null;
+        const { path, name, manifest } = await finish();
+        const file = await files.open(path);
+        const advance = startStep(watch, 'uploading', file.size);
+        const label = { name, fingerprint, items: manifest.counts.items };
+        await drive.upload(file, label, { advance, signal: watch.signal }).finally(file.close);
+        return manifest;
+      }),
+    );
+    const upload = manifest && { uploadedAt: now() };
+    await note(context, { ...NO_FAILURE, settledAt: upload?.uploadedAt ?? now(), ...upload });
+    return manifest;
+  } catch (error) {
+    if (!(error instanceof Stopped || error instanceof PremiumNeeded)) {
+      await note(context, { failedAt: now(), failure: describeError(error) });
+    }
+    throw error;
+  }
+}
+
+export function restoreFromDrive(
+  context: AppContext,
+  backup: DriveBackup,
+  watch: RestoreWatch,
+): Promise<Manifest | null> {
+  return withFiles(context, async (hold) => {
+    const { path } = await onDrive(context, watch, () =>
+      writeNewFile(hold, 'temporary', 'zip', (file) =>
+        context.drive.download(backup, file, {
+          advance: startStep(watch, 'downloading', backup.size),
+          signal: watch.signal,
+        }),
+      ),
+    );
+    return restoreFrom(context, hold, path, watch);
+  });
+}

@@ -1,0 +1,120 @@
+import { strToU8 } from 'fflate';
+
+import {
+  BACKUP_LIMITS,
+  filePathInBackup,
+  FORMAT_NAME,
+  MANIFEST_PATH,
+  newestVersion,
+  UPGRADES,
+  type Manifest,
+} from '@/core/backup/format';
+import type { Watch } from '@/core/backup/progress';
+import { instantAt } from '@/core/days';
+import { localTimeAt } from '@/core/reminders/localTime';
+import { backupCopy } from '@/i18n/backup';
+import type { FileHold, FileWriter } from '@/services/files/types';
+
+import type { AppContext } from '../context';
+import { withFiles } from '../files/release';
+import { startStep } from './meter';
+import { requireAtMost, requireEntryFits, requireTotalFits } from './refusals';
+import { atOneMoment, writeSnapshot, type Snapshot } from './snapshot';
+import { CHUNK_BYTES, zipInto, type ZipWriter } from './zip/writer';
+
+export interface PackedBackup {
+  /** A temporary file, which lasts as long as the job. */
+  path: string;
+  name: string;
+  manifest: Manifest;
+}
+
+/** A backup whose data is written. Adding the files is the slow part, which a caller may skip. */
+interface BegunBackup {
+  fingerprint: string;
+  finish: () => Promise<PackedBackup>;
+}
+
+/** Gives the names of the files that are lost. Refuses what is past the limits before copying any. */
+async function addFiles(
+  { files }: AppContext,
+  zip: ZipWriter,
+  { fileNames, dataBytes }: Snapshot,
+  watch: Watch,
+): Promise<string[]> {
+  requireAtMost(backupCopy.refusals.files, fileNames.size, BACKUP_LIMITS.files);
+  const present: string[] = [];
+  const missing: string[] = [];
+  let fileBytes = 0;
+  const stillSizing = startStep(watch, 'packing', 1);
+  for (const name of fileNames) {
+    const size = await files.size(name);
+    (size === null ? missing : present).push(name);
+    requireEntryFits(name, size ?? 0);
+    fileBytes += size ?? 0;
+    await stillSizing(0);
+  }
+  requireTotalFits(dataBytes + fileBytes);
+
+  const advance = startStep(watch, 'packing', fileBytes);
+  for (const name of present) {
+    const file = await files.open(name);
+    await zip
+      .add(filePathInBackup(name), async (append) => {
+        for (let at = 0; at < file.size; at += CHUNK_BYTES) {
+          const chunk = await file.read(at, Math.min(CHUNK_BYTES, file.size - at));
+          await append(chunk);
+          await advance(chunk.length);
+        }
+      })
+      .finally(file.close);
+  }
+  return missing;
+}
+
+async function begin(
+  context: AppContext,
+  hold: FileHold,
+  unclosed: Set<FileWriter>,
+  watch: Watch,
+): Promise<BegunBackup> {
+  hold.keepAllStored();
+  const { file, zip, snapshot, at } = await atOneMoment(context.db, async (sql) => {
+    const file = await hold.create('temporary', 'zip');
+    unclosed.add(file);
+    const zip = zipInto(file);
+    return { file, zip, at: context.clock.now(), snapshot: await writeSnapshot(sql, zip, watch) };
+  });
+  async function finish(): Promise<PackedBackup> {
+    const manifest: Manifest = {
+      format: FORMAT_NAME,
+      version: newestVersion(UPGRADES),
+      createdAt: instantAt(at),
+      counts: snapshot.counts,
+      parts: snapshot.parts,
+      missingFiles: await addFiles(context, zip, snapshot, watch),
+    };
+    await zip.add(MANIFEST_PATH, (append) => append(strToU8(JSON.stringify(manifest, null, 2))));
+    await zip.end();
+    unclosed.delete(file);
+    await file.close();
+    return { path: file.path, name: backupCopy.fileName(localTimeAt(at)), manifest };
+  }
+  return { fingerprint: snapshot.fingerprint, finish };
+}
+
+/** Begins a backup for `job` to finish and send on, and clears up however that ends. */
+export function withBackup<T>(
+  context: AppContext,
+  watch: Watch,
+  job: (backup: BegunBackup) => Promise<T>,
+): Promise<T> {
+  return withFiles(context, async (hold) => {
+    const unclosed = new Set<FileWriter>();
+    try {
+      return await job(await begin(context, hold, unclosed, watch));
+    } finally {
+      for (const file of unclosed) await file.close().catch(() => undefined);
+    }
+  });
+}

@@ -1,0 +1,70 @@
+import * as z from 'zod/mini';
+
+import { LIMITS } from '../limits';
+
+export const FORMAT_NAME = 'personal-inventory-backup';
+export const BACKUP_MIME = 'application/zip';
+
+export const MANIFEST_PATH = 'manifest.json';
+export const SECTIONS = [
+  'settings',
+  'categories',
+  'locations',
+  'properties',
+  'views',
+  'items',
+  'reminders',
+] as const;
+export type Section = (typeof SECTIONS)[number];
+
+export const partPath = (section: Section, number: number): string =>
+  `data/${section}-${number}.json`;
+export const filePathInBackup = (name: string): string => `files/${name}`;
+
+/** Takes one record from a format version to the next. */
+export type Upgrade = (section: Section, record: unknown) => unknown;
+
+/** Entry n takes format n + 1 to n + 2. Released entries never change. */
+export const UPGRADES: readonly Upgrade[] = [];
+export const newestVersion = (upgrades: readonly Upgrade[]): number => upgrades.length + 1;
+
+/** Writing and restoring obey the same limits, so whatever is written can be restored. */
+export const BACKUP_LIMITS = {
+  files: 250_000,
+  totalBytes: 64e9,
+  /** One photo, attachment or data part. */
+  entryBytes: 32e6,
+  /** Leaves room for the twin that macOS adds to each entry when it zips a folder. */
+  entries: 600_000,
+} as const;
+
+export const COUNT_LIMITS = {
+  items: LIMITS.items,
+  photos: LIMITS.items * LIMITS.photosPerItem,
+  attachments: 2_000_000,
+  categories: 100_000,
+  locations: 100_000,
+  properties: 10_000,
+  views: LIMITS.views,
+  /** The owner's own. Deadlines follow from the items. */
+  reminders: 1_000_000,
+};
+export type Counts = Record<keyof typeof COUNT_LIMITS, number>;
+export const COUNTED = Object.keys(COUNT_LIMITS) as (keyof Counts)[];
+
+const tally = z.int().check(z.gte(0));
+
+/** What every version's manifest begins with. */
+export const manifestHead = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.int().check(z.gte(1)),
+});
+
+export const manifestSchema = z.extend(manifestHead, {
+  createdAt: z.iso.datetime(),
+  counts: z.record(z.enum(COUNTED), tally),
+  parts: z.partialRecord(z.enum(SECTIONS), tally),
+  /** Files that records name, but that the device had already lost. */
+  missingFiles: z.array(z.string()),
+});
+export type Manifest = z.infer<typeof manifestSchema>;

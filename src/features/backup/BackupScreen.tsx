@@ -1,0 +1,68 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Download from 'lucide-react-native/icons/download';
+import type { ReactElement } from 'react';
+
+import { createLocalBackup, restoreFromFile } from '@/actions/backup/local';
+import { useApp, useBasics } from '@/hooks/useApp';
+import { backupCopy, driveCopy } from '@/i18n/backup';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Card, Column, Inline, Section } from '@/ui/layout';
+import { Progress } from '@/ui/Progress';
+import { Screen } from '@/ui/Screen';
+
+import { DriveSection } from './DriveSection';
+import { RestoreReview } from './RestoreReview';
+import { useBackupJob } from './useBackupJob';
+import { useWhen } from './useWhen';
+
+const { local } = backupCopy;
+
+export function BackupScreen(): ReactElement {
+  const app = useApp();
+  const { lastBackupAt } = useBasics().settings;
+  const job = useBackupJob();
+  const when = useWhen();
+  const footer = job.progress ? (
+    <Inline gap="lg">
+      <Column grow>
+        <Progress label={backupCopy.steps[job.progress.step]} share={job.progress.share} />
+      </Column>
+      <Button variant="secondary" label={backupCopy.stop} onPress={job.stop} />
+    </Inline>
+  ) : (
+    <Button
+      icon={Download}
+      label={local.create}
+      disabled={job.busy}
+      onPress={() => job.backUp((watch) => createLocalBackup(app, watch))}
+    />
+  );
+  return (
+    <Screen title={backupCopy.title} footer={footer}>
+      <Section title={local.title}>
+        <Card>
+          <Column gap="xs">
+            <AppText variant="strong">
+              {lastBackupAt === null ? local.never : local.last(when(lastBackupAt))}
+            </AppText>
+            <AppText variant="small" tone="muted">
+              {local.about}
+            </AppText>
+          </Column>
+          <Button
+            variant="secondary"
+            icon={ArchiveRestore}
+            label={local.restore}
+            disabled={job.busy}
+            onPress={() => job.restore((watch) => restoreFromFile(app, watch))}
+          />
+        </Card>
+      </Section>
+      <Section title={driveCopy.title}>
+        <DriveSection job={job} />
+      </Section>
+      {job.question && <RestoreReview {...job.question} />}
+    </Screen>
+  );
+}
