@@ -1,5 +1,6 @@
 import type { ItemFields, PropertyType } from '@/core/model';
-import { fold } from '@/core/search/fold';
+import { fold, foldings } from '@/core/search/fold';
+import { spellingsOf } from '@/core/search/forms';
 import { sortKey } from '@/core/sortKey';
 
 /** Stored beside an item, so that SQL can sort and compare in ways that only our code knows. */
@@ -22,4 +23,9 @@ export function propertyKeys(
 /** The form in which filters compare text. */
 export function comparableText(text: string): string {
   return fold(text);
+}
+
+/** The keys that typed text may be stored under: Mueller and Müller find each other. */
+export function comparableForms(typed: string): string[] {
+  return [...new Set(foldings(typed).flatMap(spellingsOf))];
 }

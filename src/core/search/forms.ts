@@ -1,0 +1,55 @@
+/** A word and the other ways to write it, for stored text and for what is typed. */
+export function spellingsOf(word: string): string[] {
+  // Short words would turn into others: poet into pot, 007 into 7.
+  if (word.length < 6) return [word];
+  const other = /^0\d{6,}$/.test(word)
+    ? word.replace(/^0+(?=\d)/, '')
+    : word.replace(/([aou])e(?=[a-z]{2}|[a-rt-z])/g, '$1');
+  return other === word ? [word] : [word, other];
+}
+
+/** A singular's ending and its plural's, with what must come before them. */
+type Inflection = readonly [stem: RegExp, singular: string, plural: string];
+
+// The language of a word is not known, so an ending that would join unrelated words of another
+// language (print and printer, pan and pane) is left to corrections.
+const INFLECTIONS: readonly Inflection[] = [
+  [/^(..+[^s\d]|tv|cd|pc|lp)$/, '', 's'],
+  [/(.[sxz]|[cs]h|..o|....[lrnd])$/, '', 'es'],
+  [/.[^aeiou]$/, 'y', 'ies'],
+  [/.[lra]$|oo$/, 'f', 'ves'],
+  [/(kn|w|^l)i$/, 'fe', 'ves'],
+  [/^$|wo$|...$/, 'man', 'men'],
+  [/(^|[^l])$/, 'mouse', 'mice'],
+  [/$/, 'foot', 'feet'],
+  [/$/, 'tooth', 'teeth'],
+  [/$/, 'goose', 'geese'],
+  [/$/, 'child', 'children'],
+  [/^$/, 'person', 'people'],
+  [/^(cact|fung|styl|radi)$/, 'us', 'i'],
+  [/..$/, 'z', 'ces'],
+  [/(eau|eu|ou)$/, '', 'x'],
+  [/...$/, 'al', 'aux'],
+  [/...$/, 'ao', 'oes'],
+  [/....e$|..e[lr]$/, '', 'n'],
+  [/.....$|uhr$/, '', 'en'],
+  [/(sch|uhl|uh|ank|opf|erat|zeug|piel|orb)$/, '', 'e'],
+  [/(buch|tuch|bild|kleid|rad|brett)$/, '', 'er'],
+  ...['', 'а', 'я', 'ь'].flatMap((singular) =>
+    ['ы', 'и'].map((plural): Inflection => [/[а-я]{3}$/, singular, plural]),
+  ),
+  [/[а-я]{3}$/, 'о', 'а'],
+];
+
+/** The singulars that a word may be the plural of, and the plurals that it may have. */
+export function inflectionsOf(word: string): { singulars: string[]; plurals: string[] } {
+  const swap = (stem: RegExp, from: string, to: string): string[] => {
+    if (!word.endsWith(from)) return [];
+    const rest = word.slice(0, word.length - from.length);
+    return stem.test(rest) ? [rest + to] : [];
+  };
+  return {
+    singulars: INFLECTIONS.flatMap(([stem, singular, plural]) => swap(stem, plural, singular)),
+    plurals: INFLECTIONS.flatMap(([stem, singular, plural]) => swap(stem, singular, plural)),
+  };
+}

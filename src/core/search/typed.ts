@@ -1,0 +1,92 @@
+import { foldings } from './fold';
+import { spellingsOf } from './forms';
+import { LONGEST_TERM, LONGEST_UNSPACED_TERM, SHORTEST_INSIDE } from './terms';
+import { chunksOf, hasDigit, isUnspaced, wordsOf } from './words';
+
+// More than any name holds. What is pasted beyond them is not read.
+const MOST_CHARACTERS = 400;
+const MOST_WORDS = 32;
+
+export interface TypedWord {
+  /** Folded. */
+  text: string;
+  /** With the text itself first. */
+  spellings: string[];
+  /** How far from a whole word a match may be. */
+  reach: 'whole' | 'start' | 'inside';
+  /** Part of something with a digit, which is never corrected. */
+  isCode: boolean;
+  /** Its part of what stood between two spaces. */
+  share: number;
+}
+
+export function typedWord(text: string): TypedWord {
+  const shortest = /^(?!\d+$).*\d/.test(text) ? SHORTEST_INSIDE - 1 : SHORTEST_INSIDE;
+  return {
+    text,
+    spellings: spellingsOf(text),
+    reach: isUnspaced(text) || text.length >= shortest ? 'inside' : 'start',
+    isCode: hasDigit(text),
+    share: 1,
+  };
+}
+
+/** A word as overlapping stretches of at most `length` characters. */
+export function stretchesOf(word: TypedWord, length: number): TypedWord[] {
+  const characters = [...word.text];
+  if (characters.length <= length) return [word];
+  const step = length >> 1;
+  const count = Math.ceil((characters.length - length) / step) + 1;
+  return Array.from({ length: count }, (_, index) => {
+    const start = Math.min(index * step, characters.length - length);
+    const text = characters.slice(start, start + length).join('');
+    return { ...typedWord(text), isCode: word.isCode, share: word.share / count };
+  });
+}
+
+function readWords(folded: string): TypedWord[] {
+  return chunksOf(folded).flatMap((chunk) => {
+    const words = wordsOf(chunk);
+    const isCode = hasDigit(chunk);
+    return words.map((text) => {
+      const word = { ...typedWord(text), isCode, share: 1 / words.length };
+      // The c of usb-c must not find a USB cable. Typed in part, the joined form matches.
+      const isBound = words.length > 1 && (isCode || text.length < 3);
+      return isBound ? { ...word, reach: 'whole' as const } : word;
+    });
+  });
+}
+
+/** The words that an item must hold, in the order typed. */
+export function parseTyped(typed: string): TypedWord[] {
+  const [words = [], spelledOut] = foldings(typed.trim().slice(0, MOST_CHARACTERS)).map(readWords);
+  return words
+    .flatMap((word, index) => {
+      const spellings = new Set([...word.spellings, spelledOut?.[index]?.text ?? word.text]);
+      const longest = isUnspaced(word.text) ? LONGEST_UNSPACED_TERM : LONGEST_TERM;
+      return stretchesOf({ ...word, spellings: [...spellings] }, longest);
+    })
+    .slice(0, MOST_WORDS);
+}
+
+const LONGEST_RUN = 6;
+
+/** Neighbouring words as one, which stands for all from `first` to `last`: tool box, toolbox. */
+export interface Run {
+  text: string;
+  first: number;
+  last: number;
+}
+
+export function runsOf(words: readonly TypedWord[]): Run[] {
+  const runs: Run[] = [];
+  words.forEach((_, first) => {
+    let text = '';
+    for (const [step, word] of words.slice(first, first + LONGEST_RUN).entries()) {
+      text += word.text;
+      if (isUnspaced(word.text) || text.length > LONGEST_TERM) break;
+      if (step > 0) runs.push({ text, first, last: first + step });
+    }
+  });
+  return runs;
+}

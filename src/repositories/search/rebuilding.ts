@@ -1,0 +1,77 @@
+import type { PropertyType } from '@/core/model';
+import { INDEX_VERSION } from '@/core/search/terms';
+import type { Reader, Writer } from '@/db/types';
+
+import { itemKeys, propertyKeys } from '../keys';
+import { indexItems } from './indexing';
+
+const ITEMS_PER_STEP = 1024;
+
+/** Whether the index was built by other rules than today's, or only in part. */
+export async function isIndexStale(sql: Reader): Promise<boolean> {
+  const stale = await sql.first(
+    'SELECT 1 FROM search_state WHERE version <> ? OR rebuiltTo IS NOT NULL',
+    [INDEX_VERSION],
+  );
+  return stale !== null;
+}
+
+/** The last item that is done. An index of another version is emptied first. */
+async function resumePoint(sql: Writer): Promise<number | null> {
+  const outdated = await sql.run(
+    'UPDATE search_state SET version = ?, rebuiltTo = 0 WHERE version <> ?',
+    [INDEX_VERSION, INDEX_VERSION],
+  );
+  if (outdated > 0) {
+    for (const table of ['search_terms', 'search_texts', 'search_words']) {
+      await sql.run(`DELETE FROM ${table}`);
+    }
+  }
+  const state = await sql.first<{ rebuiltTo: number | null }>('SELECT rebuiltTo FROM search_state');
+  return state?.rebuiltTo ?? null;
+}
+
+async function refreshValueKeys(sql: Writer, after: number, last: number): Promise<void> {
+  const values = await sql.all<{ seq: number; id: string; type: PropertyType; value: string }>(
+    `SELECT itemSeq AS seq, id, type, value FROM property_values
+     CROSS JOIN property_defs ON id = propertyId WHERE itemSeq > ? AND itemSeq <= ?`,
+    [after, last],
+  );
+  const keyed = values.map(({ type, value, ...row }) => ({ ...row, ...propertyKeys(type, value) }));
+  await sql.run(
+    `UPDATE property_values
+     SET textKey = fresh.value ->> 'textKey', orderKey = fresh.value ->> 'orderKey'
+     FROM json_each(?) fresh
+     WHERE itemSeq = fresh.value ->> 'seq' AND propertyId = fresh.value ->> 'id'`,
+    [JSON.stringify(keyed)],
+  );
+}
+
+/** Rebuilds the keys and the index of the next items. Gives the share done, which ends at 1. */
+export async function rebuildStep(sql: Writer): Promise<number> {
+  const after = await resumePoint(sql);
+  if (after === null) return 1;
+  const items = await sql.all<{ seq: number; name: string; brand: string | null }>(
+    'SELECT seq, name, brand FROM items WHERE seq > ? ORDER BY seq LIMIT ?',
+    [after, ITEMS_PER_STEP],
+  );
+  const last = items.at(-1)?.seq ?? after;
+  await sql.run(
+    `UPDATE items SET nameKey = fresh.value ->> 'nameKey', brandKey = fresh.value ->> 'brandKey'
+     FROM json_each(?) fresh WHERE seq = fresh.value ->> 'seq'`,
+    [JSON.stringify(items.map((item) => ({ seq: item.seq, ...itemKeys(item) })))],
+  );
+  await refreshValueKeys(sql, after, last);
+  await indexItems(
+    sql,
+    items.map(({ seq }) => seq),
+  );
+
+  const progress = await sql.first<{ share: number | null }>(
+    'SELECT total(seq <= ?) / count(*) AS share FROM items',
+    [last],
+  );
+  const share = progress?.share ?? 1;
+  await sql.run('UPDATE search_state SET rebuiltTo = ?', [share < 1 ? last : null]);
+  return share;
+}
