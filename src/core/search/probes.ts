@@ -34,7 +34,7 @@ function pairRanges(text: string, mayGoOn: boolean): TermRange[] {
     ranges.push(exactly(term, COST.otherForm));
     // One letter of the second word is no evidence: "pens" is not a pen set.
     if (mayGoOn && text.length >= SHORTEST_INSIDE && text.length - cut > 1) {
-      ranges.push(longerThan(term, COST.wordStart + COST.otherForm));
+      ranges.push(longerThan(term, COST.inside + COST.otherForm));
     }
   }
   return ranges;

@@ -27,16 +27,19 @@ const WORST_CLOSE_COST = 2 ** 26;
 // A word found in the worst way still counts for half of one found in the best.
 const WORTHLESS_COST = 2 * (COST.inside + COST.wordStart);
 
-/** The items that hold half of the words or more. Rare words count for most. */
+const MODEL_NUMBER = /^(?=.{5})(?=.*[a-z]).*\d{3}/;
+
+/** The items that hold half of the words, or a typed model number. Rare words count for most. */
 export function holdingHalf(words: readonly TypedWord[], hitsByWord: readonly Hits[]): Hits {
   const size = hitsByWord[0]?.costs.length ?? 0;
   const needed = words.reduce((sum, { share }) => sum + share, 0) / 2 - 1e-3;
-  const shares = new Float32Array(size);
+  const shares = new Float64Array(size);
   const costs = new Uint32Array(size).fill(WORST_CLOSE_COST);
   const seqs = new Int32Array(size);
   let count = 0;
   hitsByWord.forEach(({ seqs: holders, costs: wordCosts }, word) => {
-    const share = words[word]?.share ?? 0;
+    const { text, share: ownShare } = words[word] as TypedWord;
+    const share = MODEL_NUMBER.test(text) ? Math.max(ownShare, needed) : ownShare;
     const rarity = Math.ceil(10 * Math.log(1 + size / (holders.length + 1)));
     for (let index = 0; index < holders.length; index += 1) {
       const seq = holders[index] as number;

@@ -60,9 +60,11 @@ function suspectsAmong(words: readonly TypedWord[], hits: readonly Hits[]): numb
     .map((_, index) => index)
     .filter((index) => allowedSlips(words, index) > 0)
     .sort((a, b) => holders(a) - holders(b));
-  return hits.some(({ seqs }) => seqs.length === 0)
-    ? correctable.filter((index) => holders(index) === 0).slice(0, MOST_SUSPECTS)
-    : correctable.slice(0, 1);
+  if (hits.some(({ seqs }) => seqs.length === 0)) {
+    return correctable.filter((index) => holders(index) === 0).slice(0, MOST_SUSPECTS);
+  }
+  // With more words, close matches hold the item without a guess at which word is wrong.
+  return words.length <= 2 ? correctable.slice(0, 1) : [];
 }
 
 /** Better words for typed ones. Those that go with the other words come first. */
@@ -80,7 +82,8 @@ export async function findCorrections(
   for (const index of suspects) {
     const typed = words[index]?.text ?? '';
     const mayGoOn = index === words.length - 1 && typed.length >= 4;
-    const near = await nearWords(sql, typed, allowedSlips(words, index), mayGoOn);
+    const isUnknown = hits[index]?.seqs.length === 0;
+    const near = await nearWords(sql, typed, isUnknown ? allowedSlips(words, index) : 1, mayGoOn);
     if (near.length === 0) continue;
     const held = await lookUp(sql, probesForTerms(near.map(({ word }) => word)), near.length);
     const options = held.map((alone, at) => ({
@@ -94,7 +97,7 @@ export async function findCorrections(
     const [nearest] = options.sort(
       (a, b) => a.slips - b.slips || b.alone.seqs.length - a.alone.seqs.length,
     );
-    const choice = fitting ?? (hits[index]?.seqs.length === 0 ? nearest : undefined);
+    const choice = fitting ?? (isUnknown ? nearest : undefined);
     if (choice) corrections.set(typed, choice.word);
     if (fitting) context = [fitting.together];
   }
