@@ -90,3 +90,10 @@ export async function readIndexedText(sql: Reader, seq: number): Promise<string>
   );
   return row?.text ?? '';
 }
+
+/** Empties the index at once, before every item is replaced or indexed anew. */
+export async function clearIndex(sql: Writer): Promise<void> {
+  for (const table of ['search_terms', 'search_texts', 'search_words', 'search_state']) {
+    await sql.run(`DELETE FROM ${table}`);
+  }
+}

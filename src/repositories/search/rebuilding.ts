@@ -3,7 +3,7 @@ import { INDEX_VERSION } from '@/core/search/terms';
 import type { Reader, Writer } from '@/db/types';
 
 import { itemKeys, propertyKeys } from '../keys';
-import { indexItems } from './indexing';
+import { clearIndex, indexItems } from './indexing';
 
 const ITEMS_PER_STEP = 1024;
 
@@ -18,17 +18,12 @@ export async function isIndexStale(sql: Reader): Promise<boolean> {
 
 /** The last item that is done. An index of another version is emptied first. */
 async function resumePoint(sql: Writer): Promise<number | null> {
-  const outdated = await sql.run(
-    'UPDATE search_state SET version = ?, rebuiltTo = 0 WHERE version <> ?',
-    [INDEX_VERSION, INDEX_VERSION],
+  const state = await sql.first<{ version: number; rebuiltTo: number | null }>(
+    'SELECT version, rebuiltTo FROM search_state',
   );
-  if (outdated > 0) {
-    for (const table of ['search_terms', 'search_texts', 'search_words']) {
-      await sql.run(`DELETE FROM ${table}`);
-    }
-  }
-  const state = await sql.first<{ rebuiltTo: number | null }>('SELECT rebuiltTo FROM search_state');
-  return state?.rebuiltTo ?? null;
+  if (!state || state.version === INDEX_VERSION) return state?.rebuiltTo ?? null;
+  await clearIndex(sql);
+  return 0;
 }
 
 async function refreshValueKeys(sql: Writer, after: number, last: number): Promise<void> {
