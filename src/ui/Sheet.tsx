@@ -1,13 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useReducedMotion,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { commonCopy } from '@/i18n/common';
@@ -17,6 +10,7 @@ import { IconButton } from './Button';
 import { DialogHost } from './confirm';
 import { Inline, layout } from './layout';
 import { Overlay } from './Overlay';
+import { Rising } from './Rising';
 import { Footer } from './Screen';
 import { space, useTheme } from './theme';
 import { ToastHost } from './toast';
@@ -37,8 +31,6 @@ interface SheetProps {
   children: ReactNode;
 }
 
-const RISE = 80;
-
 /**
  * Open for as long as it is mounted. To open one sheet over another, mount it inside the first:
  * iOS cannot present two side by side.
@@ -56,12 +48,6 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors, radius } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const drop = useSharedValue(useReducedMotion() ? 0 : RISE);
-  useEffect(
-    () => drop.set(withTiming(0, { duration: 200, easing: Easing.out(Easing.cubic) })),
-    [drop],
-  );
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const panel = {
     backgroundColor: colors.page,
     borderColor: colors.border,
@@ -76,7 +62,7 @@ export function Sheet({
       onClose={onClose}
       style={[styles.bottom, { paddingTop: top + space.xxl }]}
     >
-      <Animated.View style={[layout.page, styles.panel, tall && layout.grow, panel, rising]}>
+      <Rising style={[layout.page, styles.panel, tall && layout.grow, panel]}>
         <Inline gap="none" style={[styles.title, !start && styles.titleAlone]}>
           {start}
           <AppText variant="heading" role="heading" style={layout.grow}>
@@ -94,7 +80,7 @@ export function Sheet({
           {children}
         </ScrollView>
         {footer && <Footer>{footer}</Footer>}
-      </Animated.View>
+      </Rising>
       <DialogHost />
       <ToastHost />
     </Overlay>

@@ -1,0 +1,22 @@
+import { useEffect, type ReactElement } from 'react';
+import type { ViewProps } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { RISE } from './theme/metrics';
+
+/** Slides up into place when it appears. */
+export function Rising({ style, ...props }: ViewProps): ReactElement {
+  const drop = useSharedValue(useReducedMotion() ? 0 : RISE.distance);
+  useEffect(
+    () => drop.set(withTiming(0, { duration: RISE.ms, easing: Easing.out(Easing.cubic) })),
+    [drop],
+  );
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  return <Animated.View {...props} style={[style, rising]} />;
+}
