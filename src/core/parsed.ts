@@ -13,5 +13,5 @@ export const reject = (problem: Problem): Parsed<never> => ({ ok: false, problem
 
 /** Blank input is "not set"; anything else must satisfy `parse`. */
 export function optional<T>(text: string, parse: (text: string) => Parsed<T>): Parsed<T | null> {
-  return text.trim() === '' ? accept(null) : parse(text);
+  return /^[\s\p{Cc}]*$/u.test(text) ? accept(null) : parse(text);
 }
