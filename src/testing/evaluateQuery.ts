@@ -10,7 +10,7 @@ import {
 } from '@/core/query/query';
 import { isBlocked, typeOf } from '@/core/query/subjects';
 import { sortKey } from '@/core/sortKey';
-import { comparableText } from '@/repositories/keys';
+import { comparableForms, comparableText } from '@/repositories/keys';
 import type { QueryScope } from '@/repositories/query/scope';
 
 type Fact = string | number;
@@ -71,10 +71,12 @@ function judge(
     case 'equals':
     case 'contains': {
       if (type !== 'text') return some((fact) => fact === typed(condition.value));
-      const wanted = comparableText(condition.value);
+      const wanted = comparableForms(condition.value);
       return some((fact) => {
         const text = comparableText(String(fact));
-        return condition.op === 'equals' ? text === wanted : text.includes(wanted);
+        return wanted.some((form) =>
+          condition.op === 'equals' ? text === form : text.includes(form),
+        );
       });
     }
     case 'range': {

@@ -14,7 +14,7 @@ import { fragment, joinFragments, listOf, trusted } from '@/db/statements';
 import type { Bindable, Fragment, Reader } from '@/db/types';
 
 import { GROUP_COLUMN } from '../groups';
-import { comparableText, propertyKeys } from '../keys';
+import { comparableForms, propertyKeys } from '../keys';
 import { matchCondition } from '../search/matching';
 import { EVERY_ITEM } from '../totals';
 import type { QueryScope } from './scope';
@@ -45,10 +45,11 @@ function rangeOf(column: string, test: Test, convert: (operand: string) => Binda
 
 function textTest(column: string, test: Test): Fragment {
   if (!('value' in test)) return trusted(`${column} IS ${test.op === 'set' ? 'NOT ' : ''}NULL`);
-  const key = comparableText(test.value);
-  return test.op === 'equals'
-    ? fragment`${trusted(column)} = ${key}`
-    : fragment`instr(${trusted(column)}, ${key}) > 0`;
+  const key = trusted(column);
+  const forms = comparableForms(test.value).map((form) =>
+    test.op === 'equals' ? fragment`${key} = ${form}` : fragment`instr(${key}, ${form}) > 0`,
+  );
+  return fragment`(${joinFragments(forms, ' OR ')})`;
 }
 
 /** `holds` matches items with one of the values, and `unset` those with no value at all. */
