@@ -11,6 +11,8 @@ import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
+import { HiddenMatches } from '../search/HiddenMatches';
+import { Highlighted } from '../search/Highlighted';
 import { Thumbnail } from './Thumbnail';
 
 interface ItemCardProps {
@@ -50,18 +52,23 @@ export const ItemCard = memo(function ItemCard({
       <Thumbnail item={item} size={grid ? undefined : 56} />
       <Column gap="xs" grow={!grid}>
         <AppText variant="strong" numberOfLines={2}>
-          {item.name}
+          <Highlighted text={item.name} spans={item.marks?.name} />
         </AppText>
         {(item.categoryName || item.locationPath) && (
           <Inline wrap style={styles.places}>
-            {item.categoryName && <Pill color={item.categoryColor}>{item.categoryName}</Pill>}
+            {item.categoryName && (
+              <Pill color={item.categoryColor}>
+                <Highlighted text={item.categoryName} spans={item.marks?.categoryName} />
+              </Pill>
+            )}
             {item.locationPath && (
               <AppText variant="small" tone="muted" numberOfLines={1} style={layout.shrink}>
-                {item.locationPath}
+                <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
               </AppText>
             )}
           </Inline>
         )}
+        {item.marks && <HiddenMatches matches={item.marks.others} />}
       </Column>
       <View style={grid ? styles.tileValue : styles.value}>
         {item.valueMinor !== null && (

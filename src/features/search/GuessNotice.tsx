@@ -1,9 +1,37 @@
-import type { Guess } from '@/core/search/results';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-export function GuessNotice(_props: {
+import type { Guess } from '@/core/search/results';
+import { clipLine } from '@/core/text';
+import { searchCopy } from '@/i18n/search';
+import { Banner } from '@/ui/Banner';
+import { space } from '@/ui/theme';
+
+interface GuessNoticeProps {
   guess: Guess;
   typed: string;
   onAccept: (text: string) => void;
-}): null {
-  return null;
 }
+
+const QUOTED_LENGTH = 60;
+
+/** Says that the rows below are not what was typed, since people search to see what they own. */
+export function GuessNotice({ guess, typed, onAccept }: GuessNoticeProps): ReactElement {
+  const quoted = clipLine(typed, QUOTED_LENGTH);
+  const better = guess.kind === 'corrected' ? guess.text : null;
+  const shown = clipLine(better ?? '', QUOTED_LENGTH);
+  return (
+    <View style={styles.notice}>
+      <Banner
+        tone="warning"
+        actions={
+          better ? [{ label: searchCopy.accept(shown), onPress: () => onAccept(better) }] : []
+        }
+      >
+        {better ? searchCopy.corrected(quoted, shown) : searchCopy.close(quoted)}
+      </Banner>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ notice: { paddingVertical: space.xs } });

@@ -1,5 +1,37 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
+import { updateSearchIndex } from '@/actions/search';
+import { useApp } from '@/hooks/useApp';
+import { searchCopy } from '@/i18n/search';
+import { Notice } from '@/ui/Notice';
+import { Progress } from '@/ui/Progress';
+import { Screen } from '@/ui/Screen';
+
+import { GateFailure } from '../shell/GateFailure';
+
+const copy = searchCopy.rebuilding;
+
+/** Covers the app while the index is rebuilt, since a partial one would deny what is owned. */
 export function SearchIndexGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const app = useApp();
+  const [share, setShare] = useState<number | null>(null);
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  useEffect(() => {
+    if (failure) return;
+    updateSearchIndex(app, setShare).then(
+      () => setShare(null),
+      (error: unknown) => setFailure({ error }),
+    );
+  }, [app, failure]);
+
+  if (failure) {
+    return <GateFailure title={copy.failed} error={failure.error} retry={() => setFailure(null)} />;
+  }
+  if (share === null) return children;
+  return (
+    <Screen>
+      <Notice emoji="🔍" title={copy.title} body={copy.body} />
+      <Progress label={copy.progress} share={share} />
+    </Screen>
+  );
 }
