@@ -49,10 +49,11 @@ function loosePattern(words: readonly TypedWord[], index: number): RegExp {
   const forms = [...own, ...runs.map(({ text }) => text)]
     .flatMap((form) => [form, ...inflectionsOf(form).singulars])
     .map((form) => {
-      // The last syllable may still be under composition.
-      const settled = form.replace(/(.)[\u1100-\u11ff\uac00-\ud7a3]$/, '$1');
-      const letters = [...settled.replace(/([aou])e|(a)a/g, '$1$2')];
-      const pattern = letters.map((letter) => letter.replace(/[aou]/, '$&[ae]?')).join(' *');
+      const pattern = [...form.replace(/([aou])e|(a)a/g, '$1$2')]
+        .map((letter) => letter.replace(/[aou]/, '$&[ae]?'))
+        .join(' *')
+        // The last Hangul syllable may still be under composition.
+        .replace(/\*[\u1100-\u11ff\uac00-\ud7a3]$/, '*[가-힣]');
       return hasDigit(form) || isUnspaced(form) || own.includes(form)
         ? pattern
         : `(?<![^ ])${pattern}`;
@@ -88,13 +89,13 @@ export function wordFinder(words: readonly TypedWord[]): WordFinder {
   };
 }
 
-/** In order, with those that touch made one. */
+/** In order, with neighbours made one. */
 export function mergeSpans(spans: readonly Span[]): readonly Span[] {
   if (spans.length < 2) return spans;
   const merged: [number, number][] = [];
   for (const [start, end] of [...spans].sort((a, b) => a[0] - b[0])) {
     const last = merged.at(-1);
-    if (last && start <= last[1]) last[1] = Math.max(last[1], end);
+    if (last && start <= last[1] + 1) last[1] = Math.max(last[1], end);
     else merged.push([start, end]);
   }
   return merged;

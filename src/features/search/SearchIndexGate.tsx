@@ -3,11 +3,10 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { updateSearchIndex } from '@/actions/search';
 import { useApp } from '@/hooks/useApp';
 import { searchCopy } from '@/i18n/search';
+import { GateFailure } from '@/providers/GateFailure';
 import { Notice } from '@/ui/Notice';
 import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
-
-import { GateFailure } from '../shell/GateFailure';
 
 const copy = searchCopy.rebuilding;
 

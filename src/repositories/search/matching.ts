@@ -62,7 +62,8 @@ async function answer(sql: Reader, text: string): Promise<Answer> {
   }
 
   // Half of a code is another item's code.
-  const isOneCode = !/\S\s+\S/.test(text) && typed.every(({ isCode }) => isCode);
+  const isOneCode =
+    typed.every(({ isCode }) => isCode) && !(/\S\s+\S/.test(text) && /\p{L}/u.test(text));
   if (isOneCode) return { words: typed, matches: NO_HITS, guess: null };
   const words = corrected.flatMap(loosen);
   const isLooser = words.some((word, index) => word !== corrected[index]);
