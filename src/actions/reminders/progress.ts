@@ -69,7 +69,8 @@ export function snoozeReminder(
 export function reopenReminder({ db }: AppContext, id: string): Promise<Change> {
   return db.write(async (sql) => {
     const reminder = await requireReminder(sql, id);
-    const history = reminder.done ? reminder.history.slice(1) : reminder.history;
+    // A series may have ended with a skip, so only a one-off's last completion is surely this one.
+    const history = reminder.history.slice(reminder.done && reminder.repeat === 'none' ? 1 : 0);
     return apply(sql, reminder, { ...reminder, done: false, history });
   });
 }
@@ -82,7 +83,7 @@ export function undoChange({ db }: AppContext, { before, after }: Change): Promi
   });
 }
 
-export interface AnswerOutcome {
+interface AnswerOutcome {
   /** Null if it has been deleted, or the notification was about no single one. */
   reminder: NamedReminder | null;
   /** Null if the answer only opens it, or came too late to apply. */

@@ -36,11 +36,11 @@ export interface ReminderInput {
 
 export type ReminderField = keyof ReminderInput;
 export type ReminderProblem = Problem | 'notATime' | 'past' | 'endsTooSoon' | 'noSuchDeadline';
-export type ReminderProblems = Partial<Record<ReminderField, ReminderProblem>>;
+type ReminderProblems = Partial<Record<ReminderField, ReminderProblem>>;
 export type ItemDeadlines = Pick<ItemFields, (typeof DEADLINE_FIELDS)[DeadlineKind]>;
 export type Timing = Omit<Reminder, 'id' | 'itemId' | 'source' | 'title' | 'history'>;
 
-export interface InputScope {
+interface InputScope {
   now: number;
   marks: NumberMarks;
   item: ItemDeadlines | null;

@@ -51,7 +51,7 @@ export interface PlannedAlert {
   isSnooze: boolean;
 }
 
-export interface Plan {
+interface Plan {
   /** In order of time. */
   alerts: PlannedAlert[];
   firstUnarmed: LocalTime | null;

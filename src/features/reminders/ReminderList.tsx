@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import type { SectionRows } from '@/repositories/reminders/listing';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Disclosure } from '@/ui/Disclosure';
+import { List } from '@/ui/List';
 import { space } from '@/ui/theme';
 
 import { DeliveryStatus } from './DeliveryStatus';
@@ -85,18 +85,13 @@ export function ReminderList({
   }
 
   return (
-    <FlashList
+    <List
       data={sections.flatMap(linesOf)}
       keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
       renderItem={({ item }) => <View style={styles.line}>{draw(item)}</View>}
-      ListHeaderComponent={DeliveryStatus}
+      ListHeaderComponent={<DeliveryStatus />}
       ListHeaderComponentStyle={styles.line}
       ListEmptyComponent={empty}
-      // Otherwise a row added at the top would land out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />
   );

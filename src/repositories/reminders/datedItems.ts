@@ -5,7 +5,7 @@ import type { Reader } from '@/db/types';
 
 import { selectReminders } from './rows';
 
-export type DatedItem = Pick<Item, 'id' | 'name' | 'warrantyEnd' | 'expiryDate' | 'contractEnd'>;
+type DatedItem = Pick<Item, 'id' | 'name' | 'warrantyEnd' | 'expiryDate' | 'contractEnd'>;
 
 const SELECT = 'SELECT id, name, warrantyEnd, expiryDate, contractEnd FROM items i';
 

@@ -7,7 +7,7 @@ import type { NotificationsApi, Phone } from '@/services/notifier/phone';
 type Request = Expo.NotificationRequestInput & { identifier: string };
 type Grant = 'unasked' | 'granted' | 'denied' | 'provisional' | 'switchedOff';
 /** What happens to a call that changes the schedule. After `crash` it never returns. */
-export type Fault = 'refuse' | 'crash' | null;
+type Fault = 'refuse' | 'crash' | null;
 
 interface Alarm {
   request: Request;

@@ -1,7 +1,7 @@
 import type { Notice } from '@/core/reminders/notice';
 import type { Notifier } from '@/services/notifier/types';
 
-export interface NotifierStandIn extends Notifier {
+interface NotifierStandIn extends Notifier {
   /** Every `schedule` and `cancel` so far, as "schedule ID" and "cancel ID". */
   calls: string[];
   /** Takes out and gives what is due by an instant. */

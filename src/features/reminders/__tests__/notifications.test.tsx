@@ -11,7 +11,9 @@ import { readReminder } from '@/repositories/reminders/rows';
 import { fill } from '@/testing/fill';
 import { addReminder } from '@/testing/reminders/fill';
 
-const { system } = require('expo-notifications');
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
+const { system } = jest.requireMock('expo-notifications');
 
 const PATIENTLY = { timeout: 20_000 };
 let app;
