@@ -93,7 +93,7 @@ test('every match is counted and reached, and the list waits as it was left', as
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(last).toBeInViewport({ timeout: 300 });
-  }).toPass();
+  }).toPass({ timeout: 15_000, intervals: [50] });
   await last.click();
   await button(page, /^Edit/).click();
   await page.getByRole('textbox', { name: /^Name/ }).fill('Box first');

@@ -55,6 +55,7 @@ test.each([
   ['Book shelf', 'shelves', 'shelf'],
   ['Wireless mice', 'mouse', 'mice'],
   ['Pump PX-4471-B', '4471b', '4471-B'],
+  ['Kettle 1.7 l', '1,7', '1.7'],
   ['Fender 🎸', '🎸', '🎸'],
 ])('%s is found by %s', async (name, typed, marked) => {
   const { rows, guess } = await search(await inventory([name, 'Other thing']), typed);
@@ -70,6 +71,7 @@ test.each([
   ['Miniusb cord', 'usbc'],
   ['USB cable', 'usb-c'],
   ['Car tire', 'cart'],
+  ['2 hubs, 0 cables', '2.0'],
   ['Art print', 'printer'],
   ['パン', 'バン'],
   ['Lamp', '%'],

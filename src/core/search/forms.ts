@@ -43,13 +43,17 @@ const INFLECTIONS: readonly Inflection[] = [
 
 /** The singulars that a word may be the plural of, and the plurals that it may have. */
 export function inflectionsOf(word: string): { singulars: string[]; plurals: string[] } {
-  const swap = (stem: RegExp, from: string, to: string): string[] => {
-    if (!word.endsWith(from)) return [];
-    const rest = word.slice(0, word.length - from.length);
-    return stem.test(rest) ? [rest + to] : [];
-  };
-  return {
-    singulars: INFLECTIONS.flatMap(([stem, singular, plural]) => swap(stem, plural, singular)),
-    plurals: INFLECTIONS.flatMap(([stem, singular, plural]) => swap(stem, singular, plural)),
-  };
+  const singulars: string[] = [];
+  const plurals: string[] = [];
+  for (const { 0: stem, 1: singular, 2: plural } of INFLECTIONS) {
+    if (word.endsWith(plural)) {
+      const rest = word.slice(0, -plural.length);
+      if (stem.test(rest)) singulars.push(rest + singular);
+    }
+    if (word.endsWith(singular)) {
+      const rest = word.slice(0, word.length - singular.length);
+      if (stem.test(rest)) plurals.push(rest + plural);
+    }
+  }
+  return { singulars, plurals };
 }

@@ -9,8 +9,6 @@ import { chunksOf, isUnspaced } from './words';
  */
 const BLOCK_BITS = 12;
 export const BLOCK_SIZE = 1 << BLOCK_BITS;
-/** Where blocks are read together, each follows the character of its number plus this. */
-export const BLOCK_MARK = 32;
 
 /** In the order of their rank. */
 export const FIELDS = ['name', 'codes', 'place', 'notes'] as const;
@@ -70,40 +68,85 @@ export function invert(texts: readonly FieldText[]): Map<string, string> {
   return byTerm;
 }
 
-/** Postings as they were read, and what the way in which they were found costs. */
+/** Postings of one block as they were read, and what the way in which they were found costs. */
 export interface FoundPostings {
+  block: number;
   postings: string;
   cost: number;
 }
 
-/** The items that match, and by `seq` what each one's best match costs, or 0 for none. */
-export interface Hits {
-  seqs: Int32Array;
-  costs: Uint16Array | Uint32Array;
-}
+export const countPostings = (lists: readonly FoundPostings[]): number =>
+  lists.reduce((sum, { postings }) => sum + postings.length, 0);
 
-export function decode(lists: readonly FoundPostings[], size: number): Hits {
-  const costs = new Uint16Array(size);
-  const most = lists.reduce((sum, { postings }) => sum + postings.length, 0);
-  const seqs = new Int32Array(Math.min(size, most));
-  let count = 0;
+/** The items of a block by their places in it, and at each place the lowest cost, or 0 for none. */
+export function decode(lists: readonly FoundPostings[]): { places: number[]; costs: Uint16Array } {
+  const costs = new Uint16Array(BLOCK_SIZE);
+  const places: number[] = [];
+  const slotCosts = SLOT_COSTS;
   for (const { postings, cost: base } of lists) {
-    const slotCosts = SLOT_COSTS.map((cost) => cost + base);
-    let first = 0;
     // The hottest loop of a search: named constants would each cost an interpreter a lookup.
     for (let index = 0, end = postings.length; index < end; index += 1) {
       const code = postings.charCodeAt(index);
-      if (code < 0x1000) {
-        first = (code - BLOCK_MARK) << BLOCK_BITS;
-        continue;
-      }
-      const seq = first | (code & 0xfff);
-      const cost = slotCosts[code >> 12] as number;
-      const known = costs[seq] as number;
-      if (known === 0) seqs[count++] = seq;
+      const place = code & 0xfff;
+      const cost = base + (slotCosts[code >> 12] as number);
+      const known = costs[place] as number;
+      if (known === 0) places[places.length] = place;
       else if (known <= cost) continue;
-      costs[seq] = cost;
+      costs[place] = cost;
     }
   }
-  return { seqs: seqs.subarray(0, count), costs };
+  return { places, costs };
+}
+
+// The functions below leave the reading of postings to the engine's own string search, which is
+// many times faster than a loop.
+
+/** For each slot, the postings of earlier and so cheaper slots. */
+const BEFORE_SLOT = Array.from(
+  SLOT_COSTS,
+  (_, slot) => new RegExp(`[\\0-${String.fromCharCode(Math.max(1, slot << BLOCK_BITS) - 1)}]`, 'g'),
+);
+
+function lowestSlot(postings: string): number {
+  let slot = SLOT_COSTS.length;
+  for (let at = 0; at < postings.length;) {
+    slot = postings.charCodeAt(at) >> BLOCK_BITS;
+    const cheaper = BEFORE_SLOT[slot] as RegExp;
+    cheaper.lastIndex = at;
+    at = cheaper.exec(postings)?.index ?? Infinity;
+  }
+  return slot;
+}
+
+export function lowestCost(lists: readonly FoundPostings[], ceiling: number): number {
+  let lowest = ceiling;
+  for (const { postings, cost } of lists) {
+    if (cost < lowest) lowest = Math.min(lowest, cost + (SLOT_COSTS[lowestSlot(postings)] ?? 0));
+  }
+  return lowest;
+}
+
+export function cheaperThan(lists: readonly FoundPostings[], limit: number): FoundPostings[] {
+  return lists.flatMap((list) => {
+    const cheaper = BEFORE_SLOT[SLOT_COSTS.findIndex((cost) => list.cost + cost >= limit)];
+    if (!cheaper) return [list];
+    const postings = list.cost < limit && list.postings.match(cheaper)?.join('');
+    return postings ? [{ ...list, postings }] : [];
+  });
+}
+
+/** What `decode` gives as costs, for a few places only. */
+export function costsAt(lists: readonly FoundPostings[], places: readonly number[]): Uint16Array {
+  const costs = new Uint16Array(BLOCK_SIZE);
+  for (const { postings, cost: base } of lists) {
+    const first = lowestSlot(postings);
+    for (const place of places) {
+      for (let slot = first; slot < SLOT_COSTS.length; slot += 1) {
+        if (!postings.includes(String.fromCharCode((slot << BLOCK_BITS) | place))) continue;
+        costs[place] = Math.min(costs[place] || Infinity, base + (SLOT_COSTS[slot] as number));
+        break;
+      }
+    }
+  }
+  return costs;
 }

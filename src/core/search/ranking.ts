@@ -1,79 +1,170 @@
-import { COST, type Hits } from './postings';
+import {
+  BLOCK_SIZE,
+  cheaperThan,
+  COST,
+  costsAt,
+  countPostings,
+  decode,
+  lowestCost,
+  type FoundPostings,
+} from './postings';
 import type { TypedWord } from './typed';
 
-export const NO_HITS: Hits = { seqs: new Int32Array(), costs: new Uint16Array() };
+/** All that the index holds for one typed word. */
+export type Holders = readonly FoundPostings[];
 
-/** The items that hold every word, each with the sum of its costs. */
-export function holdingAll(hitsByWord: readonly Hits[]): Hits {
-  const [rarest = NO_HITS, ...others] = [...hitsByWord].sort(
-    (a, b) => a.seqs.length - b.seqs.length,
-  );
-  return others.reduce(({ seqs: candidates, costs: soFar }, other) => {
-    const seqs = new Int32Array(candidates.length);
-    const costs = new Uint32Array(soFar.length);
-    let count = 0;
-    for (let index = 0; index < candidates.length; index += 1) {
-      const seq = candidates[index] as number;
-      const cost = other.costs[seq];
-      if (!cost) continue;
-      seqs[count++] = seq;
-      costs[seq] = (soFar[seq] as number) + cost;
-    }
-    return { seqs: seqs.subarray(0, count), costs };
-  }, rarest);
+interface Demand {
+  lists: Holders;
+  /** What holding the word adds towards `needed`. */
+  share: number;
+  /** What the word's cost is multiplied by. */
+  weight: number;
 }
 
-const WORST_CLOSE_COST = 2 ** 26;
-// A word found in the worst way still counts for half of one found in the best.
-const WORTHLESS_COST = 2 * (COST.inside + COST.wordStart);
+/** Which items match, and how they rank. */
+export interface Rule {
+  demands: readonly Demand[];
+  needed: number;
+}
+
+export function holdingAll(holders: readonly Holders[]): Rule {
+  const demands = holders.map((lists) => ({ lists, share: 1, weight: 1 }));
+  return { demands, needed: demands.length };
+}
 
 const MODEL_NUMBER = /^(?=.{5})(?=.*[a-z]).*\d{3}/;
+const ROUNDING = 1e-3;
 
 /** The items that hold half of the words, or a typed model number. Rare words count for most. */
-export function holdingHalf(words: readonly TypedWord[], hitsByWord: readonly Hits[]): Hits {
-  const size = hitsByWord[0]?.costs.length ?? 0;
-  const needed = words.reduce((sum, { share }) => sum + share, 0) / 2 - 1e-3;
-  const shares = new Float64Array(size);
-  const costs = new Uint32Array(size).fill(WORST_CLOSE_COST);
-  const seqs = new Int32Array(size);
-  let count = 0;
-  hitsByWord.forEach(({ seqs: holders, costs: wordCosts }, word) => {
-    const { text, share: ownShare } = words[word] as TypedWord;
-    const share = MODEL_NUMBER.test(text) ? Math.max(ownShare, needed) : ownShare;
-    const rarity = Math.ceil(10 * Math.log(1 + size / (holders.length + 1)));
-    for (let index = 0; index < holders.length; index += 1) {
-      const seq = holders[index] as number;
-      const before = shares[seq] as number;
-      if (before < needed && before + share >= needed) seqs[count++] = seq;
-      shares[seq] = before + share;
-      costs[seq] = (costs[seq] as number) - rarity * (WORTHLESS_COST - (wordCosts[seq] as number));
-    }
+export function holdingHalf(words: readonly TypedWord[], holders: readonly Holders[]): Rule {
+  const half = words.reduce((sum, { share }) => sum + share, 0) / 2;
+  const size = holders.flat().reduce((top, { block }) => Math.max(top, block + 1), 1) * BLOCK_SIZE;
+  const demands = words.map(({ text, share }, index) => {
+    const lists = holders[index] ?? [];
+    return {
+      lists,
+      share: MODEL_NUMBER.test(text) ? Math.max(share, half) : share,
+      weight: Math.ceil(10 * Math.log(1 + size / (countPostings(lists) + 1))),
+    };
   });
-  return { seqs: seqs.subarray(0, count), costs };
+  return { demands, needed: half - ROUNDING };
 }
 
+// So a word found in the worst way still counts for half of one found in the best.
+const MISSING = 2 * (COST.inside + COST.wordStart);
+/** How many postings are decoded in the time that it takes to look for one item among them. */
+const POSTINGS_PER_LOOK = 12;
 const SEQ_LIMIT = 2 ** 24;
 
-/** The `count` best items, newest first among equals. The others are never sorted. */
-export function best({ seqs, costs }: Hits, count: number): number[] {
-  const keys = new Float64Array(Math.min(seqs.length, count * 4));
-  let kept = 0;
-  let cutoff = Infinity;
-  let highestCost = Infinity;
-  // Backwards, since newer items tend to come later, and meeting them first lowers the cutoff.
-  for (let index = seqs.length - 1; index >= 0; index -= 1) {
-    const seq = seqs[index] as number;
-    const cost = costs[seq] as number;
-    if (cost > highestCost) continue;
-    const key = cost * SEQ_LIMIT - seq;
-    if (key > cutoff) continue;
-    if (kept === keys.length) {
-      cutoff = keys.sort()[count - 1] as number;
-      highestCost = Math.ceil(cutoff / SEQ_LIMIT);
-      kept = count;
+const sharesOf = (demands: readonly Demand[]): number =>
+  demands.reduce((sum, { lists, share }) => sum + (lists.length > 0 ? share : 0), 0);
+
+/** The places of a block's matches, and at each place how far its cost is below the highest. */
+function matchBlock({ demands, needed }: Rule): { places: number[]; gains: Int32Array } {
+  const shares = new Float32Array(BLOCK_SIZE);
+  const gains = new Int32Array(BLOCK_SIZE);
+  let places: number[] = [];
+  let remaining = sharesOf(demands);
+  const rarestFirst = demands
+    .filter(({ lists }) => lists.length > 0)
+    .sort((a, b) => countPostings(a.lists) - countPostings(b.lists));
+  for (const { lists, share, weight } of rarestFirst) {
+    // Once the remaining words are too few to make a match, only items already met are looked at.
+    const isOpen = remaining >= needed;
+    if (!isOpen && places.length === 0) break;
+    const isFew =
+      !isOpen && places.length * lists.length * POSTINGS_PER_LOOK < countPostings(lists);
+    const { places: held, costs } = isFew
+      ? { places: [], costs: costsAt(lists, places) }
+      : decode(lists);
+    if (isOpen) {
+      places = places.length === 0 ? held : places.concat(held.filter((place) => !shares[place]));
     }
-    keys[kept++] = key;
+    remaining -= share;
+    const alive: number[] = [];
+    for (let index = 0; index < places.length; index += 1) {
+      const place = places[index] as number;
+      const cost = costs[place] as number;
+      let sum = shares[place] as number;
+      if (cost > 0) {
+        shares[place] = sum += share;
+        gains[place] = (gains[place] as number) + weight * (MISSING - cost);
+      }
+      if (sum + remaining >= needed) alive[alive.length] = place;
+    }
+    places = alive;
   }
-  const sorted = keys.subarray(0, kept).sort().subarray(0, count);
-  return Array.from(sorted, (key) => Math.ceil(key / SEQ_LIMIT) * SEQ_LIMIT - key);
+  return { places, gains };
 }
+
+/** The rule as it applies to each block that may hold a match, newest first. */
+function byBlock({ demands, needed }: Rule): [number, Rule][] {
+  const blocks = new Map<number, FoundPostings[][]>();
+  demands.forEach(({ lists }, index) => {
+    for (const list of lists) {
+      const listsByDemand = blocks.get(list.block) ?? demands.map(() => []);
+      blocks.set(list.block, listsByDemand);
+      listsByDemand[index]?.push(list);
+    }
+  });
+  return [...blocks]
+    .map(([block, lists]): [number, Rule] => [
+      block,
+      { needed, demands: demands.map((each, index) => ({ ...each, lists: lists[index] ?? [] })) },
+    ])
+    .filter(([, rule]) => sharesOf(rule.demands) >= needed)
+    .sort(([a], [b]) => b - a);
+}
+
+/** Drops the postings that can be no part of a gain above `toBeat`; null if none can. */
+function narrow({ demands, needed }: Rule, toBeat: number): Rule | null {
+  const floors = demands.map(({ lists }) => lowestCost(lists, MISSING));
+  const slack = demands.reduce(
+    (sum, { weight }, index) => sum + weight * (MISSING - (floors[index] ?? 0)),
+    -toBeat,
+  );
+  if (slack <= 0) return null;
+  const narrowed = demands.map((demand, index) => ({
+    ...demand,
+    lists: cheaperThan(demand.lists, (floors[index] ?? 0) + slack / demand.weight),
+  }));
+  return { needed, demands: narrowed };
+}
+
+/**
+ * The `count` best matches, newest first among equals. An older item must beat those in hand, so
+ * of a word that half of the inventory holds, little more than the newest block is decoded.
+ */
+export function best(rule: Rule, count: number): number[] {
+  // A key is a gain and a seq in one number, negated so that the best sorts first.
+  let keys: number[] = [];
+  let toBeat = 0;
+  const trim = (): number[] => Array.from(Float64Array.from(keys).sort().subarray(0, count));
+  for (const [block, whole] of byBlock(rule)) {
+    const narrowed = toBeat > 0 ? narrow(whole, toBeat) : whole;
+    if (!narrowed) continue;
+    const { places, gains } = matchBlock(narrowed);
+    const first = block * BLOCK_SIZE;
+    for (let index = 0; index < places.length; index += 1) {
+      const place = places[index] as number;
+      const gain = gains[place] as number;
+      if (gain > toBeat) keys[keys.length] = -(gain * SEQ_LIMIT + first + place);
+    }
+    if (keys.length < count) continue;
+    keys = trim();
+    toBeat = Math.floor(-(keys.at(-1) ?? 0) / SEQ_LIMIT);
+  }
+  return trim().map((key) => -key % SEQ_LIMIT);
+}
+
+/** Every match, unranked. */
+export function everyMatch(rule: Rule): number[] {
+  return byBlock(rule)
+    .reverse()
+    .flatMap(([block, blockRule]) =>
+      matchBlock(blockRule).places.map((place) => block * BLOCK_SIZE + place),
+    );
+}
+
+export const hasMatch = (rule: Rule): boolean =>
+  byBlock(rule).some(([, blockRule]) => matchBlock(blockRule).places.length > 0);

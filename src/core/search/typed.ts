@@ -46,7 +46,8 @@ export function stretchesOf(word: TypedWord, length: number): TypedWord[] {
 
 function readWords(folded: string): TypedWord[] {
   return chunksOf(folded).flatMap((chunk) => {
-    const words = wordsOf(chunk);
+    // The halves of 2.0 mean nothing apart.
+    const words = wordsOf(chunk.replace(/^(\d+)[.,](\d+)$/, '$1$2'));
     const isCode = hasDigit(chunk);
     return words.map((text) => {
       const word = { ...typedWord(text), isCode, share: 1 / words.length };

@@ -1,6 +1,6 @@
-import type { Hits } from '@/core/search/postings';
+import { countPostings } from '@/core/search/postings';
 import { probesForTerms } from '@/core/search/probes';
-import { holdingAll } from '@/core/search/ranking';
+import { hasMatch, holdingAll, type Holders } from '@/core/search/ranking';
 import { allowedSlips, letterBits, slipsBetween } from '@/core/search/spelling';
 import type { TypedWord } from '@/core/search/typed';
 import { fragment, trusted } from '@/db/statements';
@@ -54,52 +54,39 @@ async function nearWords(
 }
 
 /** The words that nothing holds or, where there are none, the rarest: a typo may be a word too. */
-function suspectsAmong(words: readonly TypedWord[], hits: readonly Hits[]): number[] {
-  const holders = (index: number): number => hits[index]?.seqs.length ?? 0;
-  const correctable = words
-    .map((_, index) => index)
-    .filter((index) => allowedSlips(words, index) > 0)
-    .sort((a, b) => holders(a) - holders(b));
-  if (hits.some(({ seqs }) => seqs.length === 0)) {
-    return correctable.filter((index) => holders(index) === 0).slice(0, MOST_SUSPECTS);
+function suspectsAmong(words: readonly TypedWord[], holders: readonly Holders[]): number[] {
+  const counts = holders.map(countPostings);
+  const correctable = words.map((_, index) => index).filter((at) => allowedSlips(words, at) > 0);
+  if (counts.includes(0)) {
+    return correctable.filter((index) => counts[index] === 0).slice(0, MOST_SUSPECTS);
   }
   // With more words, close matches hold the item without a guess at which word is wrong.
-  return words.length <= 2 ? correctable.slice(0, 1) : [];
+  if (words.length > 2) return [];
+  return correctable.sort((a, b) => (counts[a] ?? 0) - (counts[b] ?? 0)).slice(0, 1);
 }
 
-/** Better words for typed ones. Those that go with the other words come first. */
+/** Better words for typed ones: the nearest and commonest that go with the other words. */
 export async function findCorrections(
   sql: Reader,
   words: readonly TypedWord[],
-  hits: readonly Hits[],
+  holders: readonly Holders[],
 ): Promise<Map<string, string>> {
-  const suspects = suspectsAmong(words, hits);
-  const trustedHits = hits.filter(
-    ({ seqs }, index) => seqs.length > 0 && !suspects.includes(index),
-  );
-  let context = trustedHits.length > 0 ? [holdingAll(trustedHits)] : [];
+  const suspects = suspectsAmong(words, holders);
+  const context = holders.filter((lists, index) => lists.length > 0 && !suspects.includes(index));
   const corrections = new Map<string, string>();
   for (const index of suspects) {
     const typed = words[index]?.text ?? '';
+    const isUnknown = holders[index]?.length === 0;
     const mayGoOn = index === words.length - 1 && typed.length >= 4;
-    const isUnknown = hits[index]?.seqs.length === 0;
     const near = await nearWords(sql, typed, isUnknown ? allowedSlips(words, index) : 1, mayGoOn);
     if (near.length === 0) continue;
-    const held = await lookUp(sql, probesForTerms(near.map(({ word }) => word)), near.length);
-    const options = held.map((alone, at) => ({
-      ...(near[at] as Candidate),
-      alone,
-      together: holdingAll([alone, ...context]),
-    }));
-    const [fitting] = options
-      .filter(({ together }) => together.seqs.length > 0)
-      .sort((a, b) => a.slips - b.slips || b.together.seqs.length - a.together.seqs.length);
-    const [nearest] = options.sort(
-      (a, b) => a.slips - b.slips || b.alone.seqs.length - a.alone.seqs.length,
-    );
-    const choice = fitting ?? (isUnknown ? nearest : undefined);
+    const options = (await lookUp(sql, probesForTerms(near.map(({ word }) => word)), near.length))
+      .map((lists, at) => ({ ...(near[at] as Candidate), lists }))
+      .sort((a, b) => a.slips - b.slips || countPostings(b.lists) - countPostings(a.lists));
+    const fitting = options.find(({ lists }) => hasMatch(holdingAll([lists, ...context])));
+    const choice = fitting ?? (isUnknown ? options[0] : undefined);
     if (choice) corrections.set(typed, choice.word);
-    if (fitting) context = [fitting.together];
+    if (fitting) context.push(fitting.lists);
   }
   return corrections;
 }

@@ -1,6 +1,12 @@
-import type { Hits } from '@/core/search/postings';
 import { probesFor } from '@/core/search/probes';
-import { best, holdingAll, holdingHalf, NO_HITS } from '@/core/search/ranking';
+import {
+  best,
+  everyMatch,
+  holdingAll,
+  holdingHalf,
+  type Holders,
+  type Rule,
+} from '@/core/search/ranking';
 import type { FoundItem, FoundPage } from '@/core/search/results';
 import { respell } from '@/core/search/spelling';
 import { parseTyped, stretchesOf, typedWord, type TypedWord } from '@/core/search/typed';
@@ -23,17 +29,17 @@ export interface RankedRequest {
 
 interface Answer extends Pick<FoundPage, 'guess'> {
   words: readonly TypedWord[];
-  matches: Hits;
+  rule: Rule;
+  /** The best matches, as many as were asked for. */
+  ranked: number[];
 }
 
-const hitsOf = (sql: Reader, words: readonly TypedWord[]): Promise<Hits[]> =>
+const holdersOf = (sql: Reader, words: readonly TypedWord[]): Promise<Holders[]> =>
   lookUp(sql, probesFor(words), words.length);
 
 /** The condition, over items aliased `i`, that true matches meet. Guesses never do. */
 export async function matchCondition(sql: Reader, text: string): Promise<Fragment> {
-  const { seqs } = holdingAll(await hitsOf(sql, parseTyped(text)));
-  // In order, SQLite builds its set of them by appending.
-  return fragment`i.seq IN ${listOf(Array.from(seqs.sort()))}`;
+  return fragment`i.seq IN ${listOf(everyMatch(holdingAll(await holdersOf(sql, parseTyped(text)))))}`;
 }
 
 /** Where half of the words will do, the start of a word says too little, and a phrase too much. */
@@ -42,67 +48,68 @@ function loosen(word: TypedWord): TypedWord[] {
   return [word.text.length < 3 ? { ...word, reach: 'whole' } : word];
 }
 
-async function answer(sql: Reader, text: string): Promise<Answer> {
+/** True matches; failing those, matches for corrected words; failing those, close matches. */
+async function answer(sql: Reader, text: string, count: number): Promise<Answer> {
+  const answerOf = (words: readonly TypedWord[], rule: Rule): Answer => ({
+    words,
+    rule,
+    ranked: best(rule, count),
+    guess: null,
+  });
   const typed = parseTyped(text);
-  const hits = await hitsOf(sql, typed);
-  const matches = holdingAll(hits);
-  if (matches.seqs.length > 0) return { words: typed, matches, guess: null };
+  let holders = await holdersOf(sql, typed);
+  const exact = answerOf(typed, holdingAll(holders));
+  // Half of a code is another item's code.
+  const isOneCode =
+    typed.every(({ isCode }) => isCode) && !/^(?=.*\p{L}).*\S\s+\S/u.test(text.slice(0, 100));
+  if (exact.ranked.length > 0 || isOneCode) return exact;
 
-  const corrections = await findCorrections(sql, typed, hits);
+  const corrections = await findCorrections(sql, typed, holders);
   const corrected = typed.map((word) => {
     const better = corrections.get(word.text);
     return better ? { ...typedWord(better), share: word.share } : word;
   });
-  const correctedHits = corrections.size > 0 ? await hitsOf(sql, corrected) : hits;
-  const intended = holdingAll(correctedHits);
-  const [example] = best(intended, 1);
-  if (example !== undefined) {
-    const shown = respell(text, corrections, await readIndexedText(sql, example));
-    return { words: corrected, matches: intended, guess: { kind: 'corrected', text: shown } };
+  if (corrections.size > 0) {
+    holders = await holdersOf(sql, corrected);
+    const intended = answerOf(corrected, holdingAll(holders));
+    const [example] = intended.ranked;
+    if (example !== undefined) {
+      const shown = respell(text, corrections, await readIndexedText(sql, example));
+      return { ...intended, guess: { kind: 'corrected', text: shown } };
+    }
   }
 
-  // Half of a code is another item's code.
-  const isOneCode =
-    typed.every(({ isCode }) => isCode) && !(/\S\s+\S/.test(text) && /\p{L}/u.test(text));
-  if (isOneCode) return { words: typed, matches: NO_HITS, guess: null };
   const words = corrected.flatMap(loosen);
-  const isLooser = words.some((word, index) => word !== corrected[index]);
-  const close = holdingHalf(words, isLooser ? await hitsOf(sql, words) : correctedHits);
-  return { words, matches: close, guess: { kind: 'close' } };
+  if (words.some((word, index) => word !== corrected[index])) holders = await holdersOf(sql, words);
+  return { ...answerOf(words, holdingHalf(words, holders)), guess: { kind: 'close' } };
 }
 
-const FIRST_SIFTING = 1000;
+// How many matches are ranked for each that is wanted under a filter, and again when too few pass.
+const SURPLUS = 16;
 
 /** The `count` best matches that meet the filter. Most filters need only the first few sifted. */
-async function bestWhere(
-  sql: Reader,
-  matches: Hits,
-  where: Fragment,
-  count: number,
-): Promise<number[]> {
+async function sift(sql: Reader, found: Answer, where: Fragment, count: number): Promise<number[]> {
   const passed: number[] = [];
-  let sifted = 0;
-  while (passed.length < count && sifted < matches.seqs.length) {
-    const ranked = best(matches, Math.max(FIRST_SIFTING, count, sifted * 10));
+  for (let sifted = 0, asked = count * SURPLUS; ; sifted = asked, asked *= SURPLUS) {
+    const ranked = sifted === 0 ? found.ranked : best(found.rule, asked);
     const query = fragment`SELECT i.seq
       FROM json_each(${JSON.stringify(ranked.slice(sifted))}) ranked
       CROSS JOIN items i ON i.seq = ranked.value
       WHERE ${where} ORDER BY ranked.key LIMIT ${count - passed.length}`;
     for (const { seq } of await sql.all<{ seq: number }>(query.sql, query.params)) passed.push(seq);
-    sifted = ranked.length;
+    if (passed.length === count || ranked.length < asked) return passed;
   }
-  return passed;
 }
 
 /** One page, best match first. It guesses only where nothing in the whole inventory matches. */
 export async function rankedPage(sql: Reader, request: RankedRequest): Promise<FoundPage> {
   const { text, where, offset, limit } = request;
-  const { words, matches, guess } = await answer(sql, text);
   const end = offset + limit;
-  const seqs = where ? await bestWhere(sql, matches, where, end + 1) : best(matches, end + 1);
+  const found = await answer(sql, text, (end + 1) * (where ? SURPLUS : 1));
+  const seqs = where ? await sift(sql, found, where, end + 1) : found.ranked;
   return {
-    rows: await readRowsMarking(sql, words, seqs.slice(offset, end)),
-    guess: seqs.length > 0 ? guess : null,
+    rows: await readRowsMarking(sql, found.words, seqs.slice(offset, end)),
+    guess: seqs.length > 0 ? found.guess : null,
     hasMore: seqs.length > end,
   };
 }
