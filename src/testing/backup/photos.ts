@@ -31,3 +31,11 @@ export function fillWithPhotos(context: AppContext, count: number, seed: number)
     await fill(context, seeds, GENERATED_PROPERTIES);
   });
 }
+
+/** The inventories that both benchmarks back up. */
+export const BACKUP_SIZES = [
+  { items: 100, photos: true },
+  { items: 1000, photos: true },
+  { items: 1000, photos: false },
+  { items: 10_000, photos: false },
+];
