@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { PHONE } from '@/testing/browser/chromium';
 
-import { button, cards, expect, guard, openApp, test, text, visit } from './fixtures';
+import { button, cards, expect, field, guard, openApp, test, text, visit } from './fixtures';
 
 async function createBackup(page, path) {
   const downloading = page.waitForEvent('download');
@@ -73,7 +73,7 @@ test('acceptance 10: a backup brings items, photos and categories back in a fres
     )
     .toEqual([320, 320]);
   expect(await storedHashes(fresh)).toEqual(await storedHashes(page));
-  await fresh.getByRole('searchbox').fill('drill');
+  await field(fresh, 'Search').fill('drill');
   await expect(cards(fresh)).toHaveCount(1);
   await profile.close();
 });

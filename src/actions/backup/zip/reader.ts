@@ -1,15 +1,15 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'fflate';
 
 import { Refusal } from '@/core/refusal';
 import { backupCopy } from '@/i18n/backup';
 import type { FileReader } from '@/services/files/types';
 
 import { damaged, requireEntryFits } from '../refusals';
+import { crc32 } from './crc';
 import { LOCAL_SIGNATURE, u16, u32, viewAt, type ZipEntry } from './directory';
-import { CHUNK_BYTES, type Append } from './writer';
+import { CHUNK_BYTES, STORED, type Append } from './writer';
 
 const LOCAL_HEADER_BYTES = 30;
-const STORED = 0;
 const DEFLATED = 8;
 // Deflated data can grow a thousandfold before its size is checked.
 const DEFLATED_CHUNK_BYTES = 32 * 1024;
@@ -27,10 +27,9 @@ export async function readEntry(file: FileReader, entry: ZipEntry, append: Appen
   const end = start + packedSize;
   if (u32(header, 0) !== LOCAL_SIGNATURE || end > file.size) throw unreadable();
 
-  // fflate offers its CRC-32 only through an entry that is being written.
-  const measure = new ZipPassThrough(path);
-  measure.ondata = () => undefined;
-  const unpacked: Uint8Array[] = [];
+  let size = 0;
+  let crc = 0;
+  const unpacked: Uint8Array<ArrayBuffer>[] = [];
   const inflate = method === DEFLATED ? new Inflate((chunk) => unpacked.push(chunk)) : null;
   const step = inflate ? DEFLATED_CHUNK_BYTES : CHUNK_BYTES;
   for (let at = start; at < end; at += step) {
@@ -42,11 +41,11 @@ export async function readEntry(file: FileReader, entry: ZipEntry, append: Appen
       throw unreadable();
     }
     for (const chunk of unpacked.splice(0)) {
-      if (measure.size + chunk.length > entry.size) throw unreadable();
-      measure.push(chunk);
+      size += chunk.length;
+      if (size > entry.size) throw unreadable();
+      crc = crc32(chunk, crc);
       await append(chunk);
     }
   }
-  measure.push(new Uint8Array(0), true);
-  if (measure.size !== entry.size || measure.crc >>> 0 !== entry.crc) throw unreadable();
+  if (size !== entry.size || crc !== entry.crc) throw unreadable();
 }

@@ -1,11 +1,14 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import type { FileWriter } from '@/services/files/types';
 
+import { crc32 } from './crc';
+
 export const CHUNK_BYTES = 256 * 1024;
+export const STORED = 0;
 
 /** Appends a chunk to the entry that is being written. */
-export type Append = (chunk: Uint8Array) => Promise<void>;
+export type Append = (chunk: Uint8Array<ArrayBuffer>) => Promise<void>;
 
 export interface ZipWriter {
   /** Gives the entry's CRC-32. */
@@ -39,14 +42,16 @@ export function zipInto(file: Pick<FileWriter, 'write'>): ZipWriter {
   }
   return {
     async add(path, fill) {
-      const entry = new ZipPassThrough(path);
+      const entry: ZipInputFile = { filename: path, size: 0, crc: 0, compression: STORED };
       zip.add(entry);
       await fill((chunk) => {
-        entry.push(chunk);
+        entry.size += chunk.length;
+        entry.crc = crc32(chunk, entry.crc);
+        entry.ondata?.(null, chunk, false);
         return flush(CHUNK_BYTES);
       });
-      entry.push(new Uint8Array(0), true);
-      return entry.crc >>> 0;
+      entry.ondata?.(null, new Uint8Array(0), true);
+      return entry.crc;
     },
     end() {
       zip.end();
