@@ -4,12 +4,11 @@ import { withFilesRenamed } from '@/core/backup/records';
 import type { Writer } from '@/db/types';
 import { deleteOwnerRows, readCounts } from '@/repositories/backup/inventory';
 import { writeGroups } from '@/repositories/groups';
-import { seqsWhere, writeItems } from '@/repositories/items';
+import { writeItems } from '@/repositories/items';
 import { writeProperties } from '@/repositories/properties';
 import { writePortableReminders } from '@/repositories/reminders/portable';
-import { unindexItems } from '@/repositories/search/indexing';
+import { clearIndex } from '@/repositories/search/indexing';
 import { writeSettings } from '@/repositories/settings';
-import { EVERY_ITEM } from '@/repositories/totals';
 import { writeViews } from '@/repositories/views';
 import type { FileHold } from '@/services/files/types';
 
@@ -38,7 +37,7 @@ async function switchTo(
   staged: StagedBackup,
   advance: Meter,
 ): Promise<void> {
-  await unindexItems(sql, await seqsWhere(sql, EVERY_ITEM));
+  await clearIndex(sql);
   await deleteOwnerRows(sql);
   await writeSettings(sql, staged.settings);
   await writeGroups(sql, 'category', staged.categories);

@@ -37,7 +37,7 @@ const tokens = z.object({
   scope: z.optional(z.string()),
 });
 
-export function createAccount({ tokenUrl, clientId, keychain, signIn }: AccountOptions): Account {
+export function googleAccount({ tokenUrl, clientId, keychain, signIn }: AccountOptions): Account {
   let accessToken: string | null = null;
 
   const askForTokens = (fields: Record<string, string>): Promise<Reply> =>

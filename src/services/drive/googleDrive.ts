@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { BACKUP_MIME } from '@/core/backup/format';
 import { driveCopy } from '@/i18n/backup';
 
-import { createAccount, type AccountOptions } from './account';
+import { googleAccount, type AccountOptions } from './account';
 import { bodyOf, withBackOff, type Wait } from './requests';
 import { downloadFile, uploadFile, type Connection } from './transfers';
 import type { Drive } from './types';
@@ -27,7 +27,7 @@ interface GoogleOptions extends AccountOptions {
 }
 
 export function createGoogleDrive({ apiUrl, wait: pause, ...options }: GoogleOptions): Drive {
-  const account = createAccount(options);
+  const account = googleAccount(options);
   const url = `${apiUrl}/drive/v3/files`;
 
   /** The signal cuts short both its requests and the pauses between them. */
