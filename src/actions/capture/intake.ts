@@ -9,7 +9,7 @@ import { storePhoto } from '../files/images';
 import { withFiles } from '../files/release';
 
 // Above any phone's JPEG or HEIC. What is larger could take all memory to decode.
-const MAX_PHOTO_BYTES = 100 * 1024 * 1024;
+const LARGEST_ORIGINAL_BYTES = 100 * 1024 * 1024;
 
 export type Source =
   | { from: 'camera'; uri: string }
@@ -66,7 +66,8 @@ export function takeInPhotos(
   room: number,
 ): Promise<Intake<PhotoFile>> {
   return takeIn(context, source, room, async ({ path, size }) => {
-    if (size > MAX_PHOTO_BYTES) throw new Refusal(captureCopy.tooLarge(size, MAX_PHOTO_BYTES));
+    if (size > LARGEST_ORIGINAL_BYTES)
+      throw new Refusal(captureCopy.tooLarge(size, LARGEST_ORIGINAL_BYTES));
     return storePhoto(context, hold, path);
   });
 }

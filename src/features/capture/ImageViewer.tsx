@@ -15,7 +15,7 @@ import { Footer } from '@/ui/Screen';
 import { space, useTheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 
-import { StoredImage } from './StoredImage';
+import { FilePicture } from './FilePicture';
 
 const copy = captureCopy.photos;
 const ZOOM = 3;
@@ -64,12 +64,12 @@ export function ImageViewer({ title, path, footer, onClose }: ImageViewerProps):
             <ScrollView tabIndex={0} contentContainerStyle={styles.zoomed}>
               <ScrollView horizontal tabIndex={0} style={styles.across}>
                 <View style={{ width: shape.width * scale, height: shape.height * scale }}>
-                  <StoredImage path={path} label={title} fit="contain" />
+                  <FilePicture path={path} label={title} fit="contain" />
                 </View>
               </ScrollView>
             </ScrollView>
           ) : (
-            <StoredImage path={path} label={title} fit="contain" onSize={setShape} />
+            <FilePicture path={path} label={title} fit="contain" onSize={setShape} />
           )}
         </View>
         {footer && <Footer>{footer}</Footer>}

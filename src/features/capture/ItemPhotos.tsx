@@ -7,7 +7,7 @@ import { Tappable } from '@/ui/Tappable';
 import { useTheme } from '@/ui/theme';
 
 import { PhotoStrip, PhotoViewer } from './PhotoGallery';
-import { StoredImage } from './StoredImage';
+import { FilePicture } from './FilePicture';
 
 export function ItemPhotos({ item: { photos } }: { item: Item }): ReactElement | null {
   const { colors, radius } = useTheme();
@@ -22,7 +22,7 @@ export function ItemPhotos({ item: { photos } }: { item: Item }): ReactElement |
         onPress={() => setShown(0)}
         style={[layout.clipped, frame]}
       >
-        <StoredImage path={cover.filePath} label={null} fit="contain" />
+        <FilePicture path={cover.filePath} label={null} fit="contain" />
       </Tappable>
       {photos.length > 1 && <PhotoStrip photos={photos} onShow={setShown} />}
       {shown !== null && <PhotoViewer photos={photos} index={shown} onShow={setShown} />}

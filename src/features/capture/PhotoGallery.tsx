@@ -12,7 +12,7 @@ import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
 import { ImageViewer } from './ImageViewer';
-import { StoredImage } from './StoredImage';
+import { FilePicture } from './FilePicture';
 
 const copy = captureCopy.photos;
 
@@ -43,7 +43,7 @@ export function PhotoStrip({
           onPress={() => onShow(index)}
           style={[layout.clipped, styles.tile, tile]}
         >
-          <StoredImage path={thumbPath} label={null} />
+          <FilePicture path={thumbPath} label={null} />
           {markCover && index === 0 && (
             <AppText
               variant="pill"

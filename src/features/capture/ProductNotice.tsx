@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
-import { lookUpBarcode, storeProductImage } from '@/actions/capture/products';
+import { lookUpBarcode, storeProductImage, type Lookup } from '@/actions/capture/products';
 import type { ItemEntry } from '@/core/itemEntry';
 import { useApp } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
@@ -15,9 +15,9 @@ import { showError } from '@/ui/toast';
 import type { EntryFilesProps } from '../items/editor/types';
 
 const copy = captureCopy.lookup;
-const WORTH_RETRYING = ['offline', 'busy', 'noAnswer'];
+const WORTH_RETRYING: Stage[] = ['offline', 'busy', 'noAnswer'];
 
-type Stage = 'looking' | 'found' | 'nameless' | 'unknown' | 'offline' | 'busy' | 'noAnswer';
+type Stage = Lookup['outcome'] | 'looking' | 'nameless';
 
 /** Looks a barcode up while it is mounted, and fills only the fields that are still empty. */
 export function ProductNotice({
@@ -43,8 +43,7 @@ export function ProductNotice({
     return null;
   }
 
-  const lookUp = useEffectEvent(async (signal: AbortSignal) => {
-    const answer = await lookUpBarcode(app, code, signal);
+  const onAnswer = useEffectEvent(async (answer: Lookup, signal: AbortSignal) => {
     if (signal.aborted) return;
     if (answer.outcome !== 'found') return setStage(answer.outcome);
     const { product } = answer;
@@ -62,9 +61,11 @@ export function ProductNotice({
 
   useEffect(() => {
     const controller = new AbortController();
-    lookUp(controller.signal).catch(() => setStage('noAnswer'));
+    lookUpBarcode(app, code, controller.signal)
+      .then((answer) => onAnswer(answer, controller.signal))
+      .catch(() => setStage('noAnswer'));
     return () => controller.abort();
-  }, [attempt]);
+  }, [app, code, attempt]);
 
   function retry(): void {
     setStage('looking');

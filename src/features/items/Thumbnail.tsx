@@ -7,7 +7,7 @@ import { Emoji } from '@/ui/AppText';
 import { layout } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
 
-import { StoredImage } from '../capture/StoredImage';
+import { FilePicture } from '../capture/FilePicture';
 
 interface ThumbnailProps {
   item: Pick<ItemSummary, 'thumbPath' | 'categoryIcon'>;
@@ -32,7 +32,7 @@ export function Thumbnail({
       ]}
     >
       {thumbPath ? (
-        <StoredImage path={thumbPath} label={null} />
+        <FilePicture path={thumbPath} label={null} />
       ) : categoryIcon ? (
         <Emoji symbol={categoryIcon} size={glyphSize} />
       ) : (

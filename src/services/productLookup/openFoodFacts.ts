@@ -4,7 +4,7 @@ import { readReply } from './reply';
 import type { ProductLookup } from './types';
 
 export const OPEN_FOOD_FACTS_URL = 'https://world.openfoodfacts.org';
-const MAX_IMAGE_BYTES = 5 * 1024 * 1024;
+const LARGEST_PICTURE_BYTES = 5 * 1024 * 1024;
 const BUSY_STATUSES = [429, 503];
 
 interface Options {
@@ -46,7 +46,9 @@ export function createOpenFoodFacts({
       const reply = await client
         .get<ArrayBuffer>(url, { responseType: 'arraybuffer', signal })
         .catch(() => null);
-      return reply && reply.data.byteLength <= MAX_IMAGE_BYTES ? new Uint8Array(reply.data) : null;
+      return reply && reply.data.byteLength <= LARGEST_PICTURE_BYTES
+        ? new Uint8Array(reply.data)
+        : null;
     },
   };
 }

@@ -9,7 +9,7 @@ import type { Size } from '@/services/images/types';
 import { layout } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
 
-interface StoredImageProps {
+interface FilePictureProps {
   path: string;
   /** Null for decoration. */
   label: string | null;
@@ -18,12 +18,12 @@ interface StoredImageProps {
 }
 
 /** Fills its parent. */
-export function StoredImage({
+export function FilePicture({
   path,
   label,
   fit = 'cover',
   onSize,
-}: StoredImageProps): ReactElement {
+}: FilePictureProps): ReactElement {
   const { files } = useApp();
   const { colors } = useTheme();
   const [found, setFound] = useState<{ path: string; uri: string | null }>();
