@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod/mini';
 
 import { LIMITS } from '@/core/limits';
 import { clipLine } from '@/core/text';
@@ -6,14 +6,16 @@ import { clipLine } from '@/core/text';
 import type { LookupAnswer } from './types';
 
 // Volunteers enter the data, and one odd field must not cost the others.
-const text = z.string().catch('');
+const text = z.catch(z.string(), '');
 const REPLY = z.union([
   z.object({ status: z.literal(0) }),
   z.object({
     status: z.literal(1),
-    product: z
-      .object({ product_name: text, brands: text, image_url: text })
-      .catch({ product_name: '', brands: '', image_url: '' }),
+    product: z.catch(z.object({ product_name: text, brands: text, image_url: text }), {
+      product_name: '',
+      brands: '',
+      image_url: '',
+    }),
   }),
 ]);
 
