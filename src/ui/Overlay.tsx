@@ -2,12 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
+import { layerStack } from './layers';
 import { layout } from './layout';
 import { useTheme } from './theme';
 
@@ -18,8 +20,12 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const useIsCovered = layerStack();
+
 /** A dimmed layer over the app. Back, Escape and a tap outside all close it. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
+  // Phones hide a covered layer from screen readers by themselves.
+  const covered = useIsCovered();
   return (
     <Modal
       transparent
@@ -27,6 +33,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps): Reac
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       <View

@@ -3,16 +3,15 @@ import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
 import { RISE } from './theme/metrics';
 
-/** Slides up into place when it appears. */
+/** Slides up into place when it appears. Under reduced motion, `withTiming` jumps there. */
 export function Rising({ style, ...props }: ViewProps): ReactElement {
-  const drop = useSharedValue(useReducedMotion() ? 0 : RISE.distance);
+  const drop = useSharedValue(RISE.distance);
   useEffect(
     () => drop.set(withTiming(0, { duration: RISE.ms, easing: Easing.out(Easing.cubic) })),
     [drop],

@@ -1,10 +1,11 @@
-import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { commonCopy } from '@/i18n/common';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { layerStack, observable } from './layers';
 import { Card, Inline, layout } from './layout';
 import { Overlay } from './Overlay';
 import { space } from './theme';
@@ -17,46 +18,28 @@ interface Question {
   destructive?: boolean;
 }
 
-let open: (Question & { answer: (confirmed: boolean) => void }) | null = null;
+const open = observable<(Question & { answer: (confirmed: boolean) => void }) | null>(null);
 // iOS presents only from the topmost layer, so each sheet has a host and the newest one draws.
-const hosts: string[] = [];
-const listeners = new Set<() => void>();
-
-const announce = (): void => listeners.forEach((listener) => listener());
-
-function subscribe(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const useIsCovered = layerStack();
 
 /** Asks in the app's own dialog, which works on all three platforms. */
 export function confirm(question: Question): Promise<boolean> {
-  open?.answer(false);
+  open.get()?.answer(false);
   return new Promise((resolve) => {
-    open = {
+    open.set({
       ...question,
       answer(confirmed) {
-        open = null;
-        announce();
+        open.set(null);
         resolve(confirmed);
       },
-    };
-    announce();
+    });
   });
 }
 
 export function DialogHost(): ReactElement | null {
-  const id = useId();
-  useEffect(() => {
-    hosts.push(id);
-    announce();
-    return () => {
-      hosts.splice(hosts.indexOf(id), 1);
-      announce();
-    };
-  }, [id]);
-  const question = useSyncExternalStore(subscribe, () => (hosts.at(-1) === id ? open : null));
-  if (!question) return null;
+  const covered = useIsCovered();
+  const question = open.use();
+  if (covered || !question) return null;
 
   const { title, message, cancel = commonCopy.cancel, destructive, answer } = question;
   return (
