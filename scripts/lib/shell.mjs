@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { rmSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -29,4 +30,9 @@ export function run(command, args, env) {
   if (succeeds(command, args, env)) return;
   console.error(`Failed: ${command} ${args.join(' ')}`);
   process.exit(1);
+}
+
+/** Removes, when this process ends, the files that the file store's stand-in wrote. */
+export function clearScratchOnExit() {
+  process.on('exit', () => rmSync(join(ROOT, 'build/scratch'), { recursive: true, force: true }));
 }

@@ -1,6 +1,5 @@
 require('./setupLogic');
 require('./mocks/platform');
-require('./mocks/capture');
 require('./mocks/reminders');
 require('./mocks/reports');
 require('./mocks/backup');

@@ -1,13 +1,12 @@
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
-import { basename, join } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 
 import { storeOn } from '@/services/files/store';
 import type { Disk, FileStore, Place } from '@/services/files/types';
 
-/** A free path in the system's temporary folder. In Node, a file's URI is its path. */
+/** A free path in a folder that test runs empty. In Node, a file's URI is its path. */
 export function scratchPath(name: string): string {
-  const folder = join(tmpdir(), 'personal-inventory-tests', crypto.randomUUID());
+  const folder = resolve('build/scratch', crypto.randomUUID());
   fs.mkdirSync(folder, { recursive: true });
   return join(folder, name);
 }

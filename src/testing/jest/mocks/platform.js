@@ -8,3 +8,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@/db/expoDriver', () => ({
   openExpoDriver: async () => require('../../nodeDriver').openNodeDriver(),
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -1,0 +1,12 @@
+import { readdirSync } from 'node:fs';
+
+/** The path of every screen, read from `app/` so that a new route cannot be forgotten. */
+export const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .map(
+    (file) => `/${file.replace(/\\/g, '/').replace(/\(tabs\)\/|\/?index\.tsx$|\.tsx$|\+/g, '')}`,
+  );
+
+export function pathOf(route: string, ids: { item: string; reminder: string }): string {
+  return route.replace('[id]', route.startsWith('/reminder') ? ids.reminder : ids.item);
+}
