@@ -1,28 +1,130 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { daysBetween } from '@/core/days';
+import { ALL_ITEMS, type ItemQuery } from '@/core/query/query';
+import type { FoundItem } from '@/core/search/results';
 import { useBasics } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
+import { discoverCopy as copy } from '@/i18n/discover';
 import { shellCopy } from '@/i18n/shell';
-import { readTotals } from '@/repositories/totals';
+import {
+  DAYS_AHEAD,
+  DISCOVER_QUERIES,
+  readDiscovery,
+  type Discovery,
+} from '@/repositories/discover';
 import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/layout';
+import { Button } from '@/ui/Button';
+import { Card, layout, Section } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
 import { Loaded } from '@/ui/Loaded';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { Tappable } from '@/ui/Tappable';
+import { useTheme } from '@/ui/theme';
+
+import { scopeKey } from '../finding/useQueryRead';
+import { ItemCard } from '../items/ItemCard';
+import { openItem, openList } from '../items/links';
+import { CategoryChart } from './CategoryChart';
+
+function Total({ count, totalMinor }: Discovery): ReactElement {
+  const { money } = useBasics();
+  const { colors, radius } = useTheme();
+  return (
+    <Tappable
+      label={null}
+      onPress={() => openList(ALL_ITEMS)}
+      style={[layout.padded, { backgroundColor: colors.accent, borderRadius: radius.card }]}
+    >
+      <AppText variant="label" color={colors.onAccent}>
+        {copy.total}
+      </AppText>
+      <AppText variant="figure" color={colors.onAccent} testID="discover-total">
+        {money.format(totalMinor)}
+      </AppText>
+      <AppText color={colors.onAccent}>{commonCopy.items(count)}</AppText>
+    </Tappable>
+  );
+}
+
+function Deadlines({ deadlines, dueItems }: Discovery): ReactElement {
+  const { scope, formatDay } = useBasics();
+  if (deadlines.length === 0) return <AppText tone="muted">{copy.noDeadlines}</AppText>;
+  return (
+    <>
+      <Card flush>
+        {deadlines.map(({ itemId, name, kind, day }) => (
+          <ListRow
+            key={itemId + kind}
+            title={name}
+            subtitle={copy.deadline(kind, formatDay(day))}
+            detail={copy.daysLeft(daysBetween(scope.today, day))}
+            onPress={() => openItem(itemId)}
+          />
+        ))}
+      </Card>
+      <ListLink label={copy.allDeadlines(dueItems)} query={DISCOVER_QUERIES.due} />
+    </>
+  );
+}
+
+function ListLink({ label, query }: { label: string; query: ItemQuery }): ReactElement {
+  return <Button variant="plain" label={label} onPress={() => openList(query)} />;
+}
+
+const cardsOf = (items: FoundItem[]): ReactElement[] =>
+  items.map((item) => <ItemCard key={item.id} item={item} onPress={openItem} />);
+
+function Summary(found: Discovery): ReactElement {
+  if (found.count === 0) {
+    return (
+      <Notice emoji="📊" title={copy.empty.title} body={copy.empty.body}>
+        <Button label={copy.empty.action} onPress={() => openList(ALL_ITEMS)} />
+      </Notice>
+    );
+  }
+  return (
+    <>
+      <Section title={copy.deadlines(DAYS_AHEAD)}>
+        <Deadlines {...found} />
+      </Section>
+      <Section title={copy.valuable}>
+        {cardsOf(found.valuable)}
+        {found.valuable.length > 0 ? (
+          <ListLink label={copy.allByValue} query={DISCOVER_QUERIES.valuable} />
+        ) : (
+          <AppText tone="muted">{copy.noValues}</AppText>
+        )}
+      </Section>
+      <Section title={copy.byCategory}>
+        <CategoryChart rows={found.categories} />
+      </Section>
+      <Section title={copy.recent}>
+        {cardsOf(found.recent)}
+        <ListLink label={copy.allByAdded} query={DISCOVER_QUERIES.recent} />
+      </Section>
+    </>
+  );
+}
 
 export function DiscoverScreen(): ReactElement {
-  const { money } = useBasics();
-  const totals = useLiveRead(['discover'], readTotals);
+  const { scope } = useBasics();
+  // The tab stays mounted while hidden, and must not hold up other screens' reads then.
+  const read = useLiveRead(['discover', scopeKey(scope)], (sql) => readDiscovery(sql, scope), {
+    enabled: useIsFocused(),
+    keepPrevious: true,
+  });
   return (
     <Screen tab title={shellCopy.tabs.discover}>
-      <Loaded read={totals}>
-        {({ count, totalMinor }) => (
-          <Card>
-            <AppText variant="figure" testID="discover-total">
-              {money.format(totalMinor)}
-            </AppText>
-            <AppText tone="muted">{commonCopy.items(count)}</AppText>
-          </Card>
+      <Loaded read={read}>
+        {(found) => (
+          <>
+            <Total {...found} />
+            <Summary {...found} />
+          </>
         )}
       </Loaded>
     </Screen>

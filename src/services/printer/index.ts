@@ -1,5 +1,13 @@
+import { printToFileAsync } from 'expo-print';
+
 import type { Printer } from './types';
 
 export function createPrinter(): Printer {
-  return {};
+  return {
+    async print(html, { width, height, margin }) {
+      // Only iOS reads these; Android takes its margins from the page's CSS.
+      const margins = { top: margin, right: margin, bottom: margin, left: margin };
+      return (await printToFileAsync({ html, width, height, margins })).uri;
+    },
+  };
 }

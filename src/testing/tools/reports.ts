@@ -1,5 +1,20 @@
 import type { AppContext } from '@/actions/context';
 
 export function reportsTools(_context: AppContext) {
-  return {};
+  return {
+    /** The document of the next frame that is printed, in place of the print dialog. */
+    nextPrint: (): Promise<string> =>
+      new Promise((resolve) => {
+        function intercept({ target }: Event): void {
+          if (!(target instanceof HTMLIFrameElement) || !target.contentWindow) return;
+          document.removeEventListener('load', intercept, true);
+          const frame = target.contentWindow;
+          frame.print = () => {
+            resolve(target.srcdoc);
+            frame.dispatchEvent(new Event('afterprint'));
+          };
+        }
+        document.addEventListener('load', intercept, true);
+      }),
+  };
 }

@@ -1,0 +1,31 @@
+import type { DeadlineKind } from '@/core/model';
+
+import { commonCopy, counted } from './common';
+
+const DEADLINE_NAMES: Record<DeadlineKind, string> = {
+  warranty: 'Warranty ends',
+  expiry: 'Expires',
+  contract: 'Contract ends',
+};
+
+export const discoverCopy = {
+  total: 'Total value',
+  empty: {
+    title: 'Nothing to sum up yet',
+    body: 'Add an item, and its value and deadlines appear here.',
+    action: 'Go to items',
+  },
+  valuable: 'Most valuable',
+  noValues: 'Give an item a value or a purchase price to see it here.',
+  allByValue: 'All items by value',
+  deadlines: (days: number): string => `Deadlines in the next ${days} days`,
+  noDeadlines: 'No warranty, expiry date or contract ends in this time.',
+  deadline: (kind: DeadlineKind, day: string): string => `${DEADLINE_NAMES[kind]} ${day}`,
+  daysLeft: (days: number): string => ['Today', 'Tomorrow'][days] ?? `In ${counted(days, 'day')}`,
+  allDeadlines: (n: number): string => `Show ${commonCopy.items(n)} in the list`,
+  byCategory: 'Value by category',
+  uncategorized: 'No category',
+  otherCategories: (n: number): string => counted(n, 'other category', 'other categories'),
+  recent: 'Recently added',
+  allByAdded: 'All items, newest first',
+};
