@@ -1,0 +1,156 @@
+import fc from 'fast-check';
+
+import { addDays } from '@/core/days';
+import { ALL_ITEMS, queryOf } from '@/core/query/query';
+import { barsOf, sumOf } from '@/core/reports/bars';
+import { BLANK_CLAIM, paperFor, type ReportRequest } from '@/core/reports/model';
+import { readDiscovery } from '@/repositories/discover';
+import { findTotals } from '@/repositories/query/finding';
+import { readScope } from '@/repositories/query/scope';
+import { createTestContext, type TestContext } from '@/testing/context';
+import { fill } from '@/testing/fill';
+import { idsByName } from '@/testing/inventory';
+import { fakeImage } from '@/testing/standIns/images';
+
+import { exportReport } from '../exportReport';
+
+const CLAIM: ReportRequest = {
+  kind: 'claim',
+  selection: { query: ALL_ITEMS },
+  photos: true,
+  locations: false,
+  propertyIds: [],
+  claim: BLANK_CLAIM,
+};
+const photoAt = (filePath: string) => ({ filePath, thumbPath: filePath, width: 4, height: 3 });
+
+async function htmlOf(context: TestContext, changes: Partial<ReportRequest> = {}) {
+  await exportReport(context, { ...CLAIM, ...changes });
+  return context.printer.printed.at(-1)!.html;
+}
+
+const discover = ({ db, clock }: TestContext) =>
+  db.read(async (sql) => readDiscovery(sql, await readScope(sql, clock.now())));
+
+test('Discover, its bars, their lists and the PDF agree on any inventory', () => {
+  const amount = fc.option(fc.nat(10_000_000));
+  const seed = fc.record({
+    name: fc.constant('Thing'),
+    category: fc.option(fc.constantFrom(...'ABCDEFGHIJKL'), { nil: undefined }),
+    quantity: fc.integer({ min: 1, max: 9 }),
+    currentValueMinor: amount,
+    purchasePriceMinor: amount,
+  });
+  const agrees = fc.asyncProperty(
+    fc.array(seed, { minLength: 1, maxLength: 40, size: 'max' }),
+    async (seeds) => {
+      const context = await createTestContext();
+      await fill(context, seeds);
+      const totalMinor = seeds.reduce(
+        (sum, each) =>
+          sum + (each.currentValueMinor ?? each.purchasePriceMinor ?? 0) * each.quantity,
+        0,
+      );
+      const found = await discover(context);
+      const bars = barsOf(found.categories);
+      expect(found.totalMinor).toBe(totalMinor);
+      expect(sumOf(bars)).toEqual({ count: seeds.length, totalMinor });
+      for (const bar of bars) {
+        const listed = await context.db.read(async (sql) =>
+          findTotals(sql, bar.query, await readScope(sql, 0)),
+        );
+        expect(bar).toMatchObject({ ...listed });
+      }
+      const total = (totalMinor / 100).toLocaleString('en-US', {
+        style: 'currency',
+        currency: 'USD',
+      });
+      expect(await htmlOf(context)).toContain(`<span>${total}</span>`);
+    },
+  );
+  return fc.assert(agrees, { seed: 7, numRuns: 20 });
+});
+
+test('deadlines run from today to the 30th day, nearest first', async () => {
+  const context = await createTestContext();
+  const day = (days: number) => addDays('2027-01-06', days);
+  await fill(context, [
+    { name: 'Outside', expiryDate: day(-1), contractEnd: day(31) },
+    { name: 'Inside', warrantyEnd: day(30), contractEnd: day(0) },
+  ]);
+  expect(await discover(context)).toMatchObject({
+    dueItems: 1,
+    deadlines: [{ kind: 'contract' }, { kind: 'warranty' }],
+  });
+});
+
+test('locations and properties print only where ticked, and text stays text', async () => {
+  const context = await createTestContext();
+  const attachments = [
+    {
+      kind: 'invoice' as const,
+      name: '<x>Bill',
+      filePath: 'a.pdf',
+      mime: 'application/pdf',
+      extracted: null,
+    },
+  ];
+  await fill(context, [
+    {
+      name: '<x>Ring',
+      brand: '<x>',
+      location: '<x>Safe',
+      notes: 'Under the bed',
+      attachments,
+      values: { Serial: '<x>SN1', Code: 'Secret' },
+    },
+  ]);
+  expect(await htmlOf(context)).not.toMatch(/Safe|SN1|Secret|bed/);
+  const html = await htmlOf(context, {
+    locations: true,
+    propertyIds: [(await idsByName(context)).Serial!],
+    claim: { ...BLANK_CLAIM, name: '<x>Owner' },
+  });
+  expect(html).toMatch(/Owner.*Ring.*Safe.*SN1.*Bill/s);
+  expect(html).not.toMatch(/<x>|Secret/);
+});
+
+test('photos are downscaled, unreadable ones are marked, and no file stays', async () => {
+  const context = await createTestContext();
+  const good = await context.files.put('jpg', fakeImage({ width: 1280, height: 960 }));
+  const broken = await context.files.put('jpg', 'no image');
+  await fill(context, [{ name: 'Vase', photos: [good, broken, 'gone.jpg'].map(photoAt) }]);
+  expect(await exportReport(context, CLAIM)).toEqual({ missingPhotos: 2 });
+  const { html } = context.printer.printed[0]!;
+  expect(html).toContain(btoa(fakeImage({ width: 640, height: 480 })));
+  expect(html.match(/Photo missing/g)).toHaveLength(2);
+  expect(context.sharing.shared).toMatchObject([{ name: 'Damage claim 2027-01-06.pdf' }]);
+  expect(await context.files.list('temporary')).toEqual([]);
+});
+
+test('what cannot be printed is refused with its cause, and a stop prints nothing', async () => {
+  const context = await createTestContext();
+  const photos = Array.from({ length: 10 }, (_, n) => photoAt(`${n}.jpg`));
+  await fill(
+    context,
+    Array.from({ length: 51 }, () => ({ name: 'Lamp', photos })),
+  );
+  await expect(htmlOf(context)).rejects.toThrow(/up to 500 photos, and this has 510. Filter/);
+  // Search's guesses are not matches.
+  await expect(
+    htmlOf(context, { selection: { query: queryOf({ text: 'lmap' }) } }),
+  ).rejects.toThrow(/no items/);
+  await expect(
+    htmlOf(context, { claim: { ...BLANK_CLAIM, incidentDate: '2027-01-07' } }),
+  ).rejects.toThrow(/future/);
+  const stop = new AbortController();
+  const watch = { signal: stop.signal, onProgress: () => stop.abort() };
+  expect(await exportReport(context, { ...CLAIM, kind: 'inventory' }, watch)).toBeNull();
+  expect(context.printer.printed).toEqual([]);
+});
+
+test('paper is Letter or A4 by region', () => {
+  expect(['US', 'CA', 'DE', null].map((region) => paperFor(region).height)).toEqual([
+    792, 792, 842, 842,
+  ]);
+});
