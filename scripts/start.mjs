@@ -44,14 +44,16 @@ const app = spawn(
   ['start', '--port', PORT, ...process.argv.slice(2)],
   toolOptions({
     EXPO_PUBLIC_ASSIST_URL: EXPO_PUBLIC_ASSIST_URL ?? `http://127.0.0.1:${ASSIST_PORT}`,
+    // Without a terminal nobody can open Expo's debugger, so it need not be downloaded.
+    ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
   }),
 );
 
 console.log(`
 Personal Inventory
   In a browser:  ${address}  (the first load takes up to a minute)
-  On a phone:    scan the QR code below with a development build, or with Expo Go on Android.
-                 docs/phone.md has the steps.
+  On a phone:    open exp://<this computer's address>:${PORT}, or scan the QR code, with Expo Go
+                 on Android or with a development build. docs/phone.md has the steps.
 `);
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.kill(signal));
