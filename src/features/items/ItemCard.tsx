@@ -58,7 +58,7 @@ export const ItemCard = memo(function ItemCard({
           <Inline wrap style={styles.places}>
             {item.categoryName && (
               <Pill color={item.categoryColor}>
-                <Highlighted text={item.categoryName} spans={item.marks?.categoryName} />
+                <Highlighted text={item.categoryName} spans={item.marks?.categoryName} onFill />
               </Pill>
             )}
             {item.locationPath && (

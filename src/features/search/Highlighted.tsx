@@ -1,20 +1,26 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
 import type { Span } from '@/core/search/results';
 import { useTheme } from '@/ui/theme';
 
+interface HighlightedProps {
+  text: string;
+  spans?: readonly Span[];
+  /** On a solid colour, where a tint would clash. */
+  onFill?: boolean;
+}
+
 /** Text with its matches marked, to go inside an `AppText`. */
-export function Highlighted({ text, spans }: { text: string; spans?: readonly Span[] }): ReactNode {
+export function Highlighted({ text, spans, onFill }: HighlightedProps): ReactNode {
   const { colors } = useTheme();
   if (!spans?.length) return text;
-  // The underline is for those who cannot tell the tint from the card.
-  const style = {
+  const tint = {
     backgroundColor: colors.accentSoft,
     color: colors.text,
-    textDecorationLine: 'underline',
     textDecorationColor: colors.accent,
-  } as const;
+  };
+  const style = [styles.underlined, !onFill && tint];
   return [
     ...spans.flatMap(([start, end], index) => [
       text.slice(spans[index - 1]?.[1] ?? 0, start),
@@ -25,3 +31,5 @@ export function Highlighted({ text, spans }: { text: string; spans?: readonly Sp
     text.slice(spans.at(-1)?.[1]),
   ];
 }
+
+const styles = StyleSheet.create({ underlined: { textDecorationLine: 'underline' } });
