@@ -22,9 +22,7 @@ function foldInPlace(text: string): Folded {
   const folded = text.replace(LETTER_WITH_MARKS, (letter: string, start: number) => {
     const plain = known.get(letter) ?? fold(letter);
     known.set(letter, plain);
-    while (plain.length > 0 && origins.at(-plain.length)?.[0] !== start) {
-      origins.push([start, start + letter.length]);
-    }
+    for (let left = plain.length; left > 0; left -= 1) origins.push([start, start + letter.length]);
     return plain;
   });
   return { text: blankSeparators(folded), origins };
