@@ -19,7 +19,7 @@ export const discoverCopy = {
   noValues: 'Give an item a value or a purchase price to see it here.',
   allByValue: 'All items by value',
   deadlines: (days: number): string => `Deadlines in the next ${days} days`,
-  noDeadlines: 'No warranty, expiry date or contract ends in this time.',
+  noDeadlines: 'Nothing ends or expires in this time.',
   deadline: (kind: DeadlineKind, day: string): string => `${DEADLINE_NAMES[kind]} ${day}`,
   daysLeft: (days: number): string => ['Today', 'Tomorrow'][days] ?? `In ${counted(days, 'day')}`,
   allDeadlines: (n: number): string => `Show ${commonCopy.items(n)} in the list`,

@@ -40,6 +40,7 @@ export function CategoryChart({ rows }: { rows: readonly CategoryTotals[] }): Re
       {highest > 0 && (
         <View
           aria-hidden
+          testID="category-chart"
           style={styles.chart}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >

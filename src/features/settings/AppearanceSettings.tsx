@@ -4,7 +4,7 @@ import { useBasics } from '@/hooks/useApp';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { appearanceCopy as copy } from '@/i18n/appearance';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
-import { Card, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
 import type { DESIGNS } from '@/ui/theme/palettes';
 
@@ -15,31 +15,29 @@ export function AppearanceSettings(): ReactElement {
   const change = useChangeSettings();
   return (
     <Section title={copy.title}>
-      <Card>
-        <ChoiceField
-          label={copy.theme}
-          options={optionsFrom(copy.themes)}
-          value={settings.theme}
-          onChange={(theme) => change({ theme })}
-        />
-        <ChoiceField
-          label={copy.design}
-          options={optionsFrom<keyof typeof DESIGNS>(copy.designs)}
-          value={settings.design}
-          onChange={(design) => change({ design })}
-        />
-        <AccentField
-          scheme={useTheme().scheme}
-          value={settings.accentColor}
-          onChange={(accentColor) => change({ accentColor })}
-        />
-        <ChoiceField
-          label={copy.layout}
-          options={optionsFrom(copy.layouts)}
-          value={settings.layout}
-          onChange={(layout) => change({ layout })}
-        />
-      </Card>
+      <ChoiceField
+        label={copy.theme}
+        options={optionsFrom(copy.themes)}
+        value={settings.theme}
+        onChange={(theme) => change({ theme })}
+      />
+      <ChoiceField
+        label={copy.design}
+        options={optionsFrom<keyof typeof DESIGNS>(copy.designs)}
+        value={settings.design}
+        onChange={(design) => change({ design })}
+      />
+      <AccentField
+        scheme={useTheme().scheme}
+        value={settings.accentColor}
+        onChange={(accentColor) => change({ accentColor })}
+      />
+      <ChoiceField
+        label={copy.layout}
+        options={optionsFrom(copy.layouts)}
+        value={settings.layout}
+        onChange={(layout) => change({ layout })}
+      />
     </Section>
   );
 }

@@ -52,7 +52,8 @@ export function ShareCard({
     print: {
       card: { padding: scaled(22) },
       picture: { borderWidth: scaled(14), borderBottomWidth: 0, borderColor: colors.card },
-      words: { padding: scaled(16), backgroundColor: colors.card },
+      // Overlaps the picture, or the accent would show through a seam between them.
+      words: { marginTop: -1, padding: scaled(16), backgroundColor: colors.card },
     },
     poster: {
       card: { padding: scaled(24), flexDirection: 'column-reverse', backgroundColor: colors.card },
