@@ -20,6 +20,9 @@ import { shareFile } from '../files/share';
 import { requireValid } from '../validation';
 import { reportHtml, type ReportContent } from './page';
 
+// Decoding runs off the JavaScript thread, and a decoded photo takes about 6 MB.
+const PHOTOS_AT_ONCE = 6;
+
 export interface PhotoProgress {
   done: number;
   all: number;
@@ -75,11 +78,13 @@ export async function exportReport(
   return withFiles(context, async (hold) => {
     hold.keep(paths);
     const photos = new Map<string, string>();
-    for (const [done, path] of paths.entries()) {
-      if (signal?.aborted) return null;
-      onProgress?.({ done, all: paths.length });
+    async function inline(path: string): Promise<void> {
       const image = await readImageBase64(context, path, longEdge).catch(nullIfRefused);
       if (image) photos.set(path, image.base64);
+    }
+    for (let done = 0; done < paths.length && !signal?.aborted; done += PHOTOS_AT_ONCE) {
+      onProgress?.({ done, all: paths.length });
+      await Promise.all(paths.slice(done, done + PHOTOS_AT_ONCE).map(inline));
     }
     if (signal?.aborted) return null;
     onProgress?.({ done: paths.length, all: paths.length });
