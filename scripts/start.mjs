@@ -44,8 +44,8 @@ const app = spawn(
   ['start', '--port', PORT, ...process.argv.slice(2)],
   toolOptions({
     EXPO_PUBLIC_ASSIST_URL: EXPO_PUBLIC_ASSIST_URL ?? `http://127.0.0.1:${ASSIST_PORT}`,
-    // Without a terminal nobody can open Expo's debugger, so it need not be downloaded.
-    ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+    // Keeps Expo from downloading its debugger and from announcing itself on the network.
+    EXPO_UNSTABLE_HEADLESS: '1',
   }),
 );
 
