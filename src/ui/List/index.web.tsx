@@ -1,7 +1,10 @@
 import { useCallback, type ReactElement, type Ref } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, InteractionManager, View } from 'react-native';
 
 import type { ListProps } from './types';
+
+// Without a deadline, further rows wait for an idle callback, which a browser may withhold for good.
+InteractionManager.setDeadline(16);
 
 // By place, so that new results update the rows on screen and do not replace them.
 const placeOf = (_: unknown, index: number): string => String(index);
