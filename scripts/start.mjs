@@ -52,8 +52,8 @@ const app = spawn(
 console.log(`
 Personal Inventory
   In a browser:  ${address}  (the first load takes up to a minute)
-  On a phone:    open exp://<this computer's address>:${PORT}, or scan the QR code, with Expo Go
-                 on Android or with a development build. docs/phone.md has the steps.
+  On a phone:    in Expo Go on Android, open exp://<this computer's address>:${PORT}
+                 An iPhone needs a build of its own: see docs/phone.md
 `);
 
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => app.kill(signal));
