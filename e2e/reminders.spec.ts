@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import { DAY } from '@/core/reminders/localTime';
+
 import { button, cards, expect, field, openApp, openTab, test, text, visit } from './fixtures';
 
 const rows = (page: Page) => page.getByTestId('reminder-row').filter({ visible: true });
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const shown = (page: Page) =>
   page.evaluate(() => notifications.map(({ title, body }) => `${title} | ${body}`));
 const pending = (page: Page) => page.evaluate(() => testTools.reminders.pending());
@@ -55,7 +58,7 @@ test('acceptance 8: "New reminder" is locked until Premium, and then a notificat
   await expect
     .poll(() => shown(page))
     .toEqual([expect.stringMatching(/^Call the insurer \| Jan 6, 2027, 2:02/)]);
-  await expect(page.getByRole('heading', { name: 'Overdue' })).toBeVisible();
+  await expect(heading(page, 'Overdue')).toBeVisible();
   await expect(page.getByRole('tab', { name: /Reminders.*1/ })).toBeVisible();
   await page.evaluate(() => notifications[0].onclick());
   await expect(page.getByRole('heading', { name: 'Call the insurer' })).toBeVisible();
@@ -137,4 +140,81 @@ test('a reminder added on an item follows that item’s contract', async ({ page
   await field(page, 'Contract end').fill('2027-12-15');
   await button(page, 'Save').click();
   await expect(rows(page)).toHaveText([/Give notice.*Sep 15, 2027/, /Dec 15, 2027/]);
+});
+
+test('an alert that fell due while the page was closed is overdue until it is dismissed', async ({
+  page,
+}) => {
+  await start(page, 'granted');
+  await page.evaluate(() => testTools.fill([{ name: 'Drill', warrantyEnd: '2027-02-08' }]));
+  expect(await pending(page)).toHaveLength(2);
+  await page.goto('about:blank');
+  await page.clock.setSystemTime(new Date('2027-01-11T08:00:00+01:00'));
+  await visit(page, '/reminders');
+  await expect(heading(page, 'Overdue')).toBeVisible();
+  await expect(rows(page)).toHaveText([/Feb 8, 2027, in 28 days.*missed the alert of Jan 9/]);
+  await expect(page.getByRole('tab', { name: /Reminders.*1/ })).toBeVisible();
+  await button(page, 'Got it: Drill').click();
+  await expect(heading(page, 'Later')).toBeVisible();
+
+  await page.clock.fastForward(27 * DAY);
+  await page.clock.fastForward('02:00:00');
+  await expect.poll(() => shown(page)).toEqual(['Drill | Warranty ends Feb 8, 2027']);
+  await expect(heading(page, 'Next 7 days')).toBeVisible();
+  await expect(rows(page)).toHaveText([/Warranty ends tomorrow/]);
+  await page.evaluate(() => notifications[0].onclick());
+  await expect(page).toHaveURL(/\/item\//);
+});
+
+test('a reminder is edited, skipped and snoozed to a chosen time', async ({ page }) => {
+  await start(page, 'granted');
+  await page.evaluate(() => testTools.reminders.add({ title: 'Bins', repeat: 'weekly' }));
+  await openTab(page, 'Reminders');
+  await expect(rows(page)).toHaveText([/Tomorrow, 9:00.*Weekly/]);
+  await rows(page).getByText('Bins').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Number of weeks between repeats').fill('0');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('coming-up')).toHaveCount(0);
+  await field(page, 'Number of weeks between repeats').fill('2');
+  await button(page, 'Save').click();
+  await button(page, 'Skip this one').click();
+  await expect(rows(page)).toHaveText([/Jan 21.*Every 2 weeks/]);
+
+  await button(page, 'Options for Bins').click();
+  await button(page, 'Choose a time').click();
+  await field(page, 'Date').fill('2027-01-20');
+  await button(page, 'Snooze until then').click();
+  await expect(text(page, /A snooze ends after the reminder is due/)).toBeVisible();
+  await field(page, 'Date').fill('2027-01-23');
+  await button(page, 'Snooze until then').click();
+  await expect(rows(page)).toHaveText([/Snoozed until Jan 23/]);
+  const [first, second] = await pending(page).then((all) => all.map(({ moment }) => moment).sort());
+  expect([first, second]).toEqual(['2027-01-23T09:00', '2027-02-04T09:00']);
+});
+
+test('deadlines follow the alert time, fold away when done, and say when they stop', async ({
+  page,
+}) => {
+  await start(page, 'granted');
+  await page.evaluate(() =>
+    testTools.fill([
+      { name: 'Drill', warrantyEnd: '2027-06-30' },
+      { name: 'Milk', expiryDate: '2020-01-01' },
+    ]),
+  );
+  await openTab(page, 'Reminders');
+  await button(page, 'Settings').click();
+  await field(page, 'Time of deadline alerts').fill('07:15');
+  await expect
+    .poll(async () => (await pending(page)).map(({ moment }) => moment))
+    .toEqual(['2027-05-31T07:15', '2027-06-29T07:15']);
+  await button(page, 'Back').click();
+  await expect(rows(page)).toHaveText([/Drill/]);
+  await button(page, 'Done').click();
+  await expect(rows(page)).toHaveText([/Drill/, /Milk.*Expired Jan 1, 2020/]);
+  await page.getByRole('radio', { name: 'Warranty' }).click();
+  await expect(rows(page)).toHaveText([/Drill/]);
+  await page.evaluate(() => testTools.lapsePremium());
+  await expect(text(page, /Notifications have stopped/)).toBeVisible();
 });

@@ -1,6 +1,9 @@
-import type { DeadlineKind } from '@/core/model';
+import { daysBetween } from '@/core/days';
+import type { Day, DeadlineKind } from '@/core/model';
+import type { TimeFormats } from '@/core/reminders/formats';
 import type { QuickChoice, ReminderProblem } from '@/core/reminders/input';
-import type { Lead, LeadUnit, Repeat, Series, Source } from '@/core/reminders/model';
+import { dayOf } from '@/core/reminders/localTime';
+import type { Lead, LeadUnit, LocalTime, Repeat, Series, Source } from '@/core/reminders/model';
 import type { Section } from '@/core/reminders/sections';
 import { REPEAT_UNITS } from '@/core/reminders/series';
 
@@ -39,6 +42,25 @@ function describeRepeat({ repeat, every, fromCompletion }: Series): string | nul
   return every === 1 ? REPEATS[repeat] : `Every ${step}`;
 }
 
+const NEAR_DAYS = new Map([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+/** Further off, a count of days says less than the date does. */
+const DAYS_COUNTED = 60;
+
+function describeTime(time: LocalTime, now: LocalTime, formats: TimeFormats): string {
+  const near = NEAR_DAYS.get(daysBetween(dayOf(now), dayOf(time)));
+  return near ? `${near}, ${formats.clock(time)}` : formats.dayAndClock(time);
+}
+
+function describeDeadlineDay(day: Day, today: Day, formats: TimeFormats): string {
+  const days = daysBetween(today, day);
+  const left = days > 0 && days <= DAYS_COUNTED ? `, in ${counted(days, 'day')}` : '';
+  return NEAR_DAYS.get(days) ?? formats.day(day) + left;
+}
+
 export const reminderCopy = {
   title: 'Reminders',
   one: 'Reminder',
@@ -72,6 +94,8 @@ export const reminderCopy = {
     body: 'Try fewer words, or another kind.',
     action: 'Show all',
   },
+  time: describeTime,
+  deadlineDay: describeDeadlineDay,
   repeat: describeRepeat,
   until: (day: string): string => `until ${day}`,
   lead: ({ kind, amount, unit }: Lead): string =>
@@ -80,6 +104,9 @@ export const reminderCopy = {
       : `${counted(amount, UNITS[unit])} before ${BEFORE[kind]}`,
   alerts: (days: readonly string[]): string => `Alerts ${days.join(' and ')}`,
   pastAlert: (day: string): string => `${day} (past)`,
+  unseenAlert: (day: string): string => `You may have missed the alert of ${day}`,
+  dismiss: 'Got it',
+  dismissFor: (title: string): string => `Got it: ${title}`,
   snoozedUntil: (when: string): string => `Snoozed until ${when}`,
   missed: (times: number, since: string): string => `Missed ${count(times)} times since ${since}`,
   lastDone: (day: string): string => `Last done ${day}`,
@@ -91,7 +118,12 @@ export const reminderCopy = {
   skip: 'Skip this one',
   openItem: 'Open item',
   undo: 'Undo',
-  outcomes: { done: 'Done.', skipped: 'Skipped.', reopened: 'Marked as not done.' },
+  outcomes: {
+    done: 'Done.',
+    skipped: 'Skipped.',
+    reopened: 'Marked as not done.',
+    dismissed: 'Alert dismissed.',
+  },
   next: (when: string): string => `Next: ${when}`,
   deleteTitle: (title: string): string => `Delete “${title}”?`,
   deleteMessage: 'Its repeats, history and notifications go with it.',
@@ -147,7 +179,8 @@ export const reminderFormCopy = {
   leadUnits: { days: 'Days', weeks: 'Weeks', months: 'Months' } satisfies Record<LeadUnit, string>,
   repeat: 'Repeat',
   repeats: REPEATS,
-  every: (repeat: keyof typeof REPEAT_UNITS): string => `Every … ${REPEAT_UNITS[repeat]}`,
+  every: (repeat: keyof typeof REPEAT_UNITS): string =>
+    `Number of ${REPEAT_UNITS[repeat]} between repeats`,
   endsOn: 'Ends on (optional)',
   fromCompletion: 'Count from when I complete it',
   fromCompletionHint: 'The next one is counted from the day you mark this one done.',
@@ -214,7 +247,7 @@ export const deliveryCopy = {
   nothingToSend: 'Notifications are on. None is waiting.',
   setThrough: (day: string): string => `Notifications are set through ${day}.`,
   setUntil: (when: string): string => `Notifications are set only until ${when}.`,
-  laterOnes: 'Later ones are set whenever you open the app.',
+  laterOnes: 'Opening the app sets more.',
   someFailed: 'The system refused a change to them. The app keeps trying while it is open.',
   onlyWhileOpen: 'In a browser they arrive only while the app is open.',
   sendTest: 'Send a test notification',

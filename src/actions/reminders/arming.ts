@@ -21,7 +21,7 @@ const isSame = (a: Notice, b: Notice): boolean =>
   a.at === b.at &&
   a.title === b.title &&
   a.body === b.body &&
-  a.subject?.reminderId === b.subject?.reminderId;
+  JSON.stringify(a.subject) === JSON.stringify(b.subject);
 
 /** The calls of one pass to the system. A refused call is noted and stops nothing. */
 export interface Arming {

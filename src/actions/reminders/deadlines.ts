@@ -1,17 +1,34 @@
-import { dayAt } from '@/core/days';
-import { DEADLINE_FIELDS, DEADLINE_KINDS } from '@/core/model';
+import { addDays, dayAt } from '@/core/days';
+import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day } from '@/core/model';
+import { dayAlertId, daysAlertedAt } from '@/core/reminders/alerts';
 import {
   deadlineDueAt,
   deadlineId,
   deadlineReminder,
   followLead,
 } from '@/core/reminders/deadlines';
+import { instantOf, onDay } from '@/core/reminders/localTime';
 import type { NamedReminder } from '@/core/reminders/model';
 import type { Writer } from '@/db/types';
+import { forgetDelivered } from '@/repositories/reminders/armed';
 import { readItemsToFollow } from '@/repositories/reminders/datedItems';
 import { deleteReminderRows, writeReminders } from '@/repositories/reminders/rows';
+import { readSettings } from '@/repositories/settings';
 
 import type { AppContext } from '../context';
+import { markUnseenAlerts } from './unseen';
+
+/** A day's alert may have come before its time did: the alert time was moved, or the owner flew west. */
+async function alertAgain(sql: Writer, entered: ReadonlySet<Day>, now: number): Promise<void> {
+  if (entered.size === 0) return;
+  const { alertTime } = await readSettings(sql);
+  const today = dayAt(now);
+  const ids = [onDay(today, alertTime), onDay(addDays(today, 1), alertTime)]
+    .filter((moment) => instantOf(moment) > now)
+    .filter((moment) => daysAlertedAt(moment).some((day) => entered.has(day)))
+    .map(dayAlertId);
+  await forgetDelivered(sql, ids, now);
+}
 
 /** Makes these items' reminders agree with their dates and names. */
 export async function followDeadlines(
@@ -19,12 +36,15 @@ export async function followDeadlines(
   sql: Writer,
   seqs: readonly number[],
 ): Promise<void> {
+  // First, so that an alert that is past when its date is entered does not count as unseen.
+  await markUnseenAlerts(sql, clock.now());
   const { items, reminders } = await readItemsToFollow(sql, seqs);
   const stored = new Map(reminders.map((reminder) => [reminder.id, reminder]));
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const today = dayAt(clock.now());
   const changed: NamedReminder[] = [];
   const removed: string[] = [];
+  const entered = new Set<Day>();
 
   for (const item of items) {
     for (const kind of DEADLINE_KINDS) {
@@ -33,6 +53,7 @@ export async function followDeadlines(
       if (day === null) {
         if (before) removed.push(before.id);
       } else if (before?.dueAt !== deadlineDueAt(day)) {
+        entered.add(day);
         // A date that is past when it is entered is a record, not something to do.
         changed.push({ ...deadlineReminder(item, kind, day, day < today), itemName: item.name });
       } else if (before.title !== item.name) {
@@ -50,4 +71,5 @@ export async function followDeadlines(
   }
   await deleteReminderRows(sql, removed);
   await writeReminders(sql, changed);
+  await alertAgain(sql, entered, clock.now());
 }

@@ -56,6 +56,7 @@ export function saveReminder(
       itemId: input.itemId,
       itemName: item?.name ?? null,
       history: before?.history ?? [],
+      unseenAlert: null,
     };
     await writeReminders(sql, [reminder]);
     return reminder.id;

@@ -32,13 +32,13 @@ export interface WantedNotices {
 }
 
 function deadlineContent(
-  { id, source, title, dueAt }: DeadlineBrief,
+  { id, source, title, dueAt, snoozedUntil }: DeadlineBrief,
   formats: TimeFormats,
 ): Content {
   return {
     title,
     body: reminderCopy.deadline(source, formats.day(dayOf(dueAt))),
-    subject: { reminderId: id, source, occurrence: dueAt },
+    subject: { reminderId: id, occurrence: dueAt, snoozedUntil },
   };
 }
 
@@ -62,12 +62,12 @@ function contentOf(
     return groupContent(days, formats);
   }
   const { id, source, title, dueAt, itemName } = reminder;
-  if (source !== 'custom') return deadlineContent({ id, source, title, dueAt }, formats);
+  if (source !== 'custom') return deadlineContent({ ...reminder, source }, formats);
   const occurrence = isSnooze ? dueAt : moment;
   return {
     title,
     body: noticeCopy.custom(itemName, formats.dayAndClock(occurrence)),
-    subject: { reminderId: id, source, occurrence },
+    subject: { reminderId: id, occurrence },
   };
 }
 

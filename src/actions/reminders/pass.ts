@@ -10,6 +10,7 @@ import type { Permission } from '@/services/notifier/types';
 import type { AppContext } from '../context';
 import { beginArming, type Arming } from './arming';
 import { readWantedNotices, refillNotice, type WantedNotices } from './notices';
+import { watchAlerts } from './unseen';
 
 export interface NotificationStatus {
   /** `unknown` after a pass that could not find out. */
@@ -71,6 +72,11 @@ export async function runPass(context: AppContext, rearm: boolean): Promise<Noti
       access === 'granted' ? await readWantedNotices(sql, armed, room, formats) : NOTHING;
     return { armed, access, wanted };
   });
+
+  // A full disk must not keep notifications from being armed; the next pass catches up.
+  await db
+    .write((sql) => watchAlerts(sql, clock.now(), access === 'granted'))
+    .catch(() => undefined);
 
   const arming = beginArming(context, armed, rearm);
   const kept = new Set([REFILL_ID, ...wanted.notices.map(({ id }) => id)]);

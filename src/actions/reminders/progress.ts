@@ -16,6 +16,7 @@ import { readReminder, writeReminders } from '@/repositories/reminders/rows';
 
 import type { AppContext } from '../context';
 import { requireReminder } from './editing';
+import { noteSeen } from './unseen';
 
 /** A step that can be taken back. */
 export interface Change {
@@ -75,6 +76,13 @@ export function reopenReminder({ db }: AppContext, id: string): Promise<Change> 
   });
 }
 
+export function dismissAlert({ db }: AppContext, id: string): Promise<Change> {
+  return db.write(async (sql) => {
+    const reminder = await requireReminder(sql, id);
+    return apply(sql, reminder, { ...reminder, unseenAlert: null });
+  });
+}
+
 export function undoChange({ db }: AppContext, { before, after }: Change): Promise<void> {
   return db.write(async (sql) => {
     const current = await requireReminder(sql, before.id);
@@ -91,17 +99,24 @@ interface AnswerOutcome {
 }
 
 /** Applying an answer makes it stale, so it takes effect once however often it is reported. */
-export function answerNotification(
-  { db, clock }: AppContext,
-  { action, notice: { subject, moment } }: Answer,
+export async function answerNotification(
+  context: AppContext,
+  { action, notice }: Answer,
 ): Promise<AnswerOutcome> {
+  const { db, clock } = context;
+  const { subject, moment } = notice;
+  await noteSeen(context, notice);
   return db.write(async (sql) => {
     const reminder = subject && (await readReminder(sql, subject.reminderId));
     if (!reminder || action === 'open' || !isOpenOccurrence(reminder, subject.occurrence)) {
       return { reminder, change: null };
     }
     const { occurrence } = subject;
-    const isSnoozedSince = occurrence === reminder.dueAt && (reminder.snoozedUntil ?? '') > moment;
+    const { dueAt, snoozedUntil } = reminder;
+    const isSnoozedSince =
+      occurrence === dueAt &&
+      (snoozedUntil ?? '') > moment &&
+      snoozedUntil !== subject.snoozedUntil;
     if (action === 'snooze' && isSnoozedSince) return { reminder, change: null };
     const next =
       action === 'done'

@@ -36,7 +36,9 @@ export function following({ reminder, occurrence }: Candidate, isNext: boolean):
 }
 
 // A day's automatic alerts keep their id when the alert time changes, so they come once.
-const dayAlertId = (moment: LocalTime): string => `deadlines@${dayOf(moment)}`;
+const DAY_ALERT = 'deadlines@';
+export const dayAlertId = (moment: LocalTime): string => DAY_ALERT + dayOf(moment);
+export const isDayAlert = (id: string): boolean => id.startsWith(DAY_ALERT);
 const occurrenceId = (reminderId: string, moment: LocalTime): string => `${reminderId}@${moment}`;
 
 /** The same in every zone and on every pass. */

@@ -7,6 +7,7 @@ export interface TimeFormats {
   day: (day: Day) => string;
   /** Without the year. */
   shortDay: (time: LocalTime) => string;
+  clock: (time: LocalTime) => string;
   dayAndClock: (time: LocalTime) => string;
   weekday: (time: LocalTime) => string;
 }
@@ -25,6 +26,7 @@ export function timeFormats(localeTag: string): TimeFormats {
   const clock = formatter({ hour: 'numeric', minute: '2-digit' });
   const formats: TimeFormats = {
     day,
+    clock,
     shortDay: formatter({ month: 'short', day: 'numeric' }),
     weekday: formatter({ weekday: 'short' }),
     dayAndClock: (time) => `${day(dayOf(time))}, ${clock(time)}`,

@@ -38,7 +38,10 @@ export type ReminderField = keyof ReminderInput;
 export type ReminderProblem = Problem | 'notATime' | 'past' | 'endsTooSoon' | 'noSuchDeadline';
 type ReminderProblems = Partial<Record<ReminderField, ReminderProblem>>;
 export type ItemDeadlines = Pick<ItemFields, (typeof DEADLINE_FIELDS)[DeadlineKind]>;
-export type Timing = Omit<Reminder, 'id' | 'itemId' | 'source' | 'title' | 'history'>;
+export type Timing = Omit<
+  Reminder,
+  'id' | 'itemId' | 'source' | 'title' | 'history' | 'unseenAlert'
+>;
 
 interface InputScope {
   now: number;

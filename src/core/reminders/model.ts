@@ -52,6 +52,8 @@ export interface Reminder extends Series {
   lead: Lead | null;
   /** When it was done, newest first. */
   history: LocalTime[];
+  /** A deadline's latest alert, from when it comes due until the owner is known to have seen it. */
+  unseenAlert: LocalTime | null;
 }
 
 export interface NamedReminder extends Reminder {

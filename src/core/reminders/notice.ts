@@ -1,10 +1,11 @@
-import type { LocalTime, Source } from './model';
+import type { LocalTime } from './model';
 
 /** The occurrence that a notification was sent for. */
 export interface Subject {
   reminderId: string;
-  source: Source;
   occurrence: LocalTime;
+  /** A deadline's snooze when this was armed, since its alerts still come during one. */
+  snoozedUntil?: LocalTime | null;
 }
 
 /** A notification. Scheduling an id again replaces the one that is waiting. */

@@ -13,13 +13,18 @@ import {
 import { REMINDER_LIMITS, type LocalTime, type Reminder, type Series } from './model';
 import { isOccurrence, occurrenceAfter, passedSince, REPEAT_UNITS, upcoming } from './series';
 
-/** Where a reminder stands in the list. A snooze hides neither a deadline nor a later repeat. */
-export function shownAt(reminder: Reminder): LocalTime {
+/** When a reminder becomes overdue. A snooze hides neither a deadline nor a later repeat. */
+export function waitsUntil(reminder: Reminder): LocalTime {
   const { dueAt, snoozedUntil } = reminder;
   if (snoozedUntil === null) return dueAt;
   if (reminder.source !== 'custom') return snoozedUntil > dueAt ? snoozedUntil : dueAt;
   const following = occurrenceAfter(reminder, dueAt);
   return following !== null && following < snoozedUntil ? following : snoozedUntil;
+}
+
+/** Where a reminder stands in the list. */
+export function shownAt(reminder: Reminder): LocalTime {
+  return reminder.unseenAlert ?? waitsUntil(reminder);
 }
 
 /** The occurrence that a row stands for: the latest of those missed, or else the coming one. */
@@ -40,7 +45,7 @@ function stepFrom(reminder: Reminder, start: LocalTime): LocalTime | null {
 }
 
 function moveOn(reminder: Reminder, next: LocalTime | null): Reminder {
-  if (next === null) return { ...reminder, done: true, snoozedUntil: null };
+  if (next === null) return { ...reminder, done: true, snoozedUntil: null, unseenAlert: null };
   const anchor = reminder.fromCompletion ? next : reminder.anchor;
   return { ...reminder, anchor, dueAt: next, snoozedUntil: null };
 }
@@ -77,7 +82,7 @@ export function nextTimes(
 }
 
 export function snooze(reminder: Reminder, occurrence: LocalTime, until: LocalTime): Reminder {
-  return { ...reminder, dueAt: occurrence, snoozedUntil: until };
+  return { ...reminder, dueAt: occurrence, snoozedUntil: until, unseenAlert: null };
 }
 
 export function anHourAfter(instant: number): LocalTime {
@@ -95,7 +100,7 @@ export interface SnoozeChoices {
 export function snoozeChoices(reminder: Reminder, now: number, alertTime: string): SnoozeChoices {
   const isCustom = reminder.source === 'custom';
   const early = isCustom && instantOf(reminder.dueAt) > now;
-  const from = early ? instantOf(reminder.dueAt) : now;
+  const from = early ? instantOf(reminder.snoozedUntil ?? reminder.dueAt) : now;
   const start = onDay(dayOf(localTimeAt(from)), isCustom ? clockOf(reminder.anchor) : alertTime);
   return {
     early,

@@ -17,6 +17,7 @@ CREATE TABLE reminders (
   fromCompletion INTEGER NOT NULL,
   lead TEXT,
   history TEXT NOT NULL,
+  unseenAlert TEXT,
   shownAt TEXT NOT NULL,
   textKey TEXT NOT NULL
 ) STRICT;
@@ -32,4 +33,9 @@ CREATE TABLE armed_alerts (
   moment TEXT NOT NULL,
   armedFor INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
+
+CREATE TABLE alert_watch (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  checkedAt TEXT
+) STRICT;
 `;

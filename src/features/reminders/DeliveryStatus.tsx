@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AppContext } from '@/actions/context';
 import {
@@ -19,13 +19,13 @@ import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { deliveryCopy as copy } from '@/i18n/reminders';
 import { countOpenCustom } from '@/repositories/reminders/rows';
+import { readWatch } from '@/repositories/reminders/watch';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Disclosure } from '@/ui/Disclosure';
 import { Column, Inline } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { space } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
 import { useNotificationStatus, useTimeFormats } from './hooks';
@@ -61,10 +61,12 @@ export function DeliveryWarning(): ReactElement | null {
   );
 }
 
-function PremiumBanner(): ReactElement {
-  const { entitlement } = useBasics();
-  const own = useLiveRead(['ownReminders'], countOpenCustom).data ?? 0;
-  const hasLapsed = own > 0 || entitlement.premium;
+function PremiumBanner(): ReactElement | null {
+  const hasLapsed = useLiveRead(
+    ['hadNotifications'],
+    async (sql) => (await readWatch(sql)) !== null || (await countOpenCustom(sql)) > 0,
+  ).data;
+  if (hasLapsed === undefined) return null;
   return (
     <Banner
       tone={hasLapsed ? 'warning' : 'accent'}
@@ -109,11 +111,13 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
 
   return (
     <Column gap="none">
-      <AppText variant="small" tone={status.failed ? 'warning' : 'muted'}>
-        {sentences.filter(Boolean).join(' ')}
-      </AppText>
-      <Inline style={styles.flush}>
-        <Button variant="plain" label={copy.sendTest} onPress={() => void run(sendTest)} />
+      <Inline wrap gap="none">
+        <AppText variant="small" tone={status.failed ? 'warning' : 'muted'} style={styles.words}>
+          {sentences.filter(Boolean).join(' ')}
+        </AppText>
+        <View style={styles.test}>
+          <Button variant="plain" label={copy.sendTest} onPress={() => void run(sendTest)} />
+        </View>
       </Inline>
       {pages.length > 0 && (
         <Disclosure title={copy.androidLimits} open={showsPages} onToggle={setShowsPages}>
@@ -138,4 +142,7 @@ export function DeliveryStatus(): ReactElement {
   return status?.access === 'granted' ? <StatusLine status={status} /> : <DeliveryWarning />;
 }
 
-const styles = StyleSheet.create({ flush: { marginLeft: -space.sm - 1 } });
+const styles = StyleSheet.create({
+  words: { flexGrow: 1000, flexBasis: 190 },
+  test: { flexGrow: 1, flexBasis: 116 },
+});

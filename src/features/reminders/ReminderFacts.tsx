@@ -5,7 +5,7 @@ import { deadlineAlerts } from '@/core/reminders/deadlines';
 import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
-import { shownAt } from '@/core/reminders/progress';
+import { waitsUntil } from '@/core/reminders/progress';
 import { passedSince } from '@/core/reminders/series';
 import { useBasics } from '@/hooks/useApp';
 import { reminderCopy as copy } from '@/i18n/reminders';
@@ -21,9 +21,10 @@ interface Facts {
 function customFacts(reminder: Reminder, now: LocalTime, formats: TimeFormats): Facts {
   const { dueAt, done, endsOn, lead, history } = reminder;
   const passed = passedSince(reminder, dueAt, done ? dueAt : now);
+  const when = copy.time(passed.latest, now, formats);
   const rule = [copy.repeat(reminder), endsOn && copy.until(formats.day(endsOn))];
   return {
-    when: formats.dayAndClock(passed.latest),
+    when: when.charAt(0).toUpperCase() + when.slice(1),
     notes: [
       passed.count > 1 && copy.missed(passed.count, formats.day(dayOf(dueAt))),
       lead ? copy.lead(lead) : rule.filter(Boolean).join(', '),
@@ -44,7 +45,7 @@ function deadlineFacts(
     time > now ? formats.shortDay(time) : copy.pastAlert(formats.shortDay(time)),
   );
   return {
-    when: copy.deadline(source, formats.day(day), hasEnded),
+    when: copy.deadline(source, copy.deadlineDay(day, dayOf(now), formats), hasEnded),
     notes: [!done && !hasEnded && copy.alerts(alerts)],
   };
 }
@@ -65,7 +66,7 @@ export function ReminderFacts({
       ? customFacts(reminder, now, formats)
       : deadlineFacts({ ...reminder, source }, now, formats, alertTime);
   const note = notes.filter(Boolean).join(' · ');
-  const isOverdue = !done && shownAt(reminder) <= now;
+  const isOverdue = !done && waitsUntil(reminder) <= now;
   return (
     <>
       <AppText variant="smallStrong" tone={isOverdue ? 'danger' : done ? 'muted' : 'text'}>
@@ -73,7 +74,7 @@ export function ReminderFacts({
       </AppText>
       {snoozedUntil !== null && snoozedUntil > now && (
         <AppText variant="smallStrong" tone="warning">
-          {copy.snoozedUntil(formats.dayAndClock(snoozedUntil))}
+          {copy.snoozedUntil(copy.time(snoozedUntil, now, formats))}
         </AppText>
       )}
       {note !== '' && (

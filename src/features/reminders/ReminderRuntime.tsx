@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import type { AppContext } from '@/actions/context';
 import { answerNotification } from '@/actions/reminders/progress';
 import { keepNotificationsInSync, syncNotifications } from '@/actions/reminders/syncing';
+import { noteSeen } from '@/actions/reminders/unseen';
 import { MINUTE, offsetAt } from '@/core/reminders/localTime';
 import type { Answer } from '@/core/reminders/notice';
 import { useApp, useBasics } from '@/hooks/useApp';
@@ -47,6 +48,7 @@ export function ReminderRuntime(): null {
     () =>
       app.notifier.listen({
         onAnswer: (answer) => void respond(app, answer).catch(showError),
+        onSeen: (notice) => void noteSeen(app, notice).catch(showError),
         onChange: () => void syncNotifications(app),
       }),
     [app],

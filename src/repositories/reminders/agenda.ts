@@ -1,7 +1,7 @@
 import type { Day, DeadlineKind } from '@/core/model';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
 import { dayOf } from '@/core/reminders/localTime';
-import type { LocalTime, NamedReminder } from '@/core/reminders/model';
+import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
 import type { Reader } from '@/db/types';
 
 import { selectReminders, SELF_TIMED } from './rows';
@@ -23,12 +23,32 @@ export async function readDeadlineDays(sql: Reader, from: Day, limit: number): P
   return rows.map(({ dueAt }) => dayOf(dueAt));
 }
 
-export interface DeadlineBrief {
-  id: string;
-  source: DeadlineKind;
-  title: string;
-  dueAt: LocalTime;
+/** The open deadlines in any of some spans of days, first and last included. */
+export async function readDeadlinesBetween(
+  sql: Reader,
+  spans: readonly (readonly [Day, Day])[],
+): Promise<NamedReminder[]> {
+  if (spans.length === 0) return [];
+  const inSpan = `SELECT rowid FROM ${OPEN_DEADLINES} AND dueAt BETWEEN ? AND ?`;
+  return selectReminders(
+    sql,
+    `WHERE r.rowid IN (${spans.map(() => inSpan).join(' UNION ')})`,
+    spans.flat().map(deadlineDueAt),
+  );
 }
+
+export function readDeadlinesSnoozedBetween(
+  sql: Reader,
+  after: LocalTime,
+  until: LocalTime,
+): Promise<NamedReminder[]> {
+  const ended = `source <> 'custom' AND snoozedUntil > ? AND snoozedUntil <= ?`;
+  return selectReminders(sql, `${SELF_TIMED} AND ${ended}`, [after, until]);
+}
+
+export type DeadlineBrief = Pick<Reminder, 'id' | 'title' | 'dueAt' | 'snoozedUntil'> & {
+  source: DeadlineKind;
+};
 
 export interface DeadlinesOfDay {
   count: number;
@@ -46,7 +66,8 @@ export async function readDeadlinesOn(
     `SELECT day.value AS dueAt,
        (SELECT count(*) FROM ${OPEN_DEADLINES} AND dueAt = day.value) AS count,
        (SELECT json_group_array(
-           json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt))
+           json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt,
+             'snoozedUntil', snoozedUntil))
         FROM (SELECT * FROM ${OPEN_DEADLINES} AND dueAt = day.value LIMIT ?)) AS first
      FROM json_each(?) day`,
     [named, JSON.stringify([...new Set(days)].map(deadlineDueAt))],

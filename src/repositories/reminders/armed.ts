@@ -26,6 +26,19 @@ export async function deleteArmedRecords(sql: Writer, ids: readonly string[]): P
   ]);
 }
 
+/** Lets alerts that have been delivered be sent again. */
+export async function forgetDelivered(
+  sql: Writer,
+  ids: readonly string[],
+  now: number,
+): Promise<void> {
+  if (ids.length === 0) return;
+  await sql.run(`DELETE FROM armed_alerts WHERE notificationId IN ${JSON_LIST} AND armedFor <= ?`, [
+    JSON.stringify(ids),
+    now,
+  ]);
+}
+
 /** The next notification that is set for a custom reminder. */
 export function readNextArmed(
   sql: Reader,

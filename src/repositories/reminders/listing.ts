@@ -2,10 +2,10 @@ import type { Day } from '@/core/model';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
 import type { LocalTime, NamedReminder, Source } from '@/core/reminders/model';
 import { SECTIONS, spanOf, type Section } from '@/core/reminders/sections';
+import { foldings } from '@/core/search/fold';
 import { fragment, joinFragments } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
-import { comparableText } from '../keys';
 import { selectReminders } from './rows';
 
 export interface ReminderFilter {
@@ -22,12 +22,14 @@ export interface SectionRows {
   hasMore: boolean;
 }
 
+function holding(word: string): Fragment {
+  const spellings = foldings(word).map((spelling) => fragment`instr(textKey, ${spelling})`);
+  return fragment`(${joinFragments(spellings, ' OR ')})`;
+}
+
 function narrowing({ source, text }: ReminderFilter): Fragment[] {
-  const words = comparableText(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
-  return [
-    ...(source ? [fragment`source = ${source}`] : []),
-    ...words.map((word) => fragment`instr(textKey, ${word})`),
-  ];
+  const words = text.split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
+  return [...(source ? [fragment`source = ${source}`] : []), ...words.map(holding)];
 }
 
 function placeOf(section: Section, now: LocalTime): Fragment {

@@ -55,14 +55,18 @@ const deadlineState = z.object({
 export const portableReminder = z.discriminatedUnion('source', [customReminder, deadlineState]);
 export type PortableReminder = z.infer<typeof portableReminder>;
 
-function toPortable({ itemName: _derived, ...reminder }: NamedReminder): PortableReminder {
+function toPortable({
+  itemName: _derived,
+  unseenAlert: _thisPhones,
+  ...reminder
+}: NamedReminder): PortableReminder {
   const { source, itemId, dueAt, done, snoozedUntil } = reminder;
   if (source === 'custom') return { ...reminder, source };
   return { source, itemId: itemId ?? '', day: dayOf(dueAt), done, snoozedUntil };
 }
 
 function fromPortable(portable: PortableReminder): Reminder {
-  if (portable.source === 'custom') return portable;
+  if (portable.source === 'custom') return { ...portable, unseenAlert: null };
   const { source, itemId, day, done, snoozedUntil } = portable;
   return { ...deadlineReminder({ id: itemId, name: '' }, source, day, done), snoozedUntil };
 }

@@ -1,9 +1,8 @@
+import { foldings } from '@/core/search/fold';
 import type { Lead, LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
 import { shownAt } from '@/core/reminders/progress';
 import { JSON_LIST, upsertRows } from '@/db/statements';
 import type { Bindable, Reader, Writer } from '@/db/types';
-
-import { comparableText } from '../keys';
 
 const COLUMNS = [
   'id',
@@ -20,6 +19,7 @@ const COLUMNS = [
   'fromCompletion',
   'lead',
   'history',
+  'unseenAlert',
 ] as const satisfies (keyof Reminder)[];
 
 /** Open custom reminders and snoozed deadlines, in the words of the index that holds them. */
@@ -59,7 +59,7 @@ export async function readReminder(sql: Reader, id: string): Promise<NamedRemind
 }
 
 function textKeyOf({ source, title, itemName }: NamedReminder): string {
-  return comparableText(source === 'custom' && itemName ? `${title} ${itemName}` : title);
+  return foldings(source === 'custom' && itemName ? `${title} ${itemName}` : title).join(' ');
 }
 
 export function writeReminders(sql: Writer, reminders: readonly NamedReminder[]): Promise<void> {
@@ -89,4 +89,9 @@ export async function countOpenCustom(sql: Reader): Promise<number> {
     `SELECT count(*) AS count FROM reminders ${SELF_TIMED} AND source = 'custom'`,
   );
   return row?.count ?? 0;
+}
+
+/** Makes the keys by which reminders are found anew, after the rules for folding text change. */
+export async function refreshReminderKeys(sql: Writer): Promise<void> {
+  await writeReminders(sql, await selectReminders(sql, ''));
 }

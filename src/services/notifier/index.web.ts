@@ -29,6 +29,7 @@ export function createNotifier(): Notifier {
       shown.close();
       listeners.forEach(({ onAnswer }) => onAnswer({ action: 'open', notice }));
     };
+    if (!document.hidden) listeners.forEach(({ onSeen }) => onSeen(notice));
     tellOfChange();
   }
 

@@ -136,14 +136,17 @@ export function createPhoneNotifier(
     },
     cancel: (id) => api.cancelScheduledNotificationAsync(id),
     pending: async () => (await api.getAllScheduledNotificationsAsync()).map(noticeOf),
-    listen({ onAnswer, onChange }) {
+    listen({ onAnswer, onSeen, onChange }) {
       function report(response: Expo.NotificationResponse | null): void {
         const answer = response && answerOf(response);
         if (answer) onAnswer(answer);
       }
       const subscriptions = [
         api.addNotificationResponseReceivedListener(report),
-        api.addNotificationReceivedListener(onChange),
+        api.addNotificationReceivedListener(({ request }) => {
+          onSeen(noticeOf(request));
+          onChange();
+        }),
       ];
       report(api.getLastNotificationResponse());
       return () => subscriptions.forEach((subscription) => subscription.remove());

@@ -7,7 +7,9 @@ export type SystemPage = 'notifications' | 'exactAlarms' | 'unusedApps';
 
 export interface NotifierListener {
   onAnswer: (answer: Answer) => void;
-  /** A notification was shown while the app was open, or the permission changed. */
+  /** A notification was shown while the owner had the app in front of them. */
+  onSeen: (notice: Notice) => void;
+  /** What is waiting has changed, or the permission has. */
   onChange: () => void;
 }
 

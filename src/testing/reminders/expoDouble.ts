@@ -41,7 +41,7 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
   const channels = new Map<string, number>();
   const categories = new Map<string, Expo.NotificationAction[]>();
   const responders = new Set<(response: Expo.NotificationResponse) => void>();
-  const receivers = new Set<() => void>();
+  const receivers = new Set<(notification: { request: Request }) => void>();
   let handler: Expo.NotificationHandler | null = null;
   let lastResponse: Expo.NotificationResponse | null = null;
 
@@ -66,7 +66,8 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
         else alarm.state = 'missed';
         const isShown = state === 'set' && (await wouldShow(request));
         (isShown ? system.delivered : system.lost).push(deliveryOf(request, firesAt));
-        if (isShown && system.isInForeground) receivers.forEach((receiver) => receiver());
+        if (isShown && system.isInForeground)
+          receivers.forEach((receiver) => receiver({ request }));
       }
     },
     /** The phone is off until an instant. Android drops what came due; iOS is taken to as well. */

@@ -3,6 +3,7 @@ import { buyPremium, checkEntitlement } from '@/actions/premium';
 import { deleteReminder, saveReminder } from '@/actions/reminders/editing';
 import {
   completeReminder,
+  dismissAlert,
   skipOccurrence,
   snoozeReminder,
   undoChange,
@@ -63,6 +64,7 @@ export function createHabits(phone: TestPhone, random: Random) {
       saveReminder(phone.app, { ...inputOf(reminder), clock: random.pick(CLOCKS) }, reminder.id),
   ];
   const onDeadline = [
+    ({ id }: Reminder) => dismissAlert(phone.app, id),
     ({ itemId }: Reminder) => editItem(phone.app, itemId ?? '', someItem()),
     ({ itemId }: Reminder) => deleteItems(phone.app, [itemId ?? '']),
     ({ itemId }: Reminder) => duplicateItem(phone.app, itemId ?? ''),

@@ -24,6 +24,7 @@ export function customReminder(fields: Partial<NamedReminder> & { anchor: string
     snoozedUntil: null,
     lead: null,
     history: [],
+    unseenAlert: null,
     ...fields,
   };
 }

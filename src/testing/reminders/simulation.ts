@@ -2,9 +2,10 @@ import { allowNotifications } from '@/actions/reminders/delivery';
 import type { NotificationStatus } from '@/actions/reminders/pass';
 import { answerNotification } from '@/actions/reminders/progress';
 import { syncNotifications } from '@/actions/reminders/syncing';
-import { DAY, HOUR, MINUTE } from '@/core/reminders/localTime';
+import { DAY, HOUR, localTimeAt, MINUTE } from '@/core/reminders/localTime';
 import type { Answer } from '@/core/reminders/notice';
 import { hasPremium } from '@/repositories/entitlement';
+import { ALL_REMINDERS, listSections } from '@/repositories/reminders/listing';
 import { selectReminders } from '@/repositories/reminders/rows';
 import { readSettings } from '@/repositories/settings';
 
@@ -72,10 +73,22 @@ function readWishes({ app, system }: TestPhone): Promise<Wishes & { isPremium: b
   });
 }
 
+async function readOverdue({ app }: TestPhone): Promise<Set<string>> {
+  const limits = { overdue: 10_000, today: 0, week: 0, later: 0, done: 0 };
+  const sections = await app.db.read((sql) =>
+    listSections(sql, ALL_REMINDERS, localTimeAt(app.clock.now()), limits),
+  );
+  return new Set(sections.flatMap(({ rows }) => rows.map(({ id }) => id)));
+}
+
 async function pressButton(phone: TestPhone, delivery: Delivery, random: Random): Promise<void> {
   const answers: Answer[] = [];
   phone.system.respond(delivery, random.pick(['done', 'snooze']));
-  phone.app.notifier.listen({ onAnswer: (answer) => answers.push(answer), onChange() {} })();
+  phone.app.notifier.listen({
+    onAnswer: (answer) => answers.push(answer),
+    onSeen() {},
+    onChange() {},
+  })();
   for (const answer of answers) await answerNotification(phone.app, answer);
 }
 
@@ -122,10 +135,11 @@ async function simulateOwner(seed: number, days: number): Promise<Outcome> {
     const wasStopped = await stayAway(phone, until, random);
     const latest = system.delivered.findLast(({ notice }) => notice.subject);
     auditor.observe(system.delivered.splice(0), system.lost.splice(0));
-    auditor.settle(until);
 
     if (wasStopped || random.chance(0.4)) phone.relaunch();
     await pass(false);
+    auditor.lookAt(await readOverdue(phone), until);
+    auditor.settle(until);
     if (!wasStopped && random.chance(0.35)) continue; // A glance, or the background task.
     if (system.grant === 'unasked') await allowNotifications(phone.app);
     if (latest && random.chance(0.4)) await pressButton(phone, latest, random);

@@ -5,6 +5,7 @@ import { BLANK_ITEM } from '@/core/item';
 import { PremiumNeeded } from '@/core/refusal';
 import { inputOf } from '@/core/reminders/input';
 import { localTimeAt } from '@/core/reminders/localTime';
+import { snoozeChoices } from '@/core/reminders/progress';
 import { FIRST_ROWS } from '@/core/reminders/sections';
 import { ALL_REMINDERS, countDue, listSections } from '@/repositories/reminders/listing';
 import {
@@ -13,7 +14,7 @@ import {
   readPortableReminders,
   writePortableReminders,
 } from '@/repositories/reminders/portable';
-import { readReminder } from '@/repositories/reminders/rows';
+import { readReminder, refreshReminderKeys } from '@/repositories/reminders/rows';
 import { createTestContext } from '@/testing/context';
 import { addReminder } from '@/testing/reminders/fill';
 
@@ -173,6 +174,23 @@ describe('custom reminders', () => {
     expect(await armed(2)).toEqual(['2027-01-16T09:00', '2027-02-15T09:00']);
     await snoozeReminder(app, await get(id), '2027-02-15T09:00');
     expect(await armed(2)).toEqual(['2027-02-15T09:00', '2027-03-15T09:00']);
+  });
+
+  test('a second early snooze counts from the first', async () => {
+    const id = await addReminder(app, monthly);
+    await snoozeReminder(app, await get(id), '2027-01-22T09:00');
+    const { times } = snoozeChoices(await get(id), app.clock.now(), '09:00');
+    expect(times.day).toBe('2027-01-23T09:00');
+  });
+
+  test('either spelling of an umlaut finds the other, also with keys made anew', async () => {
+    await addReminder(app, { title: 'Kühlschrank' });
+    await addReminder(app, { title: 'Kuehlbox' });
+    await app.db.write(async (sql) => {
+      await sql.run("UPDATE reminders SET textKey = 'by older rules'");
+      await refreshReminderKeys(sql);
+    });
+    for (const text of ['kuehl', 'KÜHL']) expect((await listed({ text })).week).toHaveLength(2);
   });
 
   test('editing the time in February keeps a series on the 31st', async () => {

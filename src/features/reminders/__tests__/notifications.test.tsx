@@ -11,8 +11,6 @@ import { readReminder } from '@/repositories/reminders/rows';
 import { fill } from '@/testing/fill';
 import { addReminder } from '@/testing/reminders/fill';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const { system } = jest.requireMock('expo-notifications');
 
 const PATIENTLY = { timeout: 20_000 };

@@ -8,7 +8,7 @@ import {
   type ReminderField,
   type ReminderInput,
 } from '@/core/reminders/input';
-import { clockOf, dayOf } from '@/core/reminders/localTime';
+import { clockOf, dayOf, onDay } from '@/core/reminders/localTime';
 import { useApp, useBasics } from '@/hooks/useApp';
 import { reminderCopy, reminderFormCopy as copy } from '@/i18n/reminders';
 import { Chip, ChipCloud } from '@/ui/Chip';
@@ -28,6 +28,8 @@ interface FieldsProps {
 
 function DayFields({ input, errors, onChange }: FieldsProps): ReactElement {
   const { clock } = useApp();
+  const times = quickTimes(clock.now());
+  const chosen = onDay(input.day, input.clock);
   function choose(choice: QuickChoice): void {
     const time = quickTimes(clock.now())[choice];
     onChange({ day: dayOf(time), clock: clockOf(time) });
@@ -37,7 +39,12 @@ function DayFields({ input, errors, onChange }: FieldsProps): ReactElement {
       <DayAndClockFields value={input} errors={errors} onChange={onChange} />
       <ChipCloud>
         {optionsFrom(copy.quick).map(({ value, label }) => (
-          <Chip key={value} label={label} onPress={() => choose(value)} />
+          <Chip
+            key={value}
+            label={label}
+            selected={times[value] === chosen}
+            onPress={() => choose(value)}
+          />
         ))}
       </ChipCloud>
     </Column>
