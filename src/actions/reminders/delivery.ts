@@ -1,7 +1,7 @@
 import { Refusal } from '@/core/refusal';
 import { localTimeAt } from '@/core/reminders/localTime';
 import { TEST_ID } from '@/core/reminders/notice';
-import { deliveryCopy, noticeCopy } from '@/i18n/reminders';
+import { deliveryCopy, noticeCopy } from '@/i18n/remindersDelivery';
 import type { SystemPage } from '@/services/notifier/types';
 
 import type { AppContext } from '../context';

@@ -12,7 +12,8 @@ import {
   type PlannedAlert,
 } from '@/core/reminders/planner';
 import type { Reader } from '@/db/types';
-import { noticeCopy, reminderCopy } from '@/i18n/reminders';
+import { reminderCopy } from '@/i18n/reminders';
+import { noticeCopy } from '@/i18n/remindersDelivery';
 import {
   readDeadlineDays,
   readDeadlinesOn,

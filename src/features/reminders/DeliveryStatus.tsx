@@ -17,7 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useApp, useBasics } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
-import { deliveryCopy as copy } from '@/i18n/reminders';
+import { deliveryCopy as copy } from '@/i18n/remindersDelivery';
 import { countOpenCustom } from '@/repositories/reminders/rows';
 import { readWatch } from '@/repositories/reminders/watch';
 import { AppText } from '@/ui/AppText';

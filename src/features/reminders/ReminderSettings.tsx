@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { isClock } from '@/core/reminders/localTime';
 import { useBasics } from '@/hooks/useApp';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
-import { deliveryCopy, describeReminderProblem, reminderCopy } from '@/i18n/reminders';
+import { describeReminderProblem, reminderCopy } from '@/i18n/reminders';
+import { deliveryCopy } from '@/i18n/remindersDelivery';
 import { TimeField } from '@/ui/DateField';
 import { Card, Section } from '@/ui/layout';
 

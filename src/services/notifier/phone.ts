@@ -2,7 +2,7 @@ import type * as Expo from 'expo-notifications';
 
 import type { Clock } from '@/core/model';
 import type { Answer, Notice } from '@/core/reminders/notice';
-import { noticeCopy } from '@/i18n/reminders';
+import { noticeCopy } from '@/i18n/remindersDelivery';
 
 import type { Notifier, Permission } from './types';
 

@@ -19,12 +19,8 @@ import { useApp } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
-import {
-  deliveryCopy,
-  describeReminderProblem,
-  reminderCopy,
-  reminderFormCopy as copy,
-} from '@/i18n/reminders';
+import { describeReminderProblem, reminderCopy, reminderFormCopy as copy } from '@/i18n/reminders';
+import { deliveryCopy } from '@/i18n/remindersDelivery';
 import { readDatedItem } from '@/repositories/reminders/datedItems';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
