@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import type { Icon } from './Button';
 import { layout } from './layout';
 import { Tappable } from './Tappable';
-import { ROUND, space, useTheme } from './theme';
+import { space, useTheme } from './theme';
 
 interface ChipProps {
   label: string;
@@ -49,11 +49,12 @@ export function Chip({
         label={spokenLabel ?? null}
         role={role}
         aria-checked={role === 'button' ? undefined : selected}
+        accessibilityState={role === 'button' ? { selected } : undefined}
         onPress={onPress}
         style={[styles.body, onRemove && styles.beforeRemove]}
       >
         {Glyph && <Glyph size={16} color={colors[signal ?? 'accent']} />}
-        <AppText variant="smallStrong" color={ink} numberOfLines={1} style={layout.shrink}>
+        <AppText variant="smallStrong" color={ink} numberOfLines={4} style={layout.shrink}>
           {label}
         </AppText>
         {detail !== undefined && (
@@ -109,7 +110,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     borderWidth: 1,
-    borderRadius: ROUND,
+    borderRadius: 19,
   },
   body: {
     flexDirection: 'row',

@@ -1,15 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
-  Platform,
   StyleSheet,
   View,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
-import { layerStack } from './layers';
+import { Layer } from './Layer';
 import { layout } from './layout';
 import { useTheme } from './theme';
 
@@ -20,22 +18,10 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-const useIsCovered = layerStack();
-
 /** A dimmed layer over the app. Back, Escape and a tap outside all close it. */
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
-  // Phones hide a covered layer from screen readers by themselves.
-  const covered = useIsCovered();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      aria-hidden={Platform.OS === 'web' && covered}
-      onRequestClose={onClose}
-    >
+    <Layer label={label} onClose={onClose}>
       <View
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors.scrim }]}
@@ -47,7 +33,7 @@ export function Overlay({ label, onClose, style, children }: OverlayProps): Reac
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -7,7 +7,6 @@ import { commonCopy } from '@/i18n/common';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
-import { DialogHost } from './confirm';
 import { Inline, layout } from './layout';
 import { Overlay } from './Overlay';
 import { Rising } from './Rising';
@@ -31,10 +30,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/**
- * Open for as long as it is mounted. To open one sheet over another, mount it inside the first:
- * iOS cannot present two side by side.
- */
+/** Open for as long as it is mounted. */
 export function Sheet({
   title,
   onClose,
@@ -81,7 +77,6 @@ export function Sheet({
         </ScrollView>
         {footer && <Footer>{footer}</Footer>}
       </Rising>
-      <DialogHost />
       <ToastHost />
     </Overlay>
   );

@@ -5,8 +5,8 @@ import { commonCopy } from '@/i18n/common';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { layerStack, observable } from './layers';
 import { Card, Inline, layout } from './layout';
+import { observable } from './observable';
 import { Overlay } from './Overlay';
 import { space } from './theme';
 
@@ -19,8 +19,6 @@ interface Question {
 }
 
 const open = observable<(Question & { answer: (confirmed: boolean) => void }) | null>(null);
-// iOS presents only from the topmost layer, so each sheet has a host and the newest one draws.
-const useIsCovered = layerStack();
 
 /** Asks in the app's own dialog, which works on all three platforms. */
 export function confirm(question: Question): Promise<boolean> {
@@ -37,9 +35,8 @@ export function confirm(question: Question): Promise<boolean> {
 }
 
 export function DialogHost(): ReactElement | null {
-  const covered = useIsCovered();
-  const question = open.use();
-  if (covered || !question) return null;
+  const question = open.useValue();
+  if (!question) return null;
 
   const { title, message, cancel = commonCopy.cancel, destructive, answer } = question;
   return (

@@ -2,4 +2,3 @@ require('./setupLogic');
 require('./mocks/platform');
 require('./mocks/reminders');
 require('./mocks/reports');
-require('./mocks/backup');
