@@ -7,10 +7,10 @@ import { organizeCopy } from '@/i18n/organize';
 import { deleteGroupRow, directlyIn, listGroups, writeGroups } from '@/repositories/groups';
 import { seqsWhere } from '@/repositories/items';
 import { indexItems } from '@/repositories/search/indexing';
-import { rewriteViews } from '@/repositories/views';
 
 import type { AppContext } from './context';
 import { regroup } from './items';
+import { writeWithQueries } from './queryRewrites';
 import { nameNotAmong, requireFreeName } from './validation';
 
 export type GroupInput = Pick<Group, 'name'> & Partial<Omit<Group, 'path'>>;
@@ -81,7 +81,7 @@ export function deleteGroup(
   id: string,
   successorId: string | null,
 ): Promise<void> {
-  return context.db.write(async (sql) => {
+  return writeWithQueries(context, async (sql, follow) => {
     const groups = await listGroups(sql, kind);
     const doomed = groups.find((group) => group.id === id);
     if (!doomed) return;
@@ -108,7 +108,7 @@ export function deleteGroup(
     await deleteGroupRow(sql, kind, id);
 
     const heirs = successor && [successor, ...(parentId === null ? children : [])];
-    await rewriteViews(sql, (query) =>
+    await follow((query) =>
       heirs
         ? replaceGroup(
             query,

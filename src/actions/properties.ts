@@ -17,9 +17,9 @@ import {
   type HeldValue,
 } from '@/repositories/properties';
 import { indexItems } from '@/repositories/search/indexing';
-import { rewriteViews } from '@/repositories/views';
 
 import type { AppContext } from './context';
+import { writeWithQueries, type QueryRewrite } from './queryRewrites';
 import { requireFreeName, requireValid } from './validation';
 
 export type PropertyInput = Pick<PropertyDef, 'name' | 'type'> & Partial<PropertyDef>;
@@ -27,9 +27,12 @@ export type PropertyInput = Pick<PropertyDef, 'name' | 'type'> & Partial<Propert
 /** What becomes of held values that no longer fit: another value, or null to clear them. */
 export type ValueDecisions = ReadonlyMap<string, string | null>;
 
+/** A value that no longer fits, or that fits only as `becomes`. */
+export type ValueAtRisk = HeldValue & { becomes?: string };
+
 /** Thrown, with nothing changed, until the owner has decided about each of `values`. */
 export class ValuesAtRisk extends Refusal {
-  constructor(readonly values: HeldValue[]) {
+  constructor(readonly values: ValueAtRisk[]) {
     super(organizeCopy.valuesAtRisk.title);
   }
 }
@@ -44,14 +47,14 @@ function requireChoices(typed: readonly string[]): string[] {
     .filter((choice, index, all) => all.findIndex((other) => isSameName(other, choice)) === index);
 }
 
-/** Carries the values and views of `source` over to `target`, which may be its new definition. */
+/** Carries the values of `source` over to `target`, which may be its new definition. */
 async function convertValues(
   { locale }: AppContext,
   sql: Writer,
   source: PropertyDef,
   target: PropertyDef,
   decisions: ValueDecisions,
-): Promise<void> {
+): Promise<QueryRewrite> {
   const replacements = new Map<string, string>();
   const held = await listHeldValues(sql, source.id);
   for (const value of [...source.choices, ...held.map((entry) => entry.value)]) {
@@ -59,17 +62,22 @@ async function convertValues(
     const parsed = parsePropertyValue(target, text, locale);
     if (parsed.ok) replacements.set(value, parsed.value);
   }
-  const atRisk = held.filter(
-    ({ value }) => !replacements.has(value) && decisions.get(value) !== null,
-  );
+  const atRisk = held.flatMap((entry): ValueAtRisk[] => {
+    const stored = replacements.get(entry.value);
+    if (stored === undefined) return decisions.get(entry.value) === null ? [] : [entry];
+    // As a number, the code 00123 or the version 1.10 would no longer be what was typed.
+    const becomes = propertyValueToInput(target, stored, locale);
+    const isReworded =
+      target.type === 'number' && source.type !== 'number' && becomes !== entry.value;
+    return isReworded && !decisions.has(entry.value) ? [{ ...entry, becomes }] : [];
+  });
   if (atRisk.length > 0) throw new ValuesAtRisk(atRisk);
 
   const holders = await listHolders(sql, source.id);
   await moveValues(sql, source.id, target, replacements);
   await indexItems(sql, holders);
-  await rewriteViews(sql, (query) =>
-    replaceProperty(replaceChoices(query, source.id, replacements), source.id, target.id),
-  );
+  return (query) =>
+    replaceProperty(replaceChoices(query, source.id, replacements), source.id, target.id);
 }
 
 /** Creates a property, or changes the one with `input.id`. Gives its id. */
@@ -78,7 +86,7 @@ export function saveProperty(
   input: PropertyInput,
   decisions: ValueDecisions = new Map(),
 ): Promise<string> {
-  return context.db.write(async (sql) => {
+  return writeWithQueries(context, async (sql, follow) => {
     const { id = context.newId(), type, choices = [] } = input;
     const properties = await listProperties(sql);
     const before = properties.find((property) => property.id === id);
@@ -90,7 +98,7 @@ export function saveProperty(
       choices: type === 'choice' ? requireChoices(choices) : [],
     };
     await writeProperties(sql, [property]);
-    if (before) await convertValues(context, sql, before, property, decisions);
+    if (before) await follow(await convertValues(context, sql, before, property, decisions));
     return id;
   });
 }
@@ -101,7 +109,7 @@ export function deleteProperty(
   id: string,
   successorId: string | null,
 ): Promise<void> {
-  return context.db.write(async (sql) => {
+  return writeWithQueries(context, async (sql, follow) => {
     const properties = await listProperties(sql);
     const source = properties.find((property) => property.id === id);
     if (!source) return;
@@ -113,11 +121,11 @@ export function deleteProperty(
       const choices =
         target.type === 'choice' ? requireChoices([...target.choices, ...source.choices]) : [];
       await writeProperties(sql, [{ ...target, choices }]);
-      await convertValues(context, sql, source, { ...target, choices }, new Map());
+      await follow(await convertValues(context, sql, source, { ...target, choices }, new Map()));
     }
     const holders = await listHolders(sql, id);
     await deletePropertyRow(sql, id);
     await indexItems(sql, holders);
-    await rewriteViews(sql, (query) => rememberName(query, source));
+    await follow((query) => rememberName(query, source));
   });
 }

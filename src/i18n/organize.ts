@@ -42,9 +42,13 @@ export const organizeCopy = {
   valuesAtRisk: {
     title: 'Some values no longer fit',
     choiceIntro: 'Items hold values that are not among the choices. Reassign or clear each.',
-    otherIntro: 'These values don’t fit the new type. Saving clears them.',
+    otherIntro: 'The new type cannot hold these values as they are.',
+    outcome: (held: string, becomes: string | undefined): string =>
+      `${held} ${becomes === undefined ? 'will be cleared' : `becomes ${becomes}`}`,
+    changeAndSave: 'Change and save',
     heldBy: (value: string, n: number): string => `${value} (${commonCopy.items(n)})`,
-    more: (n: number): string => `${counted(n, 'other value')} will be cleared too.`,
+    more: (n: number): string =>
+      `${counted(n, 'other value')} not listed here will change or be cleared too.`,
     clear: 'Clear',
     clearAndSave: (n: number): string => `Clear from ${commonCopy.items(n)} and save`,
     reassignAndSave: 'Reassign and save',
@@ -57,7 +61,7 @@ export const organizeCopy = {
     children: (n: number): string =>
       `The ${counted(n, 'location')} inside it will be kept, with the items there.`,
     views: (n: number): string =>
-      `${counted(n, 'saved view')} ${n === 1 ? 'is' : 'are'} affected. Views follow a reassignment; otherwise they say what is missing.`,
+      `${counted(n, 'saved view')} ${n === 1 ? 'is' : 'are'} affected. A view that names it follows a reassignment, and otherwise says what is missing.`,
     successor: 'Reassign to',
     chooseSuccessor: 'Choose where they should go.',
     reassign: 'Reassign and delete',

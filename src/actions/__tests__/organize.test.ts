@@ -64,16 +64,26 @@ test.each([
   },
 );
 
-test('changing a type converts what fits, and drops the rest only when told to', async () => {
+test('changing a type rewords or drops values only when told to', async () => {
   const { context, ids, values } = await stocked(
     ['1,200.50', 'heavy'].map((Weight, n) => ({ name: `n${n}`, values: { Weight } })),
   );
   const asNumber = { id: ids.Weight, name: 'Weight', type: 'number' };
   await expect(saveProperty(context, asNumber)).rejects.toMatchObject({
-    values: [{ value: 'heavy', count: 1 }],
+    values: [
+      { value: '1,200.50', becomes: '1200.5' },
+      { value: 'heavy', count: 1 },
+    ],
   });
   expect(await values(ids.Weight)).toEqual(['1,200.50', 'heavy']);
-  await saveProperty(context, asNumber, new Map([['heavy', null]]));
+  await saveProperty(
+    context,
+    asNumber,
+    new Map([
+      ['1,200.50', '1200.5'],
+      ['heavy', null],
+    ]),
+  );
   expect(await values(ids.Weight)).toEqual(['1200.5', undefined]);
 });
 

@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
+import { onQueryRewrite } from '@/actions/queryRewrites';
 import { ALL_ITEMS, isChanged, type ItemQuery } from '@/core/query/query';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { listViews } from '@/repositories/views';
@@ -21,6 +22,17 @@ export function ListStateProvider({ children }: { children: ReactNode }): ReactE
 
   if (view && draft?.text === stored.text && !isChanged(view, draft))
     setPosition({ viewId, draft: null });
+
+  useEffect(
+    () =>
+      onQueryRewrite((rewrite) =>
+        setPosition((position) => ({
+          ...position,
+          draft: position.draft && rewrite(position.draft),
+        })),
+      ),
+    [],
+  );
 
   const moves = useMemo<Pick<ListState, 'change' | 'show' | 'openView'>>(
     () => ({

@@ -17,7 +17,7 @@ import { PickerField } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
 
 interface DeleteSheetProps {
-  target: { id: string; name: string };
+  target: { id: string; name: string; parentId?: string | null };
   childCount?: number;
   countUsers: (sql: Reader) => Promise<number>;
   successors: Option<string>[];
@@ -40,7 +40,10 @@ export function DeleteSheet({
   const { run, errors } = useAction(['successor']);
   const impact = useLiveRead(['delete impact', target.id], async (sql) => ({
     items: await countUsers(sql),
-    views: (await listViews(sql)).filter(({ query }) => mentions(query, target.id)).length,
+    // A view on a location also covers its children.
+    views: (await listViews(sql)).filter(({ query }) =>
+      [target.id, target.parentId].some((id) => id && mentions(query, id)),
+    ).length,
   }));
 
   async function reassign(): Promise<void> {

@@ -4,13 +4,14 @@ import {
   deleteProperty,
   saveProperty,
   ValuesAtRisk,
+  type ValueAtRisk,
   type ValueDecisions,
 } from '@/actions/properties';
 import type { PropertyDef } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useBasics } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
-import { countHolders, type HeldValue } from '@/repositories/properties';
+import { countHolders } from '@/repositories/properties';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
 import { TextField } from '@/ui/TextField';
 
@@ -34,7 +35,7 @@ export function PropertySheet({
     property ?? { name: '', type: 'text', choices: [] },
   );
   const [draft, setDraft] = useState(start);
-  const [atRisk, setAtRisk] = useState<HeldValue[] | null>(null);
+  const [atRisk, setAtRisk] = useState<ValueAtRisk[] | null>(null);
   const [deleting, setDeleting] = useState(false);
   const { run, errors } = useAction(['name', 'choices']);
   const change = (part: Partial<PropertyDef>): void => setDraft({ ...draft, ...part });

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 
-import type { ValueDecisions } from '@/actions/properties';
+import type { ValueAtRisk, ValueDecisions } from '@/actions/properties';
 import { cleanLine } from '@/core/text';
 import { organizeCopy } from '@/i18n/organize';
-import type { HeldValue } from '@/repositories/properties';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { PickerField } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
 
 interface ValuesAtRiskSheetProps {
-  values: readonly HeldValue[];
+  values: readonly ValueAtRisk[];
   /** What a value can be reassigned to. With none, it can only be cleared. */
   choices: readonly string[];
   onDecide: (decisions: ValueDecisions) => void;
@@ -27,7 +26,7 @@ export function ValuesAtRiskSheet({
   onClose,
 }: ValuesAtRiskSheetProps): ReactElement {
   const [decisions, setDecisions] = useState<ValueDecisions>(
-    new Map(values.map(({ value }) => [value, null])),
+    new Map(values.map(({ value, becomes }) => [value, becomes ?? null])),
   );
   const options = [...new Set(choices.map(cleanLine))]
     .filter(Boolean)
@@ -40,14 +39,20 @@ export function ValuesAtRiskSheet({
   const footer = (
     <Button
       variant={cleared > 0 ? 'danger' : 'primary'}
-      label={cleared > 0 ? copy.clearAndSave(cleared) : copy.reassignAndSave}
+      label={
+        cleared > 0
+          ? copy.clearAndSave(cleared)
+          : options.length > 0
+            ? copy.reassignAndSave
+            : copy.changeAndSave
+      }
       onPress={() => onDecide(decisions)}
     />
   );
   return (
     <Sheet title={copy.title} footer={footer} onClose={onClose}>
       <AppText>{options.length > 0 ? copy.choiceIntro : copy.otherIntro}</AppText>
-      {values.slice(0, MOST_LISTED).map(({ value, count }) =>
+      {values.slice(0, MOST_LISTED).map(({ value, count, becomes }) =>
         options.length > 0 ? (
           <PickerField
             key={value}
@@ -59,7 +64,7 @@ export function ValuesAtRiskSheet({
           />
         ) : (
           <AppText key={value} tone="muted">
-            {copy.heldBy(value, count)}
+            {copy.outcome(copy.heldBy(value, count), becomes)}
           </AppText>
         ),
       )}
