@@ -1,4 +1,15 @@
-import { button, cards, expect, field, openApp, openTab, test, text, visit } from './fixtures';
+import {
+  button,
+  cards,
+  expect,
+  field,
+  openApp,
+  openTab,
+  pick,
+  test,
+  text,
+  visit,
+} from './fixtures';
 
 const file = { filePath: 'none.jpg', thumbPath: 'none.jpg', width: 4, height: 3 };
 const invoice = {
@@ -106,7 +117,7 @@ test('what expires within 14 days, also across midnight', async ({ page }) => {
   await choose(page, 'Expiry');
   await button(page, 'Show 1 item').click();
   await expect(button(page, 'Expiry within 14 days')).toBeVisible();
-  await shows(page, 'Milk');
+  await shows(page, 'Milk.*Expiry: Jan 20, 2027');
   await page.clock.fastForward('15:00');
   await shows(page, 'Cheese', 'Milk');
 });
@@ -226,6 +237,8 @@ test('all results can be moved, and some deleted', async ({ page }) => {
   await button(page, 'Select all').click();
   await button(page, 'Move').click();
   await choose(page, 'Cabin');
+  await expect(text(page, 'Set the location of 4 items to “Cabin”?')).toBeVisible();
+  await button(page, 'Change').click();
   await shows(page, 'Cabin', 'Cabin', 'Cabin', 'Cabin');
 
   await button(page, 'Select').click();
@@ -250,5 +263,32 @@ test('a link carries a query, and a malformed one opens the plain list', async (
   await shows(page, 'Worn', 'Newer', 'Late', 'Early');
   await visit(page, '/?q=%7B%22version%22');
   await expect(text(page, 'That link’s filter could not be read')).toBeVisible();
+  await expect(page.getByTestId('list-totals')).toHaveText(/^11 items/);
+});
+
+test('an unsaved filter follows a reassignment, and a selection ends on leaving', async ({
+  page,
+}) => {
+  await filterByTools(page);
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await expect(text(page, '4 selected')).toBeVisible();
+  await openTab(page, 'Organize');
+  await button(page, 'Edit Tools').click();
+  await button(page, 'Delete').click();
+  await pick(page, 'Reassign to', 'Records');
+  await button(page, 'Reassign and delete').click();
+  await openTab(page, 'Items');
+  await expect(button(page, 'Remove Records')).toBeVisible();
+  await expect(page.getByTestId('list-totals')).toHaveText(/^8 items/);
+  await expect(button(page, 'Add item')).toBeVisible();
+});
+
+test('a bound that is left invalid does not filter by its first digits', async ({ page }) => {
+  await button(page, 'Filters').click();
+  await unfold(page, 'Value');
+  await field(page, 'Value to').fill('50');
+  await field(page, 'Value from').pressSequentially('100');
+  await button(page, 'Close').click();
   await expect(page.getByTestId('list-totals')).toHaveText(/^11 items/);
 });

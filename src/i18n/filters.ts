@@ -66,6 +66,8 @@ export const filterCopy = {
     spoken: (words: string): string => `Sort: ${words}`,
     words: ['A to Z', 'Z to A'],
     numbers: ['Low to high', 'High to low'],
+    choices: ['As listed', 'Reversed'],
+    booleans: ['No first', 'Yes first'],
     dates: ['Earliest first', 'Latest first'],
   },
   missing: {
@@ -106,6 +108,13 @@ export const selectionCopy = {
     location: (n: number): string => `Move ${commonCopy.items(n)} to`,
     category: (n: number): string => `Category for ${commonCopy.items(n)}`,
   },
+  changeTitle: (kind: string, n: number, target: string | undefined): string =>
+    target
+      ? `Set the ${kind} of ${commonCopy.items(n)} to “${target}”?`
+      : `Clear the ${kind} of ${commonCopy.items(n)}?`,
+  changeMessage: (kind: string): string =>
+    `This replaces the ${kind} that each has now, and can’t be undone.`,
+  change: 'Change',
   changed: (n: number): string => `Changed ${commonCopy.items(n)}`,
   deleteTitle: (n: number): string => `Delete ${commonCopy.items(n)}?`,
   deleteMessage: 'Photos, attachments and reminders are deleted too. This can’t be undone.',

@@ -14,6 +14,7 @@ import { flawOf, isBlocked, isBuiltIn, propertyOf, typeOf } from '@/core/query/s
 
 import { commonCopy } from './common';
 import { filterCopy } from './filters';
+import { showPropertyValue } from './propertyValues';
 
 /** What it takes to put a query into words. */
 export interface Vocabulary {
@@ -150,6 +151,8 @@ export function sortName(by: Sort['by'], words: Vocabulary): string {
 export function directionNames(by: Sort['by'], catalog: Catalog): string[] {
   const type = by === 'name' ? 'text' : typeOf(by, catalog);
   if (type === 'amount' || type === 'number') return filterCopy.sort.numbers;
+  if (type === 'choice') return filterCopy.sort.choices;
+  if (type === 'boolean') return filterCopy.sort.booleans;
   return type === 'date' || type === 'itemDate' || type === 'deadline'
     ? filterCopy.sort.dates
     : filterCopy.sort.words;
@@ -159,4 +162,19 @@ export function sortWords(query: ItemQuery, words: Vocabulary): string {
   const { sort } = query;
   if (!sort) return isSearching(query) ? filterCopy.sort.bestMatch : filterCopy.sort.newest;
   return `${sortName(sort.by, words)}: ${directionNames(sort.by, words.catalog)[Number(sort.descending)]}`;
+}
+
+/** One of an item's dates or property values, as a card shows it. */
+export function factWords(
+  subject: Subject,
+  value: string,
+  words: Vocabulary,
+): { label: string; text: string } {
+  const property = propertyOf(subject, words.catalog);
+  const text = property
+    ? showPropertyValue(property, value, words.marks, words.formatDay)
+    : isBuiltIn(subject)
+      ? words.formatDay(value)
+      : value;
+  return { label: subjectName(subject, words), text };
 }

@@ -6,9 +6,10 @@ import {
   propertyIdOf,
   type Condition,
   type ItemQuery,
+  type Sort,
   type Subject,
 } from '@/core/query/query';
-import { isBlocked, typeOf } from '@/core/query/subjects';
+import { isBlocked, propertyOf, typeOf } from '@/core/query/subjects';
 import { sortKey } from '@/core/sortKey';
 import { comparableForms, comparableText } from '@/repositories/keys';
 import type { QueryScope } from '@/repositories/query/scope';
@@ -94,6 +95,20 @@ function judge(
   }
 }
 
+function sortKeys(by: Sort['by'], scope: QueryScope): (item: Item) => (Fact | undefined)[] {
+  if (by === 'name') return (item) => [sortKey(item.name)];
+  if (by === 'added') return (item) => [item.createdAt];
+  const read = factsAbout(by, scope);
+  const property = propertyOf(by, scope.catalog);
+  return (item) => {
+    const facts = read(item).sort();
+    const [fact] = facts;
+    if (by === 'deadline') return [facts.find((day) => day >= scope.today), facts.at(-1)];
+    if (typeof fact !== 'string' || !property || property.type === 'date') return [fact];
+    return [property.type === 'choice' ? property.choices.indexOf(fact) : sortKey(fact)];
+  };
+}
+
 /**
  * A query's conditions and sort in plain JavaScript, sharing no SQL with the app: the oracle of the
  * property test and the peer in the benchmark. `items` are in the order in which they were added.
@@ -111,28 +126,15 @@ export function evaluateQuery(
 
   const usable = query.sort && (query.sort.by === 'name' || typeOf(query.sort.by, scope.catalog));
   const { by, descending } = (usable && query.sort) || NEWEST_FIRST;
-  const read = factsAbout(by === 'name' ? 'brand' : by, scope);
-  const isWords = ['text', 'choice', 'boolean'].includes(
-    (by !== 'name' && typeOf(by, scope.catalog)) || '',
-  );
-  function keyOf(item: Item): Fact | undefined {
-    if (by === 'name') return sortKey(item.name);
-    if (by === 'added') return item.createdAt;
-    const [fact] =
-      by === 'deadline'
-        ? read(item)
-            .filter((day) => day >= scope.today)
-            .sort()
-        : read(item);
-    return isWords && fact !== undefined ? sortKey(String(fact)) : fact;
-  }
+  const keysOf = sortKeys(by, scope);
   const sign = descending ? -1 : 1;
   const sorted = matches
-    .map((item, place) => ({ id: item.id, key: keyOf(item), place }))
+    .map((item, place) => ({ id: item.id, keys: [...keysOf(item), place] }))
     .sort((a, b) => {
-      if (a.key === b.key) return sign * (a.place - b.place);
-      if (a.key === undefined || b.key === undefined) return a.key === undefined ? 1 : -1;
-      return a.key < b.key ? -sign : sign;
+      const at = a.keys.findIndex((key, index) => key !== b.keys[index]);
+      const [ours, theirs] = [a.keys[at], b.keys[at]];
+      if (ours === undefined || theirs === undefined) return ours === undefined ? 1 : -1;
+      return ours < theirs ? -sign : sign;
     });
   return {
     ids: sorted.map(({ id }) => id),

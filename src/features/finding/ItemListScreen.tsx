@@ -4,8 +4,11 @@ import X from 'lucide-react-native/icons/x';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { LIMITS } from '@/core/limits';
+import { isChanged } from '@/core/query/query';
+import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { selectionCopy } from '@/i18n/filters';
 import { itemCopy } from '@/i18n/items';
+import { viewCopy } from '@/i18n/views';
 import { Button, IconButton } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
@@ -26,10 +29,12 @@ const copy = itemCopy.list;
 
 export function ItemListScreen(): ReactElement {
   useQueryLink();
-  const { query, change } = useListState();
+  const { query, view, change } = useListState();
   const found = useFoundItems(query);
   const selection = useSelection(found.data?.query);
   const { count, isFull } = useItemAllowance();
+  // With the keyboard up, a small phone has room for the results or for these, not both.
+  const typing = useKeyboardOpen();
   const [choosing, setChoosing] = useState(false);
   const [focus, setFocus] = useState<SheetFocus | null>(null);
   const setText = useCallback(
@@ -45,7 +50,11 @@ export function ItemListScreen(): ReactElement {
         footer: <SelectionActions ids={selection.ids} onDone={selection.stop} />,
       }
     : {
-        title: copy.title,
+        title: view
+          ? isChanged(view, query)
+            ? viewCopy.changed(view.name)
+            : view.name
+          : copy.title,
         actions: count !== undefined && (
           <Button
             variant="plain"
@@ -54,7 +63,7 @@ export function ItemListScreen(): ReactElement {
             onPress={openPremium}
           />
         ),
-        footer: (
+        footer: !typing && (
           <Button
             icon={Plus}
             label={copy.add}
@@ -66,7 +75,7 @@ export function ItemListScreen(): ReactElement {
   return (
     <Screen tab scroll={false} {...frame}>
       <SearchField text={query.text} onChange={setText} />
-      <QueryBar onFilter={setFocus} />
+      <QueryBar withViews={!typing} onFilter={setFocus} />
       <Loaded read={found}>
         {(data) => (
           <Results

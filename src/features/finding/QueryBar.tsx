@@ -17,7 +17,13 @@ import { SaveViewButton } from './views/ViewControls';
 import { ViewsSheet } from './views/ViewsSheet';
 
 /** Stays above the list, so that the number of conditions shows however far it is scrolled. */
-export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }): ReactElement {
+export function QueryBar({
+  withViews,
+  onFilter,
+}: {
+  withViews: boolean;
+  onFilter: (focus: SheetFocus) => void;
+}): ReactElement {
   const { query, views, view: open, openView, show } = useListState();
   const words = useVocabulary(query);
   const [managing, setManaging] = useState(false);
@@ -44,7 +50,7 @@ export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }
         <SaveViewButton />
         {views.length === 0 && manage}
       </ChipScroller>
-      {views.length > 0 && (
+      {withViews && views.length > 0 && (
         <ChipScroller>
           {manage}
           {views.map((view) => (

@@ -1,4 +1,4 @@
-import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day } from '@/core/model';
+import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day, type PropertyDef } from '@/core/model';
 import { NEWEST_FIRST, propertyIdOf, type Sort } from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import { fragment, joinFragments, trusted } from '@/db/statements';
@@ -24,35 +24,49 @@ export interface Window {
 }
 
 interface Ordering {
-  /** Over items aliased `i`; null where the item has no such value. */
-  key: Fragment;
+  /** Over items aliased `i`; each is null where the item has no such value. */
+  keys: Fragment[];
   /** Selects each `seq` in order, straight from an index. */
-  indexed: Fragment | null;
+  indexed?: Fragment;
 }
 
-function nextDeadline(today: Day): Fragment {
-  // SQLite's min() is null if any part is, so a word that sorts after every day stands in.
-  const ahead = DEADLINE_KINDS.map((kind) => {
-    const day = trusted(`i.${DEADLINE_FIELDS[kind]}`);
-    return fragment`iif(${day} >= ${today}, ${day}, 'none')`;
-  });
-  return fragment`nullif(min(${joinFragments(ahead, ',')}), 'none')`;
+/** The next deadline, and for items that have none left, the last that passed. */
+function deadlineKeys(today: Day): Fragment[] {
+  const days = DEADLINE_KINDS.map((kind) => trusted(`i.${DEADLINE_FIELDS[kind]}`));
+  // SQLite's min() and max() are null if any part is, so text that sorts beyond every day stands in.
+  const ahead = joinFragments(
+    days.map((day) => fragment`iif(${day} >= ${today}, ${day}, 'none')`),
+    ',',
+  );
+  const all = joinFragments(
+    days.map((day) => fragment`coalesce(${day}, '')`),
+    ',',
+  );
+  return [fragment`nullif(min(${ahead}), 'none')`, fragment`nullif(max(${all}), '')`];
 }
 
-function orderingBy(by: Sort['by'], direction: Fragment, today: Day): Ordering {
-  const column = SORT_COLUMNS[by];
-  if (column) {
-    return {
-      key: trusted(`i.${column}`),
-      indexed: fragment`SELECT seq FROM items ORDER BY ${trusted(column)} ${direction} NULLS LAST, seq ${direction}`,
-    };
+function propertyOrdering({ id, type, choices }: PropertyDef, direction: Fragment): Ordering {
+  const held = (key: Fragment): Fragment =>
+    fragment`(SELECT ${key} FROM property_values WHERE itemSeq = i.seq AND propertyId = ${id})`;
+  if (type === 'choice') {
+    const places = choices.map((choice, place) => fragment`WHEN ${choice} THEN ${place}`);
+    return { keys: [held(fragment`CASE value ${joinFragments(places, ' ')} END`)] };
   }
-  const propertyId = propertyIdOf(by);
-  if (propertyId === null) return { key: nextDeadline(today), indexed: null };
   return {
-    key: fragment`(SELECT orderKey FROM property_values WHERE itemSeq = i.seq AND propertyId = ${propertyId})`,
-    indexed: fragment`SELECT itemSeq AS seq FROM property_values WHERE propertyId = ${propertyId}
+    keys: [held(trusted('orderKey'))],
+    indexed: fragment`SELECT itemSeq AS seq FROM property_values WHERE propertyId = ${id}
       ORDER BY orderKey ${direction}, itemSeq ${direction}`,
+  };
+}
+
+function orderingBy(by: Sort['by'], direction: Fragment, { today, catalog }: QueryScope): Ordering {
+  const property = propertyOf(by, catalog);
+  if (property) return propertyOrdering(property, direction);
+  const column = SORT_COLUMNS[by];
+  if (!column) return { keys: deadlineKeys(today) };
+  return {
+    keys: [trusted(`i.${column}`)],
+    indexed: fragment`SELECT seq FROM items ORDER BY ${trusted(column)} ${direction} NULLS LAST, seq ${direction}`,
   };
 }
 
@@ -61,17 +75,21 @@ export async function orderedSeqs(
   sql: Reader,
   where: Fragment,
   sort: Sort | null,
-  { today, catalog }: QueryScope,
+  scope: QueryScope,
   { offset, limit }: Window,
 ): Promise<number[]> {
-  const isGone = sort && propertyIdOf(sort.by) !== null && !propertyOf(sort.by, catalog);
+  const isGone = sort && propertyIdOf(sort.by) !== null && !propertyOf(sort.by, scope.catalog);
   const { by, descending } = sort && !isGone ? sort : NEWEST_FIRST;
   const direction = trusted(descending ? 'DESC' : 'ASC');
-  const { key, indexed } = orderingBy(by, direction, today);
+  const { keys, indexed } = orderingBy(by, direction, scope);
+  const order = joinFragments(
+    keys.map((key) => fragment`${key} ${direction} NULLS LAST`),
+    ',',
+  );
 
   async function pageOf(source: Fragment): Promise<number[]> {
     const query = fragment`SELECT i.seq FROM ${source} WHERE ${where}
-      ORDER BY ${key} ${direction} NULLS LAST, i.seq ${direction} LIMIT ${limit} OFFSET ${offset}`;
+      ORDER BY ${order}, i.seq ${direction} LIMIT ${limit} OFFSET ${offset}`;
     return (await sql.all<{ seq: number }>(query.sql, query.params)).map(({ seq }) => seq);
   }
 

@@ -40,13 +40,15 @@ export function ConditionSection({
   const [subject, setSubject] = useState(initialSubject);
   const [round, setRound] = useState(0);
   const condition = conditionOn(query, subject);
+  const [opened] = useState(condition ?? null);
   const type = typeOf(subject, words.catalog);
   const name = subjectName(type === 'deadline' ? 'deadline' : subject, words);
   const flaw = condition && flawWords(condition, words);
 
   function apply(attempt: Attempt): void {
     onInvalid(attempt === 'invalid');
-    if (attempt !== 'invalid') change((current) => withTest(current, subject, attempt));
+    // Not the last valid attempt, which would be half of what is being typed.
+    change((current) => withTest(current, subject, attempt === 'invalid' ? opened : attempt));
   }
 
   function clear(): void {

@@ -47,7 +47,11 @@ export function OptionsEditor({
     null,
   ]);
   const options = [...values].map((value) => ({ value, label: optionName(subject, value, words) }));
-  const matching = narrowOptions(options, typed);
+  const isLong = options.length > FIRST_SHOWN + 1;
+  const isEmpty = (value: string | null): boolean => isLong && !counts?.[value ?? UNSET_OPTION];
+  const matching = [...narrowOptions(options, typed)].sort(
+    (a, b) => Number(isEmpty(a.value)) - Number(isEmpty(b.value)),
+  );
   const shown = matching.filter(
     ({ value }, index) => index < limit || value === null || chosen.includes(value),
   );
@@ -76,7 +80,7 @@ export function OptionsEditor({
           onChange={(exclude) => emit(exclude, chosen)}
         />
       )}
-      {options.length > FIRST_SHOWN + 1 && (
+      {isLong && (
         <SearchBox label={filterCopy.findIn(name)} value={typed} onChangeText={setTyped} />
       )}
       <ChipCloud>

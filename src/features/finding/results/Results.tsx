@@ -16,7 +16,7 @@ import { GuessNotice } from '../../search/GuessNotice';
 import type { SheetFocus } from '../filters/FilterSheet';
 import type { Selection } from '../selection/useSelection';
 import type { Found } from '../useFoundItems';
-import { ChangedViewBanner } from '../views/ViewControls';
+import { ChangedViewBar } from '../views/ViewControls';
 import { ActiveConditions } from './ActiveConditions';
 import { GroupSuggestions } from './GroupSuggestions';
 import { AddSearched, NoResults } from './NoResults';
@@ -91,7 +91,7 @@ export const Results = memo(function Results({
       ListHeaderComponent={
         <>
           <ActiveConditions onEdit={onEdit} />
-          <ChangedViewBanner />
+          <ChangedViewBar />
           <GroupSuggestions query={query} />
           {guess && <GuessNotice guess={guess} typed={query.text} onAccept={onText} />}
           {!guess && rows.length > 0 && <TotalsLine query={query} selection={selection} />}

@@ -10,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { selectionCopy as copy } from '@/i18n/filters';
+import { listGroups } from '@/repositories/groups';
 import { AppText } from '@/ui/AppText';
 import { confirm } from '@/ui/confirm';
 import { Inline, layout } from '@/ui/layout';
@@ -52,6 +53,15 @@ export function SelectionActions({
   const { run, busy } = useAction();
 
   async function move(kind: GroupKind, groupId: string | null): Promise<void> {
+    const target = (await app.db.read((sql) => listGroups(sql, kind))).find(
+      ({ id }) => id === groupId,
+    );
+    const question = {
+      title: copy.changeTitle(kind, ids.size, target?.path),
+      message: copy.changeMessage(kind),
+      confirm: copy.change,
+    };
+    if (ids.size > 1 && !(await confirm(question))) return;
     await moveItems(app, [...ids], kind, groupId);
     showToast(copy.changed(ids.size));
     onDone();

@@ -1,4 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
 import type { ItemQuery } from '@/core/query/query';
 
@@ -10,7 +12,10 @@ export interface Selection {
   stop: () => void;
 }
 
-/** Empties when the shown query changes, so that no action reaches items that are not listed. */
+/**
+ * Empties when the shown query changes, and ends when the list is left, so that no action reaches
+ * items that are no longer listed.
+ */
 export function useSelection(shown: ItemQuery | undefined): Selection {
   const [ids, setIds] = useState<Selection['ids']>(null);
   const question = JSON.stringify([shown?.text, shown?.conditions]);
@@ -19,6 +24,23 @@ export function useSelection(shown: ItemQuery | undefined): Selection {
     setPickedUnder(question);
     setIds(ids && new Set());
   }
+
+  const selecting = ids !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!selecting) return undefined;
+      function stop(): boolean {
+        setIds(null);
+        return true;
+      }
+      const back =
+        Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', stop) : null;
+      return () => {
+        back?.remove();
+        stop();
+      };
+    }, [selecting]),
+  );
 
   const moves = useMemo<Omit<Selection, 'ids'>>(
     () => ({

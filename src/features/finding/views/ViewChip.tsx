@@ -29,7 +29,7 @@ export const ViewChip = memo(function ViewChip({
   const { data: matches } = useQueryRead('count', view.query, countMatches);
   return (
     <Chip
-      label={changed ? viewCopy.changedChip(view.name) : view.name}
+      label={changed ? viewCopy.changed(view.name) : view.name}
       detail={matches === undefined || changed ? undefined : count(matches)}
       selected={open}
       warning={view.query.conditions.some((condition) => flawOf(condition, catalog))}

@@ -1,15 +1,16 @@
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { addView, updateView } from '@/actions/views';
 import { isChanged, isNarrowed } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { viewCopy } from '@/i18n/views';
-import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
-import { space } from '@/ui/theme';
+import { Inline } from '@/ui/layout';
+import { useTheme } from '@/ui/theme';
 
 import { useListState } from '../listState';
 import { ViewNameSheet } from './ViewNameSheet';
@@ -39,32 +40,32 @@ export function SaveViewButton(): ReactElement {
   );
 }
 
-export function ChangedViewBanner(): ReactElement {
+export function ChangedViewBar(): ReactElement {
   const app = useApp();
   const { query, view, openView } = useListState();
   const [naming, setNaming] = useState(false);
   const { run } = useAction();
+  const { colors, radius } = useTheme();
   return (
     <>
       {view && isChanged(view, query) && (
-        <View style={styles.spaced}>
-          <Banner
-            actions={[
-              {
-                label: viewCopy.update,
-                onPress: () => void run(() => updateView(app, view.id, query)),
-              },
-              { label: viewCopy.saveAsNew, onPress: () => setNaming(true) },
-              { label: viewCopy.revert, onPress: () => openView(view.id) },
-            ]}
-          >
-            {viewCopy.changed(view.name)}
-          </Banner>
-        </View>
+        <Inline
+          wrap
+          gap="xs"
+          style={[styles.bar, { backgroundColor: colors.accentSoft, borderRadius: radius.control }]}
+        >
+          <Button
+            variant="plain"
+            label={viewCopy.update}
+            onPress={() => void run(() => updateView(app, view.id, query))}
+          />
+          <Button variant="plain" label={viewCopy.saveAsNew} onPress={() => setNaming(true)} />
+          <Button variant="plain" label={viewCopy.revert} onPress={() => openView(view.id)} />
+        </Inline>
       )}
       {naming && <SaveViewSheet onClose={() => setNaming(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ spaced: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({ bar: { justifyContent: 'space-evenly' } });
