@@ -95,6 +95,9 @@ export function createAuditor() {
   const faults: string[] = [];
   const delivered = new Set<string>();
   const lost = new Set<string>();
+  const sent = new Set<string>();
+  /** Entered when their day's notification had come. A later journey west does not revive them. */
+  const enteredLate = new Set<string>();
   let debts = new Map<string, Debt>();
   let allowed = new Map<string, string[]>();
   /** The refill notice that has come due since the last pass that dealt with it. */
@@ -136,6 +139,8 @@ export function createAuditor() {
         const instant = new Date(alert.moment).getTime();
         const known = before.get(key);
         allowed.set(id, [...(allowed.get(id) ?? []), key]);
+        if (instant <= now && !known && sent.has(id)) enteredLate.add(key);
+        if (enteredLate.has(key)) continue;
         if (instant > now) debts.set(key, { ...alert, instant });
         else if (known?.moment === alert.moment) debts.set(key, { ...known, ...alert });
       }
@@ -151,6 +156,7 @@ export function createAuditor() {
         const keys = allowed.get(id) ?? [];
         if (keys.length !== spokenOf) fault('unwanted', `${id} "${title}"`);
         else if (keys.every((key) => delivered.has(key))) fault('duplicated', id);
+        sent.add(id);
         keys.forEach((key) => delivered.add(key));
       }
       for (const delivery of dropped) {

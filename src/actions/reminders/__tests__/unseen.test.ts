@@ -111,6 +111,16 @@ test('a date entered after the day’s alert has come is still told of at the ne
   ]);
 });
 
+test('one entered past its alert is not sent when the time moves later, but shows as overdue', async () => {
+  await launchAt('2027-01-09T10:00');
+  await enter('Saw', '2027-01-10');
+  await changeSettings(phone.app, { alertTime: '18:00' });
+  await sync();
+  await launchAt('2027-01-09T18:00');
+  expect(phone.system.delivered).toHaveLength(1);
+  expect(await overdue()).toContain('Saw');
+});
+
 test('Snooze on an alert that comes during a longer snooze applies, once', async () => {
   await launchAt('2027-02-03T10:00');
   await snoozeReminder(phone.app, await get(drill), '2027-02-10T09:00');
