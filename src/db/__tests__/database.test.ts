@@ -54,3 +54,19 @@ test('background reads wait for the others, and aborted reads never run', async 
   await Promise.allSettled(reads);
   expect(order).toEqual(['running', 'rows', 'count']);
 });
+
+test('once counts are slow, they wait for a pause in the other reads', async () => {
+  jest.useFakeTimers();
+  const db = await openDatabase(openNodeDriver(), []);
+  const count = jest.fn(async () => jest.advanceTimersByTime(80));
+  await db.read(count, { background: true });
+  for (let key = 0; key < 3; key += 1) {
+    await db.read(async () => 'rows');
+    if (key === 0) void db.read(count, { background: true });
+    await jest.advanceTimersByTimeAsync(200);
+  }
+  expect(count).toHaveBeenCalledTimes(1);
+  await jest.advanceTimersByTimeAsync(200);
+  expect(count).toHaveBeenCalledTimes(2);
+  jest.useRealTimers();
+});
