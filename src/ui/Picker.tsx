@@ -16,7 +16,7 @@ import { CheckRow } from './ListRow';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 
-export const SEARCHABLE_FROM = 9;
+const SEARCHABLE_FROM = 9;
 const MOST_SHOWN = 60;
 
 export function narrowOptions<Entry extends { label: string }>(

@@ -23,7 +23,7 @@ const NOTHING = trusted('0');
 
 const not = (where: Fragment): Fragment => fragment`NOT coalesce(${where}, 0)`;
 
-export function allOf(parts: readonly Fragment[]): Fragment {
+function allOf(parts: readonly Fragment[]): Fragment {
   return parts.length === 0 ? EVERY_ITEM : fragment`(${joinFragments(parts, ') AND (')})`;
 }
 

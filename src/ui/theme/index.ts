@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { buildTheme, type Theme } from './build';
 
-export type { Signal, Theme } from './build';
+export type { Signal } from './build';
 export { CONTENT_WIDTH, ROUND, space, TAP_SIZE } from './metrics';
 
 export const ThemeContext = createContext<Theme>(buildTheme('light'));
