@@ -3,6 +3,8 @@ export const shellCopy = {
   withDue: (tab: string, n: number): string => `${tab}, ${n} due`,
   gate: {
     failed: 'Couldn’t open your inventory',
+    insecure:
+      'A browser stores data only for an https address or localhost. Open the app at one of those.',
     newerTitle: 'Update the app',
     newerBody:
       'Your inventory was saved by a newer version of the app. It has been left untouched.',

@@ -1,3 +1,6 @@
+import { Refusal } from '@/core/refusal';
+import { shellCopy } from '@/i18n/shell';
+
 import { OpenElsewhereError } from './errors';
 
 // On a reload, the page before this one may take a moment to let go.
@@ -8,6 +11,7 @@ let holdsLock = false;
 /** Makes this tab the only one with the database, and asks the browser never to evict it. */
 export async function claimStorage(): Promise<void> {
   if (holdsLock) return;
+  if (!isSecureContext) throw new Refusal(shellCopy.gate.insecure);
   await new Promise<void>((resolve, reject) => {
     navigator.locks
       .request('inventory-database', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
