@@ -57,6 +57,17 @@ test.each([
   ['Pump PX-4471-B', '4471b', '4471-B'],
   ['Kettle 1.7 l', '1,7', '1.7'],
   ['Fender 🎸', '🎸', '🎸'],
+  ['Wi-Fi 6 router', 'wifi6', 'Wi-Fi 6'],
+  ['Forchette', 'forchetta', 'Forchette'],
+  ['Cuscino', 'cuscini', 'Cuscino'],
+  ['Poduszka', 'poduszki', 'Poduszka'],
+  ['Papel', 'papéis', 'Papel'],
+  ['Kniv', 'knivar', 'Kniv'],
+  ['Tabak', 'tabaklar', 'Tabak'],
+  ['Bierglas', 'biergläser', 'Bierglas'],
+  ['غسالة', 'الغسالة', 'غسالة'],
+  ['הסל הגדול', 'גדול', 'הגדול'],
+  ['スキャナ', 'スキャナー', 'スキャナ'],
 ])('%s is found by %s', async (name, typed, marked) => {
   const { rows, guess } = await search(await inventory([name, 'Other thing']), typed);
   expect(guess).toBeNull();
@@ -73,6 +84,12 @@ test.each([
   ['Car tire', 'cart'],
   ['2 hubs, 0 cables', '2.0'],
   ['Art print', 'printer'],
+  ['Dry erase board', 'dryer'],
+  ['Remote control', 'controller'],
+  ['Tomato paste', 'pasta'],
+  ['SSD 500 GB', 'ssd 50 gb'],
+  ['Salt mill', 'salt and mill'],
+  ['华为无线耳机', '华为耳环'],
   ['パン', 'バン'],
   ['Lamp', '%'],
   ['Lamp', 'l_mp'],
@@ -81,6 +98,28 @@ test.each([
   const { rows, guess, count } = await search(await inventory([name]), typed);
   expect(count).toBe(0);
   expect(rows.length === 0 || guess !== null).toBe(true);
+});
+
+test.each([
+  ['华为无线耳机', '华为耳机'],
+  ['华为快速充电器', '充电器华为'],
+  ['삼성 무선 청소기', '삼성청소기'],
+  ['Black & Decker drill', 'black and decker'],
+  ['Samsung SSD 500GB', '500 samsung'],
+])('%s holds every word of %s', async (name, typed) => {
+  const found = await search(await inventory([name, 'Other thing']), typed);
+  expect(found).toMatchObject({ names: [name], guess: null, count: 1 });
+});
+
+test.each([
+  ['lables', 'labels', ['Labels', 'Cables', 'Cables']],
+  ['seriel', 'serial', ['Serial', 'Series', 'Series']],
+  ['vacume', 'vacuum', ['Vacuum']],
+  ['vedio camera', 'video camera', ['Video camera']],
+  ['ture lemon', 'true lemon', ['True lemon', 'Picture', 'Picture']],
+  ['red bage leather', 'red bag leather', ['Red leather bag', 'Cabbage']],
+])('%s is read as the likeliest slip, %s', async (typed, text, names) => {
+  expect((await search(await inventory(names), typed)).guess).toEqual({ kind: 'corrected', text });
 });
 
 test('codes match in pieces and in any grouping, and are never corrected', async () => {

@@ -1,6 +1,6 @@
 import { inflectionsOf, spellingsOf } from './forms';
 import { COST } from './postings';
-import { INITIAL, INSIDE, PAIR, SHORTEST_INSIDE, toLetters } from './terms';
+import { AMPERSAND, INITIAL, INSIDE, PAIR, SHORTEST_INSIDE, toLetters } from './terms';
 import { runsOf, type Run, type TypedWord } from './typed';
 import { hasDigit, isUnspaced } from './words';
 
@@ -26,22 +26,33 @@ const longerThan = (term: string, cost: number): TermRange => ({
   low: `${term} `,
 });
 
+// Too little of a second word to be evidence: "pens" is not a pen set, nor "dryer" dry erase.
+const ENDING = /^(.|e[dnrs]|ers|ing)$/;
+
 /** Every way in which the text may be two stored words. */
 function pairRanges(text: string, mayGoOn: boolean): TermRange[] {
   const ranges: TermRange[] = [];
   for (let cut = 1; cut < text.length; cut += 1) {
     const term = `${PAIR}${text.slice(0, cut)} ${text.slice(cut)}`;
     ranges.push(exactly(term, COST.otherForm));
-    // One letter of the second word is no evidence: "pens" is not a pen set.
-    if (mayGoOn && text.length >= SHORTEST_INSIDE && text.length - cut > 1) {
+    if (mayGoOn && text.length >= SHORTEST_INSIDE && !ENDING.test(text.slice(cut))) {
       ranges.push(longerThan(term, COST.inside + COST.otherForm));
     }
   }
   return ranges;
 }
 
-function spacedRanges({ text, spellings, reach }: TypedWord): TermRange[] {
-  const ranges = pairRanges(text, reach !== 'whole');
+function spacedRanges({ text, spellings, reach }: TypedWord, isLast: boolean): TermRange[] {
+  const ranges = pairRanges(text, isLast && reach !== 'whole');
+  if (text === 'and') ranges.push(exactly(AMPERSAND, 0));
+  // A short number that another word follows is finished: 50 may be 50gb, but is not 500.
+  if (!isLast && reach === 'start' && !/\D/.test(text)) {
+    return [
+      ...ranges,
+      exactly(text, 0),
+      { ...startingWith(text, COST.wordStart), low: `${text}a` },
+    ];
+  }
   for (const spelling of spellings) {
     ranges.push(exactly(spelling, 0));
     // Little is left of 0000042 without its zeros, and that little starts many codes.
@@ -67,7 +78,7 @@ function spacedRanges({ text, spellings, reach }: TypedWord): TermRange[] {
 const HANGUL_FINALS = 'ᆨᆩᆫᆮᆯᆷᆸᆺᆻᆼᆽᆾᆿᇀᇁᇂ';
 const HANGUL_INITIALS = 'ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ';
 
-function unspacedRanges({ text }: TypedWord, isLast: boolean): TermRange[] {
+function unspacedRanges(text: string, isLast: boolean): TermRange[] {
   const term = toLetters(text);
   const ranges = [
     exactly(term, 0),
@@ -100,7 +111,10 @@ export function probesFor(words: readonly TypedWord[]): Probe[] {
   }
   words.forEach((word, index) => {
     const isLast = index === words.length - 1;
-    add(isUnspaced(word.text) ? unspacedRanges(word, isLast) : spacedRanges(word), index, index);
+    const ranges = isUnspaced(word.text)
+      ? word.spellings.flatMap((text) => unspacedRanges(text, isLast))
+      : spacedRanges(word, isLast);
+    add(ranges, index, index);
   });
   for (const run of runsOf(words)) add(runRanges(run), run.first, run.last);
   return probes;

@@ -157,13 +157,16 @@ export function best(rule: Rule, count: number): number[] {
   return trim().map((key) => -key % SEQ_LIMIT);
 }
 
-/** Every match, unranked. */
-export function everyMatch(rule: Rule): number[] {
-  return byBlock(rule)
-    .reverse()
-    .flatMap(([block, blockRule]) =>
-      matchBlock(blockRule).places.map((place) => block * BLOCK_SIZE + place),
-    );
+/** Every match, unranked. Each block is worked out only when it is asked for. */
+export function* matchesByBlock(rule: Rule): Generator<number[]> {
+  for (const [block, blockRule] of byBlock(rule).reverse()) {
+    const [only, second] = blockRule.demands;
+    const { places } = only && !second ? decode(only.lists) : matchBlock(blockRule);
+    const first = block * BLOCK_SIZE;
+    // In the table's own order, which SQLite reads fastest.
+    if (places.length > 0)
+      yield Array.from(Int32Array.from(places).sort(), (place) => first + place);
+  }
 }
 
 export const hasMatch = (rule: Rule): boolean =>

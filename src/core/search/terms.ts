@@ -13,6 +13,9 @@ export const PAIR = '+';
 /** The first letter of a word, which spares a one-letter query the reading of all such words. */
 export const INITIAL = '*';
 
+/** An ampersand, which is typed as "and" as often as it is left out. */
+export const AMPERSAND = `${PAIR}&`;
+
 export const SHORTEST_INSIDE = 4;
 export const LONGEST_TERM = 32;
 export const LONGEST_UNSPACED_TERM = 4;
@@ -67,13 +70,20 @@ function unspacedTerms(words: readonly string[]): string[] {
  */
 export function piecesOf(text: string, holdsCodes: boolean): string[] {
   const pieces: string[] = [];
+  function addPair(first: string, second: string): void {
+    if (first && first.length + second.length <= LONGEST_TERM) {
+      pieces.push(`${PAIR}${first} ${second}`);
+    }
+  }
   for (const line of foldings(text).join('\n').split('\n')) {
+    if (line.includes('&')) pieces.push(AMPERSAND);
     let previous = '';
+    let previousJoined = '';
     let unspaced = '';
     for (const chunk of chunksOf(line)) {
       if (isUnspaced(chunk)) {
         unspaced += unspaced ? ` ${chunk}` : chunk;
-        previous = '';
+        previous = previousJoined = '';
         continue;
       }
       const words = wordsOf(chunk);
@@ -81,10 +91,11 @@ export function piecesOf(text: string, holdsCodes: boolean): string[] {
       if (unspaced) pieces.push(unspaced);
       unspaced = '';
       pieces.push(words.join(' '));
+      // The wifi6 of Wi-Fi 6.
+      addPair(previousJoined, words[0] ?? '');
+      previousJoined = words.length > 1 ? words.join('') : '';
       for (const word of words) {
-        if (previous && previous.length + word.length <= LONGEST_TERM) {
-          pieces.push(`${PAIR}${previous} ${word}`);
-        }
+        addPair(previous, word);
         previous = word;
       }
     }

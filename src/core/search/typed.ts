@@ -44,10 +44,31 @@ export function stretchesOf(word: TypedWord, length: number): TypedWord[] {
   });
 }
 
+const SYLLABLES = /^[\u3400-\u9fff\uac00-\ud7a3]{3,}[\u1100-\u11ff\u3400-\u9fff\uac00-\ud7a3]$/;
+
+/**
+ * Chinese and Korean words are typed without spaces between them, and most have two characters.
+ * So each character must be held beside one of its neighbours, wherever in the item that is.
+ */
+function pairsOf(word: TypedWord): TypedWord[] {
+  const pairAt = (start: number): string => word.text.slice(start, start + 2);
+  const last = word.text.length - 2;
+  const inner = Array.from({ length: last - 2 }, (_, at) => [pairAt(at + 1), pairAt(at + 2)]);
+  const all = [[pairAt(0)], ...inner, [pairAt(last)]];
+  return all.map((spellings) => ({
+    ...word,
+    text: spellings[0] as string,
+    spellings,
+    share: word.share / all.length,
+  }));
+}
+
 function readWords(folded: string): TypedWord[] {
   return chunksOf(folded).flatMap((chunk) => {
     // The halves of 2.0 mean nothing apart.
-    const words = wordsOf(chunk.replace(/^(\d+)[.,](\d+)$/, '$1$2'));
+    const whole = chunk.replace(/^(\d+)[.,](\d+)$/, '$1$2');
+    // Japanese loanwords are written with and without a last long vowel.
+    const words = wordsOf(whole.replace(/([ぁ-ゖー]{3})ー$/, '$1'));
     const isCode = hasDigit(chunk);
     return words.map((text) => {
       const word = { ...typedWord(text), isCode, share: 1 / words.length };
@@ -63,6 +84,7 @@ export function parseTyped(typed: string): TypedWord[] {
   const [words = [], spelledOut] = foldings(typed.trim().slice(0, MOST_CHARACTERS)).map(readWords);
   return words
     .flatMap((word, index) => {
+      if (SYLLABLES.test(word.text)) return pairsOf(word);
       const spellings = new Set([...word.spellings, spelledOut?.[index]?.text ?? word.text]);
       const longest = isUnspaced(word.text) ? LONGEST_UNSPACED_TERM : LONGEST_TERM;
       return stretchesOf({ ...word, spellings: [...spellings] }, longest);

@@ -1,7 +1,7 @@
-import { countPostings } from '@/core/search/postings';
+import { COST, countPostings } from '@/core/search/postings';
 import { probesForTerms } from '@/core/search/probes';
 import { hasMatch, holdingAll, type Holders } from '@/core/search/ranking';
-import { allowedSlips, letterBits, slipsBetween } from '@/core/search/spelling';
+import { allowedSlips, letterBits, ONE_SLIP, slipsBetween } from '@/core/search/spelling';
 import type { TypedWord } from '@/core/search/typed';
 import { fragment, trusted } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
@@ -41,7 +41,7 @@ async function nearWords(
   const slipsTo = (word: string): number =>
     Math.min(
       slipsBetween(typed, word, most, false),
-      mayGoOn ? slipsBetween(typed, word, 1, true) : Infinity,
+      mayGoOn ? slipsBetween(typed, word, ONE_SLIP, true) : Infinity,
     );
   return (row?.words?.split(' ') ?? [])
     .map((word) => ({ word, slips: slipsTo(word) }))
@@ -53,16 +53,20 @@ async function nearWords(
     .slice(0, MOST_CANDIDATES);
 }
 
-/** The words that nothing holds or, where there are none, the rarest: a typo may be a word too. */
+/** The words that nothing holds or else the rarest, since a typo may be a word or part of one. */
 function suspectsAmong(words: readonly TypedWord[], holders: readonly Holders[]): number[] {
   const counts = holders.map(countPostings);
   const correctable = words.map((_, index) => index).filter((at) => allowedSlips(words, at) > 0);
   if (counts.includes(0)) {
     return correctable.filter((index) => counts[index] === 0).slice(0, MOST_SUSPECTS);
   }
-  // With more words, close matches hold the item without a guess at which word is wrong.
-  if (words.length > 2) return [];
-  return correctable.sort((a, b) => (counts[a] ?? 0) - (counts[b] ?? 0)).slice(0, 1);
+  const fragments = correctable.filter((at) =>
+    holders[at]?.every(({ cost }) => cost >= COST.wordStart),
+  );
+  // With more words, close matches hold the item without a guess at which whole word is wrong.
+  return (fragments.length > 0 || words.length > 2 ? fragments : correctable)
+    .sort((a, b) => (counts[a] ?? 0) - (counts[b] ?? 0))
+    .slice(0, 1);
 }
 
 /** Better words for typed ones: the nearest and commonest that go with the other words. */
@@ -78,7 +82,12 @@ export async function findCorrections(
     const typed = words[index]?.text ?? '';
     const isUnknown = holders[index]?.length === 0;
     const mayGoOn = index === words.length - 1 && typed.length >= 4;
-    const near = await nearWords(sql, typed, isUnknown ? allowedSlips(words, index) : 1, mayGoOn);
+    const near = await nearWords(
+      sql,
+      typed,
+      isUnknown ? allowedSlips(words, index) : ONE_SLIP,
+      mayGoOn,
+    );
     if (near.length === 0) continue;
     const options = (await lookUp(sql, probesForTerms(near.map(({ word }) => word)), near.length))
       .map((lists, at) => ({ ...(near[at] as Candidate), lists }))

@@ -1,9 +1,9 @@
 import { probesFor } from '@/core/search/probes';
 import {
   best,
-  everyMatch,
   holdingAll,
   holdingHalf,
+  matchesByBlock,
   type Holders,
   type Rule,
 } from '@/core/search/ranking';
@@ -37,9 +37,15 @@ interface Answer extends Pick<FoundPage, 'guess'> {
 const holdersOf = (sql: Reader, words: readonly TypedWord[]): Promise<Holders[]> =>
   lookUp(sql, probesFor(words), words.length);
 
-/** The condition, over items aliased `i`, that true matches meet. Guesses never do. */
+/** The true matches, a few thousand at a time. Guesses are never among them. */
+export async function matchesInParts(sql: Reader, text: string): Promise<Iterable<number[]>> {
+  return matchesByBlock(holdingAll(await holdersOf(sql, parseTyped(text))));
+}
+
+/** The condition, over items aliased `i`, that true matches meet. */
 export async function matchCondition(sql: Reader, text: string): Promise<Fragment> {
-  return fragment`i.seq IN ${listOf(everyMatch(holdingAll(await holdersOf(sql, parseTyped(text)))))}`;
+  const seqs = ([] as number[]).concat(...(await matchesInParts(sql, text)));
+  return fragment`i.seq IN ${listOf(seqs)}`;
 }
 
 /** Where half of the words will do, the start of a word says too little, and a phrase too much. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { BLOCK_SIZE, COST, decode } from '../postings';
-import { best, everyMatch, holdingAll, holdingHalf } from '../ranking';
+import { best, holdingAll, holdingHalf, matchesByBlock } from '../ranking';
 import { typedWord } from '../typed';
 
 const posting = fc
@@ -38,7 +38,7 @@ test('the best few are those that costing every item would give', () => {
       const words = holders.map(() => typedWord('word'));
       const close = holdingHalf(words, holders);
       expect(best(close, count)).toEqual(best(close, Infinity).slice(0, count));
-      expect(everyMatch(close).sort((a, b) => a - b)).toEqual(
+      expect([...matchesByBlock(close)].flat()).toEqual(
         items.filter(({ held }) => held * 2 >= holders.length).map(({ seq }) => seq),
       );
     }),
