@@ -43,6 +43,14 @@ test('results follow each key without a blank, and show why they match', async (
   expect(await blanks.evaluate(({ count }) => count)).toBe(0);
 });
 
+test('a match at the end of a long name is not cut off', async ({ page }) => {
+  const name =
+    'Cordless brushless hammer drill with two batteries, a charger and a case, turquoise';
+  const search = await start(page, [{ name }]);
+  await search.fill('turquoise');
+  await expect(matches(page)).toBeInViewport();
+});
+
 test('an input method finds items while it composes', async ({ page }) => {
   const search = await start(page);
   await search.focus();
@@ -65,7 +73,7 @@ test('guesses are announced, and what is not owned can be added', async ({ page 
   const search = await start(page);
   await search.fill('cordless drlil');
   await expect(text(page, 'Showing results for “cordless drill”')).toBeVisible();
-  await button(page, 'Search for “cordless drill”').click();
+  await button(page, 'Use this spelling').click();
   await expect(search).toHaveValue('cordless drill');
   await expect(page.getByTestId('list-totals')).toContainText('1 item');
 

@@ -3,7 +3,7 @@ export const searchCopy = {
   recent: 'Recent searches',
   corrected: (typed: string, text: string): string =>
     `Nothing matches “${typed}”. Showing results for “${text}”.`,
-  accept: (text: string): string => `Search for “${text}”`,
+  accept: 'Use this spelling',
   close: (typed: string): string =>
     `Nothing matches all of “${typed}”. Close matches are shown below.`,
   fields: { brand: 'Brand', barcode: 'Barcode', notes: 'Notes' },

@@ -157,7 +157,7 @@ export function best(rule: Rule, count: number): number[] {
   return trim().map((key) => -key % SEQ_LIMIT);
 }
 
-/** Every match, unranked. Each block is worked out only when it is asked for. */
+/** Every match, unranked. */
 export function* matchesByBlock(rule: Rule): Generator<number[]> {
   for (const [block, blockRule] of byBlock(rule).reverse()) {
     const [only, second] = blockRule.demands;

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { FoundItem } from '@/core/search/results';
+import type { FoundItem, Span } from '@/core/search/results';
 import { useBasics } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { AppText } from '@/ui/AppText';
@@ -23,6 +23,13 @@ interface ItemCardProps {
   /** Set while items are being picked. */
   selected?: boolean;
 }
+
+/** The characters that a line holds even on a narrow card. */
+const SHORT_LINE = 12;
+
+/** A text is cut short only where that cannot hide why the item was found. */
+const linesFor = (lines: number, spans?: readonly Span[]): number | undefined =>
+  spans?.some(([, end]) => end > lines * SHORT_LINE) ? undefined : lines;
 
 export const ItemCard = memo(function ItemCard({
   item,
@@ -51,7 +58,7 @@ export const ItemCard = memo(function ItemCard({
     >
       <Thumbnail item={item} size={grid ? undefined : 56} />
       <Column gap="xs" grow={!grid}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
           <Highlighted text={item.name} spans={item.marks?.name} />
         </AppText>
         {(item.categoryName || item.locationPath) && (
@@ -62,7 +69,12 @@ export const ItemCard = memo(function ItemCard({
               </Pill>
             )}
             {item.locationPath && (
-              <AppText variant="small" tone="muted" numberOfLines={1} style={layout.shrink}>
+              <AppText
+                variant="small"
+                tone="muted"
+                numberOfLines={linesFor(1, item.marks?.locationPath)}
+                style={layout.shrink}
+              >
                 <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
               </AppText>
             )}

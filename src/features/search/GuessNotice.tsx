@@ -24,9 +24,7 @@ export function GuessNotice({ guess, typed, onAccept }: GuessNoticeProps): React
     <View style={styles.notice}>
       <Banner
         tone="warning"
-        actions={
-          better ? [{ label: searchCopy.accept(shown), onPress: () => onAccept(better) }] : []
-        }
+        actions={better ? [{ label: searchCopy.accept, onPress: () => onAccept(better) }] : []}
       >
         {better ? searchCopy.corrected(quoted, shown) : searchCopy.close(quoted)}
       </Banner>

@@ -11,7 +11,7 @@ export function HiddenMatches({ matches }: { matches: MatchMarks['others'] }): R
   return matches.map(({ field, label, text, spans }, index) => {
     const name = field === 'property' ? label : searchCopy.fields[field];
     return (
-      <AppText key={index} variant="small" tone="muted" numberOfLines={2}>
+      <AppText key={index} variant="small" tone="muted">
         {name && `${name}: `}
         <Highlighted text={text} spans={spans} />
       </AppText>

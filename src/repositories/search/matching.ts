@@ -37,14 +37,10 @@ interface Answer extends Pick<FoundPage, 'guess'> {
 const holdersOf = (sql: Reader, words: readonly TypedWord[]): Promise<Holders[]> =>
   lookUp(sql, probesFor(words), words.length);
 
-/** The true matches, a few thousand at a time. Guesses are never among them. */
-export async function matchesInParts(sql: Reader, text: string): Promise<Iterable<number[]>> {
-  return matchesByBlock(holdingAll(await holdersOf(sql, parseTyped(text))));
-}
-
-/** The condition, over items aliased `i`, that true matches meet. */
+/** The condition, over items aliased `i`, that true matches meet. Guesses never do. */
 export async function matchCondition(sql: Reader, text: string): Promise<Fragment> {
-  const seqs = ([] as number[]).concat(...(await matchesInParts(sql, text)));
+  const rule = holdingAll(await holdersOf(sql, parseTyped(text)));
+  const seqs = ([] as number[]).concat(...matchesByBlock(rule));
   return fragment`i.seq IN ${listOf(seqs)}`;
 }
 

@@ -3,6 +3,7 @@ import { INDEX_VERSION } from '@/core/search/terms';
 import type { Reader, Writer } from '@/db/types';
 
 import { itemKeys, propertyKeys } from '../keys';
+import { refreshReminderKeys } from '../reminders/rows';
 import { clearIndex, indexItems } from './indexing';
 
 const ITEMS_PER_STEP = 1024;
@@ -23,6 +24,7 @@ async function resumePoint(sql: Writer): Promise<number | null> {
   );
   if (!state || state.version === INDEX_VERSION) return state?.rebuiltTo ?? null;
   await clearIndex(sql);
+  await refreshReminderKeys(sql);
   return 0;
 }
 
