@@ -22,7 +22,10 @@ function hasAtMost(count: number, bits: string): Fragment {
   return trusted(count < 2 ? `${once} = 0` : `${once} & (${once} - 1) = 0`);
 }
 
-/** Stored words near the typed one, nearest first. SQL shortlists them by length and letters. */
+/**
+ * Stored words near the typed one, nearest first. SQL shortlists them by length and letters;
+ * a word with another first letter must be all but the same otherwise.
+ */
 async function nearWords(
   sql: Reader,
   typed: string,
@@ -35,6 +38,8 @@ async function nearWords(
     FROM (SELECT ${letterBits(typed)} AS typed), search_words
     WHERE ${hasAtMost(most, 'typed & ~letters')} AND (
       ${hasAtMost(most, 'letters & ~typed')} AND abs(length(word) - ${length}) <= ${most}
+        AND (substr(word, 1, 1) = ${typed.charAt(0)} OR ${hasAtMost(1, '(typed | letters) - (typed & letters)')}
+          OR substr(word, 2) = ${typed.slice(1)})
       OR ${Number(mayGoOn)} AND ${hasAtMost(1, 'typed & ~letters')}
         AND substr(word, 1, 1) = ${typed.charAt(0)} AND length(word) > ${length})`;
   const row = await sql.first<{ words: string | null }>(shortlist.sql, shortlist.params);
