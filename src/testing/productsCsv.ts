@@ -12,7 +12,7 @@ import { LOCALES } from './locales';
 /** Reads columns `name,brand,category,price,barcode,model,notes,location`; only `name` is needed. */
 export function seedsFromCsv(csv: string): Seed[] {
   const money = moneyFor('USD', LOCALES.us);
-  const { data, errors, meta } = Papa.parse<Record<string, string | undefined>>(csv, {
+  const { data, errors, meta } = Papa.parse<Record<string, string | undefined>>(cleanText(csv), {
     header: true,
     skipEmptyLines: 'greedy',
     transformHeader: (header) => header.trim().toLowerCase(),
