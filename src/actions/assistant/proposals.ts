@@ -36,7 +36,11 @@ const { review } = assistantCopy;
 
 const minorOf = (amount: number, currency: string): number => toMinor(amount.toFixed(8), currency);
 
-function showAmount(amount: number, currency: string | null, { money, locale }: Situation): string {
+export function showAmount(
+  amount: number,
+  currency: string | null,
+  { money, locale }: Pick<Situation, 'money' | 'locale'>,
+): string {
   const shown = currency ?? money.currency;
   return moneyFor(shown, locale).format(minorOf(amount, shown));
 }

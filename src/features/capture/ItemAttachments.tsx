@@ -1,13 +1,26 @@
 import type { ReactElement } from 'react';
 
-import type { Item } from '@/core/model';
+import { showAmount } from '@/actions/assistant/proposals';
+import type { AttachmentFile, Item } from '@/core/model';
+import { useApp, useBasics } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
 import { Card, Section } from '@/ui/layout';
 
 import { AttachmentRow } from './AttachmentRow';
 
 export function ItemAttachments({ item }: { item: Item }): ReactElement | null {
+  const { locale } = useApp();
+  const { formatDay, money } = useBasics();
   if (item.attachments.length === 0) return null;
+
+  function factsOf({ kind, extracted }: AttachmentFile): string {
+    const { seller, date, price = null, currency = null } = extracted ?? {};
+    const paid = price !== null && showAmount(price, currency, { money, locale });
+    return [captureCopy.kinds[kind], seller, date && formatDay(date), paid]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
   return (
     <Section title={captureCopy.attachments.title}>
       <Card flush>
@@ -15,9 +28,7 @@ export function ItemAttachments({ item }: { item: Item }): ReactElement | null {
           <AttachmentRow
             key={attachment.filePath}
             attachment={attachment}
-            subtitle={[captureCopy.kinds[attachment.kind], attachment.extracted?.seller]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={factsOf(attachment)}
           />
         ))}
       </Card>

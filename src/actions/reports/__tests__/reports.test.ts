@@ -154,3 +154,13 @@ test('paper is Letter or A4 by region', () => {
     792, 792, 842, 842,
   ]);
 });
+
+test('more than 10,000 items are refused, with a way to narrow them', async () => {
+  const context = await createTestContext();
+  await fill(
+    context,
+    Array.from({ length: 10_001 }, () => ({ name: 'Stamp' })),
+  );
+  await expect(htmlOf(context)).rejects.toThrow(/up to 10,000 items, and this has 10,001. Filter/);
+  expect(context.printer.printed).toEqual([]);
+}, 30_000);
