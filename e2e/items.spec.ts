@@ -76,6 +76,7 @@ test('bad input is explained at its field, and leaving asks first', async ({ pag
   await button(page, 'More details').click();
   await field(page, 'Warranty end').pressSequentially('03');
   await button(page, 'Save').click();
+  await expect(text(page, 'Check Current value, Warranty end.')).toBeVisible();
   await expect(text(page, 'Too many decimal places')).toBeVisible();
   await expect(text(page, 'This isn’t a complete date')).toBeVisible();
 

@@ -41,7 +41,8 @@ export const itemCopy = {
     properties: 'Your properties',
     saveAndAddAnother: 'Save and add another',
     saved: (name: string): string => `Saved “${name}”`,
-    fixFields: 'Not saved yet. Check the marked fields.',
+    fixFields: (labels: (string | undefined)[]): string =>
+      `Not saved yet. Check ${labels.join(', ')}.`,
   },
   detail: {
     title: 'Item',

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -34,11 +34,13 @@ function Row({
   ...tappable
 }: RowProps): ReactElement {
   const { colors } = useTheme();
+  const subtitleId = useId();
   return (
     <Tappable
       {...tappable}
       label={detail === undefined ? title : `${title}, ${detail}`}
       accessibilityHint={subtitle}
+      aria-describedby={subtitle && subtitleId}
       style={[styles.row, !bare && layout.gutters, style]}
     >
       {start}
@@ -46,7 +48,7 @@ function Row({
       <Column gap="none" grow>
         <AppText>{title}</AppText>
         {subtitle && (
-          <AppText variant="small" tone="muted">
+          <AppText id={subtitleId} variant="small" tone="muted">
             {subtitle}
           </AppText>
         )}

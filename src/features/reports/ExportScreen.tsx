@@ -26,7 +26,7 @@ import { Segments } from '@/ui/Segments';
 import { showFailure } from '@/ui/toast';
 
 import { ClaimFields } from './ClaimFields';
-import { useHandedSelection } from './openExport';
+import { useHandedIds } from './openExport';
 import { EVERYTHING, SelectionField } from './SelectionField';
 
 function SelectionTotals({ selection }: { selection: ReportSelection }): ReactElement {
@@ -44,11 +44,12 @@ function SelectionTotals({ selection }: { selection: ReportSelection }): ReactEl
 }
 
 export function ExportScreen(): ReactElement {
+  const ids = useHandedIds();
   const app = useApp();
   const { properties } = useBasics().scope.catalog;
   const [request, setRequest] = useState<ReportRequest>({
     kind: 'inventory',
-    selection: useHandedSelection() ?? EVERYTHING,
+    selection: ids ? { ids } : EVERYTHING,
     photos: true,
     locations: false,
     propertyIds: [],

@@ -26,7 +26,7 @@ export function ItemOutputs({ item: { id } }: { item: Item }): ReactElement {
         variant="secondary"
         icon={FileText}
         label={reportCopy.exportItem}
-        onPress={() => openExport({ ids: [id] })}
+        onPress={() => openExport([id])}
       />
     </Inline>
   );

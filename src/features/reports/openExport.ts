@@ -1,16 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import type { ReportSelection } from '@/core/reports/model';
-
 // A selection can be too long for a link. After a reload nothing is picked, never everything.
-let handedOver: ReportSelection = { ids: [] };
+let handedOver: readonly string[] = [];
 
-/** Opens Export on the list's current filter, or on items picked by id. */
-export function openExport(selection: ReportSelection): void {
-  handedOver = selection;
+export function openExport(ids: readonly string[]): void {
+  handedOver = ids;
   router.push({ pathname: '/export', params: { selected: 'yes' } });
 }
 
-export function useHandedSelection(): ReportSelection | null {
+export function useHandedIds(): readonly string[] | null {
   return useLocalSearchParams<{ selected?: string }>().selected ? handedOver : null;
 }

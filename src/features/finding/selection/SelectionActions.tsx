@@ -95,7 +95,7 @@ export function SelectionActions({
       label: copy.export,
       Glyph: FileText,
       color: colors.accent,
-      onPress: () => openExport({ ids: [...ids] }),
+      onPress: () => openExport([...ids]),
     },
     {
       label: commonCopy.delete,

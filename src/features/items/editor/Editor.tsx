@@ -3,6 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import type { ItemInput } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
+import { useBasics } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
@@ -39,6 +40,7 @@ export function Editor({
   onAnother,
 }: EditorProps): ReactElement {
   const { entry, onChange } = form;
+  const { properties } = useBasics().scope.catalog;
   const [expanded, setExpanded] = useState(startExpanded);
   const [round, setRound] = useState(0);
   const scroller = useRef<ScrollView>(null);
@@ -55,7 +57,13 @@ export function Editor({
       const keys = Object.keys(parsed.problems);
       if (keys.some((key) => !MAIN_FIELDS.includes(key))) setExpanded(true);
       if (keys.some((key) => MAIN_FIELDS.includes(key))) scroller.current?.scrollTo({ y: 0 });
-      showFailure(itemCopy.editor.fixFields);
+      // The field may be out of sight, so the message names it.
+      const labels: Partial<Record<string, string>> = itemCopy.fields;
+      showFailure(
+        itemCopy.editor.fixFields(
+          keys.map((key) => labels[key] ?? properties.find(({ id }) => id === key)?.name),
+        ),
+      );
       return;
     }
     const id = await save(parsed.item);
