@@ -12,6 +12,9 @@ export interface AppTextProps extends TextProps {
   centered?: boolean;
 }
 
+// Text that is large already would break inside a word or an amount.
+const LARGEST_SCALE: Partial<Record<keyof typeof variants, number>> = { figure: 1.2, title: 1.4 };
+
 export function AppText({
   variant = 'body',
   tone = 'text',
@@ -23,6 +26,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={LARGEST_SCALE[variant]}
       {...props}
       style={[
         variants[variant],

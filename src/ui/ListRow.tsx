@@ -45,19 +45,21 @@ function Row({
     >
       {start}
       {Glyph && <Glyph size={22} color={colors.accent} />}
-      <Column gap="none" grow>
-        <AppText>{title}</AppText>
-        {subtitle && (
-          <AppText id={subtitleId} variant="small" tone="muted">
-            {subtitle}
+      <View style={layout.wordsAndFigure}>
+        <Column gap="none" style={layout.words}>
+          <AppText>{title}</AppText>
+          {subtitle && (
+            <AppText id={subtitleId} variant="small" tone="muted">
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {detail !== undefined && (
+          <AppText variant="small" tone="muted" style={layout.shrink}>
+            {detail}
           </AppText>
         )}
-      </Column>
-      {detail !== undefined && (
-        <AppText variant="small" tone="muted" style={styles.detail}>
-          {detail}
-        </AppText>
-      )}
+      </View>
       {end}
     </Tappable>
   );
@@ -135,7 +137,6 @@ export function ToggleRow({ checked, onChange, ...row }: SwitchProps): ReactElem
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md },
   indented: { marginLeft: space.xl },
-  detail: { maxWidth: '55%', textAlign: 'right' },
   mark: { width: 22, height: 22, borderWidth: 1.5, borderRadius: 6 },
   round: { borderRadius: ROUND },
   track: { width: 48, padding: 3, borderRadius: ROUND },

@@ -51,7 +51,7 @@ export function Segments<Value>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   segment: { flexGrow: 1, flexShrink: 1, padding: space.sm },
   inset: { position: 'absolute', top: 5, bottom: 5, left: 0, right: 0 },
   thumb: { borderWidth: 1 },

@@ -67,6 +67,15 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  /** The figure goes beneath the words where the two would squeeze each other. */
+  wordsAndFigure: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
   padded: { padding: space.lg },
   gutters: { paddingHorizontal: space.lg },
   clipped: { overflow: 'hidden' },

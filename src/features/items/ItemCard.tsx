@@ -57,40 +57,42 @@ export const ItemCard = memo(function ItemCard({
       ]}
     >
       <Thumbnail item={item} size={grid ? undefined : 56} />
-      <Column gap="xs" grow={!grid}>
-        <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
-          <Highlighted text={item.name} spans={item.marks?.name} />
-        </AppText>
-        {(item.categoryName || item.locationPath) && (
-          <Inline wrap style={styles.places}>
-            {item.categoryName && (
-              <Pill color={item.categoryColor}>
-                <Highlighted text={item.categoryName} spans={item.marks?.categoryName} onFill />
-              </Pill>
-            )}
-            {item.locationPath && (
-              <AppText
-                variant="small"
-                tone="muted"
-                numberOfLines={linesFor(1, item.marks?.locationPath)}
-                style={layout.shrink}
-              >
-                <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
-              </AppText>
-            )}
-          </Inline>
-        )}
-        {item.marks && <HiddenMatches matches={item.marks.others} />}
-      </Column>
-      <View style={grid ? styles.tileValue : styles.value}>
-        {item.valueMinor !== null && (
-          <AppText variant="control">{money.format(item.valueMinor)}</AppText>
-        )}
-        {item.quantity > 1 && (
-          <AppText variant="small" tone="muted">
-            {itemCopy.list.pieces(item.quantity)}
+      <View style={grid ? styles.tile : layout.wordsAndFigure}>
+        <Column gap="xs" style={!grid && layout.words}>
+          <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
+            <Highlighted text={item.name} spans={item.marks?.name} />
           </AppText>
-        )}
+          {(item.categoryName || item.locationPath) && (
+            <Inline wrap style={styles.places}>
+              {item.categoryName && (
+                <Pill color={item.categoryColor}>
+                  <Highlighted text={item.categoryName} spans={item.marks?.categoryName} onFill />
+                </Pill>
+              )}
+              {item.locationPath && (
+                <AppText
+                  variant="small"
+                  tone="muted"
+                  numberOfLines={linesFor(1, item.marks?.locationPath)}
+                  style={layout.shrink}
+                >
+                  <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
+                </AppText>
+              )}
+            </Inline>
+          )}
+          {item.marks && <HiddenMatches matches={item.marks.others} />}
+        </Column>
+        <View style={grid ? styles.tileValue : styles.value}>
+          {item.valueMinor !== null && (
+            <AppText variant="control">{money.format(item.valueMinor)}</AppText>
+          )}
+          {item.quantity > 1 && (
+            <AppText variant="small" tone="muted">
+              {itemCopy.list.pieces(item.quantity)}
+            </AppText>
+          )}
+        </View>
       </View>
       {picking && (
         <View style={styles.mark}>
@@ -105,7 +107,7 @@ const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.md },
   tile: { flexGrow: 1, gap: space.sm },
   places: { rowGap: 2 },
-  value: { alignItems: 'flex-end', maxWidth: '40%' },
+  value: { alignItems: 'flex-end', marginLeft: 'auto' },
   tileValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { saveGroup } from '@/actions/groups';
 import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
@@ -70,6 +70,7 @@ function Tile({
 
 export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const app = useApp();
+  const { width, fontScale } = useWindowDimensions();
   const groups = useBasics().scope.catalog[kind];
   const direct = useLiveRead(['group counts', kind], (sql) => countByGroup(sql, kind), {
     background: true,
@@ -88,7 +89,7 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
         return (
           <List
             data={groups}
-            numColumns={2}
+            numColumns={width / fontScale < NARROWEST_FOR_TWO ? 1 : 2}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
               <Tile kind={kind} group={item} count={counts[item.id] ?? 0} onEdit={onEdit} />
@@ -104,6 +105,7 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   );
 }
 
+const NARROWEST_FOR_TWO = 280;
 const HALF_GAP = space.md / 2;
 
 const styles = StyleSheet.create({
