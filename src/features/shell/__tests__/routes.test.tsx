@@ -47,7 +47,9 @@ test('an item is typed in, with a day from the system’s picker', async () => {
     fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, lateEvening);
     await press('Done');
   } else {
-    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening));
+    await act(async () =>
+      DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, lateEvening),
+    );
   }
   await press('Save');
   await screen.findByRole('heading', { name: 'Desk lamp' }, PATIENTLY);
