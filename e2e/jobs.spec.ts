@@ -73,6 +73,7 @@ test('a new owner does the five jobs offline', async ({
     expect(printed).toMatch(
       /A pipe burst.*Cordless drill.*Invoice 7.*Total for 1 item\s+\$129\.00/s,
     );
+    await expect(button(page, 'Create PDF')).toBeVisible();
     await button(page, 'Back').click();
     await button(page, 'Back').click();
   });
