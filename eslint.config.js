@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
@@ -6,13 +8,34 @@ const LAYERS = [
   ['features'],
   ['providers', 'hooks'],
   ['actions'],
+  ['formats'],
   ['repositories'],
   ['services'],
   ['db'],
   ['ui', 'i18n'],
   ['core'],
 ];
-const WITHOUT_REACT = ['actions', 'repositories', 'db', 'i18n', 'core'];
+// Top to bottom as well. A feature folder imports only those after it.
+const FEATURES = [
+  'shell',
+  'share',
+  'settings',
+  'detail',
+  'editor',
+  'backup',
+  'discover',
+  'reports',
+  'finding',
+  'search',
+  'assistant',
+  'reminders',
+  'organize',
+  'capture',
+  'premium',
+  'entry',
+  'items',
+];
+const WITHOUT_REACT = ['actions', 'formats', 'repositories', 'db', 'i18n', 'core'];
 const TESTS = ['**/__tests__/**', 'e2e/**'];
 
 const EVERYWHERE = [
@@ -24,7 +47,7 @@ const EVERYWHERE = [
   { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web.' },
 ];
 
-function imports(files, forbiddenFolders, packages = []) {
+function imports(files, forbiddenFolders, packages = [], patterns = []) {
   const folders = [...forbiddenFolders, 'testing'].join('|');
   const upwards = { regex: `^@/(${folders})(/|$)`, message: 'Imports point down the layers.' };
   return {
@@ -33,10 +56,20 @@ function imports(files, forbiddenFolders, packages = []) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: [...EVERYWHERE, ...packages], patterns: [upwards] },
+        { paths: [...EVERYWHERE, ...packages], patterns: [upwards, ...patterns] },
       ],
     },
   };
+}
+
+function featureImports(folder) {
+  if (!FEATURES.includes(folder))
+    throw new Error(`Give src/features/${folder} a place in FEATURES.`);
+  const above = FEATURES.slice(0, FEATURES.indexOf(folder)).map((name) => ({
+    regex: `^(@/features/|(\\.\\./)+)${name}/`,
+    message: 'Imports point down the list of feature folders.',
+  }));
+  return imports([`src/features/${folder}/**`], [], [], above);
 }
 
 const missingFromHermes = (selector) => ({ selector, message: 'Hermes lacks this.' });
@@ -78,6 +111,7 @@ module.exports = [
       ),
     ),
   ),
+  ...readdirSync(`${__dirname}/src/features`).map(featureImports),
   imports(['app/**'], []),
   imports(['server/**'], LAYERS.slice(0, -1).flat()),
   {

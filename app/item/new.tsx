@@ -1,1 +1,1 @@
-export { AddItemScreen as default } from '@/features/items/editor/AddItemScreen';
+export { AddItemScreen as default } from '@/features/editor/AddItemScreen';

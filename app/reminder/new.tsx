@@ -1,1 +1,1 @@
-export { NewReminderScreen as default } from '@/features/reminders/editor/ReminderEditor';
+export { NewReminderScreen as default } from '@/features/reminders/form/ReminderEditor';

@@ -6,7 +6,7 @@ import type { Hono } from 'hono';
 
 import type { Clock } from '@/core/model';
 
-import { createDesk } from './desk';
+import { createAssistService } from './assistService';
 import { openLedgerDatabase } from './ledger/database';
 import { createLedger } from './ledger/ledger';
 import { createCompatibleModel } from './models/openAiCompatible';
@@ -37,14 +37,14 @@ export async function openCreditServer(
       : createStandInModel({ malformed: STAND_IN === 'malformed' });
   const { isStandIn } = model;
   const db = await openLedgerDatabase(settings);
-  const desk = createDesk({
+  const service = createAssistService({
     ledger: createLedger(db, clock, settings.MODEL_CALLS_PER_DAY),
     model,
     verifier: (settings.ACCEPT_TEST_PURCHASES ?? isStandIn) ? testPurchases : noPurchases,
     monthlyCredits: isStandIn && STAND_IN === 'refuse' ? { free: 0, premium: 0 } : MONTHLY_CREDITS,
     timeoutMs: settings.MODEL_TIMEOUT_MS,
   });
-  return { app: createRoutes(desk, settings, clock), isStandIn, close: () => db.destroy() };
+  return { app: createRoutes(service, settings, clock), isStandIn, close: () => db.destroy() };
 }
 
 /** Listens on HOST and PORT. Closing lets the calls under way finish. */

@@ -12,7 +12,7 @@ import {
 } from '@/core/assist/wire';
 import type { Clock } from '@/core/model';
 
-import type { Desk } from './desk';
+import type { AssistService } from './assistService';
 import { onlyOrigins, rateLimit, refuse } from './guards';
 import { logFault } from './log';
 import type { ServerSettings } from './settings';
@@ -38,7 +38,7 @@ async function readBody<T>(c: Context, schema: z.ZodMiniType<T>): Promise<T> {
   throw new HTTPException(400, { message: causes.join('; ') });
 }
 
-export function createRoutes(desk: Desk, settings: ServerSettings, clock: Clock): Hono {
+export function createRoutes(service: AssistService, settings: ServerSettings, clock: Clock): Hono {
   const { ALLOWED_ORIGINS: origins, REQUESTS_PER_MINUTE, TRUSTED_PROXIES } = settings;
   const limited = rateLimit(REQUESTS_PER_MINUTE, TRUSTED_PROXIES, clock);
   const crossOrigin = cors({ origin: origins, allowMethods: ['POST'], maxAge: 600 });
@@ -49,10 +49,10 @@ export function createRoutes(desk: Desk, settings: ServerSettings, clock: Clock)
       c.req.header('origin') ? crossOrigin(c, next) : next(),
     )
     .post(ASSIST_ROUTES.credits, limited, atMost(ENVELOPE_BYTES), async (c) =>
-      c.json(await desk.credits(await readBody(c, creditsRequest))),
+      c.json(await service.credits(await readBody(c, creditsRequest))),
     )
     .post(ASSIST_ROUTES.assist, limited, atMost(ENVELOPE_BYTES + MAX_BASE64_LENGTH), async (c) => {
-      const reply = await desk.assist(await readBody(c, assistRequest), c.req.raw.signal);
+      const reply = await service.assist(await readBody(c, assistRequest), c.req.raw.signal);
       return 'error' in reply ? refuse(c, reply) : c.json(reply);
     })
     .onError((error, c) => {

@@ -1,7 +1,7 @@
 import { use } from 'react';
 
 import type { AppContext } from '@/actions/context';
-import { BasicsContext, OpenAppContext, type Basics } from '@/providers/contexts';
+import { OwnerSetupContext, OpenAppContext, type OwnerSetup } from '@/providers/contexts';
 
 function provided<T>(value: T | null): T {
   if (value === null) throw new Error('This screen is outside the readiness gate.');
@@ -12,4 +12,4 @@ function provided<T>(value: T | null): T {
 export const useApp = (): AppContext => provided(use(OpenAppContext));
 
 /** Settings, Premium, formats, and in `scope` today and the categories, locations and properties. */
-export const useBasics = (): Basics => provided(use(BasicsContext));
+export const useOwnerSetup = (): OwnerSetup => provided(use(OwnerSetupContext));

@@ -4,7 +4,7 @@ import type { TimeFormats } from '@/core/reminders/formats';
 import type { QuickChoice, ReminderProblem } from '@/core/reminders/input';
 import { dayOf } from '@/core/reminders/localTime';
 import type { Lead, LeadUnit, LocalTime, Repeat, Series, Source } from '@/core/reminders/model';
-import type { Section } from '@/core/reminders/sections';
+import type { DueGroup } from '@/core/reminders/dueGroups';
 import { REPEAT_UNITS } from '@/core/reminders/series';
 
 import { count, counted } from './common';
@@ -76,15 +76,15 @@ export const reminderCopy = {
     expiry: 'Expiry',
     contract: 'Contract',
   } satisfies Record<Source, string>,
-  sections: {
+  groups: {
     overdue: 'Overdue',
     today: 'Today',
     week: 'Next 7 days',
     later: 'Later',
     done: 'Done',
-  } satisfies Record<Section, string>,
+  } satisfies Record<DueGroup, string>,
   showMore: 'Show more',
-  showMoreOf: (section: string): string => `Show more of ${section}`,
+  showMoreOf: (group: string): string => `Show more of ${group}`,
   empty: {
     title: 'Nothing to remember yet',
     body: 'Give an item a warranty end, an expiry date or a contract end, and it appears here.',

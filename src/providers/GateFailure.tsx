@@ -7,7 +7,7 @@ import { describeError } from '@/i18n/problems';
 import { shellCopy } from '@/i18n/shell';
 import { OpenElsewhereError } from '@/services/storage/errors';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 
 import { Themed } from './Themed';
@@ -36,9 +36,9 @@ export function GateFailure({
   return (
     <Themed>
       <Screen>
-        <Notice {...explain(error, title)}>
+        <Placeholder {...explain(error, title)}>
           <Button label={commonCopy.retry} onPress={() => void retry()} />
-        </Notice>
+        </Placeholder>
       </Screen>
     </Themed>
   );

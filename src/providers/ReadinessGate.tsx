@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { AppContext } from '@/actions/context';
 import { FONT_FILES } from '@/ui/theme/fonts';
 
-import { BasicsProvider } from './BasicsProvider';
+import { OwnerSetupProvider } from './OwnerSetupProvider';
 import { OpenAppContext } from './contexts';
 import { GateFailure } from './GateFailure';
 import { createLiveClient } from './liveReads';
@@ -33,7 +33,7 @@ export function ReadinessGate({ children }: { children: ReactNode }): ReactEleme
   return (
     <OpenAppContext value={readiness.app}>
       <QueryClientProvider client={readiness.client}>
-        <BasicsProvider>{children}</BasicsProvider>
+        <OwnerSetupProvider>{children}</OwnerSetupProvider>
       </QueryClientProvider>
     </OpenAppContext>
   );

@@ -6,7 +6,7 @@ import type { Money } from '@/core/money';
 import type { QueryScope } from '@/repositories/query/scope';
 
 /** What nearly every screen needs, read once and kept live. */
-export interface Basics {
+export interface OwnerSetup {
   settings: Settings;
   entitlement: Entitlement;
   premium: boolean;
@@ -16,4 +16,4 @@ export interface Basics {
 }
 
 export const OpenAppContext = createContext<AppContext | null>(null);
-export const BasicsContext = createContext<Basics | null>(null);
+export const OwnerSetupContext = createContext<OwnerSetup | null>(null);

@@ -6,7 +6,7 @@ import { describeError } from '@/i18n/problems';
 
 import { Button } from './Button';
 import { layout } from './layout';
-import { Notice } from './Notice';
+import { Placeholder } from './Placeholder';
 import { useTheme } from './theme';
 
 export interface Loadable<T> {
@@ -27,9 +27,9 @@ export function Spinner(): ReactElement {
 
 export function ReadFailure({ error, refetch }: Omit<Loadable<unknown>, 'data'>): ReactElement {
   return (
-    <Notice emoji="⚠️" title={commonCopy.readFailed} body={describeError(error)}>
+    <Placeholder emoji="⚠️" title={commonCopy.readFailed} body={describeError(error)}>
       <Button label={commonCopy.retry} onPress={() => void refetch()} />
-    </Notice>
+    </Placeholder>
   );
 }
 

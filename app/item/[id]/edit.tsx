@@ -1,1 +1,1 @@
-export { ChangeItemScreen as default } from '@/features/items/editor/ChangeItemScreen';
+export { EditSavedItemScreen as default } from '@/features/editor/EditSavedItemScreen';

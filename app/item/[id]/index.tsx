@@ -1,1 +1,1 @@
-export { ItemDetailScreen as default } from '@/features/items/detail/ItemDetailScreen';
+export { ItemDetailScreen as default } from '@/features/detail/ItemDetailScreen';

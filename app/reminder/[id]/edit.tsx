@@ -1,1 +1,1 @@
-export { EditReminderScreen as default } from '@/features/reminders/editor/ReminderEditor';
+export { EditReminderScreen as default } from '@/features/reminders/form/ReminderEditor';

@@ -3,7 +3,7 @@ import { decodeQuery } from '@/core/query/codec';
 import { ALL_ITEMS, propertySubject, queryOf } from '@/core/query/query';
 import { flawWords } from '@/i18n/queryWords';
 import { readCatalog } from '@/repositories/catalog';
-import { countMatches, findReliefs } from '@/repositories/query/counts';
+import { countMatches, findWiderQueries } from '@/repositories/query/counts';
 import { findAllIds, findPage, findTotals } from '@/repositories/query/finding';
 import { readScope } from '@/repositories/query/scope';
 import { listViews } from '@/repositories/views';
@@ -196,7 +196,7 @@ test('an empty result knows which condition to lift', async () => {
   const query = queryOf({
     conditions: [anyOf('category', ids.Tools), anyOf('location', ids.Office)],
   });
-  expect(await context.db.read((sql) => findReliefs(sql, query, scope))).toMatchObject([
+  expect(await context.db.read((sql) => findWiderQueries(sql, query, scope))).toMatchObject([
     { lift: 'category', count: 2 },
     { lift: 'location', count: 1 },
   ]);

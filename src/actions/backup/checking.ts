@@ -4,11 +4,11 @@ import {
   BACKUP_LIMITS,
   COUNTED,
   partPath,
-  SECTIONS,
+  RECORD_KINDS,
   type Counts,
-  type Section,
+  type RecordKind,
 } from '@/core/backup/format';
-import type { Watch } from '@/core/backup/progress';
+import type { JobControls } from '@/core/backup/progress';
 import {
   categoryRecord,
   filesOf,
@@ -28,11 +28,11 @@ import { portableReminder, type PortableReminder } from '@/repositories/reminder
 
 import { startStep } from './meter';
 import { readJson, type OpenBackup } from './opening';
-import { damaged, requireAtMost } from './refusals';
+import { damaged, requireAtMost } from '@/formats/backupRefusals';
 
 const { damage } = backupCopy;
 
-/** The small sections, which stay in memory. */
+/** The kinds of record that are few, and stay in memory. */
 export interface CheckedData {
   settings: OwnerSettings;
   categories: GroupRow[];
@@ -55,12 +55,12 @@ function isRepeat(seen: Set<string>, key: string): boolean {
 /** Brings every record to the current format, and checks it alone and against the others. */
 export async function checkData(
   { file, manifest, entry, upgrades }: OpenBackup,
-  watch: Watch,
+  controls: JobControls,
   onPart: (part: CheckedPart) => Promise<void>,
 ): Promise<CheckedData> {
-  const partsOf = (section: Section): number => manifest.parts[section] ?? 0;
-  const partCount = SECTIONS.reduce((sum, section) => sum + partsOf(section), 0);
-  const advance = startStep(watch, 'checking', partCount);
+  const partsOf = (recordKind: RecordKind): number => manifest.parts[recordKind] ?? 0;
+  const partCount = RECORD_KINDS.reduce((sum, recordKind) => sum + partsOf(recordKind), 0);
+  const advance = startStep(controls, 'checking', partCount);
   const found = Object.fromEntries(COUNTED.map((key) => [key, 0])) as Counts;
   function tally(key: keyof Counts, more: number): void {
     found[key] += more;
@@ -68,18 +68,18 @@ export async function checkData(
   }
 
   async function eachPart<T>(
-    section: Section,
+    recordKind: RecordKind,
     schema: ZodMiniType<T>,
     objection: Objection<T>,
     take: (records: T[]) => Promise<void> | void,
   ): Promise<void> {
-    for (let number = 1; number <= partsOf(section); number += 1) {
-      const path = partPath(section, number);
+    for (let number = 1; number <= partsOf(recordKind); number += 1) {
+      const path = partPath(recordKind, number);
       const json = await readJson(file, entry(path));
       if (!Array.isArray(json)) throw damaged(damage.unreadable(path));
       const records: T[] = [];
       for (const raw of json) {
-        const current = upgrades.reduce<unknown>((record, next) => next(section, record), raw);
+        const current = upgrades.reduce<unknown>((record, next) => next(recordKind, record), raw);
         const { data, error } = schema.safeParse(current);
         const field = error ? (error.issues[0]?.path.join('.') ?? '') : objection(data);
         if (typeof field === 'string')
@@ -93,18 +93,18 @@ export async function checkData(
   }
 
   async function named<T extends { id: string; name: string }>(
-    section: Section & keyof Counts,
+    recordKind: RecordKind & keyof Counts,
     schema: ZodMiniType<T>,
   ): Promise<Map<string, T>> {
     const byId = new Map<string, T>();
     const names = new Set<string>();
-    const namesAreUnique = section === 'categories' || section === 'properties';
+    const namesAreUnique = recordKind === 'categories' || recordKind === 'properties';
     const objection: Objection<T> = (record) => {
       if (byId.has(record.id)) return 'id';
       byId.set(record.id, record);
       return namesAreUnique && isRepeat(names, record.name) && 'name';
     };
-    await eachPart(section, schema, objection, ({ length }) => tally(section, length));
+    await eachPart(recordKind, schema, objection, ({ length }) => tally(recordKind, length));
     return byId;
   }
 

@@ -1,5 +1,5 @@
 import type { Manifest } from '@/core/backup/format';
-import { Stopped, type Watch } from '@/core/backup/progress';
+import { Stopped, type JobControls } from '@/core/backup/progress';
 import { instantAt } from '@/core/days';
 import { PremiumNeeded, Refusal } from '@/core/refusal';
 import { driveCopy } from '@/i18n/backup';
@@ -15,7 +15,7 @@ import { withFiles } from '../files/release';
 import { changeSettings } from '../settings';
 import { requireGoingOn, startStep } from './meter';
 import { withBackup } from './packing';
-import { restoreFrom, type RestoreWatch } from './restoring';
+import { restoreFrom, type RestoreControls } from './restoring';
 import { writeNewFile } from './staging';
 
 const NO_FAILURE = { failedAt: null, failure: null };
@@ -24,7 +24,11 @@ const note = ({ db }: AppContext, changes: Partial<DriveState>): Promise<void> =
   db.write((sql) => writeDriveState(sql, changes));
 
 /** Runs a job that needs Premium and the internet, and notes it if Google has ended the access. */
-async function onDrive<T>(context: AppContext, watch: Watch, job: () => Promise<T>): Promise<T> {
+async function onDrive<T>(
+  context: AppContext,
+  controls: JobControls,
+  job: () => Promise<T>,
+): Promise<T> {
   const { db, clock, network } = context;
   if (!(await db.read((sql) => hasPremium(sql, clock.now())))) {
     throw new PremiumNeeded(driveCopy.locked);
@@ -35,7 +39,7 @@ async function onDrive<T>(context: AppContext, watch: Watch, job: () => Promise<
   } catch (error) {
     if (error instanceof AccessEnded) await changeSettings(context, { driveConnected: false });
     // A request that was cut off by Stop fails in its own words.
-    requireGoingOn(watch);
+    requireGoingOn(controls);
     throw error;
   }
 }
@@ -70,20 +74,20 @@ export function listDriveBackups(context: AppContext): Promise<DriveBackup[]> {
 /** Null if `skipUnchanged` is set and Drive's newest backup already holds this data. */
 export async function backUpToDrive(
   context: AppContext,
-  watch: Watch = {},
+  controls: JobControls = {},
   skipUnchanged = false,
 ): Promise<Manifest | null> {
   const { drive, files, clock } = context;
   const now = (): string => instantAt(clock.now());
   try {
-    const manifest = await onDrive(context, watch, () =>
-      withBackup(context, watch, async ({ fingerprint, finish }) => {
+    const manifest = await onDrive(context, controls, () =>
+      withBackup(context, controls, async ({ fingerprint, finish }) => {
         if (skipUnchanged && (await drive.list())[0]?.fingerprint === fingerprint) return null;
         const { path, name, manifest } = await finish();
         const file = await files.open(path);
-        const advance = startStep(watch, 'uploading', file.size);
+        const advance = startStep(controls, 'uploading', file.size);
         const label = { name, fingerprint, items: manifest.counts.items };
-        await drive.upload(file, label, { advance, signal: watch.signal }).finally(file.close);
+        await drive.upload(file, label, { advance, signal: controls.signal }).finally(file.close);
         return manifest;
       }),
     );
@@ -101,17 +105,17 @@ export async function backUpToDrive(
 export function restoreFromDrive(
   context: AppContext,
   backup: DriveBackup,
-  watch: RestoreWatch,
+  controls: RestoreControls,
 ): Promise<Manifest | null> {
   return withFiles(context, async (hold) => {
-    const { path } = await onDrive(context, watch, () =>
+    const { path } = await onDrive(context, controls, () =>
       writeNewFile(hold, 'temporary', 'zip', (file) =>
         context.drive.download(backup, file, {
-          advance: startStep(watch, 'downloading', backup.size),
-          signal: watch.signal,
+          advance: startStep(controls, 'downloading', backup.size),
+          signal: controls.signal,
         }),
       ),
     );
-    return restoreFrom(context, hold, path, watch);
+    return restoreFrom(context, hold, path, controls);
   });
 }

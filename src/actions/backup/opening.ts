@@ -13,10 +13,10 @@ import { Refusal } from '@/core/refusal';
 import { backupCopy } from '@/i18n/backup';
 import type { FileReader } from '@/services/files/types';
 
-import { damaged, requireCountsFit, requireTotalFits } from './refusals';
-import { readDirectory, type ZipEntry } from './zip/directory';
-import { readEntry } from './zip/reader';
-import { joinChunks } from './zip/writer';
+import { damaged, requireCountsFit, requireTotalFits } from '@/formats/backupRefusals';
+import { readDirectory, type ZipEntry } from '@/formats/zip/directory';
+import { readEntry } from '@/formats/zip/reader';
+import { joinChunks } from '@/formats/zip/writer';
 
 const { damage, refusals } = backupCopy;
 

@@ -9,7 +9,7 @@ import {
   UPGRADES,
   type Manifest,
 } from '@/core/backup/format';
-import type { Watch } from '@/core/backup/progress';
+import type { JobControls } from '@/core/backup/progress';
 import { instantAt } from '@/core/days';
 import { localTimeAt } from '@/core/reminders/localTime';
 import { backupCopy } from '@/i18n/backup';
@@ -18,9 +18,9 @@ import type { FileHold, FileWriter } from '@/services/files/types';
 import type { AppContext } from '../context';
 import { withFiles } from '../files/release';
 import { startStep } from './meter';
-import { requireAtMost, requireEntryFits, requireTotalFits } from './refusals';
+import { requireAtMost, requireEntryFits, requireTotalFits } from '@/formats/backupRefusals';
 import { atOneMoment, writeSnapshot, type Snapshot } from './snapshot';
-import { CHUNK_BYTES, zipInto, type ZipWriter } from './zip/writer';
+import { CHUNK_BYTES, zipInto, type ZipWriter } from '@/formats/zip/writer';
 
 export interface PackedBackup {
   /** A temporary file, which lasts as long as the job. */
@@ -40,13 +40,13 @@ async function addFiles(
   { files }: AppContext,
   zip: ZipWriter,
   { fileNames, dataBytes }: Snapshot,
-  watch: Watch,
+  controls: JobControls,
 ): Promise<string[]> {
   requireAtMost(backupCopy.refusals.files, fileNames.size, BACKUP_LIMITS.files);
   const present: string[] = [];
   const missing: string[] = [];
   let fileBytes = 0;
-  const stillSizing = startStep(watch, 'packing', 1);
+  const stillSizing = startStep(controls, 'packing', 1);
   for (const name of fileNames) {
     const size = await files.size(name);
     (size === null ? missing : present).push(name);
@@ -56,7 +56,7 @@ async function addFiles(
   }
   requireTotalFits(dataBytes + fileBytes);
 
-  const advance = startStep(watch, 'packing', fileBytes);
+  const advance = startStep(controls, 'packing', fileBytes);
   for (const name of present) {
     const file = await files.open(name);
     await zip
@@ -76,14 +76,19 @@ async function begin(
   context: AppContext,
   hold: FileHold,
   unclosed: Set<FileWriter>,
-  watch: Watch,
+  controls: JobControls,
 ): Promise<BegunBackup> {
   hold.keepAllStored();
   const { file, zip, snapshot, at } = await atOneMoment(context.db, async (sql) => {
     const file = await hold.create('temporary', 'zip');
     unclosed.add(file);
     const zip = zipInto(file);
-    return { file, zip, at: context.clock.now(), snapshot: await writeSnapshot(sql, zip, watch) };
+    return {
+      file,
+      zip,
+      at: context.clock.now(),
+      snapshot: await writeSnapshot(sql, zip, controls),
+    };
   });
   async function finish(): Promise<PackedBackup> {
     const manifest: Manifest = {
@@ -92,7 +97,7 @@ async function begin(
       createdAt: instantAt(at),
       counts: snapshot.counts,
       parts: snapshot.parts,
-      missingFiles: await addFiles(context, zip, snapshot, watch),
+      missingFiles: await addFiles(context, zip, snapshot, controls),
     };
     await zip.add(MANIFEST_PATH, (append) => append(strToU8(JSON.stringify(manifest, null, 2))));
     await zip.end();
@@ -106,13 +111,13 @@ async function begin(
 /** Begins a backup for `job` to finish and send on, and clears up however that ends. */
 export function withBackup<T>(
   context: AppContext,
-  watch: Watch,
+  controls: JobControls,
   job: (backup: BegunBackup) => Promise<T>,
 ): Promise<T> {
   return withFiles(context, async (hold) => {
     const unclosed = new Set<FileWriter>();
     try {
-      return await job(await begin(context, hold, unclosed, watch));
+      return await job(await begin(context, hold, unclosed, controls));
     } finally {
       for (const file of unclosed) await file.close().catch(() => undefined);
     }

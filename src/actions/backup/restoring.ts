@@ -1,5 +1,5 @@
 import type { Counts, Manifest } from '@/core/backup/format';
-import type { Watch } from '@/core/backup/progress';
+import type { JobControls } from '@/core/backup/progress';
 import { withFilesRenamed } from '@/core/backup/records';
 import type { Writer } from '@/db/types';
 import { deleteOwnerRows, readCounts } from '@/repositories/backup/inventory';
@@ -26,7 +26,7 @@ export interface RestorePreview {
   current: Counts;
 }
 
-export interface RestoreWatch extends Watch {
+export interface RestoreControls extends JobControls {
   /** Asks the owner. Nothing is unpacked before a yes. */
   approve: (preview: RestorePreview) => Promise<boolean>;
 }
@@ -69,7 +69,7 @@ export async function restoreFrom(
   context: AppContext,
   hold: FileHold,
   path: string,
-  watch: RestoreWatch,
+  controls: RestoreControls,
 ): Promise<Manifest | null> {
   const { db, files } = context;
   const file = await files.open(path);
@@ -78,13 +78,13 @@ export async function restoreFrom(
   try {
     const backup = await openBackup(file);
     manifest = backup.manifest;
-    if (!(await watch.approve({ manifest, current: await db.read(readCounts) }))) return null;
-    staged = await stageBackup(context, hold, backup, watch);
+    if (!(await controls.approve({ manifest, current: await db.read(readCounts) }))) return null;
+    staged = await stageBackup(context, hold, backup, controls);
   } finally {
     await file.close();
   }
   // Each item is counted when it is written and again when it is indexed.
-  const advance = startStep(watch, 'switching', 2 * manifest.counts.items);
+  const advance = startStep(controls, 'switching', 2 * manifest.counts.items);
   // This commit is the one step: before it the old data is whole, and after it the new.
   await db.write((sql) => switchTo(context, sql, staged, advance));
   await sweepFiles(context);

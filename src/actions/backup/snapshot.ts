@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
-import { partPath, type Counts, type Manifest, type Section } from '@/core/backup/format';
-import type { Watch } from '@/core/backup/progress';
+import { partPath, type Counts, type Manifest, type RecordKind } from '@/core/backup/format';
+import type { JobControls } from '@/core/backup/progress';
 import { filesOf, settingsRecord } from '@/core/backup/records';
 import type { Database, Reader } from '@/db/types';
 import { OWNER_TABLES, readCounts } from '@/repositories/backup/inventory';
@@ -13,8 +13,8 @@ import { EVERY_ITEM } from '@/repositories/totals';
 import { listViews } from '@/repositories/views';
 
 import { startStep } from './meter';
-import { requireCountsFit, requireEntryFits } from './refusals';
-import type { ZipWriter } from './zip/writer';
+import { requireCountsFit, requireEntryFits } from '@/formats/backupRefusals';
+import type { ZipWriter } from '@/formats/zip/writer';
 
 export const PAGE_ROWS = 500;
 // A part ends at the first record past this length, so that a phone never parses much at once.
@@ -30,10 +30,14 @@ export interface Snapshot {
 }
 
 /** Writes all records into the archive, a page at a time. */
-export async function writeSnapshot(sql: Reader, zip: ZipWriter, watch: Watch): Promise<Snapshot> {
+export async function writeSnapshot(
+  sql: Reader,
+  zip: ZipWriter,
+  controls: JobControls,
+): Promise<Snapshot> {
   const counts = await readCounts(sql);
   requireCountsFit(counts);
-  const advance = startStep(watch, 'reading', counts.items);
+  const advance = startStep(controls, 'reading', counts.items);
   const parts: Manifest['parts'] = {};
   const fileNames = new Set<string>();
   let dataBytes = 0;
@@ -41,26 +45,30 @@ export async function writeSnapshot(sql: Reader, zip: ZipWriter, watch: Watch): 
   let lines: string[] = [];
   let length = 0;
 
-  async function endPart(section: Section): Promise<void> {
+  async function endPart(recordKind: RecordKind): Promise<void> {
     if (lines.length === 0) return;
-    const number = (parts[section] ?? 0) + 1;
-    const path = partPath(section, number);
+    const number = (parts[recordKind] ?? 0) + 1;
+    const path = partPath(recordKind, number);
     const bytes = strToU8(`[\n${lines.join(',\n')}\n]\n`);
     requireEntryFits(path, bytes.length);
     checksum = (Math.imul(checksum, 31) + (await zip.add(path, (append) => append(bytes)))) >>> 0;
-    parts[section] = number;
+    parts[recordKind] = number;
     dataBytes += bytes.length;
     [lines, length] = [[], 0];
   }
-  async function add(section: Section, records: readonly object[], isLast = true): Promise<void> {
+  async function add(
+    recordKind: RecordKind,
+    records: readonly object[],
+    isLast = true,
+  ): Promise<void> {
     for (const record of records) {
       const line = JSON.stringify(record);
       lines.push(line);
       length += line.length;
-      if (length > PART_LENGTH) await endPart(section);
+      if (length > PART_LENGTH) await endPart(recordKind);
     }
-    if (isLast) await endPart(section);
-    await advance(section === 'items' ? records.length : 0);
+    if (isLast) await endPart(recordKind);
+    await advance(recordKind === 'items' ? records.length : 0);
   }
 
   const { category, location, properties } = await readCatalog(sql);

@@ -1,14 +1,14 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { filePathInBackup } from '@/core/backup/format';
-import type { Watch } from '@/core/backup/progress';
+import type { JobControls } from '@/core/backup/progress';
 import type { FileHold, FileWriter, Lifetime } from '@/services/files/types';
 
 import type { AppContext } from '../context';
 import { checkData, type CheckedData, type CheckedPart } from './checking';
 import { startStep } from './meter';
 import type { OpenBackup } from './opening';
-import { readEntry } from './zip/reader';
+import { readEntry } from '@/formats/zip/reader';
 
 /** A backup that is checked, current and unpacked, and that no row refers to yet. */
 export interface StagedBackup extends CheckedData {
@@ -33,7 +33,7 @@ async function unpackFiles(
   hold: FileHold,
   { file, manifest, entry }: OpenBackup,
   names: ReadonlySet<string>,
-  watch: Watch,
+  controls: JobControls,
 ): Promise<Map<string, string>> {
   const lost = new Set(manifest.missingFiles);
   // Looked up first, so that an absent one is refused before any is unpacked.
@@ -42,7 +42,7 @@ async function unpackFiles(
     packed: lost.has(name) ? null : entry(filePathInBackup(name)),
   }));
   const total = wanted.reduce((sum, { packed }) => sum + (packed?.size ?? 0), 0);
-  const advance = startStep(watch, 'unpacking', total);
+  const advance = startStep(controls, 'unpacking', total);
   const paths = new Map<string, string>();
   for (const { name, packed } of wanted) {
     const unpacked =
@@ -61,11 +61,11 @@ export async function stageBackup(
   context: AppContext,
   hold: FileHold,
   backup: OpenBackup,
-  watch: Watch,
+  controls: JobControls,
 ): Promise<StagedBackup> {
   const lengths: number[] = [];
   const { path, result: data } = await writeNewFile(hold, 'temporary', 'json', (spool) =>
-    checkData(backup, watch, (part) => {
+    checkData(backup, controls, (part) => {
       const bytes = strToU8(JSON.stringify(part));
       lengths.push(bytes.length);
       return spool.write(bytes);
@@ -83,6 +83,6 @@ export async function stageBackup(
       await spool.close();
     }
   }
-  const paths = await unpackFiles(context, hold, backup, data.fileNames, watch);
+  const paths = await unpackFiles(context, hold, backup, data.fileNames, controls);
   return { ...data, paths, eachPart };
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '@/core/refusal';
 import { instantOf, isLocalTime } from '@/core/reminders/localTime';
 import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
-import type { Answer } from '@/core/reminders/notice';
+import type { NoticeResponse } from '@/core/reminders/notice';
 import {
   anHourAfter,
   complete,
@@ -91,7 +91,7 @@ export function undoChange({ db }: AppContext, { before, after }: Change): Promi
   });
 }
 
-interface AnswerOutcome {
+interface ResponseOutcome {
   /** Null if it has been deleted, or the notification was about no single one. */
   reminder: NamedReminder | null;
   /** Null if the answer only opens it, or came too late to apply. */
@@ -101,8 +101,8 @@ interface AnswerOutcome {
 /** Applying an answer makes it stale, so it takes effect once however often it is reported. */
 export async function answerNotification(
   context: AppContext,
-  { action, notice }: Answer,
-): Promise<AnswerOutcome> {
+  { action, notice }: NoticeResponse,
+): Promise<ResponseOutcome> {
   const { db, clock } = context;
   const { subject, moment } = notice;
   await noteSeen(context, notice);

@@ -6,7 +6,7 @@ import type { Notice } from '@/core/reminders/notice';
 import type { Writer } from '@/db/types';
 import { readDeadlinesBetween, readDeadlinesSnoozedBetween } from '@/repositories/reminders/agenda';
 import { readReminder, writeReminders } from '@/repositories/reminders/rows';
-import { readWatch, writeWatch } from '@/repositories/reminders/watch';
+import { readLastCheck, writeLastCheck } from '@/repositories/reminders/lastCheck';
 import { readSettings } from '@/repositories/settings';
 
 import type { AppContext } from '../context';
@@ -17,7 +17,7 @@ import type { AppContext } from '../context';
 /** Marks the deadlines whose alert has come due since the last check. */
 export async function markUnseenAlerts(sql: Writer, instant: number): Promise<void> {
   const now = localTimeAt(instant);
-  const since = (await readWatch(sql))?.checkedAt;
+  const since = (await readLastCheck(sql))?.checkedAt;
   if (!since || since === now) return;
   const { alertTime } = await readSettings(sql);
   const deadlines = await readDeadlinesSnoozedBetween(sql, since, now);
@@ -29,14 +29,15 @@ export async function markUnseenAlerts(sql: Writer, instant: number): Promise<vo
       markUnseen(deadline, now, alertTime),
     ),
   );
-  await writeWatch(sql, now);
+  await writeLastCheck(sql, now);
 }
 
 /** Only alerts that fall due while notifications are on can be lost. */
 export async function watchAlerts(sql: Writer, instant: number, isOn: boolean): Promise<void> {
   await markUnseenAlerts(sql, instant);
   const checkedAt: LocalTime | null = isOn ? localTimeAt(instant) : null;
-  if (checkedAt !== ((await readWatch(sql))?.checkedAt ?? null)) await writeWatch(sql, checkedAt);
+  if (checkedAt !== ((await readLastCheck(sql))?.checkedAt ?? null))
+    await writeLastCheck(sql, checkedAt);
 }
 
 /** The owner has answered a notification, or had the app open when it came. */

@@ -18,7 +18,7 @@ import { readImageBase64 } from '../files/images';
 import { withFiles } from '../files/release';
 import { shareFile } from '../files/share';
 import { requireValid } from '../validation';
-import { reportHtml, type ReportContent } from './page';
+import { reportHtml, type ReportContent } from '@/formats/report/page';
 
 // Decoding runs off the JavaScript thread, and a decoded photo takes about 6 MB.
 const PHOTOS_AT_ONCE = 6;
@@ -28,7 +28,7 @@ export interface PhotoProgress {
   all: number;
 }
 
-interface Watch {
+interface ReportControls {
   onProgress?: (progress: PhotoProgress) => void;
   signal?: AbortSignal;
 }
@@ -66,7 +66,7 @@ function nullIfRefused(error: unknown): null {
 export async function exportReport(
   context: AppContext,
   typed: ReportRequest,
-  { onProgress, signal }: Watch = {},
+  { onProgress, signal }: ReportControls = {},
 ): Promise<{ missingPhotos: number } | null> {
   const request = { ...typed, claim: checkedClaim(context, typed) };
   const content = await readContent(context, request);

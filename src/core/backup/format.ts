@@ -6,7 +6,7 @@ export const FORMAT_NAME = 'personal-inventory-backup';
 export const BACKUP_MIME = 'application/zip';
 
 export const MANIFEST_PATH = 'manifest.json';
-export const SECTIONS = [
+export const RECORD_KINDS = [
   'settings',
   'categories',
   'locations',
@@ -15,14 +15,14 @@ export const SECTIONS = [
   'items',
   'reminders',
 ] as const;
-export type Section = (typeof SECTIONS)[number];
+export type RecordKind = (typeof RECORD_KINDS)[number];
 
-export const partPath = (section: Section, number: number): string =>
-  `data/${section}-${number}.json`;
+export const partPath = (recordKind: RecordKind, number: number): string =>
+  `data/${recordKind}-${number}.json`;
 export const filePathInBackup = (name: string): string => `files/${name}`;
 
 /** Takes one record from a format version to the next. */
-export type Upgrade = (section: Section, record: unknown) => unknown;
+export type Upgrade = (recordKind: RecordKind, record: unknown) => unknown;
 
 /** Entry n takes format n + 1 to n + 2. Released entries never change. */
 export const UPGRADES: readonly Upgrade[] = [];
@@ -63,7 +63,7 @@ export const manifestHead = z.object({
 export const manifestSchema = z.extend(manifestHead, {
   createdAt: z.iso.datetime(),
   counts: z.record(z.enum(COUNTED), tally),
-  parts: z.partialRecord(z.enum(SECTIONS), tally),
+  parts: z.partialRecord(z.enum(RECORD_KINDS), tally),
   /** Files that records name, but that the device had already lost. */
   missingFiles: z.array(z.string()),
 });

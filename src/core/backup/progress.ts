@@ -10,7 +10,7 @@ export interface StepProgress {
 }
 
 /** How a screen follows a backup or a restore, and stops it. */
-export interface Watch {
+export interface JobControls {
   signal?: AbortSignal;
   onProgress?: (progress: StepProgress) => void;
 }

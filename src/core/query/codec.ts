@@ -8,7 +8,7 @@ import {
   type Sort,
   type Subject,
 } from './query';
-import { BUILT_IN_SUBJECTS, isBuiltIn, MAX_DAYS, testFits } from './subjects';
+import { BUILT_IN_SUBJECTS, isBuiltIn, MAX_DAYS, comparisonFits } from './subjects';
 
 const MAX_CONDITIONS = 200;
 
@@ -38,7 +38,9 @@ const condition = z
     z.object({ subject, op: z.enum(['set', 'unset', 'past']) }),
   ])
   .check(
-    z.refine((each) => !isBuiltIn(each.subject) || testFits(each, BUILT_IN_SUBJECTS[each.subject])),
+    z.refine(
+      (each) => !isBuiltIn(each.subject) || comparisonFits(each, BUILT_IN_SUBJECTS[each.subject]),
+    ),
   );
 
 export const itemQuerySchema: z.ZodMiniType<ItemQuery> = z.object({

@@ -21,7 +21,7 @@ export type Subject =
  * Operands are stored text: ids, choices, `YYYY-MM-DD` days and plain numbers. Amounts are in
  * major units, so that they keep their meaning when the currency changes.
  */
-export type Test =
+export type Comparison =
   /** A null among the values stands for "not set". */
   | { op: 'anyOf' | 'noneOf'; values: (string | null)[] }
   | { op: 'equals' | 'contains'; value: string }
@@ -29,8 +29,8 @@ export type Test =
   | { op: 'nextDays' | 'lastDays'; days: number }
   | { op: 'set' | 'unset' | 'past' };
 
-export type Operator = Test['op'];
-export type Condition = { subject: Subject } & Test;
+export type Operator = Comparison['op'];
+export type Condition = { subject: Subject } & Comparison;
 
 export const BUILT_IN_SORTS = ['name', 'value', 'added', 'purchaseDate', 'deadline'] as const;
 
@@ -83,8 +83,12 @@ export function conditionOn(query: ItemQuery, subject: Subject): Condition | und
 }
 
 /** Sets, replaces or (with null) removes the condition on a subject. Others keep their places. */
-export function withTest(query: ItemQuery, subject: Subject, test: Test | null): ItemQuery {
-  const replacement = test ? [{ ...test, subject }] : [];
+export function withCondition(
+  query: ItemQuery,
+  subject: Subject,
+  comparison: Comparison | null,
+): ItemQuery {
+  const replacement = comparison ? [{ ...comparison, subject }] : [];
   const conditions = conditionOn(query, subject)
     ? query.conditions.flatMap((each) => (each.subject === subject ? replacement : each))
     : [...query.conditions, ...replacement];

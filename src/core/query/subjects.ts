@@ -65,7 +65,7 @@ function operandFits(type: SubjectType, operand: string | null): boolean {
   return isNumeric ? /^-?\d{1,16}(\.\d{1,16})?$/.test(operand) : parseDay(operand).ok;
 }
 
-export function testFits(condition: Condition, type: SubjectType): boolean {
+export function comparisonFits(condition: Condition, type: SubjectType): boolean {
   if (!OPERATORS[type].includes(condition.op)) return false;
   if ('value' in condition) return operandFits(type, condition.value);
   if ('min' in condition)
@@ -80,7 +80,7 @@ export type Flaw =
 export function flawOf(condition: Condition, catalog: Catalog): Flaw | null {
   const type = typeOf(condition.subject, catalog);
   if (!type) return { kind: 'propertyGone' };
-  if (!testFits(condition, type)) return { kind: 'typeChanged' };
+  if (!comparisonFits(condition, type)) return { kind: 'typeChanged' };
   if (!('values' in condition)) return null;
   const options = new Set(optionsOf(condition.subject, catalog));
   const values = condition.values.filter(

@@ -1,6 +1,6 @@
 import { GROUP_KINDS, type Catalog, type Group, type GroupKind } from '../model';
 import { matchesWords } from '../search/matchesWords';
-import { conditionOn, withTest, type ItemQuery } from './query';
+import { conditionOn, withCondition, type ItemQuery } from './query';
 
 export interface GroupSuggestion {
   kind: GroupKind;
@@ -37,7 +37,7 @@ export function suggestGroups(query: ItemQuery, catalog: Catalog): GroupSuggesti
     .map(({ kind, group, rest }) => ({
       kind,
       group,
-      query: withTest({ ...query, text: rest.join(' ') }, kind, {
+      query: withCondition({ ...query, text: rest.join(' ') }, kind, {
         op: 'anyOf',
         values: [group.id],
       }),

@@ -1,7 +1,7 @@
 import type { LocalTime } from './model';
 
 /** The occurrence that a notification was sent for. */
-export interface Subject {
+export interface NoticeOccurrence {
   reminderId: string;
   occurrence: LocalTime;
   /** A deadline's snooze when this was armed, since its alerts still come during one. */
@@ -18,10 +18,10 @@ export interface Notice {
   title: string;
   body: string;
   /** With a subject it offers Done and Snooze; without one it opens the tab. */
-  subject: Subject | null;
+  subject: NoticeOccurrence | null;
 }
 
-export interface Answer {
+export interface NoticeResponse {
   action: 'open' | 'done' | 'snooze';
   notice: Notice;
 }

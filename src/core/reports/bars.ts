@@ -1,5 +1,5 @@
 import type { Totals } from '../model';
-import { ALL_ITEMS, withTest, type ItemQuery } from '../query/query';
+import { ALL_ITEMS, withCondition, type ItemQuery } from '../query/query';
 
 export interface CategoryTotals extends Totals {
   categoryId: string | null;
@@ -28,7 +28,7 @@ export function barsOf(rows: readonly CategoryTotals[]): Bar[] {
   const bar = (parts: CategoryTotals[], op: 'anyOf' | 'noneOf', values = idsOf(parts)): Bar => ({
     ...sumOf(parts),
     categoryIds: idsOf(parts),
-    query: withTest(ALL_ITEMS, 'category', { op, values }),
+    query: withCondition(ALL_ITEMS, 'category', { op, values }),
   });
   const named = rows.filter(({ categoryId }) => categoryId !== null);
   const small = named.length > MOST_CATEGORY_BARS ? named.splice(MOST_CATEGORY_BARS - 1) : [];

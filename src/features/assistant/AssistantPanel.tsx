@@ -8,12 +8,12 @@ import type { Errand } from '@/actions/assistant/evidence';
 import type { Answer } from '@/core/assist/wire';
 import type { AttachmentFile } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { assistantCopy } from '@/i18n/assistant';
 import { Button } from '@/ui/Button';
 import { Inline, Section } from '@/ui/layout';
 
-import type { EntryProps } from '../items/editor/types';
+import type { EntryProps } from '../entry/types';
 import { CreditStatus } from './CreditStatus';
 import { SuggestionReview } from './SuggestionReview';
 import { useCredits } from './useCredits';
@@ -77,5 +77,5 @@ function Errands({ entry, onChange }: EntryProps): ReactElement {
 }
 
 export function AssistantPanel(props: EntryProps): ReactElement | null {
-  return useBasics().settings.aiEnabled ? <Errands {...props} /> : null;
+  return useOwnerSetup().settings.aiEnabled ? <Errands {...props} /> : null;
 }

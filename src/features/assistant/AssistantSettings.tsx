@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { assistantCopy } from '@/i18n/assistant';
 import { settingsCopy } from '@/i18n/settings';
@@ -15,7 +15,7 @@ function Balance(): ReactElement {
 }
 
 export function AssistantSettings(): ReactElement {
-  const { settings } = useBasics();
+  const { settings } = useOwnerSetup();
   const change = useChangeSettings();
   return (
     <Section title={assistantCopy.title}>

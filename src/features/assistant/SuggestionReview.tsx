@@ -4,7 +4,7 @@ import { acceptProposal, proposalsFor, type Proposal } from '@/actions/assistant
 import type { Answer } from '@/core/assist/wire';
 import type { AttachmentFile } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { assistantCopy } from '@/i18n/assistant';
 import { commonCopy } from '@/i18n/common';
 import { AppText } from '@/ui/AppText';
@@ -12,7 +12,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card, Column, Inline } from '@/ui/layout';
 
-import type { EntryProps } from '../items/editor/types';
+import type { EntryProps } from '../entry/types';
 
 interface ReviewProps extends EntryProps {
   answer: Answer;
@@ -71,7 +71,7 @@ export function SuggestionReview({
   onDone,
 }: ReviewProps): ReactElement {
   const { locale } = useApp();
-  const { money, formatDay, scope } = useBasics();
+  const { money, formatDay, scope } = useOwnerSetup();
   const situation = {
     entry,
     invoice,

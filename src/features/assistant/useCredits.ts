@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { refreshCredits, renewalDay } from '@/actions/assistant/ask';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { useOnForeground } from '@/hooks/useOnForeground';
@@ -10,7 +10,7 @@ import { readCredits } from '@/repositories/credits';
 /** The mirrored balance, refreshed from the server. Null while this month's is unknown. */
 export function useCredits(): { remaining: number; renewsOn: string } | null {
   const app = useApp();
-  const { premium } = useBasics();
+  const { premium } = useOwnerSetup();
   const { data: balance } = useLiveRead(['credits'], readCredits);
   const isPast = useClock((now) => Boolean(balance && Date.parse(balance.periodEnd) <= now));
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { runDueBackup } from '@/actions/backup/automatic';
 import type { AppContext } from '@/actions/context';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { driveCopy } from '@/i18n/backup';
@@ -21,7 +21,7 @@ async function backUpIfDue(app: AppContext): Promise<void> {
 /** Makes a weekly backup that is due: at launch, on return, and as soon as it is turned on. */
 export function BackupRuntime(): null {
   const app = useApp();
-  const { premium, settings } = useBasics();
+  const { premium, settings } = useOwnerSetup();
   const state = useLiveRead(['drive-state'], readDriveState, { background: true }).data;
   const isOn = premium && settings.driveConnected && state?.weekly;
   useEffect(() => {

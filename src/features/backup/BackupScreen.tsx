@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import type { ReactElement } from 'react';
 
 import { createLocalBackup, restoreFromFile } from '@/actions/backup/local';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { backupCopy, driveCopy } from '@/i18n/backup';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
@@ -20,7 +20,7 @@ const { local } = backupCopy;
 
 export function BackupScreen(): ReactElement {
   const app = useApp();
-  const { lastBackupAt } = useBasics().settings;
+  const { lastBackupAt } = useOwnerSetup().settings;
   const job = useBackupJob();
   const when = useWhen();
   const footer = job.progress ? (
@@ -35,7 +35,7 @@ export function BackupScreen(): ReactElement {
       icon={Download}
       label={local.create}
       disabled={job.busy}
-      onPress={() => job.backUp((watch) => createLocalBackup(app, watch))}
+      onPress={() => job.backUp((controls) => createLocalBackup(app, controls))}
     />
   );
   return (
@@ -55,7 +55,7 @@ export function BackupScreen(): ReactElement {
             icon={ArchiveRestore}
             label={local.restore}
             disabled={job.busy}
-            onPress={() => job.restore((watch) => restoreFromFile(app, watch))}
+            onPress={() => job.restore((controls) => restoreFromFile(app, controls))}
           />
         </Card>
       </Section>

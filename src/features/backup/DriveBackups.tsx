@@ -61,7 +61,7 @@ export function DriveBackups({ job, uploadedAt }: DriveBackupsProps): ReactEleme
             subtitle={commonCopy.items(backup.items)}
             detail={fileSize(backup.size)}
             disabled={job.busy}
-            onPress={() => job.restore((watch) => restoreFromDrive(app, backup, watch))}
+            onPress={() => job.restore((controls) => restoreFromDrive(app, backup, controls))}
           />
         ))}
         {data.length > shown && (

@@ -9,7 +9,7 @@ import {
   disconnectDrive,
   setWeeklyBackup,
 } from '@/actions/backup/drive';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { driveCopy } from '@/i18n/backup';
 import { readDriveState, type DriveState } from '@/repositories/backup/driveState';
@@ -53,7 +53,7 @@ function Connected({ job, state }: { job: BackupJob; state: DriveState }): React
           icon={CloudUpload}
           label={driveCopy.backUpNow}
           disabled={job.busy}
-          onPress={() => job.backUp((watch) => backUpToDrive(app, watch))}
+          onPress={() => job.backUp((controls) => backUpToDrive(app, controls))}
         />
         <ToggleRow
           bare
@@ -71,7 +71,7 @@ function Connected({ job, state }: { job: BackupJob; state: DriveState }): React
 
 export function DriveSection({ job }: { job: BackupJob }): ReactElement {
   const app = useApp();
-  const { premium, settings } = useBasics();
+  const { premium, settings } = useOwnerSetup();
   const read = useLiveRead(['drive-state'], readDriveState);
   const when = useWhen();
   const { unavailable, notice } = app.drive;

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, useState } from 'react';
 
-import type { RestorePreview, RestoreWatch } from '@/actions/backup/restoring';
+import type { RestorePreview, RestoreControls } from '@/actions/backup/restoring';
 import type { Manifest } from '@/core/backup/format';
 import { Stopped, type StepProgress } from '@/core/backup/progress';
 import { ALL_ITEMS } from '@/core/query/query';
@@ -14,7 +14,7 @@ import { showFailure, showToast } from '@/ui/toast';
 
 import { useListState } from '../finding/listState';
 
-type Job = (watch: RestoreWatch) => Promise<Manifest | null>;
+type Job = (controls: RestoreControls) => Promise<Manifest | null>;
 
 export interface Question extends RestorePreview {
   answer: (approved: boolean) => void;

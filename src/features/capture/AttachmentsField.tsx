@@ -17,7 +17,7 @@ import { FieldNote } from '@/ui/Field';
 import { Card, Inline, Section } from '@/ui/layout';
 import { space } from '@/ui/theme';
 
-import type { EntryFilesProps } from '../items/editor/types';
+import type { EntryFilesProps } from '../entry/types';
 import { AttachmentRow } from './AttachmentRow';
 import { CameraSheet } from './PhotoTaker';
 

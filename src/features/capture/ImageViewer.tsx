@@ -15,7 +15,7 @@ import { Footer } from '@/ui/Screen';
 import { space, useTheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 
-import { FilePicture } from './FilePicture';
+import { FilePicture } from '../items/FilePicture';
 
 const copy = captureCopy.photos;
 const ZOOM = 3;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { showAmount } from '@/actions/assistant/proposals';
 import type { AttachmentFile, Item } from '@/core/model';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
 import { Card, Section } from '@/ui/layout';
 
@@ -10,7 +10,7 @@ import { AttachmentRow } from './AttachmentRow';
 
 export function ItemAttachments({ item }: { item: Item }): ReactElement | null {
   const { locale } = useApp();
-  const { formatDay, money } = useBasics();
+  const { formatDay, money } = useOwnerSetup();
   if (item.attachments.length === 0) return null;
 
   function factsOf({ kind, extracted }: AttachmentFile): string {

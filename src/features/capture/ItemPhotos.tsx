@@ -7,7 +7,7 @@ import { Tappable } from '@/ui/Tappable';
 import { useTheme } from '@/ui/theme';
 
 import { PhotoStrip, PhotoViewer } from './PhotoGallery';
-import { FilePicture } from './FilePicture';
+import { FilePicture } from '../items/FilePicture';
 
 export function ItemPhotos({ item: { photos } }: { item: Item }): ReactElement | null {
   const { colors, radius } = useTheme();

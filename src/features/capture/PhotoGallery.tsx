@@ -12,7 +12,7 @@ import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
 import { ImageViewer } from './ImageViewer';
-import { FilePicture } from './FilePicture';
+import { FilePicture } from '../items/FilePicture';
 
 const copy = captureCopy.photos;
 

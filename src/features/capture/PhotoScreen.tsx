@@ -9,7 +9,7 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
 import { PhotoTaker } from './PhotoTaker';
-import { useDraftFiles } from './useDraftFiles';
+import { useDraftFiles } from '../entry/useDraftFiles';
 import { handToEditor } from './useHandedPhotos';
 
 export function PhotoScreen(): ReactElement {

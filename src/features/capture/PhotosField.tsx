@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Column, Inline } from '@/ui/layout';
 
-import type { EntryFilesProps } from '../items/editor/types';
+import type { EntryFilesProps } from '../entry/types';
 import { PhotoStrip, PhotoViewer } from './PhotoGallery';
 import { CameraSheet } from './PhotoTaker';
 

@@ -9,7 +9,7 @@ import { commonCopy } from '@/i18n/common';
 import { openCameraSettings } from '@/services/camera';
 import { Button } from '@/ui/Button';
 import { layout } from '@/ui/layout';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { useTheme } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 
@@ -36,27 +36,27 @@ export function Viewfinder({ purpose, children, ...camera }: ViewfinderProps): R
   const allow = (): void => void ask().catch(showError);
   if (permission.status === 'undetermined') {
     return (
-      <Notice emoji="📷" title={copy.whyTitle} body={copy.why[purpose]}>
+      <Placeholder emoji="📷" title={copy.whyTitle} body={copy.why[purpose]}>
         <Button label={copy.allow} onPress={allow} />
-      </Notice>
+      </Placeholder>
     );
   }
   if (!permission.granted) {
     return (
-      <Notice emoji="🔒" title={copy.deniedTitle} body={copy.denied}>
+      <Placeholder emoji="🔒" title={copy.deniedTitle} body={copy.denied}>
         <Button
           label={copy.openSettings}
           onPress={() => void openCameraSettings().catch(showError)}
         />
         {permission.canAskAgain && <Button variant="plain" label={copy.askAgain} onPress={allow} />}
-      </Notice>
+      </Placeholder>
     );
   }
   if (failed) {
     return (
-      <Notice emoji="⚠️" title={copy.failedTitle} body={copy.failed}>
+      <Placeholder emoji="⚠️" title={copy.failedTitle} body={copy.failed}>
         <Button label={commonCopy.retry} onPress={() => setFailed(false)} />
-      </Notice>
+      </Placeholder>
     );
   }
   const frame = {

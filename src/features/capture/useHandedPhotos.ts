@@ -4,7 +4,7 @@ import { pathsOf } from '@/core/files';
 import type { PhotoFile } from '@/core/model';
 import type { FileHold } from '@/services/files/types';
 
-import type { EntryFilesProps } from '../items/editor/types';
+import type { EntryFilesProps } from '../entry/types';
 
 interface Handover {
   photos: PhotoFile[];

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
 import { barsOf, type CategoryTotals } from '@/core/reports/bars';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { discoverCopy as copy } from '@/i18n/discover';
 import { AppText } from '@/ui/AppText';
@@ -18,7 +18,7 @@ const WIDEST_BAR = 56;
 
 /** The rows under the bars are their legend, and all that a screen reader meets. */
 export function CategoryChart({ rows }: { rows: readonly CategoryTotals[] }): ReactElement {
-  const { money, scope } = useBasics();
+  const { money, scope } = useOwnerSetup();
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const bars = barsOf(rows).map((bar) => {

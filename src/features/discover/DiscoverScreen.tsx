@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { daysBetween } from '@/core/days';
 import { ALL_ITEMS, type ItemQuery } from '@/core/query/query';
 import type { FoundItem } from '@/core/search/results';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { discoverCopy as copy } from '@/i18n/discover';
@@ -20,7 +20,7 @@ import { Button } from '@/ui/Button';
 import { Card, layout, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Loaded } from '@/ui/Loaded';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 import { Tappable } from '@/ui/Tappable';
 import { useTheme } from '@/ui/theme';
@@ -31,7 +31,7 @@ import { openItem, openList } from '../items/links';
 import { CategoryChart } from './CategoryChart';
 
 function Total({ count, totalMinor }: Discovery): ReactElement {
-  const { money } = useBasics();
+  const { money } = useOwnerSetup();
   const { colors, radius } = useTheme();
   return (
     <Tappable
@@ -51,7 +51,7 @@ function Total({ count, totalMinor }: Discovery): ReactElement {
 }
 
 function Deadlines({ deadlines, dueItems }: Discovery): ReactElement {
-  const { scope, formatDay } = useBasics();
+  const { scope, formatDay } = useOwnerSetup();
   if (deadlines.length === 0) return <AppText tone="muted">{copy.noDeadlines}</AppText>;
   return (
     <>
@@ -81,9 +81,9 @@ const cardsOf = (items: FoundItem[]): ReactElement[] =>
 function Summary(found: Discovery): ReactElement {
   if (found.count === 0) {
     return (
-      <Notice emoji="📊" title={copy.empty.title} body={copy.empty.body}>
+      <Placeholder emoji="📊" title={copy.empty.title} body={copy.empty.body}>
         <Button label={copy.empty.action} onPress={() => openList(ALL_ITEMS)} />
-      </Notice>
+      </Placeholder>
     );
   }
   return (
@@ -111,7 +111,7 @@ function Summary(found: Discovery): ReactElement {
 }
 
 export function DiscoverScreen(): ReactElement {
-  const { scope } = useBasics();
+  const { scope } = useOwnerSetup();
   // The tab stays mounted while hidden, and must not hold up other screens' reads then.
   const read = useLiveRead(['discover', scopeKey(scope)], (sql) => readDiscovery(sql, scope), {
     enabled: useIsFocused(),

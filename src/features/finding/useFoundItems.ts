@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { ItemQuery } from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import type { FoundItem, Guess } from '@/core/search/results';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLivePages } from '@/hooks/useLivePages';
 import { factWords, type Vocabulary } from '@/i18n/queryWords';
 import { filterToSql } from '@/repositories/query/conditions';
@@ -41,7 +41,7 @@ function withFacts(
 }
 
 export function useFoundItems(query: ItemQuery): Loadable<Found> & { loadMore: () => void } {
-  const { scope } = useBasics();
+  const { scope } = useOwnerSetup();
   const words = useVocabulary(query);
   // Only as much of the scope as the rows depend on: a new key would drop the pages scrolled through.
   const meaning = [

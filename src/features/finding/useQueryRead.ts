@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { ItemQuery } from '@/core/query/query';
 import type { Reader } from '@/db/types';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import type { QueryScope } from '@/repositories/query/scope';
 
@@ -22,7 +22,7 @@ export function useQueryRead<T>(
   query: ItemQuery,
   read: (sql: Reader, query: ItemQuery, scope: QueryScope) => Promise<T>,
 ): UseQueryResult<T> {
-  const { scope } = useBasics();
+  const { scope } = useOwnerSetup();
   return useLiveRead(
     [name, query.text, query.conditions, scopeKey(scope)],
     (sql) => read(sql, query, scope),

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import type { ItemQuery } from '@/core/query/query';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import type { Vocabulary } from '@/i18n/queryWords';
 
 export function useVocabulary({ formerNames }: ItemQuery): Vocabulary {
-  const { scope, money, formatDay } = useBasics();
+  const { scope, money, formatDay } = useOwnerSetup();
   const marks = useApp().locale;
   const { catalog } = scope;
   return useMemo(

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FoundItem, Span } from '@/core/search/results';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { AppText } from '@/ui/AppText';
 import { Column, Inline, layout, useCardStyle } from '@/ui/layout';
@@ -11,8 +11,8 @@ import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
-import { HiddenMatches } from '../search/HiddenMatches';
-import { Highlighted } from '../search/Highlighted';
+import { HiddenMatches } from './HiddenMatches';
+import { Highlighted } from './Highlighted';
 import { Thumbnail } from './Thumbnail';
 
 interface ItemCardProps {
@@ -38,7 +38,7 @@ export const ItemCard = memo(function ItemCard({
   grid,
   selected,
 }: ItemCardProps): ReactElement {
-  const { money } = useBasics();
+  const { money } = useOwnerSetup();
   const { colors } = useTheme();
   const picking = selected !== undefined;
   return (

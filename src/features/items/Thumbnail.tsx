@@ -7,7 +7,7 @@ import { Emoji } from '@/ui/AppText';
 import { layout } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
 
-import { FilePicture } from '../capture/FilePicture';
+import { FilePicture } from './FilePicture';
 
 interface ThumbnailProps {
   item: Pick<ItemSummary, 'thumbPath' | 'categoryIcon'>;

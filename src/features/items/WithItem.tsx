@@ -7,7 +7,7 @@ import { itemCopy } from '@/i18n/items';
 import { readItem } from '@/repositories/items';
 import { Button } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 
 /** Draws a screen for the item that the route's `id` names, or says that it is gone. */
@@ -25,9 +25,9 @@ export function WithItem({
     <Screen title={title}>
       <Loaded read={read}>
         {() => (
-          <Notice emoji="🫥" title={itemCopy.gone.title} body={itemCopy.gone.body}>
+          <Placeholder emoji="🫥" title={itemCopy.gone.title} body={itemCopy.gone.body}>
             <Button label={itemCopy.gone.action} onPress={() => router.dismissTo('/')} />
-          </Notice>
+          </Placeholder>
         )}
       </Loaded>
     </Screen>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { encodeQuery } from '@/core/query/codec';
-import { ALL_ITEMS, withTest, type ItemQuery } from '@/core/query/query';
+import { ALL_ITEMS, withCondition, type ItemQuery } from '@/core/query/query';
 import type { GroupKind } from '@/core/model';
 
 export function openItem(id: string): void {
@@ -17,5 +17,5 @@ export function openList(query: ItemQuery): void {
 
 /** A null id lists the items that have no category, or no location. */
 export function openGroup(kind: GroupKind, id: string | null): void {
-  openList(withTest(ALL_ITEMS, kind, { op: 'anyOf', values: [id] }));
+  openList(withCondition(ALL_ITEMS, kind, { op: 'anyOf', values: [id] }));
 }

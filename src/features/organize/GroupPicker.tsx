@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createGroupAtPath } from '@/actions/groups';
 import type { Group, GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
 import type { Option } from '@/ui/ChoiceField';
@@ -20,7 +20,7 @@ export function useGroupPicker(kind: GroupKind): {
   onCreate: (name: string) => Promise<string | undefined>;
 } {
   const app = useApp();
-  const groups = useBasics().scope.catalog[kind];
+  const groups = useOwnerSetup().scope.catalog[kind];
   const { run } = useAction();
   return {
     options: groupOptions(groups),

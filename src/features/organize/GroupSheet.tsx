@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { deleteGroup, saveGroup } from '@/actions/groups';
 import type { Group, GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { DEFAULT_GROUP_ICON, GROUP_ICONS } from '@/i18n/presets';
 import { directlyIn } from '@/repositories/groups';
@@ -34,7 +34,7 @@ const { fields } = organizeCopy;
 
 export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElement {
   const app = useApp();
-  const others = useBasics().scope.catalog[kind].filter(({ id }) => id !== group?.id);
+  const others = useOwnerSetup().scope.catalog[kind].filter(({ id }) => id !== group?.id);
   const [start] = useState<Omit<Group, 'id' | 'path'>>(
     group ?? { name: '', icon: null, color: tileColorAt(others.length), parentId: null },
   );

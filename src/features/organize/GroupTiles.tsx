@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { saveGroup } from '@/actions/groups';
 import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { organizeCopy } from '@/i18n/organize';
@@ -14,7 +14,7 @@ import { AppText, Emoji } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 import { inkOn } from '@/ui/theme/color';
@@ -71,7 +71,7 @@ function Tile({
 export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const app = useApp();
   const { width, fontScale } = useWindowDimensions();
-  const groups = useBasics().scope.catalog[kind];
+  const groups = useOwnerSetup().scope.catalog[kind];
   const direct = useLiveRead(['group counts', kind], (sql) => countByGroup(sql, kind), {
     background: true,
   });
@@ -95,7 +95,7 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
               <Tile kind={kind} group={item} count={counts[item.id] ?? 0} onEdit={onEdit} />
             )}
             contentContainerStyle={styles.list}
-            ListEmptyComponent={<Notice {...organizeCopy.empty[kind]} />}
+            ListEmptyComponent={<Placeholder {...organizeCopy.empty[kind]} />}
             ListFooterComponent={presets}
             ListFooterComponentStyle={styles.footer}
           />

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { Button } from '@/ui/Button';
 import { optionsFrom } from '@/ui/ChoiceField';
@@ -18,7 +18,7 @@ import { PropertySheet } from './PropertySheet';
 type Tab = keyof typeof organizeCopy.tabs;
 
 export function OrganizeScreen(): ReactElement {
-  const { catalog } = useBasics().scope;
+  const { catalog } = useOwnerSetup().scope;
   const [tab, setTab] = useState<Tab>('category');
   const [editing, setEditing] = useState<{ id?: string } | null>(null);
   const edit = (id: string): void => setEditing({ id });

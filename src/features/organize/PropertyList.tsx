@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { saveProperty } from '@/actions/properties';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { organizeCopy } from '@/i18n/organize';
@@ -10,19 +10,19 @@ import { PROPERTY_PRESETS } from '@/i18n/presets';
 import { countHolders } from '@/repositories/properties';
 import { Card } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { space } from '@/ui/theme';
 
 import { Presets } from './Presets';
 
 export function PropertyList({ onEdit }: { onEdit: (id: string) => void }): ReactElement {
   const app = useApp();
-  const { properties } = useBasics().scope.catalog;
+  const { properties } = useOwnerSetup().scope.catalog;
   const { data: holders } = useLiveRead(['property holders'], countHolders, { background: true });
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {properties.length === 0 ? (
-        <Notice {...organizeCopy.empty.property} />
+        <Placeholder {...organizeCopy.empty.property} />
       ) : (
         <Card flush>
           {properties.map(({ id, name, type }) => (

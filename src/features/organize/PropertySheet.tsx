@@ -9,7 +9,7 @@ import {
 } from '@/actions/properties';
 import type { PropertyDef } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { countHolders } from '@/repositories/properties';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
@@ -30,7 +30,7 @@ export function PropertySheet({
   onClose: () => void;
 }): ReactElement {
   const app = useApp();
-  const { properties } = useBasics().scope.catalog;
+  const { properties } = useOwnerSetup().scope.catalog;
   const [start] = useState<Omit<PropertyDef, 'id'>>(
     property ?? { name: '', type: 'text', choices: [] },
   );

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { buyPremium, restorePurchase } from '@/actions/premium';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { premiumCopy } from '@/i18n/premium';
 import { AppText, Emoji } from '@/ui/AppText';
@@ -17,7 +17,7 @@ import { useItemAllowance } from './useItemAllowance';
 
 export function PremiumScreen(): ReactElement {
   const app = useApp();
-  const { premium } = useBasics();
+  const { premium } = useOwnerSetup();
   const { isFull } = useItemAllowance();
   const { run, busy } = useAction();
   const { data: offer } = useQuery({ queryKey: ['offer'], queryFn: () => app.billing.getOffer() });

@@ -3,13 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { reminderCopy } from '@/i18n/reminders';
 import { Button } from '@/ui/Button';
 
 /** Locked without Premium, and then leads there. */
 export function AddReminderButton({ itemId }: { itemId?: string }): ReactElement {
-  const { premium } = useBasics();
+  const { premium } = useOwnerSetup();
   const label = itemId ? reminderCopy.addToItem : reminderCopy.add;
   const form = { pathname: '/reminder/new', params: itemId ? { itemId } : {} } as const;
   return (

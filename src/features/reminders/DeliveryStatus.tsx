@@ -14,12 +14,12 @@ import type { Day } from '@/core/model';
 import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf, shift } from '@/core/reminders/localTime';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { deliveryCopy as copy } from '@/i18n/remindersDelivery';
 import { countOpenCustom } from '@/repositories/reminders/rows';
-import { readWatch } from '@/repositories/reminders/watch';
+import { readLastCheck } from '@/repositories/reminders/lastCheck';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -64,7 +64,7 @@ export function DeliveryWarning(): ReactElement | null {
 function PremiumBanner(): ReactElement | null {
   const hasLapsed = useLiveRead(
     ['hadNotifications'],
-    async (sql) => (await readWatch(sql)) !== null || (await countOpenCustom(sql)) > 0,
+    async (sql) => (await readLastCheck(sql)) !== null || (await countOpenCustom(sql)) > 0,
   ).data;
   if (hasLapsed === undefined) return null;
   return (
@@ -99,7 +99,7 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
   const { onlyWhileOpen, systemPages } = app.notifier;
   const pages = ANDROID_PAGES.filter((page) => systemPages[page]);
   const sentences = [
-    reach(status, useBasics().scope.today, useTimeFormats()),
+    reach(status, useOwnerSetup().scope.today, useTimeFormats()),
     status.failed && copy.someFailed,
     onlyWhileOpen && copy.onlyWhileOpen,
   ];
@@ -138,7 +138,7 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
 /** Whether notifications will arrive, and for how long. */
 export function DeliveryStatus(): ReactElement {
   const status = useNotificationStatus();
-  if (!useBasics().premium) return <PremiumBanner />;
+  if (!useOwnerSetup().premium) return <PremiumBanner />;
   return status?.access === 'granted' ? <StatusLine status={status} /> : <DeliveryWarning />;
 }
 

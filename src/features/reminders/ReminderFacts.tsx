@@ -7,7 +7,7 @@ import { dayOf } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
 import { waitsUntil } from '@/core/reminders/progress';
 import { passedSince } from '@/core/reminders/series';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { reminderCopy as copy } from '@/i18n/reminders';
 import { AppText } from '@/ui/AppText';
 
@@ -58,7 +58,7 @@ export function ReminderFacts({
   reminder: Reminder;
   now: LocalTime;
 }): ReactElement {
-  const { alertTime } = useBasics().settings;
+  const { alertTime } = useOwnerSetup().settings;
   const formats = useTimeFormats();
   const { source, done, snoozedUntil } = reminder;
   const { when, notes } =

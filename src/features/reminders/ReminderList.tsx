@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LocalTime, NamedReminder } from '@/core/reminders/model';
-import type { Section } from '@/core/reminders/sections';
+import type { DueGroup } from '@/core/reminders/dueGroups';
 import { reminderCopy as copy } from '@/i18n/reminders';
-import type { SectionRows } from '@/repositories/reminders/listing';
+import type { DueGroupRows } from '@/repositories/reminders/listing';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Disclosure } from '@/ui/Disclosure';
@@ -17,30 +17,30 @@ import { ReminderRow } from './ReminderRow';
 const MORE_ROWS = 50;
 
 type Line = { key: string } & (
-  | { kind: 'heading' | 'fold' | 'more'; section: Section; shown: number }
+  | { kind: 'heading' | 'fold' | 'more'; group: DueGroup; shown: number }
   | { kind: 'row'; reminder: NamedReminder }
 );
 
-function linesOf({ section, rows, hasMore }: SectionRows): Line[] {
-  const place = { section, shown: rows.length };
-  const more: Line = { kind: 'more', key: `more ${section}`, ...place };
+function linesOf({ group, rows, hasMore }: DueGroupRows): Line[] {
+  const place = { group, shown: rows.length };
+  const more: Line = { kind: 'more', key: `more ${group}`, ...place };
   return [
-    { kind: section === 'done' ? 'fold' : 'heading', key: section, ...place },
+    { kind: group === 'done' ? 'fold' : 'heading', key: group, ...place },
     ...rows.map((reminder): Line => ({ kind: 'row', key: reminder.id, reminder })),
     ...(hasMore && rows.length > 0 ? [more] : []),
   ];
 }
 
 interface ReminderListProps {
-  sections: readonly SectionRows[];
+  groups: readonly DueGroupRows[];
   now: LocalTime;
   empty: ReactElement;
-  onShow: (section: Section, rows: number) => void;
+  onShow: (group: DueGroup, rows: number) => void;
   onOptions: (reminder: NamedReminder) => void;
 }
 
 export function ReminderList({
-  sections,
+  groups,
   now,
   empty,
   onShow,
@@ -50,9 +50,9 @@ export function ReminderList({
     if (line.kind === 'row') {
       return <ReminderRow reminder={line.reminder} now={now} onOptions={onOptions} />;
     }
-    const { kind, section, shown } = line;
-    const title = copy.sections[section];
-    const showMore = (): void => onShow(section, shown + MORE_ROWS);
+    const { kind, group, shown } = line;
+    const title = copy.groups[group];
+    const showMore = (): void => onShow(group, shown + MORE_ROWS);
     if (kind === 'more') {
       return (
         <Button
@@ -68,7 +68,7 @@ export function ReminderList({
         <Disclosure
           title={title}
           open={shown > 0}
-          onToggle={(open) => (open ? showMore() : onShow(section, 0))}
+          onToggle={(open) => (open ? showMore() : onShow(group, 0))}
         />
       );
     }
@@ -76,7 +76,7 @@ export function ReminderList({
       <AppText
         variant="label"
         role="heading"
-        tone={section === 'overdue' ? 'danger' : 'muted'}
+        tone={group === 'overdue' ? 'danger' : 'muted'}
         style={styles.heading}
       >
         {title}
@@ -86,7 +86,7 @@ export function ReminderList({
 
   return (
     <List
-      data={sections.flatMap(linesOf)}
+      data={groups.flatMap(linesOf)}
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => <View style={styles.line}>{draw(item)}</View>}
       ListHeaderComponent={<DeliveryStatus />}

@@ -17,7 +17,7 @@ import {
 } from '@/actions/reminders/progress';
 import type { NamedReminder } from '@/core/reminders/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { reminderCopy as copy } from '@/i18n/reminders';
@@ -53,7 +53,7 @@ export function ReminderPanel({
   onLeave,
 }: ReminderPanelProps): ReactElement {
   const app = useApp();
-  const { premium } = useBasics();
+  const { premium } = useOwnerSetup();
   const { run, errors } = useAction(['until']);
   const { dayAndClock } = useTimeFormats();
   const now = useLocalTime();

@@ -5,8 +5,8 @@ import { answerNotification } from '@/actions/reminders/progress';
 import { keepNotificationsInSync, syncNotifications } from '@/actions/reminders/syncing';
 import { noteSeen } from '@/actions/reminders/unseen';
 import { MINUTE, offsetAt } from '@/core/reminders/localTime';
-import type { Answer } from '@/core/reminders/notice';
-import { useApp, useBasics } from '@/hooks/useApp';
+import type { NoticeResponse } from '@/core/reminders/notice';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { reminderCopy } from '@/i18n/reminders';
@@ -17,7 +17,7 @@ import { announceChange } from './announce';
 import { useNotificationStatus } from './hooks';
 import { openReminder, openReminderTab } from './links';
 
-async function respond(app: AppContext, answer: Answer): Promise<void> {
+async function respond(app: AppContext, answer: NoticeResponse): Promise<void> {
   const { reminder, change } = await answerNotification(app, answer);
   if (change) {
     announceChange(app, answer.action === 'done' ? 'done' : 'snoozed', change);
@@ -36,7 +36,7 @@ async function respond(app: AppContext, answer: Answer): Promise<void> {
 /** Keeps notifications armed while the app is open, and takes the answers to them. */
 export function ReminderRuntime(): null {
   const app = useApp();
-  const { premium } = useBasics();
+  const { premium } = useOwnerSetup();
   const hasFailed = useNotificationStatus()?.failed;
   const zoneOffset = useClock(offsetAt);
   const retryMinute = useClock((now) => (hasFailed ? Math.floor(now / MINUTE) : 0));

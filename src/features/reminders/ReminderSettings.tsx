@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { isClock } from '@/core/reminders/localTime';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { describeReminderProblem, reminderCopy } from '@/i18n/reminders';
 import { deliveryCopy } from '@/i18n/remindersDelivery';
@@ -11,7 +11,7 @@ import { Card, Section } from '@/ui/layout';
 import { DeliveryStatus } from './DeliveryStatus';
 
 export function ReminderSettings(): ReactElement {
-  const { alertTime } = useBasics().settings;
+  const { alertTime } = useOwnerSetup().settings;
   const changeSettings = useChangeSettings();
   const [typed, setTyped] = useState<string | null>(null);
   const clock = typed ?? alertTime;

@@ -2,15 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SOURCES, type NamedReminder } from '@/core/reminders/model';
-import { FIRST_ROWS } from '@/core/reminders/sections';
+import { FIRST_ROWS } from '@/core/reminders/dueGroups';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { reminderCopy as copy } from '@/i18n/reminders';
-import { ALL_REMINDERS, listSections, type ReminderFilter } from '@/repositories/reminders/listing';
+import {
+  ALL_REMINDERS,
+  listDueGroups,
+  type ReminderFilter,
+} from '@/repositories/reminders/listing';
 import { Button } from '@/ui/Button';
 import { Chip, ChipScroller } from '@/ui/Chip';
 import { layout } from '@/ui/layout';
 import { Loaded } from '@/ui/Loaded';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 import { SearchBox } from '@/ui/SearchBox';
 
@@ -60,35 +64,35 @@ export function RemindersScreen(): ReactElement {
   const read = useLiveRead(
     ['reminders', filter, now, limits],
     async (sql) => ({
-      sections: await listSections(sql, filter, now, limits),
+      groups: await listDueGroups(sql, filter, now, limits),
       isNarrowed: filter.source !== null || filter.text !== '',
     }),
     { keepPrevious: true },
   );
-  const { sections = [], isNarrowed = false } = read.data ?? {};
+  const { groups = [], isNarrowed = false } = read.data ?? {};
 
   const empty = isNarrowed ? (
-    <Notice emoji="🔍" title={copy.noMatch.title} body={copy.noMatch.body}>
+    <Placeholder emoji="🔍" title={copy.noMatch.title} body={copy.noMatch.body}>
       <Button
         variant="secondary"
         label={copy.noMatch.action}
         onPress={() => setFilter(ALL_REMINDERS)}
       />
-    </Notice>
+    </Placeholder>
   ) : (
-    <Notice emoji="🔔" {...copy.empty} />
+    <Placeholder emoji="🔔" {...copy.empty} />
   );
 
   return (
     <Screen tab title={copy.title} scroll={false} footer={<AddReminderButton />}>
-      {(isNarrowed || sections.length > 0) && <Narrowing filter={filter} onChange={setFilter} />}
+      {(isNarrowed || groups.length > 0) && <Narrowing filter={filter} onChange={setFilter} />}
       <Loaded read={read}>
         {() => (
           <ReminderList
-            sections={sections}
+            groups={groups}
             now={now}
             empty={empty}
-            onShow={(section, rows) => setLimits({ ...limits, [section]: rows })}
+            onShow={(group, rows) => setLimits({ ...limits, [group]: rows })}
             onOptions={setChosen}
           />
         )}

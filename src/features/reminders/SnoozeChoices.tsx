@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { clockOf, dayOf, onDay } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
 import { snoozeChoices } from '@/core/reminders/progress';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { reminderCopy } from '@/i18n/reminders';
 import { Button } from '@/ui/Button';
 import { Chip, ChipCloud } from '@/ui/Chip';
@@ -22,7 +22,7 @@ interface SnoozeChoicesProps {
 
 export function SnoozeChoices({ reminder, error, onSnooze }: SnoozeChoicesProps): ReactElement {
   const { clock } = useApp();
-  const { alertTime } = useBasics().settings;
+  const { alertTime } = useOwnerSetup().settings;
   const [chosen, setChosen] = useState<DayAndClock | null>(null);
   // Worked out at the tap, since the sheet may have been open for a while.
   const choices = (): ReturnType<typeof snoozeChoices> =>

@@ -7,7 +7,7 @@ import { reminderCopy as copy } from '@/i18n/reminders';
 import { readReminder } from '@/repositories/reminders/rows';
 import { Button } from '@/ui/Button';
 import { Loaded } from '@/ui/Loaded';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 
 import { openReminderTab } from './links';
@@ -22,9 +22,9 @@ export function WithReminder({
   const read = useLiveRead(['reminder', id], (sql) => readReminder(sql, id));
   if (read.data) return <>{children(read.data)}</>;
   const gone = (
-    <Notice emoji="🔕" title={copy.goneTitle} body={copy.gone}>
+    <Placeholder emoji="🔕" title={copy.goneTitle} body={copy.gone}>
       <Button label={copy.showAll} onPress={openReminderTab} />
-    </Notice>
+    </Placeholder>
   );
   return (
     <Screen title={copy.one}>

@@ -1,9 +1,9 @@
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { countDue } from '@/repositories/reminders/listing';
 
 export function useDueCount(): number {
-  const { today } = useBasics().scope;
+  const { today } = useOwnerSetup().scope;
   const options = { background: true, keepPrevious: true };
   return useLiveRead(['dueReminders', today], (sql) => countDue(sql, today), options).data ?? 0;
 }

@@ -8,7 +8,7 @@ import {
   type ReportSelection,
 } from '@/core/reports/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
@@ -26,11 +26,11 @@ import { Segments } from '@/ui/Segments';
 import { showFailure } from '@/ui/toast';
 
 import { ClaimFields } from './ClaimFields';
-import { useHandedIds } from './openExport';
+import { useHandedIds } from '../items/openExport';
 import { EVERYTHING, SelectionField } from './SelectionField';
 
 function SelectionTotals({ selection }: { selection: ReportSelection }): ReactElement {
-  const { money, scope } = useBasics();
+  const { money, scope } = useOwnerSetup();
   // One string, since a key is walked at every draw and there can be very many ids.
   const key = 'ids' in selection ? selection.ids.join() : selection.query;
   const { data } = useLiveRead(['export', key, scope.today], (sql) =>
@@ -46,7 +46,7 @@ function SelectionTotals({ selection }: { selection: ReportSelection }): ReactEl
 export function ExportScreen(): ReactElement {
   const ids = useHandedIds();
   const app = useApp();
-  const { properties } = useBasics().scope.catalog;
+  const { properties } = useOwnerSetup().scope.catalog;
   const [request, setRequest] = useState<ReportRequest>({
     kind: 'inventory',
     selection: ids ? { ids } : EVERYTHING,

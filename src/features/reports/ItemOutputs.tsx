@@ -9,7 +9,7 @@ import { shareCopy } from '@/i18n/share';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
 
-import { openExport } from './openExport';
+import { openExport } from '../items/openExport';
 
 export function ItemOutputs({ item: { id } }: { item: Item }): ReactElement {
   return (

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { queryOf } from '@/core/query/query';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLivePages } from '@/hooks/useLivePages';
 import { commonCopy } from '@/i18n/common';
 import { reportCopy as copy } from '@/i18n/reports';
@@ -22,7 +22,7 @@ interface PickSheetProps {
 }
 
 export function PickSheet({ ids, onChange, onClose }: PickSheetProps): ReactElement {
-  const { scope } = useBasics();
+  const { scope } = useOwnerSetup();
   const [text, setText] = useState('');
   const found = useLivePages(['pickable', text], (sql, offset) =>
     findPage(sql, queryOf({ text }), scope, offset),

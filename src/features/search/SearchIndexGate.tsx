@@ -4,7 +4,7 @@ import { updateSearchIndex } from '@/actions/search';
 import { useApp } from '@/hooks/useApp';
 import { searchCopy } from '@/i18n/search';
 import { GateFailure } from '@/providers/GateFailure';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Progress } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 
@@ -29,7 +29,7 @@ export function SearchIndexGate({ children }: { children: ReactNode }): ReactNod
   if (share === null) return children;
   return (
     <Screen>
-      <Notice emoji="🔍" title={copy.title} body={copy.body} />
+      <Placeholder emoji="🔍" title={copy.title} body={copy.body} />
       <Progress label={copy.progress} share={share} />
     </Screen>
   );

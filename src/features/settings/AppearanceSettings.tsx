@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
 import { appearanceCopy as copy } from '@/i18n/appearance';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
@@ -11,7 +11,7 @@ import type { DESIGNS } from '@/ui/theme/palettes';
 import { AccentField } from './AccentField';
 
 export function AppearanceSettings(): ReactElement {
-  const { settings } = useBasics();
+  const { settings } = useOwnerSetup();
   const change = useChangeSettings();
   return (
     <Section title={copy.title}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { changeCurrency, previewCurrencyChange } from '@/actions/settings';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { settingsCopy } from '@/i18n/settings';
 import { confirm } from '@/ui/confirm';
 import { PickerField } from '@/ui/Picker';
@@ -15,7 +15,7 @@ const OPTIONS = currencies.map(({ code, currency }) => ({
 
 export function CurrencyField(): ReactElement {
   const app = useApp();
-  const { currency: from } = useBasics().settings;
+  const { currency: from } = useOwnerSetup().settings;
   const { run } = useAction();
   const copy = settingsCopy.currency;
 

@@ -4,7 +4,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { premiumCopy } from '@/i18n/premium';
 import { settingsCopy } from '@/i18n/settings';
 import { Card } from '@/ui/layout';
@@ -17,7 +17,7 @@ import { AppearanceSettings } from './AppearanceSettings';
 import { CurrencyField } from './CurrencyField';
 
 export function SettingsScreen(): ReactElement {
-  const { premium } = useBasics();
+  const { premium } = useOwnerSetup();
   return (
     <Screen title={settingsCopy.title}>
       <Card flush>

@@ -6,7 +6,7 @@ import { PixelRatio, Platform, StyleSheet, useWindowDimensions, View } from 'rea
 import { shareImage } from '@/actions/reports/shareImage';
 import type { Item } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { shareCopy as copy } from '@/i18n/share';
 import { Button } from '@/ui/Button';
 import { optionsFrom } from '@/ui/ChoiceField';
@@ -27,7 +27,7 @@ const CAPTURES_PREVIEW = Platform.OS !== 'web';
 
 function Composer({ item }: { item: Item }): ReactElement {
   const app = useApp();
-  const { money, settings, scope } = useBasics();
+  const { money, settings, scope } = useOwnerSetup();
   const { colors } = useTheme();
   const [template, setTemplate] = useState<Template>('banner');
   const [accent, setAccent] = useState(settings.accentColor);

@@ -8,7 +8,7 @@ import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card, Inline } from '@/ui/layout';
 import { ToggleRow } from '@/ui/ListRow';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 
 export function Onboarding(): ReactElement {
@@ -28,7 +28,7 @@ export function Onboarding(): ReactElement {
   );
   return (
     <Screen footer={footer}>
-      <Notice {...panel} />
+      <Placeholder {...panel} />
       {onLast && (
         <Card flush>
           <ToggleRow title={settingsCopy.allowAi} checked={aiEnabled} onChange={setAiEnabled} />

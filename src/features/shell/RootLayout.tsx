@@ -2,7 +2,7 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import '@/hooks/useUnloadGuard';
 import { shellCopy } from '@/i18n/shell';
 import { GateFailure } from '@/providers/GateFailure';
@@ -13,7 +13,7 @@ import { ToastHost } from '@/ui/toast';
 import { BackupRuntime } from '../backup/BackupRuntime';
 import { FileSweep } from '../capture/FileSweep';
 import { ListStateProvider } from '../finding/ListStateProvider';
-import { EntitlementWatch } from '../premium/EntitlementWatch';
+import { EntitlementCheck } from '../premium/EntitlementCheck';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
 import { screenLayout, STACK_OPTIONS } from './navigation';
@@ -22,7 +22,7 @@ import { Onboarding } from './Onboarding';
 void preventAutoHideAsync();
 
 function App(): ReactElement {
-  const { settings } = useBasics();
+  const { settings } = useOwnerSetup();
   useEffect(() => hideSplash(), []);
   return (
     <>
@@ -31,7 +31,7 @@ function App(): ReactElement {
           <ListStateProvider>
             <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />
           </ListStateProvider>
-          <EntitlementWatch />
+          <EntitlementCheck />
           <ReminderRuntime />
           <BackupRuntime />
           <FileSweep />

@@ -7,7 +7,7 @@ import {
   type PropertyDef,
 } from '@/core/model';
 import { toMinor } from '@/core/money';
-import type { Condition, ItemQuery, Test } from '@/core/query/query';
+import type { Condition, ItemQuery, Comparison } from '@/core/query/query';
 import { isSearching } from '@/core/query/query';
 import { isBlocked, propertyOf } from '@/core/query/subjects';
 import { fragment, joinFragments, listOf, trusted } from '@/db/statements';
@@ -35,56 +35,65 @@ function between(column: string, min: Bindable, max: Bindable): Fragment {
   ]);
 }
 
-function rangeOf(column: string, test: Test, convert: (operand: string) => Bindable): Fragment {
-  if (!('min' in test)) return NOTHING;
-  const [min = null, max = null] = [test.min, test.max].map((end) =>
+function rangeOf(
+  column: string,
+  comparison: Comparison,
+  convert: (operand: string) => Bindable,
+): Fragment {
+  if (!('min' in comparison)) return NOTHING;
+  const [min = null, max = null] = [comparison.min, comparison.max].map((end) =>
     end === null ? null : convert(end),
   );
   return between(column, min, max);
 }
 
-function textTest(column: string, test: Test): Fragment {
-  if (!('value' in test)) return trusted(`${column} IS ${test.op === 'set' ? 'NOT ' : ''}NULL`);
+function compareText(column: string, comparison: Comparison): Fragment {
+  if (!('value' in comparison))
+    return trusted(`${column} IS ${comparison.op === 'set' ? 'NOT ' : ''}NULL`);
   const key = trusted(column);
-  const forms = comparableForms(test.value).map((form) =>
-    test.op === 'equals' ? fragment`${key} = ${form}` : fragment`instr(${key}, ${form}) > 0`,
+  const forms = comparableForms(comparison.value).map((form) =>
+    comparison.op === 'equals' ? fragment`${key} = ${form}` : fragment`instr(${key}, ${form}) > 0`,
   );
   return fragment`(${joinFragments(forms, ' OR ')})`;
 }
 
 /** `holds` matches items with one of the values, and `unset` those with no value at all. */
-function optionTest(test: Test, holds: (values: string[]) => Fragment, unset: Fragment): Fragment {
-  if (!('values' in test)) return NOTHING;
-  const named = test.values.filter((value) => value !== null);
+function compareOptions(
+  comparison: Comparison,
+  holds: (values: string[]) => Fragment,
+  unset: Fragment,
+): Fragment {
+  if (!('values' in comparison)) return NOTHING;
+  const named = comparison.values.filter((value) => value !== null);
   const parts = [
     ...(named.length > 0 ? [holds(named)] : []),
-    ...(test.values.includes(null) ? [unset] : []),
+    ...(comparison.values.includes(null) ? [unset] : []),
   ];
   const any = fragment`(${joinFragments(parts, ' OR ')})`;
-  return test.op === 'anyOf' ? any : not(any);
+  return comparison.op === 'anyOf' ? any : not(any);
 }
 
-function groupTest(column: string, groups: readonly Group[], test: Test): Fragment {
+function compareGroup(column: string, groups: readonly Group[], comparison: Comparison): Fragment {
   const holds = (ids: string[]): Fragment => {
     const named = new Set<string | null>(ids);
     const members = groups.filter(({ id, parentId }) => named.has(id) || named.has(parentId));
     return fragment`${trusted(column)} IN ${listOf(members.map(({ id }) => id))}`;
   };
-  return optionTest(test, holds, trusted(`${column} IS NULL`));
+  return compareOptions(comparison, holds, trusted(`${column} IS NULL`));
 }
 
-function propertyTest({ id, type }: PropertyDef, test: Test): Fragment {
+function compareProperty({ id, type }: PropertyDef, comparison: Comparison): Fragment {
   const holding = (where: Fragment): Fragment =>
     fragment`i.seq IN (SELECT itemSeq FROM property_values WHERE propertyId = ${id} AND ${where})`;
   const unset = fragment`NOT EXISTS (SELECT 1 FROM property_values WHERE itemSeq = i.seq AND propertyId = ${id})`;
   const orderKey = (operand: string): Bindable => propertyKeys(type, operand).orderKey;
 
-  if (test.op === 'set') return holding(trusted('1'));
-  if (test.op === 'unset') return unset;
-  if (test.op === 'range') return holding(rangeOf('orderKey', test, orderKey));
-  if (!('value' in test)) {
-    return optionTest(
-      test,
+  if (comparison.op === 'set') return holding(trusted('1'));
+  if (comparison.op === 'unset') return unset;
+  if (comparison.op === 'range') return holding(rangeOf('orderKey', comparison, orderKey));
+  if (!('value' in comparison)) {
+    return compareOptions(
+      comparison,
       (values) =>
         holding(
           fragment`orderKey IN ${listOf(values.map(orderKey))} AND +value IN ${listOf(values)}`,
@@ -93,15 +102,17 @@ function propertyTest({ id, type }: PropertyDef, test: Test): Fragment {
     );
   }
   return holding(
-    type === 'text' ? textTest('textKey', test) : fragment`orderKey = ${orderKey(test.value)}`,
+    type === 'text'
+      ? compareText('textKey', comparison)
+      : fragment`orderKey = ${orderKey(comparison.value)}`,
   );
 }
 
-/** The first and last day that a test admits, counted from today where it is relative. */
-function daysOf(test: Test, today: Day): [Day, Day] {
-  if (test.op === 'range') return [test.min ?? FIRST_DAY, test.max ?? LAST_DAY];
-  if (test.op === 'nextDays') return [today, addDays(today, test.days)];
-  if (test.op === 'lastDays') return [addDays(today, -test.days), today];
+/** The first and last day that a comparison admits, counted from today where it is relative. */
+function daysOf(comparison: Comparison, today: Day): [Day, Day] {
+  if (comparison.op === 'range') return [comparison.min ?? FIRST_DAY, comparison.max ?? LAST_DAY];
+  if (comparison.op === 'nextDays') return [today, addDays(today, comparison.days)];
+  if (comparison.op === 'lastDays') return [addDays(today, -comparison.days), today];
   return [FIRST_DAY, addDays(today, -1)];
 }
 
@@ -116,29 +127,30 @@ function conditionToSql(condition: Condition, { today, currency, catalog }: Quer
   const { subject } = condition;
   const having = (owners: string): Fragment =>
     trusted(`i.seq ${condition.op === 'set' ? '' : 'NOT '}IN (${owners})`);
-  const dayTest = (column: string): Fragment => between(`i.${column}`, ...daysOf(condition, today));
+  const compareDay = (column: string): Fragment =>
+    between(`i.${column}`, ...daysOf(condition, today));
 
   switch (subject) {
     case 'category':
     case 'location':
-      return groupTest(`i.${GROUP_COLUMN[subject]}`, catalog[subject], condition);
+      return compareGroup(`i.${GROUP_COLUMN[subject]}`, catalog[subject], condition);
     case 'brand':
-      return textTest('i.brandKey', condition);
+      return compareText('i.brandKey', condition);
     case 'value':
       return condition.op === 'unset'
         ? trusted('i.valueMinor IS NULL')
         : rangeOf('i.valueMinor', condition, (major) => toMinor(major, currency));
     case 'deadline':
       return joinFragments(
-        DEADLINE_KINDS.map((kind) => dayTest(DEADLINE_FIELDS[kind])),
+        DEADLINE_KINDS.map((kind) => compareDay(DEADLINE_FIELDS[kind])),
         ' OR ',
       );
     case 'warranty':
     case 'expiry':
     case 'contract':
-      return dayTest(DEADLINE_FIELDS[subject]);
+      return compareDay(DEADLINE_FIELDS[subject]);
     case 'purchaseDate':
-      return dayTest('purchaseDate');
+      return compareDay('purchaseDate');
     case 'added':
       return addedBetween(daysOf(condition, today));
     case 'photo':
@@ -147,7 +159,7 @@ function conditionToSql(condition: Condition, { today, currency, catalog }: Quer
       return having("SELECT itemSeq FROM attachments WHERE kind = 'invoice'");
     default: {
       const property = propertyOf(subject, catalog);
-      return property ? propertyTest(property, condition) : NOTHING;
+      return property ? compareProperty(property, condition) : NOTHING;
     }
   }
 }

@@ -1,4 +1,4 @@
-import { withTest, type ItemQuery, type Subject } from '@/core/query/query';
+import { withCondition, type ItemQuery, type Subject } from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import { fragment } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
@@ -39,7 +39,7 @@ export async function countOptions(
   subject: Subject,
   scope: QueryScope,
 ): Promise<OptionCounts> {
-  const others = await queryToSql(sql, withTest(query, subject, null), scope);
+  const others = await queryToSql(sql, withCondition(query, subject, null), scope);
   if (subject === 'category' || subject === 'location') {
     return withChildren(await countByGroup(sql, subject, others), scope.catalog[subject]);
   }
@@ -47,7 +47,7 @@ export async function countOptions(
   return property ? countByValue(sql, property.id, others) : {};
 }
 
-export interface Relief {
+export interface WiderQuery {
   /** What to lift: a condition, the search text, or every condition at once. */
   lift: Subject | 'text' | 'conditions';
   query: ItemQuery;
@@ -55,22 +55,22 @@ export interface Relief {
 }
 
 /** For a query with no results: the single removals that would bring items back, most first. */
-export async function findReliefs(
+export async function findWiderQueries(
   sql: Reader,
   query: ItemQuery,
   scope: QueryScope,
-): Promise<Relief[]> {
-  async function tryEach(options: Omit<Relief, 'count'>[]): Promise<Relief[]> {
-    const reliefs: Relief[] = [];
+): Promise<WiderQuery[]> {
+  async function tryEach(options: Omit<WiderQuery, 'count'>[]): Promise<WiderQuery[]> {
+    const widerQueries: WiderQuery[] = [];
     for (const option of options) {
-      reliefs.push({ ...option, count: await countMatches(sql, option.query, scope) });
+      widerQueries.push({ ...option, count: await countMatches(sql, option.query, scope) });
     }
-    return reliefs.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
+    return widerQueries.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
   }
   const single = await tryEach(
     query.conditions.map(({ subject }) => ({
       lift: subject,
-      query: withTest(query, subject, null),
+      query: withCondition(query, subject, null),
     })),
   );
   if (single.length > 0) return single;

@@ -1,7 +1,7 @@
 import type { Day } from '@/core/model';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
 import type { LocalTime, NamedReminder, Source } from '@/core/reminders/model';
-import { SECTIONS, spanOf, type Section } from '@/core/reminders/sections';
+import { DUE_GROUPS, spanOf, type DueGroup } from '@/core/reminders/dueGroups';
 import { foldings } from '@/core/search/fold';
 import { fragment, joinFragments } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
@@ -16,8 +16,8 @@ export interface ReminderFilter {
 export const ALL_REMINDERS: ReminderFilter = { source: null, text: '' };
 const MOST_WORDS = 20;
 
-export interface SectionRows {
-  section: Section;
+export interface DueGroupRows {
+  group: DueGroup;
   rows: NamedReminder[];
   hasMore: boolean;
 }
@@ -32,32 +32,32 @@ function narrowing({ source, text }: ReminderFilter): Fragment[] {
   return [...(source ? [fragment`source = ${source}`] : []), ...words.map(holding)];
 }
 
-function placeOf(section: Section, now: LocalTime): Fragment {
-  if (section === 'done') return fragment`done = 1`;
-  const [after, until] = spanOf(section, now);
+function placeOf(group: DueGroup, now: LocalTime): Fragment {
+  if (group === 'done') return fragment`done = 1`;
+  const [after, until] = spanOf(group, now);
   return fragment`done = 0 AND shownAt > ${after} AND shownAt <= ${until}`;
 }
 
-/** The first rows of each section that has any, so that a long one cannot bury the next. */
-export async function listSections(
+/** The first rows of each group that has any, so that a long one cannot bury the next. */
+export async function listDueGroups(
   sql: Reader,
   filter: ReminderFilter,
   now: LocalTime,
-  limits: Record<Section, number>,
-): Promise<SectionRows[]> {
-  const sections: SectionRows[] = [];
-  for (const section of SECTIONS) {
-    const where = joinFragments([placeOf(section, now), ...narrowing(filter)], ' AND ');
-    const limit = limits[section];
+  limits: Record<DueGroup, number>,
+): Promise<DueGroupRows[]> {
+  const groups: DueGroupRows[] = [];
+  for (const group of DUE_GROUPS) {
+    const where = joinFragments([placeOf(group, now), ...narrowing(filter)], ' AND ');
+    const limit = limits[group];
     const rows = await selectReminders(
       sql,
-      `WHERE ${where.sql} ORDER BY shownAt ${section === 'done' ? 'DESC' : 'ASC'} LIMIT ?`,
+      `WHERE ${where.sql} ORDER BY shownAt ${group === 'done' ? 'DESC' : 'ASC'} LIMIT ?`,
       [...where.params, limit + 1],
     );
     if (rows.length === 0) continue;
-    sections.push({ section, rows: rows.slice(0, limit), hasMore: rows.length > limit });
+    groups.push({ group, rows: rows.slice(0, limit), hasMore: rows.length > limit });
   }
-  return sections;
+  return groups;
 }
 
 export function listItemReminders(sql: Reader, itemId: string): Promise<NamedReminder[]> {

@@ -1,7 +1,7 @@
 import type * as Expo from 'expo-notifications';
 
 import type { Clock } from '@/core/model';
-import type { Answer, Notice } from '@/core/reminders/notice';
+import type { NoticeResponse, Notice } from '@/core/reminders/notice';
 import { noticeCopy } from '@/i18n/remindersDelivery';
 
 import type { Notifier, Permission } from './types';
@@ -93,7 +93,10 @@ export function createPhoneNotifier(
   }
 
   const answered = new Set<string>();
-  function answerOf({ notification, actionIdentifier }: Expo.NotificationResponse): Answer | null {
+  function answerOf({
+    notification,
+    actionIdentifier,
+  }: Expo.NotificationResponse): NoticeResponse | null {
     const notice = noticeOf(notification.request);
     const action = ACTIONS.find((each) => each === actionIdentifier) ?? 'open';
     // A cold start can report one answer both as the last response and to the listener.

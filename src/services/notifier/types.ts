@@ -1,4 +1,4 @@
-import type { Answer, Notice } from '@/core/reminders/notice';
+import type { NoticeResponse, Notice } from '@/core/reminders/notice';
 
 /** `askable`: not granted, but the system would show its question. */
 export type Permission = 'granted' | 'askable' | 'denied' | 'unsupported';
@@ -6,7 +6,7 @@ export type Permission = 'granted' | 'askable' | 'denied' | 'unsupported';
 export type SystemPage = 'notifications' | 'exactAlarms' | 'unusedApps';
 
 export interface NotifierListener {
-  onAnswer: (answer: Answer) => void;
+  onAnswer: (answer: NoticeResponse) => void;
   /** A notification was shown while the owner had the app in front of them. */
   onSeen: (notice: Notice) => void;
   /** What is waiting has changed, or the permission has. */

@@ -11,7 +11,7 @@ const CHUNK_UNIT = 256 * 1024;
 const PAGE_SIZE = 2;
 const QUERY = /^appProperties has \{ key='(\w+)' and value='(\w+)' \}( and trashed=false)?$/;
 
-interface Answer {
+interface HttpReply {
   status: number;
   headers?: Record<string, string>;
   body?: object | Buffer;
@@ -30,10 +30,10 @@ interface StoredFile {
 interface Fault {
   on: RegExp;
   /** `drop` hangs up after the request has taken effect. */
-  answer: Answer | 'drop';
+  answer: HttpReply | 'drop';
 }
 
-export const driveError = (status: number, reason: string): Answer => ({
+export const driveError = (status: number, reason: string): HttpReply => ({
   status,
   body: { error: { code: status, errors: [{ domain: 'global', reason }] } },
 });
@@ -64,7 +64,7 @@ export async function startDriveServer() {
     return token;
   }
 
-  function token(form: URLSearchParams): Answer {
+  function token(form: URLSearchParams): HttpReply {
     const isFirst = form.get('grant_type') === 'authorization_code';
     const isValid = isFirst
       ? challenges.get(form.get('code') ?? '') === challengeOf(form.get('code_verifier') ?? '')
@@ -85,7 +85,7 @@ export async function startDriveServer() {
     content: Buffer.alloc(0),
   });
 
-  function list(params: URLSearchParams): Answer {
+  function list(params: URLSearchParams): HttpReply {
     const [, key, value, skipsTrash] = QUERY.exec(params.get('q') ?? '') ?? [];
     if (!key) return driveError(400, 'invalid');
     const all = state.files.filter(
@@ -101,7 +101,7 @@ export async function startDriveServer() {
     return { status: 200, body: Object.fromEntries(Object.entries(page).filter(asked)) };
   }
 
-  function receive(file: StoredFile | undefined, range: string, chunk: Buffer): Answer {
+  function receive(file: StoredFile | undefined, range: string, chunk: Buffer): HttpReply {
     if (!file) return driveError(404, 'notFound');
     const [, first, last, total] = /^bytes (?:(\d+)-(\d+)|\*)\/(\d+)$/.exec(range) ?? [];
     if (first !== undefined) {
@@ -119,7 +119,7 @@ export async function startDriveServer() {
     return { status: 200, body: { id: file.id } };
   }
 
-  function answer({ method, headers, url = '' }: IncomingMessage, body: Buffer): Answer {
+  function answer({ method, headers, url = '' }: IncomingMessage, body: Buffer): HttpReply {
     const { pathname, searchParams } = new URL(url, origin);
     const route = `${method} ${pathname}`;
     if (route === 'POST /token') return token(new URLSearchParams(String(body)));

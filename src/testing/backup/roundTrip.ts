@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { createLocalBackup, restoreFromFile } from '@/actions/backup/local';
-import type { RestoreWatch } from '@/actions/backup/restoring';
+import type { RestoreControls } from '@/actions/backup/restoring';
 import type { Manifest } from '@/core/backup/format';
 import { filesOf, withFilesRenamed } from '@/core/backup/records';
 import { readCatalog } from '@/repositories/catalog';
@@ -21,10 +21,10 @@ export async function backUp(context: TestContext): Promise<Buffer> {
 export function restore(
   context: TestContext,
   backup: Uint8Array,
-  watch: Partial<RestoreWatch> = {},
+  controls: Partial<RestoreControls> = {},
 ): Promise<Manifest | null> {
   context.files.nextPick = scratchFile('renamed.bin', backup);
-  return restoreFromFile(context, { approve: async () => true, ...watch });
+  return restoreFromFile(context, { approve: async () => true, ...controls });
 }
 
 /** All that the owner made, with each file's content in place of its path. */

@@ -3,9 +3,9 @@ import type { NotificationStatus } from '@/actions/reminders/pass';
 import { answerNotification } from '@/actions/reminders/progress';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { DAY, HOUR, localTimeAt, MINUTE } from '@/core/reminders/localTime';
-import type { Answer } from '@/core/reminders/notice';
+import type { NoticeResponse } from '@/core/reminders/notice';
 import { hasPremium } from '@/repositories/entitlement';
-import { ALL_REMINDERS, listSections } from '@/repositories/reminders/listing';
+import { ALL_REMINDERS, listDueGroups } from '@/repositories/reminders/listing';
 import { selectReminders } from '@/repositories/reminders/rows';
 import { readSettings } from '@/repositories/settings';
 
@@ -75,14 +75,14 @@ function readWishes({ app, system }: TestPhone): Promise<Wishes & { isPremium: b
 
 async function readOverdue({ app }: TestPhone): Promise<Set<string>> {
   const limits = { overdue: 10_000, today: 0, week: 0, later: 0, done: 0 };
-  const sections = await app.db.read((sql) =>
-    listSections(sql, ALL_REMINDERS, localTimeAt(app.clock.now()), limits),
+  const groups = await app.db.read((sql) =>
+    listDueGroups(sql, ALL_REMINDERS, localTimeAt(app.clock.now()), limits),
   );
-  return new Set(sections.flatMap(({ rows }) => rows.map(({ id }) => id)));
+  return new Set(groups.flatMap(({ rows }) => rows.map(({ id }) => id)));
 }
 
 async function pressButton(phone: TestPhone, delivery: Delivery, random: Random): Promise<void> {
-  const answers: Answer[] = [];
+  const answers: NoticeResponse[] = [];
   phone.system.respond(delivery, random.pick(['done', 'snooze']));
   phone.app.notifier.listen({
     onAnswer: (answer) => answers.push(answer),

@@ -9,8 +9,8 @@ import { createTestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 
 import { createLocalBackup } from '../local';
-import { readDirectory } from '../zip/directory';
-import { joinChunks, zipInto } from '../zip/writer';
+import { readDirectory } from '@/formats/zip/directory';
+import { joinChunks, zipInto } from '@/formats/zip/writer';
 
 const STRANGER = '00000000-0000-4000-8000-000000000000';
 let backup;

@@ -207,8 +207,8 @@ test.each(['/', '\\'])('a backup zipped again inside a folder restores (%s)', as
 test('records of an older format are upgraded in staging', async () => {
   const context = await createTestContext();
   context.files.nextPick = scratchFile('old.zip', await backUp(await furnished()));
-  const shout = (section, record) =>
-    section === 'categories' ? { ...record, name: record.name.toUpperCase() } : record;
+  const shout = (recordKind, record) =>
+    recordKind === 'categories' ? { ...record, name: record.name.toUpperCase() } : record;
   const staged = await withFiles(context, async (hold) => {
     const file = await context.files.open((await hold.pick([])).path);
     return stageBackup(context, hold, await openBackup(file, [shout]), {}).finally(file.close);

@@ -6,8 +6,8 @@ import { PremiumNeeded } from '@/core/refusal';
 import { inputOf } from '@/core/reminders/input';
 import { localTimeAt } from '@/core/reminders/localTime';
 import { snoozeChoices } from '@/core/reminders/progress';
-import { FIRST_ROWS } from '@/core/reminders/sections';
-import { ALL_REMINDERS, countDue, listSections } from '@/repositories/reminders/listing';
+import { FIRST_ROWS } from '@/core/reminders/dueGroups';
+import { ALL_REMINDERS, countDue, listDueGroups } from '@/repositories/reminders/listing';
 import {
   deleteAllReminders,
   portableReminder,
@@ -48,15 +48,13 @@ async function waitUntil(time) {
   return app.notifier.deliverUntil(app.clock.now());
 }
 async function listed(filter = {}) {
-  const sections = await app.db.read((sql) =>
-    listSections(sql, { ...ALL_REMINDERS, ...filter }, localTimeAt(app.clock.now()), {
+  const groups = await app.db.read((sql) =>
+    listDueGroups(sql, { ...ALL_REMINDERS, ...filter }, localTimeAt(app.clock.now()), {
       ...FIRST_ROWS,
       done: 9,
     }),
   );
-  return Object.fromEntries(
-    sections.map(({ section, rows }) => [section, rows.map((r) => r.title)]),
-  );
+  return Object.fromEntries(groups.map(({ group, rows }) => [group, rows.map((r) => r.title)]));
 }
 
 describe('deadlines', () => {

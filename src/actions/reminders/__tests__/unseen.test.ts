@@ -3,8 +3,8 @@ import { checkEntitlement } from '@/actions/premium';
 import { changeSettings } from '@/actions/settings';
 import { BLANK_ITEM } from '@/core/item';
 import { localTimeAt } from '@/core/reminders/localTime';
-import { FIRST_ROWS } from '@/core/reminders/sections';
-import { ALL_REMINDERS, countDue, listSections } from '@/repositories/reminders/listing';
+import { FIRST_ROWS } from '@/core/reminders/dueGroups';
+import { ALL_REMINDERS, countDue, listDueGroups } from '@/repositories/reminders/listing';
 import { readReminder } from '@/repositories/reminders/rows';
 import { createTestPhone } from '@/testing/reminders/testPhone';
 
@@ -28,10 +28,10 @@ async function launchAt(time) {
   await sync();
 }
 async function overdue() {
-  const sections = await phone.app.db.read((sql) =>
-    listSections(sql, ALL_REMINDERS, localTimeAt(phone.clock.now()), FIRST_ROWS),
+  const groups = await phone.app.db.read((sql) =>
+    listDueGroups(sql, ALL_REMINDERS, localTimeAt(phone.clock.now()), FIRST_ROWS),
   );
-  const rows = sections.find(({ section }) => section === 'overdue')?.rows ?? [];
+  const rows = groups.find(({ group }) => group === 'overdue')?.rows ?? [];
   return rows.map(({ title }) => title).sort();
 }
 

@@ -144,8 +144,8 @@ test('what cannot be printed is refused with its cause, and a stop prints nothin
     htmlOf(context, { claim: { ...BLANK_CLAIM, incidentDate: '2027-01-07' } }),
   ).rejects.toThrow(/future/);
   const stop = new AbortController();
-  const watch = { signal: stop.signal, onProgress: () => stop.abort() };
-  expect(await exportReport(context, { ...CLAIM, kind: 'inventory' }, watch)).toBeNull();
+  const controls = { signal: stop.signal, onProgress: () => stop.abort() };
+  expect(await exportReport(context, { ...CLAIM, kind: 'inventory' }, controls)).toBeNull();
   expect(context.printer.printed).toEqual([]);
 });
 

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { DEADLINE_KINDS } from '@/core/model';
-import { conditionOn, withTest, type Subject } from '@/core/query/query';
-import { testFits, typeOf } from '@/core/query/subjects';
+import { conditionOn, withCondition, type Subject } from '@/core/query/query';
+import { comparisonFits, typeOf } from '@/core/query/subjects';
 import { filterCopy } from '@/i18n/filters';
 import { conditionWords, flawWords, subjectName } from '@/i18n/queryWords';
 import { Banner } from '@/ui/Banner';
@@ -12,7 +12,7 @@ import { useListState } from '../listState';
 import { useVocabulary } from '../useVocabulary';
 import { Fold } from './Fold';
 import { OptionsEditor } from './OptionsEditor';
-import { TestEditor } from './TestEditor';
+import { ComparisonEditor } from './ComparisonEditor';
 import type { Attempt } from './types';
 
 interface ConditionSectionProps {
@@ -48,7 +48,7 @@ export function ConditionSection({
   function apply(attempt: Attempt): void {
     onInvalid(attempt === 'invalid');
     // Not the last valid attempt, which would be half of what is being typed.
-    change((current) => withTest(current, subject, attempt === 'invalid' ? opened : attempt));
+    change((current) => withCondition(current, subject, attempt === 'invalid' ? opened : attempt));
   }
 
   function clear(): void {
@@ -57,12 +57,13 @@ export function ConditionSection({
   }
 
   function narrowTo(kind: Subject): void {
-    if (condition) change((current) => withTest(withTest(current, subject, null), kind, condition));
+    if (condition)
+      change((current) => withCondition(withCondition(current, subject, null), kind, condition));
     setSubject(kind);
   }
 
   const Editor =
-    type === 'group' || type === 'choice' || type === 'boolean' ? OptionsEditor : TestEditor;
+    type === 'group' || type === 'choice' || type === 'boolean' ? OptionsEditor : ComparisonEditor;
   return (
     <Fold
       title={name}
@@ -80,7 +81,7 @@ export function ConditionSection({
           subject={subject}
           type={type}
           name={name}
-          test={condition && testFits(condition, type) ? condition : undefined}
+          comparison={condition && comparisonFits(condition, type) ? condition : undefined}
           onChange={apply}
         />
       )}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { OPERATORS, optionsOf } from '@/core/query/subjects';
-import { withTest } from '@/core/query/query';
+import { withCondition } from '@/core/query/query';
 import { commonCopy, count } from '@/i18n/common';
 import { filterCopy } from '@/i18n/filters';
 import { optionName } from '@/i18n/queryWords';
@@ -26,15 +26,15 @@ export function OptionsEditor({
   subject,
   type,
   name,
-  test,
+  comparison,
   onChange,
 }: EditorProps): ReactElement {
   const words = useVocabulary(query);
-  const chosen = test && 'values' in test ? test.values : [];
-  const [excluding, setExcluding] = useState(test?.op === 'noneOf');
+  const chosen = comparison && 'values' in comparison ? comparison.values : [];
+  const [excluding, setExcluding] = useState(comparison?.op === 'noneOf');
   const [typed, setTyped] = useState('');
   const [limit, setLimit] = useState(FIRST_SHOWN);
-  const others = withTest(query, subject, null);
+  const others = withCondition(query, subject, null);
   const { data: counts } = useQueryRead(`options of ${subject}`, others, (sql, _, scope) =>
     countOptions(sql, others, subject, scope),
   );

@@ -1,8 +1,8 @@
-import type { ItemQuery, Subject, Test } from '@/core/query/query';
+import type { ItemQuery, Subject, Comparison } from '@/core/query/query';
 import type { SubjectType } from '@/core/query/subjects';
 
-/** What is typed so far: a test, nothing (null), or something that its field explains is wrong. */
-export type Attempt = Test | null | 'invalid';
+/** What is typed so far: a comparison, nothing (null), or something that its field explains is wrong. */
+export type Attempt = Comparison | null | 'invalid';
 
 export interface EditorProps {
   query: ItemQuery;
@@ -10,6 +10,6 @@ export interface EditorProps {
   type: SubjectType;
   /** The subject in words. */
   name: string;
-  test: Test | undefined;
+  comparison: Comparison | undefined;
   onChange: (attempt: Attempt) => void;
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ALL_ITEMS, propertyIdOf, withTest } from '@/core/query/query';
+import { ALL_ITEMS, propertyIdOf, withCondition } from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import { filterCopy } from '@/i18n/filters';
 import { conditionWords, flawWords, sortWords } from '@/i18n/queryWords';
@@ -45,7 +45,7 @@ export function ActiveConditions({
             warning={flawWords(condition, words) !== null}
             label={conditionWords(condition, words)}
             onPress={() => onEdit(condition.subject)}
-            onRemove={() => change((current) => withTest(current, condition.subject, null))}
+            onRemove={() => change((current) => withCondition(current, condition.subject, null))}
           />
         ))}
         {sort && (

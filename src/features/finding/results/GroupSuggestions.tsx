@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ItemQuery } from '@/core/query/query';
 import { suggestGroups } from '@/core/query/suggestions';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { filterCopy } from '@/i18n/filters';
 import { Chip, ChipScroller } from '@/ui/Chip';
 import { space } from '@/ui/theme';
@@ -14,7 +14,7 @@ import { useListState } from '../listState';
 /** The categories and locations that the search text names, each a filter in one tap. */
 export function GroupSuggestions({ query }: { query: ItemQuery }): ReactElement | null {
   const { change } = useListState();
-  const { catalog } = useBasics().scope;
+  const { catalog } = useOwnerSetup().scope;
   const suggestions = useMemo(() => suggestGroups(query, catalog), [query, catalog]);
   if (suggestions.length === 0) return null;
   return (

@@ -8,9 +8,9 @@ import { clipLine } from '@/core/text';
 import { filterCopy } from '@/i18n/filters';
 import { itemCopy } from '@/i18n/items';
 import { conditionWords } from '@/i18n/queryWords';
-import { findReliefs, type Relief } from '@/repositories/query/counts';
+import { findWiderQueries, type WiderQuery } from '@/repositories/query/counts';
 import { Button } from '@/ui/Button';
-import { Notice } from '@/ui/Notice';
+import { Placeholder } from '@/ui/Placeholder';
 
 import { WAYS_TO_ADD } from '../../items/AddChooser';
 import { useItemAllowance } from '../../premium/useItemAllowance';
@@ -19,7 +19,7 @@ import { useQueryRead } from '../useQueryRead';
 import { useVocabulary } from '../useVocabulary';
 
 const copy = filterCopy.empty;
-const MOST_RELIEFS = 3;
+const MOST_WIDER_QUERIES = 3;
 const quoted = (text: string): string => clipLine(text.slice(0, 200), 40);
 
 export function AddSearched({ text }: { text: string }): ReactElement {
@@ -36,30 +36,30 @@ export function AddSearched({ text }: { text: string }): ReactElement {
 function FilteredOut({ query }: { query: ItemQuery }): ReactElement {
   const { change } = useListState();
   const words = useVocabulary(query);
-  const { data, isPlaceholderData } = useQueryRead('reliefs', query, findReliefs);
-  const reliefs = (isPlaceholderData ? undefined : data)?.slice(0, MOST_RELIEFS) ?? [];
-  function nameOf({ lift }: Relief): string {
+  const { data, isPlaceholderData } = useQueryRead('widerQueries', query, findWiderQueries);
+  const widerQueries = (isPlaceholderData ? undefined : data)?.slice(0, MOST_WIDER_QUERIES) ?? [];
+  function nameOf({ lift }: WiderQuery): string {
     if (lift === 'text') return quoted(query.text);
     const condition = lift === 'conditions' ? undefined : conditionOn(query, lift);
     return condition ? conditionWords(condition, words) : copy.allFilters;
   }
-  const [best] = reliefs;
+  const [best] = widerQueries;
   return (
-    <Notice
+    <Placeholder
       emoji="🔍"
       title={copy.title}
       body={best ? copy.without(nameOf(best), best.count) : copy.filtered}
     >
-      {reliefs.map((relief) => (
+      {widerQueries.map((wider) => (
         <Button
-          key={relief.lift}
+          key={wider.lift}
           variant="secondary"
-          label={copy.lift(nameOf(relief), relief.count)}
-          onPress={() => change((current) => ({ ...relief.query, sort: current.sort }))}
+          label={copy.lift(nameOf(wider), wider.count)}
+          onPress={() => change((current) => ({ ...wider.query, sort: current.sort }))}
         />
       ))}
       {isSearching(query) && best?.lift === 'text' && <AddSearched text={query.text} />}
-    </Notice>
+    </Placeholder>
   );
 }
 
@@ -67,13 +67,13 @@ export function NoResults({ query }: { query: ItemQuery }): ReactElement {
   if (query.conditions.length > 0) return <FilteredOut query={query} />;
   if (isNarrowed(query)) {
     return (
-      <Notice emoji="🔍" title={copy.title} body={copy.searched(quoted(query.text))}>
+      <Placeholder emoji="🔍" title={copy.title} body={copy.searched(quoted(query.text))}>
         <AddSearched text={query.text} />
-      </Notice>
+      </Placeholder>
     );
   }
   return (
-    <Notice emoji="📦" title={itemCopy.list.emptyTitle} body={itemCopy.list.emptyBody}>
+    <Placeholder emoji="📦" title={itemCopy.list.emptyTitle} body={itemCopy.list.emptyBody}>
       {WAYS_TO_ADD.map(({ href, icon, button }) => (
         <Button
           key={href}
@@ -83,6 +83,6 @@ export function NoResults({ query }: { query: ItemQuery }): ReactElement {
           onPress={() => router.push(href)}
         />
       ))}
-    </Notice>
+    </Placeholder>
   );
 }

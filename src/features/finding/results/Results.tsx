@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { rememberSearch } from '@/actions/search';
 import { canonicalForm } from '@/core/query/query';
 import type { FoundItem } from '@/core/search/results';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { List } from '@/ui/List';
 import type { ListHandle } from '@/ui/List/types';
 import { CONTENT_WIDTH, space } from '@/ui/theme';
@@ -12,7 +12,7 @@ import { showError } from '@/ui/toast';
 
 import { ItemCard } from '../../items/ItemCard';
 import { openItem } from '../../items/links';
-import { GuessNotice } from '../../search/GuessNotice';
+import { GuessBanner } from '../../search/GuessBanner';
 import type { SheetFocus } from '../filters/FilterSheet';
 import type { Selection } from '../selection/useSelection';
 import type { Found } from '../useFoundItems';
@@ -42,7 +42,7 @@ export const Results = memo(function Results({
 }: ResultsProps): ReactElement {
   const app = useApp();
   const { query, rows, guess } = found;
-  const grid = useBasics().settings.layout === 'grid';
+  const grid = useOwnerSetup().settings.layout === 'grid';
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
   const columns = grid ? Math.max(2, Math.floor(width / NARROWEST_TILE)) : 1;
 
@@ -93,7 +93,7 @@ export const Results = memo(function Results({
           <ActiveConditions onEdit={onEdit} />
           <ChangedViewBar />
           <GroupSuggestions query={query} />
-          {guess && <GuessNotice guess={guess} typed={query.text} onAccept={onText} />}
+          {guess && <GuessBanner guess={guess} typed={query.text} onAccept={onText} />}
           {!guess && rows.length > 0 && <TotalsLine query={query} selection={selection} />}
         </>
       }

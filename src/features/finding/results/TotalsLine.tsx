@@ -3,7 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { isNarrowed, type ItemQuery } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { filterCopy, selectionCopy } from '@/i18n/filters';
 import { describeError } from '@/i18n/problems';
 import { findAllIds, findTotals } from '@/repositories/query/finding';
@@ -24,7 +24,7 @@ export function TotalsLine({
   selection: Selection;
 }): ReactElement {
   const { db } = useApp();
-  const { money, scope } = useBasics();
+  const { money, scope } = useOwnerSetup();
   const { data: totals, error } = useQueryRead('totals', query, findTotals);
   const { run } = useAction();
   const line = totals ? filterCopy.totals(totals.count, money.format(totals.totalMinor)) : '';

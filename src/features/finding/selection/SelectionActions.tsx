@@ -20,7 +20,7 @@ import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
 import { useGroupPicker } from '../../organize/GroupPicker';
-import { openExport } from '../../reports/openExport';
+import { openExport } from '../../items/openExport';
 
 interface TargetSheetProps {
   kind: GroupKind;

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import { ALL_ITEMS, type ItemQuery, type SavedView } from '@/core/query/query';
 import { flawOf } from '@/core/query/subjects';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { count } from '@/i18n/common';
 import { viewCopy } from '@/i18n/views';
 import { countMatches } from '@/repositories/query/counts';
@@ -25,7 +25,7 @@ export const ViewChip = memo(function ViewChip({
   onOpen,
   onLeave,
 }: ViewChipProps): ReactElement {
-  const { catalog } = useBasics().scope;
+  const { catalog } = useOwnerSetup().scope;
   const { data: matches } = useQueryRead('count', view.query, countMatches);
   return (
     <Chip

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { addDays } from '@/core/days';
 import { decodeQuery, encodeQuery } from '@/core/query/codec';
-import { BUILT_IN_SORTS, propertySubject, queryOf, withTest } from '@/core/query/query';
+import { BUILT_IN_SORTS, propertySubject, queryOf, withCondition } from '@/core/query/query';
 import { BUILT_IN_SUBJECTS, OPERATORS, optionsOf, typeOf } from '@/core/query/subjects';
 import { readItems, seqsOf } from '@/repositories/items';
 import { createTestContext } from '@/testing/context';
@@ -122,7 +122,7 @@ test('each option is counted as choosing it alone would count', async () => {
     fc.asyncProperty(anyQuery(stock), subjects, async (query, subject) => {
       const counts = await countOptions(sql, query, subject, scope);
       for (const option of [null, ...optionsOf(subject, scope.catalog)]) {
-        const chosen = withTest(query, subject, { op: 'anyOf', values: [option] });
+        const chosen = withCondition(query, subject, { op: 'anyOf', values: [option] });
         expect(counts[option ?? UNSET_OPTION] ?? 0).toBe(evaluateQuery(items, chosen, scope).count);
       }
     }),

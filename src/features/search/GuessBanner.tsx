@@ -7,7 +7,7 @@ import { searchCopy } from '@/i18n/search';
 import { Banner } from '@/ui/Banner';
 import { space } from '@/ui/theme';
 
-interface GuessNoticeProps {
+interface GuessBannerProps {
   guess: Guess;
   typed: string;
   onAccept: (text: string) => void;
@@ -16,7 +16,7 @@ interface GuessNoticeProps {
 const QUOTED_LENGTH = 60;
 
 /** Says that the rows below are not what was typed, since people search to see what they own. */
-export function GuessNotice({ guess, typed, onAccept }: GuessNoticeProps): ReactElement {
+export function GuessBanner({ guess, typed, onAccept }: GuessBannerProps): ReactElement {
   const quoted = clipLine(typed, QUOTED_LENGTH);
   const better = guess.kind === 'corrected' ? guess.text : null;
   const shown = clipLine(better ?? '', QUOTED_LENGTH);

@@ -5,12 +5,12 @@ import { operandFormat } from '@/core/query/operands';
 import type { Operator } from '@/core/query/query';
 import { OPERATORS, type SubjectType } from '@/core/query/subjects';
 import {
-  parseTypedTest,
-  toTypedTest,
+  parseTypedComparison,
+  toTypedComparison,
   type TypedProblems,
-  type TypedTest,
-} from '@/core/query/typedTest';
-import { useApp, useBasics } from '@/hooks/useApp';
+  type TypedComparison,
+} from '@/core/query/typedComparison';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { filterCopy } from '@/i18n/filters';
 import { describeProblem } from '@/i18n/problems';
 import { Choices } from '@/ui/ChoiceField';
@@ -34,19 +34,21 @@ function operatorName(op: Operator, type: SubjectType): string {
 }
 
 /** Any condition that is not a list of options: an operator, and the operands that it takes. */
-export function TestEditor({ type, name, test, onChange }: EditorProps): ReactElement {
+export function ComparisonEditor({ type, name, comparison, onChange }: EditorProps): ReactElement {
   const { locale } = useApp();
-  const { money } = useBasics();
+  const { money } = useOwnerSetup();
   const format = operandFormat(type, money, locale);
-  const [typed, setTyped] = useState(() => toTypedTest(test, OPERATORS[type][0], format));
-  const { problems } = parseTypedTest(typed, format, locale);
+  const [typed, setTyped] = useState(() =>
+    toTypedComparison(comparison, OPERATORS[type][0], format),
+  );
+  const { problems } = parseTypedComparison(typed, format, locale);
   const { op } = typed;
 
-  function update(part: Partial<TypedTest>): void {
+  function update(part: Partial<TypedComparison>): void {
     const next = { ...typed, ...part };
-    const parsed = parseTypedTest(next, format, locale);
+    const parsed = parseTypedComparison(next, format, locale);
     setTyped(next);
-    onChange(parsed.problems ? 'invalid' : parsed.test);
+    onChange(parsed.problems ? 'invalid' : parsed.comparison);
   }
 
   function input(key: keyof TypedProblems, label: string): ReactElement {
@@ -75,7 +77,7 @@ export function TestEditor({ type, name, test, onChange }: EditorProps): ReactEl
         label={filterCopy.match(name)}
         options={OPERATORS[type].map((value) => ({ value, label: operatorName(value, type) }))}
         // With no operand to leave blank, "no condition" shows as no operator.
-        value={type === 'file' && !test ? null : op}
+        value={type === 'file' && !comparison ? null : op}
         onChange={(chosen) => chosen && update({ op: chosen })}
       />
       {(op === 'equals' || op === 'contains') && input('value', filterCopy.operators[op])}

@@ -9,7 +9,7 @@ import {
   type ReminderInput,
 } from '@/core/reminders/input';
 import { clockOf, dayOf, onDay } from '@/core/reminders/localTime';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { reminderCopy, reminderFormCopy as copy } from '@/i18n/reminders';
 import { Chip, ChipCloud } from '@/ui/Chip';
 import { ChoiceField, Choices, optionsFrom } from '@/ui/ChoiceField';
@@ -120,7 +120,7 @@ export function TimingFields({
   item,
   ...fields
 }: FieldsProps & { item: ItemDeadlines | null }): ReactElement {
-  const { formatDay } = useBasics();
+  const { formatDay } = useOwnerSetup();
   const { leadKind } = fields.input;
   const kinds = DEADLINE_KINDS.filter((kind) => kind === leadKind || item?.[DEADLINE_FIELDS[kind]]);
   const deadline = leadKind && item?.[DEADLINE_FIELDS[leadKind]];

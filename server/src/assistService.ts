@@ -14,7 +14,7 @@ import { logFault } from './log';
 import type { Model } from './models/types';
 import type { PurchaseVerifier } from './purchases';
 
-interface DeskParts {
+interface AssistServiceParts {
   ledger: Ledger;
   model: Model;
   verifier: PurchaseVerifier;
@@ -23,7 +23,7 @@ interface DeskParts {
 }
 
 /** Trades credits for answers, knowing nothing of HTTP. */
-export interface Desk {
+export interface AssistService {
   credits: (request: CreditsRequest) => Promise<CreditBalance>;
   /** `hungUp` aborts when the caller stops waiting, who then pays nothing. */
   assist: (request: AssistRequest, hungUp: AbortSignal) => Promise<Answer | Failure>;
@@ -34,13 +34,13 @@ const blankAsNull = ([key, value]: [string, unknown]): [string, unknown] => [
   typeof value === 'string' && value.trim() === '' ? null : value,
 ];
 
-export function createDesk({
+export function createAssistService({
   ledger,
   model,
   verifier,
   monthlyCredits,
   timeoutMs,
-}: DeskParts): Desk {
+}: AssistServiceParts): AssistService {
   async function accountOf({ deviceId, purchase }: CreditsRequest): Promise<Account> {
     const isPremium = purchase && (await verifier.isPremium(purchase.paymentRef, deviceId));
     return { deviceId, allowance: monthlyCredits[isPremium ? 'premium' : 'free'] };

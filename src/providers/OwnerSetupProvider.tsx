@@ -10,13 +10,13 @@ import { readCatalog } from '@/repositories/catalog';
 import { readEntitlement } from '@/repositories/entitlement';
 import { readSettings } from '@/repositories/settings';
 
-import { BasicsContext } from './contexts';
+import { OwnerSetupContext } from './contexts';
 import { GateFailure } from './GateFailure';
 import { Themed } from './Themed';
 
-export function BasicsProvider({ children }: { children: ReactNode }): ReactElement | null {
+export function OwnerSetupProvider({ children }: { children: ReactNode }): ReactElement | null {
   const { locale } = useApp();
-  const { data, error, refetch } = useLiveRead(['basics'], async (sql) => ({
+  const { data, error, refetch } = useLiveRead(['setup'], async (sql) => ({
     settings: await readSettings(sql),
     entitlement: await readEntitlement(sql),
     catalog: await readCatalog(sql),
@@ -32,7 +32,7 @@ export function BasicsProvider({ children }: { children: ReactNode }): ReactElem
     [today, catalog, currency],
   );
 
-  const basics = useMemo(() => {
+  const setup = useMemo(() => {
     if (!data || !scope) return null;
     const { settings, entitlement } = data;
     return {
@@ -45,10 +45,10 @@ export function BasicsProvider({ children }: { children: ReactNode }): ReactElem
     };
   }, [data, locale, premium, scope]);
 
-  if (!basics) return error ? <GateFailure error={error} retry={refetch} /> : null;
+  if (!setup) return error ? <GateFailure error={error} retry={refetch} /> : null;
   return (
-    <BasicsContext value={basics}>
-      <Themed settings={basics.settings}>{children}</Themed>
-    </BasicsContext>
+    <OwnerSetupContext value={setup}>
+      <Themed settings={setup.settings}>{children}</Themed>
+    </OwnerSetupContext>
   );
 }

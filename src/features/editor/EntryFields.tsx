@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 
 import type { TypedField } from '@/core/itemEntry';
 import { GROUP_KINDS } from '@/core/model';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { DateField } from '@/ui/DateField';
 import { Column, Section } from '@/ui/layout';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 
-import { AttachmentsField } from '../../capture/AttachmentsField';
-import { GroupPickerField } from '../../organize/GroupPicker';
+import { AttachmentsField } from '../capture/AttachmentsField';
+import { GroupPickerField } from '../organize/GroupPicker';
 import { PropertyField } from './PropertyField';
-import type { EntryFieldsProps } from './types';
+import type { EntryFieldsProps } from '../entry/types';
 
 export const MAIN_FIELDS = ['name', 'currentValue'];
 
@@ -34,7 +34,7 @@ export function MainFields({
   ...form
 }: EntryFieldsProps & { autoFocus: boolean }): ReactElement {
   const { entry, onChange } = form;
-  const { money } = useBasics();
+  const { money } = useOwnerSetup();
   return (
     <>
       <TextField {...bind(form, 'name')} autoFocus={autoFocus} />
@@ -60,7 +60,7 @@ export function MainFields({
 
 export function MoreFields(form: EntryFieldsProps): ReactElement {
   const { entry, onChange, errorOf } = form;
-  const { money, scope } = useBasics();
+  const { money, scope } = useOwnerSetup();
   const { properties } = scope.catalog;
   return (
     <>

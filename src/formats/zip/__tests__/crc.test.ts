@@ -2,7 +2,7 @@ import { crc32 as reference } from 'node:zlib';
 
 import fc from 'fast-check';
 
-import { crc32 } from '../zip/crc';
+import { crc32 } from '../crc';
 
 test('the checksum is zlib’s, wherever the bytes are split', () => {
   const property = fc.property(fc.uint8Array({ size: 'large' }), fc.nat(50), (bytes, at) => {

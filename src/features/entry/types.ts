@@ -1,6 +1,6 @@
 import type { ItemEntry } from '@/core/itemEntry';
 
-import type { DraftFiles } from '../../capture/useDraftFiles';
+import type { DraftFiles } from './useDraftFiles';
 
 export type EntryChange = Partial<ItemEntry> | ((entry: ItemEntry) => Partial<ItemEntry>);
 

@@ -5,7 +5,7 @@ import { AppText, Emoji } from './AppText';
 import { Column, layout } from './layout';
 import { space } from './theme';
 
-interface NoticeProps {
+interface PlaceholderProps {
   emoji: string;
   title: string;
   body: string;
@@ -14,9 +14,9 @@ interface NoticeProps {
 }
 
 /** Fills the place of content that is empty, gone or could not be read. */
-export function Notice({ emoji, title, body, children }: NoticeProps): ReactElement {
+export function Placeholder({ emoji, title, body, children }: PlaceholderProps): ReactElement {
   return (
-    <Column gap="sm" style={[layout.centered, styles.notice]}>
+    <Column gap="sm" style={[layout.centered, styles.frame]}>
       <Emoji symbol={emoji} size={52} />
       <AppText variant="title" role="heading" centered style={styles.text}>
         {title}
@@ -34,7 +34,7 @@ export function Notice({ emoji, title, body, children }: NoticeProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  notice: { flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.lg },
+  frame: { flexGrow: 1, paddingVertical: space.xl, paddingHorizontal: space.lg },
   text: { width: '100%', maxWidth: 420 },
   actions: { marginTop: space.lg, width: '100%', maxWidth: 320 },
 });

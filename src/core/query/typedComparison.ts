@@ -1,11 +1,11 @@
 import { parseWholeNumber, type NumberMarks } from '../numbers';
 import { optional, type Problem } from '../parsed';
 import type { OperandFormat } from './operands';
-import type { Operator, Test } from './query';
+import type { Operator, Comparison } from './query';
 import { MAX_DAYS } from './subjects';
 
 /** A condition while it is being typed. Each operator keeps its own text. */
-export interface TypedTest {
+export interface TypedComparison {
   op: Operator;
   value: string;
   min: string;
@@ -13,37 +13,37 @@ export interface TypedTest {
   days: string;
 }
 
-export type TypedProblems = Partial<Record<Exclude<keyof TypedTest, 'op'>, Problem>>;
+export type TypedProblems = Partial<Record<Exclude<keyof TypedComparison, 'op'>, Problem>>;
 
-export function toTypedTest(
-  test: Test | undefined,
+export function toTypedComparison(
+  comparison: Comparison | undefined,
   defaultOp: Operator,
   { toInput }: OperandFormat,
-): TypedTest {
+): TypedComparison {
   const text = (operand: string | null): string => (operand === null ? '' : toInput(operand));
   return {
-    op: test?.op ?? defaultOp,
-    value: test && 'value' in test ? text(test.value) : '',
-    min: test && 'min' in test ? text(test.min) : '',
-    max: test && 'max' in test ? text(test.max) : '',
-    days: test && 'days' in test ? String(test.days) : '',
+    op: comparison?.op ?? defaultOp,
+    value: comparison && 'value' in comparison ? text(comparison.value) : '',
+    min: comparison && 'min' in comparison ? text(comparison.min) : '',
+    max: comparison && 'max' in comparison ? text(comparison.max) : '',
+    days: comparison && 'days' in comparison ? String(comparison.days) : '',
   };
 }
 
-/** The test is null while nothing is typed, and where there are problems. */
-export function parseTypedTest(
-  typed: TypedTest,
+/** The comparison is null while nothing is typed, and where there are problems. */
+export function parseTypedComparison(
+  typed: TypedComparison,
   format: OperandFormat,
   marks: NumberMarks,
-): { test: Test | null; problems?: TypedProblems } {
+): { comparison: Comparison | null; problems?: TypedProblems } {
   const { op } = typed;
-  const refuse = (problems: TypedProblems) => ({ test: null, problems });
+  const refuse = (problems: TypedProblems) => ({ comparison: null, problems });
   switch (op) {
     case 'equals':
     case 'contains': {
       const value = optional(typed.value, format.parse);
       if (!value.ok) return refuse({ value: value.problem });
-      return { test: value.value === null ? null : { op, value: value.value } };
+      return { comparison: value.value === null ? null : { op, value: value.value } };
     }
     case 'range': {
       const [min, max] = [optional(typed.min, format.parse), optional(typed.max, format.parse)];
@@ -56,7 +56,8 @@ export function parseTypedTest(
         return refuse({ max: { kind: 'reversedRange' } });
       }
       return {
-        test: (min.value ?? max.value) === null ? null : { op, min: min.value, max: max.value },
+        comparison:
+          (min.value ?? max.value) === null ? null : { op, min: min.value, max: max.value },
       };
     }
     case 'nextDays':
@@ -65,12 +66,12 @@ export function parseTypedTest(
         parseWholeNumber(text, marks, { min: 0, max: MAX_DAYS }),
       );
       if (!days.ok) return refuse({ days: days.problem });
-      return { test: days.value === null ? null : { op, days: days.value } };
+      return { comparison: days.value === null ? null : { op, days: days.value } };
     }
     case 'anyOf':
     case 'noneOf':
-      return { test: null };
+      return { comparison: null };
     default:
-      return { test: { op } };
+      return { comparison: { op } };
   }
 }

@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import type { ItemInput } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
@@ -13,15 +13,15 @@ import { Inline } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import { showFailure } from '@/ui/toast';
 
-import { AssistantPanel } from '../../assistant/AssistantPanel';
-import { PhotosField } from '../../capture/PhotosField';
+import { AssistantPanel } from '../assistant/AssistantPanel';
+import { PhotosField } from '../capture/PhotosField';
 import { MAIN_FIELDS, MainFields, MoreFields } from './EntryFields';
-import type { EntryState } from './useEntry';
+import type { EntryState } from '../entry/useEntry';
 
 interface EditorProps {
   title: string;
   form: EntryState;
-  notice?: ReactNode;
+  banner?: ReactNode;
   startExpanded?: boolean;
   /** Resolves to the item's id. */
   save: (item: ItemInput) => Promise<string>;
@@ -33,14 +33,14 @@ interface EditorProps {
 export function Editor({
   title,
   form,
-  notice,
+  banner,
   startExpanded = false,
   save,
   onSaved,
   onAnother,
 }: EditorProps): ReactElement {
   const { entry, onChange } = form;
-  const { properties } = useBasics().scope.catalog;
+  const { properties } = useOwnerSetup().scope.catalog;
   const [expanded, setExpanded] = useState(startExpanded);
   const [round, setRound] = useState(0);
   const scroller = useRef<ScrollView>(null);
@@ -98,7 +98,7 @@ export function Editor({
   );
   return (
     <Screen title={title} footer={footer} scrollRef={scroller}>
-      {notice}
+      {banner}
       <PhotosField {...form} />
       <MainFields key={`fields ${round}`} {...form} autoFocus={round > 0} />
       <AssistantPanel key={`assistant ${round}`} entry={entry} onChange={onChange} />

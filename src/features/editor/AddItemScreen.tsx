@@ -8,10 +8,10 @@ import { useApp } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { showToast } from '@/ui/toast';
 
-import { ProductNotice } from '../../capture/ProductNotice';
-import { useHandedPhotos } from '../../capture/useHandedPhotos';
+import { ProductBanner } from '../capture/ProductBanner';
+import { useHandedPhotos } from '../capture/useHandedPhotos';
 import { Editor } from './Editor';
-import { useEntry } from './useEntry';
+import { useEntry } from '../entry/useEntry';
 
 export function AddItemScreen(): ReactElement {
   const app = useApp();
@@ -24,7 +24,7 @@ export function AddItemScreen(): ReactElement {
     <Editor
       title={itemCopy.editor.newTitle}
       form={form}
-      notice={code && <ProductNotice code={code} {...form} />}
+      banner={code && <ProductBanner code={code} {...form} />}
       startExpanded={code !== null}
       save={(item) => addItem(app, item)}
       onSaved={(id) => router.replace({ pathname: '/item/[id]', params: { id } })}

@@ -3,7 +3,7 @@ const LONGEST_STRETCH_MS = 24;
 let restedAt = 0;
 
 /** A phone's file calls are synchronous, so a long job must make room for touches and frames. */
-export async function breathe(): Promise<void> {
+export async function yieldToScreen(): Promise<void> {
   if (performance.now() - restedAt < LONGEST_STRETCH_MS) return;
   await new Promise((resolve) => setTimeout(resolve, 0));
   restedAt = performance.now();

@@ -6,11 +6,11 @@ import type { Item } from '@/core/model';
 import { useApp } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 
-import { WithItem } from '../WithItem';
+import { WithItem } from '../items/WithItem';
 import { Editor } from './Editor';
-import { useEntry } from './useEntry';
+import { useEntry } from '../entry/useEntry';
 
-function ItemChanger({ item }: { item: Item }): ReactElement {
+function LoadedEditor({ item }: { item: Item }): ReactElement {
   const app = useApp();
   return (
     <Editor
@@ -22,8 +22,8 @@ function ItemChanger({ item }: { item: Item }): ReactElement {
   );
 }
 
-export function ChangeItemScreen(): ReactElement {
+export function EditSavedItemScreen(): ReactElement {
   return (
-    <WithItem title={itemCopy.editor.editTitle}>{(item) => <ItemChanger item={item} />}</WithItem>
+    <WithItem title={itemCopy.editor.editTitle}>{(item) => <LoadedEditor item={item} />}</WithItem>
   );
 }

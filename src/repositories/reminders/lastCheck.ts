@@ -2,10 +2,10 @@ import type { LocalTime } from '@/core/reminders/model';
 import type { Reader, Writer } from '@/db/types';
 
 /** Null until notifications have been on; `checkedAt` is null while they are off again. */
-export function readWatch(sql: Reader): Promise<{ checkedAt: LocalTime | null } | null> {
+export function readLastCheck(sql: Reader): Promise<{ checkedAt: LocalTime | null } | null> {
   return sql.first('SELECT checkedAt FROM alert_watch');
 }
 
-export async function writeWatch(sql: Writer, checkedAt: LocalTime | null): Promise<void> {
+export async function writeLastCheck(sql: Writer, checkedAt: LocalTime | null): Promise<void> {
   await sql.run('INSERT OR REPLACE INTO alert_watch (id, checkedAt) VALUES (1, ?)', [checkedAt]);
 }

@@ -3,10 +3,10 @@ import { useCallback, useState } from 'react';
 import { pathsOf } from '@/core/files';
 import { parseEntry, toEntry, type ItemEntry } from '@/core/itemEntry';
 import type { ItemInput } from '@/core/model';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { describeProblem } from '@/i18n/problems';
 
-import { useDraftFiles } from '../../capture/useDraftFiles';
+import { useDraftFiles } from './useDraftFiles';
 import type { EntryChange, EntryFieldsProps } from './types';
 
 export interface EntryState extends EntryFieldsProps {
@@ -18,7 +18,7 @@ export interface EntryState extends EntryFieldsProps {
 
 export function useEntry(item: ItemInput): EntryState {
   const { locale } = useApp();
-  const { money, scope } = useBasics();
+  const { money, scope } = useOwnerSetup();
   const rules = { money, locale, properties: scope.catalog.properties };
   const [start, setStart] = useState(() => toEntry(item, rules));
   const [entry, setEntry] = useState<ItemEntry>(start);

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 
 import { queryOf } from '@/core/query/query';
-import { useBasics } from '@/hooks/useApp';
+import { useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { reminderFormCopy as copy } from '@/i18n/reminders';
@@ -23,7 +23,7 @@ function ItemSheet({
   onPick: (id: string) => void;
   onClose: () => void;
 }): ReactElement {
-  const { scope } = useBasics();
+  const { scope } = useOwnerSetup();
   const [text, setText] = useState('');
   const read = useLiveRead(
     ['reminderItems', text, scope],

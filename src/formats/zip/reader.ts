@@ -4,7 +4,7 @@ import { Refusal } from '@/core/refusal';
 import { backupCopy } from '@/i18n/backup';
 import type { FileReader } from '@/services/files/types';
 
-import { damaged, requireEntryFits } from '../refusals';
+import { damaged, requireEntryFits } from '../backupRefusals';
 import { crc32 } from './crc';
 import { LOCAL_SIGNATURE, u16, u32, viewAt, type ZipEntry } from './directory';
 import { CHUNK_BYTES, STORED, type Append } from './writer';

@@ -1,2 +1,2 @@
 /** A browser's file calls make room by themselves, and timers would crawl in a hidden tab. */
-export async function breathe(): Promise<void> {}
+export async function yieldToScreen(): Promise<void> {}

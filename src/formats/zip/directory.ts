@@ -5,8 +5,8 @@ import { Refusal } from '@/core/refusal';
 import { backupCopy } from '@/i18n/backup';
 import type { FileReader } from '@/services/files/types';
 
-import { breathe } from '../breathe';
-import { damaged, requireAtMost } from '../refusals';
+import { yieldToScreen } from '@/services/pacing';
+import { damaged, requireAtMost } from '../backupRefusals';
 
 // fflate lists an archive only from memory, and its streaming reader must guess where a stored
 // entry ends. So the directory is read here, at the offsets that PKWARE's APPNOTE gives.
@@ -101,7 +101,7 @@ export async function readDirectory(file: FileReader): Promise<Map<string, ZipEn
   const entries = new Map<string, ZipEntry>();
   let packedBytes = 0;
   try {
-    for (let at = 0; entries.size < count; await breathe()) {
+    for (let at = 0; entries.size < count; await yieldToScreen()) {
       const { entry, next } = entryAt(view, at);
       if (LEAVES_FOLDER.test(entry.path)) throw new Refusal(backupCopy.refusals.outside);
       // More than the file holds means that entries overlap.

@@ -12,7 +12,7 @@ import type { Product } from '@/services/productLookup/types';
 import { Banner } from '@/ui/Banner';
 import { showError } from '@/ui/toast';
 
-import type { EntryFilesProps } from '../items/editor/types';
+import type { EntryFilesProps } from '../entry/types';
 
 const copy = captureCopy.lookup;
 const WORTH_RETRYING: Stage[] = ['offline', 'busy', 'noAnswer'];
@@ -20,7 +20,7 @@ const WORTH_RETRYING: Stage[] = ['offline', 'busy', 'noAnswer'];
 type Stage = Lookup['outcome'] | 'looking' | 'nameless';
 
 /** Looks a barcode up while it is mounted, and fills only the fields that are still empty. */
-export function ProductNotice({
+export function ProductBanner({
   code,
   onChange,
   draft,

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { deleteItems, duplicateItem } from '@/actions/items';
 import { GROUP_KINDS, type Item } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
 import { AppText } from '@/ui/AppText';
@@ -18,20 +18,20 @@ import { Column, Inline } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/toast';
 
-import { ItemAttachments } from '../../capture/ItemAttachments';
-import { ItemPhotos } from '../../capture/ItemPhotos';
-import { GROUP_GLYPHS } from '../../organize/glyphs';
-import { ItemReminders } from '../../reminders/ItemReminders';
-import { ItemOutputs } from '../../reports/ItemOutputs';
-import { openGroup } from '../links';
-import { WithItem } from '../WithItem';
+import { ItemAttachments } from '../capture/ItemAttachments';
+import { ItemPhotos } from '../capture/ItemPhotos';
+import { GROUP_GLYPHS } from '../organize/glyphs';
+import { ItemReminders } from '../reminders/ItemReminders';
+import { ItemOutputs } from '../reports/ItemOutputs';
+import { openGroup } from '../items/links';
+import { WithItem } from '../items/WithItem';
 import { ItemFacts } from './ItemFacts';
 
 const copy = itemCopy.detail;
 
 function ItemDetail({ item }: { item: Item }): ReactElement {
   const app = useApp();
-  const { catalog } = useBasics().scope;
+  const { catalog } = useOwnerSetup().scope;
   const { run } = useAction();
   const { id, name } = item;
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { dayAt } from '@/core/days';
 import type { Day, Item } from '@/core/model';
-import { useApp, useBasics } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { count } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
 import { showPropertyValue } from '@/i18n/propertyValues';
@@ -35,7 +35,7 @@ function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): Rea
 
 export function ItemFacts({ item }: { item: Item }): ReactElement {
   const { locale } = useApp();
-  const { money, formatDay, scope } = useBasics();
+  const { money, formatDay, scope } = useOwnerSetup();
   const { fields, detail, editor } = itemCopy;
   const day = (value: Day | null): string | null => value && formatDay(value);
   const amount = (minor: number | null): string | null =>

@@ -1,14 +1,14 @@
 import { dayOf, fromWall, LAST_WALL, onDay, shift } from './localTime';
 import type { LocalTime } from './model';
 
-export const SECTIONS = ['overdue', 'today', 'week', 'later', 'done'] as const;
-export type Section = (typeof SECTIONS)[number];
+export const DUE_GROUPS = ['overdue', 'today', 'week', 'later', 'done'] as const;
+export type DueGroup = (typeof DUE_GROUPS)[number];
 
-/** A section holds the open reminders shown after the first time, up to and at the second. */
-export function spanOf(section: Exclude<Section, 'done'>, now: LocalTime): [LocalTime, LocalTime] {
+/** A group holds the open reminders shown after the first time, up to and at the second. */
+export function spanOf(group: Exclude<DueGroup, 'done'>, now: LocalTime): [LocalTime, LocalTime] {
   const tonight = onDay(dayOf(now), '23:59');
   const weekEnd = shift(tonight, 7, 'days');
-  switch (section) {
+  switch (group) {
     case 'overdue':
       return ['', now];
     case 'today':
@@ -20,8 +20,8 @@ export function spanOf(section: Exclude<Section, 'done'>, now: LocalTime): [Loca
   }
 }
 
-/** How many rows each section shows at first. Done is folded away. */
-export const FIRST_ROWS: Record<Section, number> = {
+/** How many rows each group shows at first. Done is folded away. */
+export const FIRST_ROWS: Record<DueGroup, number> = {
   overdue: 10,
   today: 20,
   week: 20,
