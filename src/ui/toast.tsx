@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { describeError } from '@/i18n/problems';
 
@@ -12,29 +12,42 @@ import { Tappable } from './Tappable';
 import { space, useTheme } from './theme';
 import { inkOn } from './theme/color';
 
+interface ToastAction extends LabelledAction {
+  /** Called once if the toast goes without a press: timed out, swiped away or replaced. */
+  onLapse?: () => void;
+}
+
 interface ToastContent {
   message: string;
   failed?: boolean;
-  action?: LabelledAction;
+  action?: ToastAction;
 }
 
-// A toast that a closing sheet takes with it sooner than this is shown again beneath.
-const TIME_TO_NOTICE_MS = 1500;
-let latest: { params: ToastShowParams; at: number } | null = null;
+let showing: ToastContent | null = null;
 
-function show(content: ToastContent): void {
-  const params = {
+function lapse(): void {
+  const ended = showing;
+  showing = null;
+  ended?.action?.onLapse?.();
+}
+
+function draw(content: ToastContent): void {
+  Toast.show({
     type: 'app',
     props: content,
     visibilityTime: content.failed || content.action ? 7000 : 3000,
-  };
-  latest = { params, at: Date.now() };
-  Toast.show(params);
+    onHide: () => showing === content && lapse(),
+  });
+}
+
+function show(content: ToastContent): void {
+  lapse();
+  showing = content;
+  draw(content);
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
-export const showToast = (message: string, action?: LabelledAction): void =>
-  show({ message, action });
+export const showToast = (message: string, action?: ToastAction): void => show({ message, action });
 export const showFailure = (message: string): void => show({ message, failed: true });
 export const showError = (error: unknown): void => showFailure(describeError(error));
 
@@ -42,6 +55,8 @@ function ToastBody({ message, failed, action }: ToastContent): ReactElement {
   const { colors, radius } = useTheme();
   const fill = failed ? colors.danger : colors.text;
   function act(): void {
+    if (showing?.action !== action) return;
+    showing = null;
     Toast.hide();
     action?.onPress();
   }
@@ -72,7 +87,7 @@ export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
   useEffect(
     () => () => {
-      if (latest && Date.now() - latest.at < TIME_TO_NOTICE_MS) Toast.show(latest.params);
+      if (showing) draw(showing);
     },
     [],
   );
