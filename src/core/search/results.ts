@@ -26,5 +26,7 @@ export interface FoundItem extends ItemSummary {
 export interface FoundPage {
   rows: FoundItem[];
   guess: Guess | null;
+  /** Things of the typed kind and near neighbours, on the last page. They are never counted. */
+  related: FoundItem[];
   hasMore: boolean;
 }

@@ -1,9 +1,9 @@
 import type { Totals } from '@/core/model';
 import { isSearching, type ItemQuery } from '@/core/query/query';
 import type { FoundPage } from '@/core/search/results';
-import type { Reader } from '@/db/types';
+import type { Fragment, Reader } from '@/db/types';
 
-import { rankedPage, readMarkedRows } from '../search/matching';
+import { searchPage } from '../search/matching';
 import { readSummaries } from '../summaries';
 import { readTotals } from '../totals';
 import { filterToSql, queryToSql } from './conditions';
@@ -21,18 +21,16 @@ export async function findPage(
   limit = PAGE_SIZE,
 ): Promise<FoundPage> {
   const { text, conditions, sort } = query;
-  const searching = isSearching(query);
-  if (sort || !searching) {
-    const where = await queryToSql(sql, query, scope);
-    const seqs = await orderedSeqs(sql, where, sort, scope, { offset, limit: limit + 1 });
-    const page = seqs.slice(0, limit);
-    if (!searching || page.length > 0) {
-      const rows = await (searching ? readMarkedRows(sql, text, page) : readSummaries(sql, page));
-      return { rows, guess: null, hasMore: seqs.length > limit };
-    }
+  const filter = filterToSql(conditions, scope);
+  const inOrder = (where: Fragment): Promise<number[]> =>
+    orderedSeqs(sql, where, sort, scope, { offset, limit: limit + 1 });
+  if (isSearching(query)) {
+    const where = conditions.length > 0 ? filter : null;
+    return searchPage(sql, { text, where, inOrder: sort && inOrder, offset, limit });
   }
-  const where = conditions.length > 0 ? filterToSql(conditions, scope) : null;
-  return rankedPage(sql, { text, where, offset, limit });
+  const seqs = await inOrder(filter);
+  const rows = await readSummaries(sql, seqs.slice(0, limit));
+  return { rows, guess: null, related: [], hasMore: seqs.length > limit };
 }
 
 export async function findTotals(

@@ -1,13 +1,14 @@
 import { probesFor } from '@/core/search/probes';
 import {
   best,
+  hasMatch,
   holdingAll,
   holdingHalf,
   matchesByBlock,
   type Holders,
   type Rule,
 } from '@/core/search/ranking';
-import type { FoundItem, FoundPage } from '@/core/search/results';
+import type { FoundPage } from '@/core/search/results';
 import { respell } from '@/core/search/spelling';
 import { parseTyped, stretchesOf, typedWord, type TypedWord } from '@/core/search/typed';
 import { isUnspaced } from '@/core/search/words';
@@ -19,10 +20,12 @@ import { readIndexedText } from './indexing';
 import { lookUp } from './lookup';
 import { readRowsMarking } from './markedRows';
 
-export interface RankedRequest {
+export interface SearchRequest {
   text: string;
   /** The filter, over items aliased `i`. */
   where: Fragment | null;
+  /** Gives the page, and one item more, in the chosen order. Without it the best match is first. */
+  inOrder: ((where: Fragment) => Promise<number[]>) | null;
   offset: number;
   limit: number;
 }
@@ -37,11 +40,18 @@ interface Answer extends Pick<FoundPage, 'guess'> {
 const holdersOf = (sql: Reader, words: readonly TypedWord[]): Promise<Holders[]> =>
   lookUp(sql, probesFor(words), words.length);
 
+function conditionOf(rule: Rule): Fragment {
+  return fragment`i.seq IN ${listOf(([] as number[]).concat(...matchesByBlock(rule)))}`;
+}
+
 /** The condition, over items aliased `i`, that true matches meet. Guesses never do. */
 export async function matchCondition(sql: Reader, text: string): Promise<Fragment> {
-  const rule = holdingAll(await holdersOf(sql, parseTyped(text)));
-  const seqs = ([] as number[]).concat(...matchesByBlock(rule));
-  return fragment`i.seq IN ${listOf(seqs)}`;
+  return conditionOf(holdingAll(await holdersOf(sql, parseTyped(text))));
+}
+
+/** Whether any item in the whole inventory is a true match for the text. */
+export async function hasTextMatch(sql: Reader, text: string): Promise<boolean> {
+  return hasMatch(holdingAll(await holdersOf(sql, parseTyped(text))));
 }
 
 /** Where half of the words will do, the start of a word says too little, and a phrase too much. */
@@ -103,24 +113,20 @@ async function sift(sql: Reader, found: Answer, where: Fragment, count: number):
   }
 }
 
-/** One page, best match first. It guesses only where nothing in the whole inventory matches. */
-export async function rankedPage(sql: Reader, request: RankedRequest): Promise<FoundPage> {
-  const { text, where, offset, limit } = request;
-  const end = offset + limit;
-  const found = await answer(sql, text, (end + 1) * (where ? SURPLUS : 1));
-  const seqs = where ? await sift(sql, found, where, end + 1) : found.ranked;
+/** One page of what a text finds. It guesses only where nothing in the whole inventory matches. */
+export async function searchPage(sql: Reader, request: SearchRequest): Promise<FoundPage> {
+  const { text, where, inOrder, offset, limit } = request;
+  const end = offset + limit + 1;
+  const found = await answer(sql, text, end * (where ? SURPLUS : 1));
+  const matching = (): Fragment => conditionOf(found.rule);
+  const seqs =
+    inOrder && found.guess?.kind !== 'close'
+      ? await inOrder(where ? fragment`${matching()} AND (${where})` : matching())
+      : (where ? await sift(sql, found, where, end) : found.ranked).slice(offset);
   return {
-    rows: await readRowsMarking(sql, found.words, seqs.slice(offset, end)),
+    rows: await readRowsMarking(sql, found.words, seqs.slice(0, limit)),
     guess: seqs.length > 0 ? found.guess : null,
-    hasMore: seqs.length > end,
+    related: [],
+    hasMore: seqs.length > limit,
   };
-}
-
-/** List rows, in the order of `seqs`, with what matched marked. */
-export function readMarkedRows(
-  sql: Reader,
-  text: string,
-  seqs: readonly number[],
-): Promise<FoundItem[]> {
-  return readRowsMarking(sql, parseTyped(text), seqs);
 }
