@@ -124,6 +124,10 @@ module.exports = [
         missingFromHermes(
           'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync|formatToParts)$/]',
         ),
+        {
+          selector: 'CallExpression[callee.name=/^use(LiveRead|LivePages|QueryRead)$/] > :function',
+          message: 'A read is known by its identity: declare it outside the component.',
+        },
         missingFromHermes('Literal[regex.flags=/v/]'),
         missingFromHermes(
           'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',

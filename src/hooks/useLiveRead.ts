@@ -1,12 +1,10 @@
-import {
-  keepPreviousData,
-  useQuery,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { Reader } from '@/db/types';
 import { watchedReader } from '@/providers/liveReads';
+import { readKey, type Plain } from '@/providers/readKeys';
+import type { Loadable } from '@/ui/Loaded';
 
 import { useApp } from './useApp';
 
@@ -14,22 +12,49 @@ interface LiveOptions {
   enabled?: boolean;
   /** Waits behind other reads, for counts that must not hold up rows. */
   background?: boolean;
-  /** Keeps showing the last key's data until the new key's arrives. */
+  /** Keeps showing the last arguments' data until the new ones' arrives. */
   keepPrevious?: boolean;
 }
 
-/** Runs `read` now, and again when its tables change. `key` must hold all else that it uses. */
-export function useLiveRead<T>(
-  key: QueryKey,
-  read: (sql: Reader) => Promise<T>,
+export interface LiveRead<T> extends Loadable<T> {
+  error: Error | null;
+  /** The data still belongs to the last arguments. */
+  isPlaceholderData: boolean;
+}
+
+/**
+ * Runs `read(sql, ...args)` now, and again when its arguments or its tables change. Declare `read`
+ * outside the component, so that it can use nothing but its arguments.
+ */
+export function useLiveRead<Args extends unknown[], T>(
+  read: (sql: Reader, ...args: Args) => Promise<T>,
+  args: NoInfer<Args & Plain<Args>>,
   { enabled, background, keepPrevious }: LiveOptions = {},
-): UseQueryResult<T> {
+): LiveRead<T> {
   const { db } = useApp();
-  return useQuery({
+  const client = useQueryClient();
+  const key = readKey(read, args);
+  const [startsOutdated, setStartsOutdated] = useState(
+    () => client.getQueryState(key)?.isInvalidated ?? false,
+  );
+  const result = useQuery({
     queryKey: key,
     queryFn: ({ queryKey, signal }) =>
-      db.read((sql) => read(watchedReader(sql, queryKey)), { signal, background }),
+      db.read((sql) => read(watchedReader(sql, queryKey), ...(args as Args)), {
+        signal,
+        background,
+      }),
     enabled,
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
+  if (!startsOutdated) return result;
+
+  // A form keeps the first data that it is given, so that must not be older than the last write.
+  if (!result.isStale) setStartsOutdated(false);
+  return {
+    data: undefined,
+    error: result.error,
+    refetch: result.refetch,
+    isPlaceholderData: false,
+  };
 }

@@ -32,6 +32,11 @@ export const itemCopy = {
     barcode: { title: 'Barcode', hint: 'Scan the code on the package', button: 'Add by scanning' },
     manual: { title: 'Manual', hint: 'Type the details', button: 'Add by typing' },
   },
+  picker: {
+    guessed: 'Nothing matches exactly. These come close.',
+    noItems: 'No item matches.',
+    showMore: 'Show more',
+  },
   editor: {
     newTitle: 'New item',
     editTitle: 'Edit item',

@@ -159,9 +159,6 @@ export const reminderFormCopy = {
   time: 'Time',
   item: 'Item',
   findItem: 'Find an item',
-  noItems: 'No item matches.',
-  guessed: 'Nothing matches exactly. These come close.',
-  moreItems: 'There are more. Type to narrow the list.',
   quick: {
     hour: 'In an hour',
     tomorrow: 'Tomorrow morning',

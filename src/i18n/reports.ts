@@ -10,7 +10,6 @@ export const reportCopy = {
   noFilter: 'The item list has no search or filter now.',
   pick: 'Pick items',
   findItems: 'Find items',
-  showMore: 'Show more',
   pickDone: (n: number): string => `Done, ${count(n)} picked`,
   summary: (n: number, total: string): string => `${commonCopy.items(n)} · ${total}`,
   include: 'Include',

@@ -1,8 +1,10 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { dayAt, dayFormatter } from '@/core/days';
+import type { Catalog, Entitlement, Settings } from '@/core/model';
 import { moneyFor } from '@/core/money';
 import { isPremiumAt } from '@/core/premium';
+import type { Reader } from '@/db/types';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useLiveRead } from '@/hooks/useLiveRead';
@@ -14,13 +16,19 @@ import { OwnerSetupContext } from './contexts';
 import { GateFailure } from './GateFailure';
 import { Themed } from './Themed';
 
-export function OwnerSetupProvider({ children }: { children: ReactNode }): ReactElement | null {
-  const { locale } = useApp();
-  const { data, error, refetch } = useLiveRead(['setup'], async (sql) => ({
+async function readStoredSetup(
+  sql: Reader,
+): Promise<{ settings: Settings; entitlement: Entitlement; catalog: Catalog }> {
+  return {
     settings: await readSettings(sql),
     entitlement: await readEntitlement(sql),
     catalog: await readCatalog(sql),
-  }));
+  };
+}
+
+export function OwnerSetupProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const { locale } = useApp();
+  const { data, error, refetch } = useLiveRead(readStoredSetup, []);
   const today = useClock(dayAt);
   const premium = useClock((now) => data !== undefined && isPremiumAt(data.entitlement, now));
 

@@ -1,4 +1,4 @@
-import { QueryClient, type Query, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type Query, type QueryFilters, type QueryKey } from '@tanstack/react-query';
 
 import type { Database, Reader } from '@/db/types';
 
@@ -10,13 +10,20 @@ export function watchedReader(sql: Reader, key: QueryKey): Reader {
   const words = wordsRead.get(key) ?? new Set();
   wordsRead.set(key, words);
   function noted(statement: string): string {
-    for (const word of statement.match(/\b[a-z_]+\b/g) ?? []) words.add(word);
+    for (const word of statement.match(/\w+/g) ?? []) words.add(word);
     return statement;
   }
   return {
     all: (statement, params) => sql.all(noted(statement), params),
     first: (statement, params) => sql.first(noted(statement), params),
   };
+}
+
+/** Marks reads as outdated at once, and runs those that are on screen again. */
+export function readAgain(client: QueryClient, reads: QueryFilters): void {
+  // Invalidating alone would let a first read that is under way count as fresh.
+  void client.cancelQueries(reads).then(() => client.invalidateQueries(reads));
+  void client.invalidateQueries({ ...reads, refetchType: 'none' });
 }
 
 /** A query client whose reads run again whenever a table that they touched changes. */
@@ -31,8 +38,7 @@ export function createLiveClient(db: Database): QueryClient {
       [...tables].some((table) => wordsRead.get(queryKey)?.has(table));
     // Kept, these would flash their old rows when their screen comes back.
     client.removeQueries({ predicate, type: 'inactive' });
-    // Invalidating alone would let a first read that is under way count as fresh.
-    void client.cancelQueries({ predicate }).then(() => client.invalidateQueries({ predicate }));
+    readAgain(client, { predicate });
   });
   return client;
 }

@@ -34,6 +34,10 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
+export function confirmDelete(title: string, message: string): Promise<boolean> {
+  return confirm({ title, message, confirm: commonCopy.delete, destructive: true });
+}
+
 export function DialogHost(): ReactElement | null {
   const question = open.useValue();
   if (!question) return null;

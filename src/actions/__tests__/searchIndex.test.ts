@@ -87,7 +87,7 @@ test('after any writes, the index equals a rebuilt one', async () => {
       await updateSearchIndex(context, () => undefined);
       expect(await snapshot(context)).toEqual(kept);
     }),
-    { seed: 3, numRuns: 40 },
+    { numRuns: 40 },
   );
 });
 

@@ -11,7 +11,7 @@ import { readCredits } from '@/repositories/credits';
 export function useCredits(): { remaining: number; renewsOn: string } | null {
   const app = useApp();
   const { premium } = useOwnerSetup();
-  const { data: balance } = useLiveRead(['credits'], readCredits);
+  const { data: balance } = useLiveRead(readCredits, []);
   const isPast = useClock((now) => Boolean(balance && Date.parse(balance.periodEnd) <= now));
 
   // Nobody asked for this call, so a failure only leaves the last balance showing.

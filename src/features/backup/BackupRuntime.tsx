@@ -22,7 +22,7 @@ async function backUpIfDue(app: AppContext): Promise<void> {
 export function BackupRuntime(): null {
   const app = useApp();
   const { premium, settings } = useOwnerSetup();
-  const state = useLiveRead(['drive-state'], readDriveState, { background: true }).data;
+  const state = useLiveRead(readDriveState, [], { background: true }).data;
   const isOn = premium && settings.driveConnected && state?.weekly;
   useEffect(() => {
     if (isOn) void backUpIfDue(app);

@@ -72,7 +72,7 @@ function Connected({ job, state }: { job: BackupJob; state: DriveState }): React
 export function DriveSection({ job }: { job: BackupJob }): ReactElement {
   const app = useApp();
   const { premium, settings } = useOwnerSetup();
-  const read = useLiveRead(['drive-state'], readDriveState);
+  const read = useLiveRead(readDriveState, []);
   const when = useWhen();
   const { unavailable, notice } = app.drive;
   const connected = settings.driveConnected;

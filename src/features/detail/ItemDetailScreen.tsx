@@ -13,7 +13,7 @@ import { itemCopy } from '@/i18n/items';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Chip, ChipCloud } from '@/ui/Chip';
-import { confirm } from '@/ui/confirm';
+import { confirmDelete } from '@/ui/confirm';
 import { Column, Inline } from '@/ui/layout';
 import { goBack, Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/toast';
@@ -41,12 +41,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    const question = {
-      title: copy.deleteTitle(name),
-      message: copy.deleteMessage,
-      confirm: commonCopy.delete,
-    };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await confirmDelete(copy.deleteTitle(name), copy.deleteMessage))) return;
     await deleteItems(app, [id]);
     goBack();
     showToast(copy.deleted(name));

@@ -25,7 +25,6 @@ import { Screen } from '@/ui/Screen';
 import { Tappable } from '@/ui/Tappable';
 import { useTheme } from '@/ui/theme';
 
-import { scopeKey } from '../finding/useQueryRead';
 import { ItemCard } from '../items/ItemCard';
 import { openItem, openList } from '../items/links';
 import { CategoryChart } from './CategoryChart';
@@ -113,7 +112,7 @@ function Summary(found: Discovery): ReactElement {
 export function DiscoverScreen(): ReactElement {
   const { scope } = useOwnerSetup();
   // The tab stays mounted while hidden, and must not hold up other screens' reads then.
-  const read = useLiveRead(['discover', scopeKey(scope)], (sql) => readDiscovery(sql, scope), {
+  const read = useLiveRead(readDiscovery, [scope], {
     enabled: useIsFocused(),
     keepPrevious: true,
   });

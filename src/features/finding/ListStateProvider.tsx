@@ -15,7 +15,7 @@ interface Position {
 
 /** Above the navigator, so that the list's question outlives its screen and Export can ask it. */
 export function ListStateProvider({ children }: { children: ReactNode }): ReactElement {
-  const { data: views } = useLiveRead(['views'], listViews);
+  const { data: views } = useLiveRead(listViews, []);
   const [{ viewId, draft }, setPosition] = useState<Position>({ viewId: null, draft: null });
   const view = views?.find(({ id }) => id === viewId);
   const stored = view?.query ?? ALL_ITEMS;

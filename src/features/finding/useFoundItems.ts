@@ -1,14 +1,13 @@
 import { useMemo } from 'react';
 
 import type { ItemQuery } from '@/core/query/query';
-import { propertyOf } from '@/core/query/subjects';
-import type { FoundItem, Guess } from '@/core/search/results';
-import { useOwnerSetup } from '@/hooks/useApp';
+import type { FoundItem, FoundPage, Guess } from '@/core/search/results';
+import type { Reader } from '@/db/types';
 import { useLivePages } from '@/hooks/useLivePages';
 import { factWords, type Vocabulary } from '@/i18n/queryWords';
-import { filterToSql } from '@/repositories/query/conditions';
 import { readFacts, type Fact } from '@/repositories/query/facts';
 import { findPage } from '@/repositories/query/finding';
+import type { QueryScope } from '@/repositories/query/scope';
 import type { Loadable } from '@/ui/Loaded';
 
 import { useVocabulary } from './useVocabulary';
@@ -40,29 +39,20 @@ function withFacts(
   return { ...row, marks: { ...marks, others: [...marks.others, ...lines] } };
 }
 
+async function readPageWithFacts(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+  offset: number,
+): Promise<FoundPage & { query: ItemQuery; facts: Record<string, Fact[]> }> {
+  const page = await findPage(sql, query, scope, offset);
+  const ids = page.rows.map(({ id }) => id);
+  return { ...page, query, facts: await readFacts(sql, ids, query) };
+}
+
 export function useFoundItems(query: ItemQuery): Loadable<Found> & { loadMore: () => void } {
-  const { scope } = useOwnerSetup();
   const words = useVocabulary(query);
-  // Only as much of the scope as the rows depend on: a new key would drop the pages scrolled through.
-  const meaning = [
-    filterToSql(query.conditions, scope),
-    query.sort && [scope.today, propertyOf(query.sort.by, scope.catalog)],
-  ];
-  const { data, error, refetch, loadMore } = useLivePages(
-    ['found', query, meaning],
-    async (sql, offset) => {
-      const page = await findPage(sql, query, scope, offset);
-      return {
-        ...page,
-        query,
-        facts: await readFacts(
-          sql,
-          page.rows.map(({ id }) => id),
-          query,
-        ),
-      };
-    },
-  );
+  const { data, error, refetch, loadMore } = useLivePages(readPageWithFacts, query);
   const found = useMemo(() => {
     const first = data?.pages[0];
     if (!first) return undefined;

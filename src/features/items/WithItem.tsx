@@ -19,7 +19,7 @@ export function WithItem({
   children: (item: Item) => ReactNode;
 }): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const read = useLiveRead(['item', id], (sql) => readItem(sql, id));
+  const read = useLiveRead(readItem, [id]);
   if (read.data) return <>{children(read.data)}</>;
   return (
     <Screen title={title}>

@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
-import { mentions } from '@/core/query/rewrite';
 import { Refusal } from '@/core/refusal';
-import type { Reader } from '@/db/types';
 import { useAction } from '@/hooks/useAction';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { organizeCopy } from '@/i18n/organize';
-import { listViews } from '@/repositories/views';
+import { readDeleteImpact, type DeleteTarget } from '@/repositories/deleteImpact';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import type { Option } from '@/ui/ChoiceField';
@@ -17,9 +15,8 @@ import { PickerField } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
 
 interface DeleteSheetProps {
-  target: { id: string; name: string; parentId?: string | null };
+  target: DeleteTarget;
   childCount?: number;
-  countUsers: (sql: Reader) => Promise<number>;
   successors: Option<string>[];
   remove: (successorId: string | null) => Promise<void>;
   onClose: () => void;
@@ -31,20 +28,13 @@ const copy = organizeCopy.remove;
 export function DeleteSheet({
   target,
   childCount = 0,
-  countUsers,
   successors,
   remove,
   onClose,
 }: DeleteSheetProps): ReactElement {
   const [successorId, setSuccessorId] = useState<string | null>(null);
   const { run, errors } = useAction(['successor']);
-  const impact = useLiveRead(['delete impact', target.id], async (sql) => ({
-    items: await countUsers(sql),
-    // A view on a location also covers its children.
-    views: (await listViews(sql)).filter(({ query }) =>
-      [target.id, target.parentId].some((id) => id && mentions(query, id)),
-    ).length,
-  }));
+  const impact = useLiveRead(readDeleteImpact, [target]);
 
   async function reassign(): Promise<void> {
     if (successorId === null) throw new Refusal(copy.chooseSuccessor, 'successor');

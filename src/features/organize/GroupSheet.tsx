@@ -6,8 +6,6 @@ import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { DEFAULT_GROUP_ICON, GROUP_ICONS } from '@/i18n/presets';
-import { directlyIn } from '@/repositories/groups';
-import { readTotals } from '@/repositories/totals';
 import { ChoiceField } from '@/ui/ChoiceField';
 import { PickerField } from '@/ui/Picker';
 import { Swatches } from '@/ui/Swatches';
@@ -87,9 +85,8 @@ export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElem
       />
       {deleting && group && (
         <DeleteSheet
-          target={group}
+          target={{ ...group, kind }}
           childCount={others.filter(({ parentId }) => parentId === group.id).length}
-          countUsers={async (sql) => (await readTotals(sql, directlyIn(kind, group.id))).count}
           successors={groupOptions(others)}
           remove={(successorId) => deleteGroup(app, kind, group.id, successorId).then(onClose)}
           onClose={() => setDeleting(false)}

@@ -72,7 +72,7 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const app = useApp();
   const { width, fontScale } = useWindowDimensions();
   const groups = useOwnerSetup().scope.catalog[kind];
-  const direct = useLiveRead(['group counts', kind], (sql) => countByGroup(sql, kind), {
+  const direct = useLiveRead(countByGroup, [kind], {
     background: true,
   });
   const presets = (

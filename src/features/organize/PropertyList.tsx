@@ -18,7 +18,7 @@ import { Presets } from './Presets';
 export function PropertyList({ onEdit }: { onEdit: (id: string) => void }): ReactElement {
   const app = useApp();
   const { properties } = useOwnerSetup().scope.catalog;
-  const { data: holders } = useLiveRead(['property holders'], countHolders, { background: true });
+  const { data: holders } = useLiveRead(countHolders, [], { background: true });
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {properties.length === 0 ? (

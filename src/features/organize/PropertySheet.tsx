@@ -11,7 +11,6 @@ import type { PropertyDef } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
-import { countHolders } from '@/repositories/properties';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
 import { TextField } from '@/ui/TextField';
 
@@ -91,8 +90,7 @@ export function PropertySheet({
       )}
       {deleting && property && (
         <DeleteSheet
-          target={property}
-          countUsers={async (sql) => (await countHolders(sql))[property.id] ?? 0}
+          target={{ ...property, kind: 'property' }}
           successors={properties
             .filter(({ id, type }) => id !== property.id && type === property.type)
             .map(({ id, name }) => ({ value: id, label: name }))}

@@ -13,6 +13,7 @@ import { syncNotifications } from '@/actions/reminders/syncing';
 import type { Day } from '@/core/model';
 import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf, shift } from '@/core/reminders/localTime';
+import type { Reader } from '@/db/types';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
@@ -61,11 +62,12 @@ export function DeliveryWarning(): ReactElement | null {
   );
 }
 
+async function onceHadReminders(sql: Reader): Promise<boolean> {
+  return (await readLastCheck(sql)) !== null || (await countOpenCustom(sql)) > 0;
+}
+
 function PremiumBanner(): ReactElement | null {
-  const hasLapsed = useLiveRead(
-    ['hadNotifications'],
-    async (sql) => (await readLastCheck(sql)) !== null || (await countOpenCustom(sql)) > 0,
-  ).data;
+  const hasLapsed = useLiveRead(onceHadReminders, []).data;
   if (hasLapsed === undefined) return null;
   return (
     <Banner

@@ -17,7 +17,7 @@ import { ReminderRow } from './ReminderRow';
 export function ItemReminders({ item: { id } }: { item: Item }): ReactElement {
   const now = useLocalTime();
   const [chosen, setChosen] = useState<NamedReminder | null>(null);
-  const read = useLiveRead(['itemReminders', id], (sql) => listItemReminders(sql, id));
+  const read = useLiveRead(listItemReminders, [id]);
   const reminders = read.data ?? [];
   return (
     <Section title={reminderCopy.title}>

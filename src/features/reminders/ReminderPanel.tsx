@@ -15,6 +15,7 @@ import {
   snoozeReminder,
   type Change,
 } from '@/actions/reminders/progress';
+import { instantOf } from '@/core/reminders/localTime';
 import type { NamedReminder } from '@/core/reminders/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
@@ -24,7 +25,7 @@ import { reminderCopy as copy } from '@/i18n/reminders';
 import { readNextArmed } from '@/repositories/reminders/armed';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
-import { confirm } from '@/ui/confirm';
+import { confirmDelete } from '@/ui/confirm';
 import { Card, Column, Inline, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
@@ -58,11 +59,7 @@ export function ReminderPanel({
   const { dayAndClock } = useTimeFormats();
   const now = useLocalTime();
   const { id, title, source, done, itemId, itemName, repeat, history } = reminder;
-  const armed = useLiveRead(
-    ['nextArmed', id, now],
-    (sql) => readNextArmed(sql, id, app.clock.now()),
-    { keepPrevious: true },
-  ).data;
+  const armed = useLiveRead(readNextArmed, [id, instantOf(now)], { keepPrevious: true }).data;
 
   function take(step: Step, job: () => Promise<Change>): void {
     void run(async () => {
@@ -81,8 +78,7 @@ export function ReminderPanel({
     router.push(premium ? { pathname: '/reminder/[id]/edit', params: { id } } : '/premium');
 
   async function remove(): Promise<void> {
-    const question = { title: copy.deleteTitle(title), message: copy.deleteMessage };
-    if (!(await confirm({ ...question, confirm: commonCopy.delete, destructive: true }))) return;
+    if (!(await confirmDelete(copy.deleteTitle(title), copy.deleteMessage))) return;
     await deleteReminder(app, id);
     onClose();
     showToast(copy.deleted);

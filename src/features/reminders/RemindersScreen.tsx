@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SOURCES, type NamedReminder } from '@/core/reminders/model';
+import { SOURCES, type LocalTime, type NamedReminder } from '@/core/reminders/model';
 import { FIRST_ROWS } from '@/core/reminders/dueGroups';
+import type { Reader } from '@/db/types';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { reminderCopy as copy } from '@/i18n/reminders';
 import {
   ALL_REMINDERS,
   listDueGroups,
+  type DueGroupRows,
   type ReminderFilter,
 } from '@/repositories/reminders/listing';
 import { Button } from '@/ui/Button';
@@ -56,19 +58,24 @@ function Narrowing({
   );
 }
 
+async function readListing(
+  sql: Reader,
+  filter: ReminderFilter,
+  now: LocalTime,
+  limits: typeof FIRST_ROWS,
+): Promise<{ groups: DueGroupRows[]; isNarrowed: boolean }> {
+  return {
+    groups: await listDueGroups(sql, filter, now, limits),
+    isNarrowed: filter.source !== null || filter.text !== '',
+  };
+}
+
 export function RemindersScreen(): ReactElement {
   const now = useLocalTime();
   const [filter, setFilter] = useState(ALL_REMINDERS);
   const [limits, setLimits] = useState(FIRST_ROWS);
   const [chosen, setChosen] = useState<NamedReminder | null>(null);
-  const read = useLiveRead(
-    ['reminders', filter, now, limits],
-    async (sql) => ({
-      groups: await listDueGroups(sql, filter, now, limits),
-      isNarrowed: filter.source !== null || filter.text !== '',
-    }),
-    { keepPrevious: true },
-  );
+  const read = useLiveRead(readListing, [filter, now, limits], { keepPrevious: true });
   const { groups = [], isNarrowed = false } = read.data ?? {};
 
   const empty = isNarrowed ? (

@@ -19,7 +19,7 @@ export function WithReminder({
   children: (reminder: NamedReminder) => ReactNode;
 }): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const read = useLiveRead(['reminder', id], (sql) => readReminder(sql, id));
+  const read = useLiveRead(readReminder, [id]);
   if (read.data) return <>{children(read.data)}</>;
   const gone = (
     <Placeholder emoji="🔕" title={copy.goneTitle} body={copy.gone}>

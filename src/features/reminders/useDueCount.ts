@@ -5,5 +5,5 @@ import { countDue } from '@/repositories/reminders/listing';
 export function useDueCount(): number {
   const { today } = useOwnerSetup().scope;
   const options = { background: true, keepPrevious: true };
-  return useLiveRead(['dueReminders', today], (sql) => countDue(sql, today), options).data ?? 0;
+  return useLiveRead(countDue, [today], options).data ?? 0;
 }

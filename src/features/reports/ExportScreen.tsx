@@ -31,11 +31,7 @@ import { EVERYTHING, SelectionField } from './SelectionField';
 
 function SelectionTotals({ selection }: { selection: ReportSelection }): ReactElement {
   const { money, scope } = useOwnerSetup();
-  // One string, since a key is walked at every draw and there can be very many ids.
-  const key = 'ids' in selection ? selection.ids.join() : selection.query;
-  const { data } = useLiveRead(['export', key, scope.today], (sql) =>
-    readSelectionTotals(sql, selection, scope),
-  );
+  const { data } = useLiveRead(readSelectionTotals, [selection, scope]);
   return (
     <AppText variant="smallStrong" tone="muted" centered testID="export-totals">
       {data ? copy.summary(data.count, money.format(data.totalMinor)) : commonCopy.loading}

@@ -10,7 +10,7 @@ import { CheckRow } from '@/ui/ListRow';
 
 import { useCurrentQuery } from '../finding/listState';
 import { useVocabulary } from '../finding/useVocabulary';
-import { PickSheet } from './PickSheet';
+import { ItemPickerSheet } from '../items/ItemPickerSheet';
 
 export const EVERYTHING = {
   query: { ...ALL_ITEMS, sort: { by: 'name', descending: false } },
@@ -37,6 +37,12 @@ export function SelectionField({ value, onChange }: SelectionFieldProps): ReactE
   const choice = (scope: typeof chosen) =>
     ({ role: 'radio', title: copy.scopes[scope], checked: chosen === scope }) as const;
 
+  function toggle(id: string): void {
+    const next = ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+    setIds(next);
+    onChange({ ids: next });
+  }
+
   return (
     <Section title={copy.items}>
       <Card flush role="radiogroup" aria-label={copy.items}>
@@ -59,12 +65,12 @@ export function SelectionField({ value, onChange }: SelectionFieldProps): ReactE
         <Button variant="secondary" label={copy.pick} onPress={() => setPicking(true)} />
       )}
       {picking && (
-        <PickSheet
-          ids={ids}
-          onChange={(next) => {
-            setIds(next);
-            onChange({ ids: next });
-          }}
+        <ItemPickerSheet
+          title={copy.pick}
+          searchLabel={copy.findItems}
+          pickedIds={ids}
+          footer={<Button label={copy.pickDone(ids.length)} onPress={() => setPicking(false)} />}
+          onPick={toggle}
           onClose={() => setPicking(false)}
         />
       )}

@@ -16,7 +16,7 @@ export function RecentSearches({
   onPick: (text: string) => void;
 }): ReactElement | null {
   const app = useApp();
-  const { data: texts = [] } = useLiveRead(['recentSearches'], listRecentSearches);
+  const { data: texts = [] } = useLiveRead(listRecentSearches, []);
   if (texts.length === 0) return null;
   return (
     <View role="group" aria-label={searchCopy.recent}>

@@ -9,8 +9,6 @@ export interface Theme {
   colors: Grounds &
     Record<Signal | `${Signal}Soft`, string> & {
       onAccent: string;
-      /** Behind matched text. */
-      highlight: string;
       scrim: string;
     };
 }
@@ -37,7 +35,6 @@ export function buildTheme(scheme: Scheme, designName = '', accentName = ''): Th
       dangerSoft: soft(danger),
       warningSoft: soft(warning),
       onAccent: inkOn(accent),
-      highlight: scheme === 'dark' ? '#5C4A0E' : '#FFE98A',
       scrim: 'rgba(0, 0, 0, 0.55)',
     },
   };

@@ -68,7 +68,7 @@ test('Discover, its bars, their lists and the PDF agree on any inventory', () =>
       expect(await htmlOf(context)).toContain(`<span>${total}</span>`);
     },
   );
-  return fc.assert(agrees, { seed: 7, numRuns: 20 });
+  return fc.assert(agrees, { numRuns: 20 });
 });
 
 test('deadlines run from today to the 30th day, nearest first', async () => {

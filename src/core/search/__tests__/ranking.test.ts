@@ -42,6 +42,6 @@ test('the best few are those that costing every item would give', () => {
         items.filter(({ held }) => held * 2 >= holders.length).map(({ seq }) => seq),
       );
     }),
-    { seed: 5, numRuns: 300 },
+    { numRuns: 300 },
   );
 });

@@ -46,7 +46,7 @@ export function FilterSheet({
 }): ReactElement {
   const { query, change } = useListState();
   const words = useVocabulary(query);
-  const { data: matches } = useQueryRead('count', query, countMatches);
+  const { data: matches } = useQueryRead(countMatches, query);
   const [subjects] = useState(() =>
     focus === 'all' ? subjectsToOffer(query, words.catalog) : focus === 'sort' ? [] : [focus],
   );

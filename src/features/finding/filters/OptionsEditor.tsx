@@ -2,6 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { OPERATORS, optionsOf } from '@/core/query/subjects';
 import { withCondition } from '@/core/query/query';
+import { useOwnerSetup } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy, count } from '@/i18n/common';
 import { filterCopy } from '@/i18n/filters';
 import { optionName } from '@/i18n/queryWords';
@@ -13,7 +15,7 @@ import { narrowOptions } from '@/ui/Picker';
 import { SearchBox } from '@/ui/SearchBox';
 import { Segments } from '@/ui/Segments';
 
-import { useQueryRead } from '../useQueryRead';
+import { COUNTING, useQueryRead } from '../useQueryRead';
 import { useVocabulary } from '../useVocabulary';
 import type { EditorProps } from './types';
 
@@ -35,10 +37,9 @@ export function OptionsEditor({
   const [typed, setTyped] = useState('');
   const [limit, setLimit] = useState(FIRST_SHOWN);
   const others = withCondition(query, subject, null);
-  const { data: counts } = useQueryRead(`options of ${subject}`, others, (sql, _, scope) =>
-    countOptions(sql, others, subject, scope),
-  );
-  const { data: total } = useQueryRead('count', others, countMatches);
+  const { scope } = useOwnerSetup();
+  const { data: counts } = useLiveRead(countOptions, [others, subject, scope], COUNTING);
+  const { data: total } = useQueryRead(countMatches, others);
 
   // Values that were deleted stay on offer while they are chosen, so that they can be unticked.
   const values = new Set([

@@ -36,7 +36,7 @@ export function AddSearched({ text }: { text: string }): ReactElement {
 function FilteredOut({ query }: { query: ItemQuery }): ReactElement {
   const { change } = useListState();
   const words = useVocabulary(query);
-  const { data, isPlaceholderData } = useQueryRead('widerQueries', query, findWiderQueries);
+  const { data, isPlaceholderData } = useQueryRead(findWiderQueries, query);
   const widerQueries = (isPlaceholderData ? undefined : data)?.slice(0, MOST_WIDER_QUERIES) ?? [];
   function nameOf({ lift }: WiderQuery): string {
     if (lift === 'text') return quoted(query.text);

@@ -25,7 +25,7 @@ export function TotalsLine({
 }): ReactElement {
   const { db } = useApp();
   const { money, scope } = useOwnerSetup();
-  const { data: totals, error } = useQueryRead('totals', query, findTotals);
+  const { data: totals, error } = useQueryRead(findTotals, query);
   const { run } = useAction();
   const line = totals ? filterCopy.totals(totals.count, money.format(totals.totalMinor)) : '';
 

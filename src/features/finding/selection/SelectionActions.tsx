@@ -12,7 +12,7 @@ import { commonCopy } from '@/i18n/common';
 import { selectionCopy as copy } from '@/i18n/filters';
 import { listGroups } from '@/repositories/groups';
 import { AppText } from '@/ui/AppText';
-import { confirm } from '@/ui/confirm';
+import { confirm, confirmDelete } from '@/ui/confirm';
 import { Inline, layout } from '@/ui/layout';
 import { PickerSheet } from '@/ui/Picker';
 import { Tappable } from '@/ui/Tappable';
@@ -68,12 +68,7 @@ export function SelectionActions({
   }
 
   async function remove(): Promise<void> {
-    const question = {
-      title: copy.deleteTitle(ids.size),
-      message: copy.deleteMessage,
-      confirm: commonCopy.delete,
-    };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await confirmDelete(copy.deleteTitle(ids.size), copy.deleteMessage))) return;
     showToast(copy.deleted(await deleteItems(app, [...ids])));
     onDone();
   }

@@ -26,7 +26,7 @@ export const ViewChip = memo(function ViewChip({
   onLeave,
 }: ViewChipProps): ReactElement {
   const { catalog } = useOwnerSetup().scope;
-  const { data: matches } = useQueryRead('count', view.query, countMatches);
+  const { data: matches } = useQueryRead(countMatches, view.query);
   return (
     <Chip
       label={changed ? viewCopy.changed(view.name) : view.name}

@@ -16,7 +16,7 @@ import { SUGGESTED_VIEWS, viewCopy } from '@/i18n/views';
 import { countMatches } from '@/repositories/query/counts';
 import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
-import { confirm } from '@/ui/confirm';
+import { confirmDelete } from '@/ui/confirm';
 import { Card, Column, Inline } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
@@ -33,7 +33,7 @@ function ViewCard({ view, onOpen }: { view: SavedView; onOpen: () => void }): Re
   const { views } = useListState();
   const { id, name, query } = view;
   const words = useVocabulary(query);
-  const { data: matches } = useQueryRead('count', query, countMatches);
+  const { data: matches } = useQueryRead(countMatches, query);
   const [renaming, setRenaming] = useState(false);
   const { run } = useAction();
   const { actions } = viewCopy;
@@ -44,12 +44,8 @@ function ViewCard({ view, onOpen }: { view: SavedView; onOpen: () => void }): Re
   ];
 
   async function remove(): Promise<void> {
-    const question = {
-      title: viewCopy.deleteTitle(name),
-      message: viewCopy.deleteMessage,
-      confirm: commonCopy.delete,
-    };
-    if (await confirm({ ...question, destructive: true })) await deleteView(app, id);
+    if (await confirmDelete(viewCopy.deleteTitle(name), viewCopy.deleteMessage))
+      await deleteView(app, id);
   }
 
   return (

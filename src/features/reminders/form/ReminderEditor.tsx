@@ -80,9 +80,7 @@ function ReminderEditor({
   const [attempts, setAttempts] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const release = useLeaveGuard(JSON.stringify(input) !== JSON.stringify(initial));
-  const item =
-    useLiveRead(['datedItem', input.itemId], (sql) => readDatedItem(sql, input.itemId ?? ''))
-      .data ?? null;
+  const item = useLiveRead(readDatedItem, [input.itemId ?? '']).data ?? null;
   // Draws again each minute, so that a time that has just passed is marked.
   useLocalTime();
 

@@ -1,0 +1,67 @@
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+
+import { queryOf } from '@/core/query/query';
+import { useLivePages } from '@/hooks/useLivePages';
+import { itemCopy } from '@/i18n/items';
+import { findPage } from '@/repositories/query/finding';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Column } from '@/ui/layout';
+import { Loaded } from '@/ui/Loaded';
+import { SearchBox } from '@/ui/SearchBox';
+import { Sheet } from '@/ui/Sheet';
+
+import { ItemCard } from './ItemCard';
+
+interface ItemPickerSheetProps {
+  title: string;
+  searchLabel: string;
+  /** Set where several can be picked. */
+  pickedIds?: readonly string[];
+  footer?: ReactNode;
+  onPick: (id: string) => void;
+  onClose: () => void;
+}
+
+const copy = itemCopy.picker;
+
+export function ItemPickerSheet({
+  searchLabel,
+  pickedIds,
+  onPick,
+  ...sheet
+}: ItemPickerSheetProps): ReactElement {
+  const [text, setText] = useState('');
+  const found = useLivePages(findPage, queryOf({ text }));
+  const picked = useMemo(() => pickedIds && new Set(pickedIds), [pickedIds]);
+  return (
+    <Sheet
+      tall
+      page={text}
+      header={<SearchBox label={searchLabel} value={text} onChangeText={setText} />}
+      {...sheet}
+    >
+      <Loaded read={found}>
+        {({ pages }) => (
+          <Column gap="sm">
+            {pages[0]?.guess && <AppText tone="muted">{copy.guessed}</AppText>}
+            {pages
+              .flatMap(({ rows }) => rows)
+              .map((item) => (
+                <ItemCard
+                  key={item.id}
+                  item={item}
+                  selected={picked?.has(item.id)}
+                  onPress={onPick}
+                />
+              ))}
+            {pages[0]?.rows.length === 0 && <AppText tone="muted">{copy.noItems}</AppText>}
+            {pages.at(-1)?.hasMore && (
+              <Button variant="plain" label={copy.showMore} onPress={found.loadMore} />
+            )}
+          </Column>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}
