@@ -2,7 +2,7 @@ import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'r
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
-import { canonicalForm } from '@/core/query/query';
+import { canonicalForm, isNarrowed } from '@/core/query/query';
 import type { FoundItem } from '@/core/search/results';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { List } from '@/ui/List';
@@ -10,6 +10,7 @@ import type { ListHandle } from '@/ui/List/types';
 import { CONTENT_WIDTH, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 
+import { Advisories } from '../../items/Advisories';
 import { ItemCard } from '../../items/ItemCard';
 import { openItem } from '../../items/links';
 import { GuessBanner } from '../../search/GuessBanner';
@@ -90,6 +91,7 @@ export const Results = memo(function Results({
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
+          {!isNarrowed(query) && <Advisories />}
           <ActiveConditions onEdit={onEdit} />
           <ChangedViewBar />
           <GroupSuggestions query={query} />
