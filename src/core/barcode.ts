@@ -29,14 +29,35 @@ function shortenToUpcE(full: string): string[] {
     .filter((code) => expandUpcE(code) === full);
 }
 
-/** Reads an EAN or UPC into 8 or 13 digits. Scanners disagree on a UPC-A's leading zero. */
+const ISBN_PREFIX = '978';
+
+function withIsbn10Check(nine: string): string {
+  const sum = [...nine].reduce((total, digit, at) => total + Number(digit) * (at + 1), 0);
+  return nine + '0123456789X'.charAt(sum % 11);
+}
+
+/** The ISBN-13 of an ISBN-10 that is written without dashes. Null for any other text. */
+export function isbn13Of(text: string): string | null {
+  const nine = text.slice(0, 9);
+  if (!/^\d{9}[\dx]$/i.test(text) || withIsbn10Check(nine) !== text.toUpperCase()) return null;
+  return [...'0123456789'].map((check) => ISBN_PREFIX + nine + check).find(checksOut) ?? null;
+}
+
+/**
+ * Reads an EAN, UPC, ISBN or GTIN into 8 or 13 digits, since scanners disagree on leading zeros.
+ * Only a carton's GTIN, which has no shorter form, keeps its 14.
+ */
 export function parseBarcode(
   text: string,
 ): { ok: true; code: string } | { ok: false; problem: BarcodeProblem } {
-  const digits = toAsciiDigits(text).replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+  const compact = toAsciiDigits(text)
+    .replace(/^\s*isbn(-1[03](?=[\s:]))?:?/i, '')
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+  const digits = isbn13Of(compact) ?? compact;
   if (/\D/.test(digits)) return { ok: false, problem: 'notDigits' };
-  if (![8, 12, 13].includes(digits.length)) return { ok: false, problem: 'length' };
+  if (![8, 12, 13, 14].includes(digits.length)) return { ok: false, problem: 'length' };
   if (!checksOut(digits) && !expandUpcE(digits)) return { ok: false, problem: 'checkDigit' };
+  if (digits.length === 14) return { ok: true, code: digits.replace(/^0(00000)?/, '') };
   return { ok: true, code: digits.length === 12 ? `0${digits}` : digits };
 }
 
@@ -48,9 +69,15 @@ export function lookupForms(code: string): string[] {
 
 /** Every way in which the same product's code may have been saved. */
 export function barcodeSpellings(code: string): string[] {
-  const full = code.length === 8 ? expandUpcE(code) : code;
-  if (!full?.startsWith('0')) return [code];
-  return [...new Set([code, full, full.slice(1), ...shortenToUpcE(full)])];
+  const full = expandUpcE(code) ?? code;
+  const spellings = [code, full, full.padStart(14, '0')];
+  if (full.length === 13 && full.startsWith('0')) {
+    spellings.push(full.slice(1), ...shortenToUpcE(full));
+  }
+  if (full.length === 13 && full.startsWith(ISBN_PREFIX)) {
+    spellings.push(withIsbn10Check(full.slice(3, 12)));
+  }
+  return [...new Set(spellings)];
 }
 
 const OUT_OF_SIGHT_MS = 2000;

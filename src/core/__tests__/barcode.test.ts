@@ -10,6 +10,11 @@ test.each([
   ['９６３８５０７４', '96385074'],
   ['036000291452', '0036000291452'],
   ['04252614', '04252614'],
+  ['3-16-148410-x', '9783161484100'],
+  ['ISBN-10: 0-306-40615-2', '9780306406157'],
+  ['04006381333931', '4006381333931'],
+  ['00000096385074', '96385074'],
+  ['14006381333938', '14006381333938'],
 ])('%s reads as %s', (typed, code) => {
   expect(parseBarcode(typed)).toEqual({ ok: true, code });
 });
@@ -50,6 +55,16 @@ test('each spelling of a code leads back to it', () => {
           expect(parsed.ok && barcodeSpellings(parsed.code)).toContain(code);
         }
       }
+    }),
+  );
+});
+
+test('every ISBN-13 of the 978 range has one ISBN-10, which leads back to it', () => {
+  fc.assert(
+    fc.property(fc.stringMatching(/^978\d{9}$/), (body) => {
+      const [code = ''] = completions(body);
+      const short = barcodeSpellings(code).filter(({ length }) => length === 10);
+      expect(short.map(parseBarcode)).toEqual([{ ok: true, code }]);
     }),
   );
 });

@@ -1,0 +1,23 @@
+/** Enough to keep a browser's file process busy, and too few to matter to memory. */
+const AT_ONCE = 6;
+
+/**
+ * Runs `job` on each value, a few at a time. After a failure it starts no more, and throws only
+ * once those under way have ended, so that the caller can clear up after them.
+ */
+export async function aFewAtOnce<T>(
+  values: readonly T[],
+  job: (value: T) => Promise<unknown>,
+): Promise<void> {
+  const failures: unknown[] = [];
+  let next = 0;
+  async function work(): Promise<void> {
+    try {
+      while (next < values.length && failures.length === 0) await job(values[next++] as T);
+    } catch (error) {
+      failures.push(error);
+    }
+  }
+  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  if (failures.length > 0) throw failures[0];
+}
