@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withEntitlementsPlist,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -64,12 +69,28 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification.png', color: '#245FD6' }],
     'expo-background-task',
     'expo-localization',
+    // The iOS 27 SDK requires scenes. docs/phone.md says when to turn them off.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: process.env.IOS_SCENES?.trim() !== '0' } },
+    ],
   ],
   experiments: { typedRoutes: true },
 };
 
 // expo-notifications adds the push entitlement, which local notifications do not need.
-export default withEntitlementsPlist(config, (withPlist) => {
-  delete withPlist.modResults['aps-environment'];
-  return withPlist;
-});
+const withoutPush: ConfigPlugin = (app) =>
+  withEntitlementsPlist(app, (withPlist) => {
+    delete withPlist.modResults['aps-environment'];
+    return withPlist;
+  });
+
+// All text is English, so a right-to-left phone must not mirror the layout.
+const withoutMirroring: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (withManifest) => {
+    const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(withManifest.modResults);
+    $['android:supportsRtl'] = 'false';
+    return withManifest;
+  });
+
+export default withoutMirroring(withoutPush(config));

@@ -3,18 +3,20 @@ import { existsSync, readFileSync } from 'node:fs';
 
 import { dependencies } from '../../package.json';
 
-// What `expo prebuild` would write, without writing it.
-const { android, ios } = JSON.parse(
-  execFileSync(
+/** What `expo prebuild` would write, without writing it. */
+function generate(settings) {
+  const config = execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
     {
       encoding: 'utf8',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
     },
-  ),
-)._internal.modResults;
+  );
+  return JSON.parse(config)._internal.modResults;
+}
 
+const { android, ios } = generate({ IOS_SCENES: '' });
 const { manifest } = android.manifest;
 
 const REASONS = {
@@ -60,4 +62,16 @@ test('iOS explains the camera and photos, and has no microphone, Face ID or push
   expect(ios.entitlements).toEqual({});
   expect(ios.infoPlist.UIBackgroundModes).not.toContain('remote-notification');
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+});
+
+test('iOS adopts scenes, unless IOS_SCENES is 0', () => {
+  const { UIApplicationSceneManifest, ...rest } = ios.infoPlist;
+  expect(UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+  expect(generate({ IOS_SCENES: '0' }).ios.infoPlist).toEqual(rest);
+});
+
+test('Android does not mirror the layout on a right-to-left phone', () => {
+  expect(manifest.application[0].$['android:supportsRtl']).toBe('false');
 });

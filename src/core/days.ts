@@ -3,6 +3,7 @@ import moment from 'moment';
 import type { Day, Instant } from './model';
 import { toAsciiDigits } from './numbers';
 import { accept, reject, type Parsed } from './parsed';
+import { dayOf, instantOf, localTimeAt, onDay } from './reminders/localTime';
 
 const DAY_FORMAT = 'YYYY-MM-DD';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -18,12 +19,12 @@ export function parseDay(input: string): Parsed<Day> {
 
 /** The day that the device's calendar shows at a moment. */
 export function dayAt(at: number | Date | Instant): Day {
-  return moment(at).format(DAY_FORMAT);
+  return dayOf(localTimeAt(new Date(at).getTime()));
 }
 
 /** The first moment of a day on the device's clock. */
 export function startOfDay(day: Day): Date {
-  return moment(day, DAY_FORMAT).toDate();
+  return new Date(instantOf(onDay(day, '00:00')));
 }
 
 export function addDays(day: Day, days: number): Day {

@@ -147,6 +147,8 @@ export interface DeviceLocale {
   currency: string;
   decimalMark: string;
   groupMark: string;
+  /** A phone's 24-hour switch. Without it, the tag decides. */
+  uses24hourClock?: boolean | null;
 }
 
 export interface Clock {

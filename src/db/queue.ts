@@ -1,3 +1,5 @@
+import { isInForeground } from '@/core/foreground';
+
 import type { ReadOptions } from './types';
 
 type Enqueue = <T>(job: () => Promise<T>, options?: ReadOptions) => Promise<T>;
@@ -26,7 +28,7 @@ export function createQueue(): Enqueue {
       if (urgent.length > 0) {
         await urgent.shift()?.();
         urgentEndedAt = performance.now();
-      } else if (slowestPatientMs > FELT_MS && pauseLeft > 0) {
+      } else if (slowestPatientMs > FELT_MS && pauseLeft > 0 && isInForeground()) {
         wake = setTimeout(() => void drain(), pauseLeft);
         break;
       } else {

@@ -1,4 +1,7 @@
-export const count = (n: number): string => n.toLocaleString();
+// `toLocaleString` would make a formatter at each call, which is slow on Hermes.
+let numbers: Intl.NumberFormat | undefined;
+
+export const count = (n: number): string => (numbers ??= new Intl.NumberFormat()).format(n);
 
 export const counted = (n: number, one: string, many = `${one}s`): string =>
   `${count(n)} ${n === 1 ? one : many}`;

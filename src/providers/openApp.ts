@@ -6,12 +6,14 @@ import { openDatabase } from '@/db/database';
 import { openExpoDriver } from '@/db/expoDriver';
 import { exposeTestTools } from '@/providers/testTools';
 import { createServices } from '@/services';
+import { followDevice } from '@/services/device';
 import { readDeviceLocale } from '@/services/locale';
 import { claimStorage } from '@/services/storage';
 
 let opening: Promise<AppContext> | null = null;
 
 async function open(): Promise<AppContext> {
+  followDevice();
   await claimStorage();
   const context = {
     ...createServices(),

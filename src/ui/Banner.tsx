@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { Column, Inline } from './layout';
+import { LiveText } from './LiveText';
 import { space, useTheme, type Signal } from './theme';
 
 export interface LabelledAction {
@@ -28,9 +28,7 @@ export function Banner({ tone = 'accent', children, actions = [] }: BannerProps)
         { backgroundColor: colors[`${tone}Soft`], borderRadius: radius.control },
       ]}
     >
-      <AppText variant="small" aria-live="polite">
-        {children}
-      </AppText>
+      <LiveText variant="small">{children}</LiveText>
       {actions.length > 0 && (
         <Inline wrap style={styles.actions}>
           {actions.map((action) => (

@@ -3,6 +3,7 @@ import type { ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
 import { Column } from './layout';
+import { LiveText } from './LiveText';
 import { TAP_SIZE, useTheme } from './theme';
 
 export interface FieldProps {
@@ -35,18 +36,18 @@ export function FieldNote({
   hint,
   error,
 }: Pick<FieldProps, 'hint' | 'error'>): ReactElement | null {
-  if (!error && !hint) return null;
-  return (
-    <AppText
-      key={error ? 'error' : 'hint'}
-      variant="small"
-      tone={error ? 'danger' : 'muted'}
-      role={error ? 'alert' : undefined}
-      aria-live={error ? 'polite' : undefined}
-    >
-      {error || hint}
+  if (error) {
+    return (
+      <LiveText variant="small" tone="danger" role="alert">
+        {error}
+      </LiveText>
+    );
+  }
+  return hint ? (
+    <AppText variant="small" tone="muted">
+      {hint}
     </AppText>
-  );
+  ) : null;
 }
 
 type Box = Pick<ViewStyle, 'borderWidth'> & {

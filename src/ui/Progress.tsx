@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Column } from './layout';
 import { ROUND, useTheme } from './theme';
+import { useScreenAwake } from './useScreenAwake';
 
-/** `share` runs from 0 to 1. */
+/** A long job's bar, which keeps the screen awake while it shows. `share` runs from 0 to 1. */
 export function Progress({ label, share }: { label: string; share: number }): ReactElement {
   const { colors } = useTheme();
+  useScreenAwake();
   const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
   return (
     <Column

@@ -57,7 +57,7 @@ async function armRefill(
 /** Makes the system hold what should be armed. With `rearm`, what it lists is not believed. */
 export async function runPass(context: AppContext, rearm: boolean): Promise<NotificationStatus> {
   const { db, clock, locale, notifier } = context;
-  const formats = timeFormats(locale.tag);
+  const formats = timeFormats(locale);
   const permission = await notifier.permission();
   const pending = (await notifier.pending()).filter(({ id }) => id !== TEST_ID);
   // Read after the listing, so that whatever has left the list has also come due.

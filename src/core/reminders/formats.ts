@@ -1,5 +1,5 @@
 import { dayFormatter } from '../days';
-import type { Day } from '../model';
+import type { Day, DeviceLocale } from '../model';
 import { dayOf, toWall } from './localTime';
 import type { LocalTime } from './model';
 
@@ -15,15 +15,22 @@ export interface TimeFormats {
 // Formatters are slow to make, and every pass and every row needs them.
 const byLocale = new Map<string, TimeFormats>();
 
-export function timeFormats(localeTag: string): TimeFormats {
-  const known = byLocale.get(localeTag);
+export function timeFormats({
+  tag,
+  uses24hourClock = null,
+}: Pick<DeviceLocale, 'tag' | 'uses24hourClock'>): TimeFormats {
+  const key = `${tag} ${uses24hourClock}`;
+  const known = byLocale.get(key);
   if (known) return known;
   const formatter = (options: Intl.DateTimeFormatOptions): ((time: LocalTime) => string) => {
-    const format = new Intl.DateTimeFormat(localeTag, { ...options, timeZone: 'UTC' });
+    const format = new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' });
     return (time) => format.format(toWall(time));
   };
-  const day = dayFormatter(localeTag);
-  const clock = formatter({ hour: 'numeric', minute: '2-digit' });
+  const day = dayFormatter(tag);
+  // `hour12` would give 24:30 and 0:30 PM in some locales.
+  const cycle =
+    uses24hourClock !== null && ({ hourCycle: uses24hourClock ? 'h23' : 'h12' } as const);
+  const clock = formatter({ hour: 'numeric', minute: '2-digit', ...cycle });
   const formats: TimeFormats = {
     day,
     clock,
@@ -31,6 +38,6 @@ export function timeFormats(localeTag: string): TimeFormats {
     weekday: formatter({ weekday: 'short' }),
     dayAndClock: (time) => `${day(dayOf(time))}, ${clock(time)}`,
   };
-  byLocale.set(localeTag, formats);
+  byLocale.set(key, formats);
   return formats;
 }

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import type { Day } from '../model';
+import { offsetAt } from '../zone';
 import type { LocalTime } from './model';
 
 export const MINUTE = 60_000;
@@ -25,10 +26,6 @@ export function isLocalTime(text: string): boolean {
 }
 
 export const isClock = (text: string): boolean => isLocalTime(onDay('2000-01-01', text));
-
-export function offsetAt(instant: number): number {
-  return -new Date(instant).getTimezoneOffset() * MINUTE;
-}
 
 export const localTimeAt = (instant: number): LocalTime => fromWall(instant + offsetAt(instant));
 

@@ -5,6 +5,6 @@ import { useApp } from '@/hooks/useApp';
 
 /** Shows a moment as a day and a time on this device's clock. */
 export function useWhen(): (instant: Instant) => string {
-  const { dayAndClock } = timeFormats(useApp().locale.tag);
+  const { dayAndClock } = timeFormats(useApp().locale);
   return (instant) => dayAndClock(localTimeAt(Date.parse(instant)));
 }

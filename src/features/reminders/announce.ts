@@ -11,7 +11,7 @@ export type Step = keyof typeof copy.outcomes | 'snoozed';
 /** Says what a step did, and offers to take it back. */
 export function announceChange(app: AppContext, step: Step, change: Change): void {
   const when = (time: LocalTime): string =>
-    copy.time(time, localTimeAt(app.clock.now()), timeFormats(app.locale.tag));
+    copy.time(time, localTimeAt(app.clock.now()), timeFormats(app.locale));
   const { done, dueAt, snoozedUntil } = change.after;
   const next = !done && (step === 'done' || step === 'skipped') ? ` ${copy.next(when(dueAt))}` : '';
   showToast(

@@ -10,7 +10,7 @@ import { useClock } from '@/hooks/useClock';
 
 export const useLocalTime = (): LocalTime => useClock(localTimeAt);
 
-export const useTimeFormats = (): TimeFormats => timeFormats(useApp().locale.tag);
+export const useTimeFormats = (): TimeFormats => timeFormats(useApp().locale);
 
 export function useNotificationStatus(): NotificationStatus | null {
   const app = useApp();

@@ -21,6 +21,7 @@ const MAX_STEM_LENGTH = 50;
 /** A name that every file system takes: at four bytes a character, it stays below 255 bytes. */
 export function safeFileName(name: string): string {
   const [, stem = '', extension = ''] = /^([^]*?)(\.[a-z\d]{1,8})?$/i.exec(name) ?? [];
-  const clean = stem.replace(/[\p{Cc}\p{Cs}\s/\\:*?"<>|#%]+/gu, ' ').replace(/^[. ]+/, '');
+  // Android's file URIs take no brackets or caret, and expo-file-system does not escape them.
+  const clean = stem.replace(/[\p{Cc}\p{Cs}\s/\\:*?"<>|#%[\]^]+/gu, ' ').replace(/^[. ]+/, '');
   return ([...clean].slice(0, MAX_STEM_LENGTH).join('').trim() || 'file') + extension;
 }

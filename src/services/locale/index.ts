@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import type { DeviceLocale } from '@/core/model';
 import { isKnownCurrency } from '@/core/money';
@@ -14,5 +14,6 @@ export function readDeviceLocale(): DeviceLocale {
     currency: currency && isKnownCurrency(currency) ? currency : 'USD',
     decimalMark: device.decimalSeparator ?? '.',
     groupMark: device.digitGroupingSeparator ?? ',',
+    uses24hourClock: getCalendars()[0].uses24hourClock,
   };
 }

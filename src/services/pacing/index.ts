@@ -1,3 +1,5 @@
+import { nextTurn } from '@/core/foreground';
+
 const LONGEST_STRETCH_MS = 24;
 
 let restedAt = 0;
@@ -5,6 +7,6 @@ let restedAt = 0;
 /** A phone's file calls are synchronous, so a long job must make room for touches and frames. */
 export async function yieldToScreen(): Promise<void> {
   if (performance.now() - restedAt < LONGEST_STRETCH_MS) return;
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await nextTurn();
   restedAt = performance.now();
 }

@@ -7,7 +7,8 @@ export function createPrinter(): Printer {
     async print(html, { width, height, margin }) {
       // Only iOS reads these; Android takes its margins from the page's CSS.
       const margins = { top: margin, right: margin, bottom: margin, left: margin };
-      return (await printToFileAsync({ html, width, height, margins })).uri;
+      // Android's print view would otherwise follow the system's font scale.
+      return (await printToFileAsync({ html, width, height, margins, textZoom: 100 })).uri;
     },
   };
 }

@@ -1,10 +1,20 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useCalendars, useLocales } from 'expo-localization';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
-import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
+import { dayAt } from '@/core/days';
+import { timeFormats, type TimeFormats } from '@/core/reminders/formats';
+import {
+  clockOf,
+  fromWall,
+  instantOf,
+  localTimeAt,
+  onDay,
+  toWall,
+} from '@/core/reminders/localTime';
 import { commonCopy } from '@/i18n/common';
 
 import { Button } from '../Button';
@@ -13,21 +23,26 @@ import { Sheet } from '../Sheet';
 import { useTheme } from '../theme';
 import type { ClockFieldProps } from './types';
 
-// Noon, and a day in winter, exist on every clock whatever daylight saving does.
+const ANY_DAY = '2020-01-15';
+
 const MODES = {
   date: {
     icon: Calendar,
-    format: 'YYYY-MM-DD',
-    toDate: (day: string): Date => moment(`${day}T12:00`).toDate(),
-    show: (date: Date): string =>
-      date.toLocaleDateString(undefined, { year: 'numeric', month: 'short', day: 'numeric' }),
+    // The phone's own zone, so that the picker marks the right day as today. Noon is on every clock.
+    timeZoneName: undefined,
+    valueAt: dayAt,
+    toDate: (day: string): Date => new Date(instantOf(onDay(day, '12:00'))),
+    fromDate: dayAt,
+    show: (day: string, formats: TimeFormats): string => formats.day(day),
   },
   time: {
     icon: Clock,
-    format: 'HH:mm',
-    toDate: (time: string): Date => moment(`2020-01-15T${time}`).toDate(),
-    show: (date: Date): string =>
-      date.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' }),
+    // A time of day belongs to no zone, and the engine and the picker may disagree on a zone's past.
+    timeZoneName: 'UTC',
+    valueAt: (instant: number): string => clockOf(localTimeAt(instant)),
+    toDate: (clock: string): Date => new Date(toWall(onDay(ANY_DAY, clock))),
+    fromDate: (date: Date): string => clockOf(fromWall(date.getTime())),
+    show: (clock: string, formats: TimeFormats): string => formats.clock(onDay(ANY_DAY, clock)),
   },
 };
 
@@ -38,16 +53,23 @@ export function ClockField({
   ...field
 }: ClockFieldProps & { mode: keyof typeof MODES }): ReactElement {
   const { colors, scheme } = useTheme();
-  const { icon, format, toDate, show } = MODES[mode];
+  const { icon, timeZoneName, valueAt, toDate, fromDate, show } = MODES[mode];
+  const [{ languageTag }] = useLocales();
+  const [{ uses24hourClock }] = useCalendars();
+  const formats = timeFormats({ tag: languageTag, uses24hourClock });
   const [picking, setPicking] = useState<Date | null>(null);
-  const choose = (date: Date): void => onChange(moment(date).format(format));
+  const choose = (date: Date): void => onChange(fromDate(date));
 
   function open(): void {
     Keyboard.dismiss();
-    const start = value ? toDate(value) : new Date();
-    if (Platform.OS === 'ios') setPicking(start);
-    else
-      DateTimePickerAndroid.open({ mode, value: start, onValueChange: (_, date) => choose(date) });
+    const start = toDate(value || valueAt(Date.now()));
+    if (Platform.OS === 'ios') return setPicking(start);
+    DateTimePickerAndroid.open({
+      mode,
+      timeZoneName,
+      value: start,
+      onValueChange: (_, date) => choose(date),
+    });
   }
 
   function finish(date: Date): void {
@@ -60,7 +82,7 @@ export function ClockField({
       <FieldButton
         {...field}
         icon={icon}
-        text={value ? show(toDate(value)) : undefined}
+        text={value ? show(value, formats) : undefined}
         placeholder={commonCopy.notSet}
         onPress={open}
         onClear={mode === 'date' ? () => onChange('') : undefined}
@@ -73,6 +95,7 @@ export function ClockField({
         >
           <DateTimePicker
             mode={mode}
+            timeZoneName={timeZoneName}
             value={picking}
             display={mode === 'date' ? 'inline' : 'spinner'}
             themeVariant={scheme}

@@ -90,6 +90,7 @@ test('a path outside the store counts as missing', async () => {
 
 test.each([
   ['../a/b: c?.pdf', 'a b c.pdf'],
+  ['Invoice [2024] ^1.pdf', 'Invoice 2024 1.pdf'],
   ['.pdf', 'file.pdf'],
   [`${'ü'.repeat(300)}.zip`, `${'ü'.repeat(50)}.zip`],
 ])('a shared file gets a name that file systems take (%#)', (name, safe) => {

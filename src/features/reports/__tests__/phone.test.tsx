@@ -10,10 +10,16 @@ import { fill } from '@/testing/fill';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 
-test('the printer gets the paper size and its margins', async () => {
+test('the printer gets the paper size, its margins and a fixed text size', async () => {
   expect(await createPrinter().print('<p>', paperFor('DE'))).toMatch(/\.pdf$/);
   const margins = { top: 40, right: 40, bottom: 40, left: 40 };
-  expect(printToFileAsync).toHaveBeenCalledWith({ html: '<p>', width: 595, height: 842, margins });
+  expect(printToFileAsync).toHaveBeenCalledWith({
+    html: '<p>',
+    width: 595,
+    height: 842,
+    margins,
+    textZoom: 100,
+  });
 });
 
 test('Discover draws its bars in proportion', async () => {
