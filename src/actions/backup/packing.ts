@@ -13,11 +13,11 @@ import type { JobControls } from '@/core/backup/progress';
 import { instantAt } from '@/core/days';
 import { localTimeAt } from '@/core/reminders/localTime';
 import { backupCopy } from '@/i18n/backup';
-import type { FileHold, FileWriter } from '@/services/files/types';
+import type { FileHold, FileReader, FileWriter } from '@/services/files/types';
 
 import type { AppContext } from '../context';
 import { withFiles } from '../files/release';
-import { startStep } from './meter';
+import { startStep, type Meter } from './meter';
 import { requireAtMost, requireEntryFits, requireTotalFits } from '@/formats/backupRefusals';
 import { atOneMoment, writeSnapshot, type Snapshot } from './snapshot';
 import { CHUNK_BYTES, zipInto, type ZipWriter } from '@/formats/zip/writer';
@@ -33,6 +33,24 @@ export interface PackedBackup {
 interface BegunBackup {
   fingerprint: string;
   finish: () => Promise<PackedBackup>;
+}
+
+/** Adds the file as an entry, and closes it. */
+export async function packFile(
+  zip: ZipWriter,
+  entryPath: string,
+  file: FileReader,
+  advance: Meter,
+): Promise<void> {
+  await zip
+    .add(entryPath, async (append) => {
+      for (let at = 0; at < file.size; at += CHUNK_BYTES) {
+        const chunk = await file.read(at, Math.min(CHUNK_BYTES, file.size - at));
+        await append(chunk);
+        await advance(chunk.length);
+      }
+    })
+    .finally(file.close);
 }
 
 /** Gives the names of the files that are lost. Refuses what is past the limits before copying any. */
@@ -57,18 +75,8 @@ async function addFiles(
   requireTotalFits(dataBytes + fileBytes);
 
   const advance = startStep(controls, 'packing', fileBytes);
-  for (const name of present) {
-    const file = await files.open(name);
-    await zip
-      .add(filePathInBackup(name), async (append) => {
-        for (let at = 0; at < file.size; at += CHUNK_BYTES) {
-          const chunk = await file.read(at, Math.min(CHUNK_BYTES, file.size - at));
-          await append(chunk);
-          await advance(chunk.length);
-        }
-      })
-      .finally(file.close);
-  }
+  for (const name of present)
+    await packFile(zip, filePathInBackup(name), await files.open(name), advance);
   return missing;
 }
 

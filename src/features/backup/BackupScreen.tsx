@@ -7,11 +7,11 @@ import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { backupCopy, driveCopy } from '@/i18n/backup';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
-import { Card, Column, Inline, Section } from '@/ui/layout';
-import { Progress } from '@/ui/Progress';
+import { Card, Column, Section } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 
 import { DriveSection } from './DriveSection';
+import { JobProgress } from './JobProgress';
 import { RestoreReview } from './RestoreReview';
 import { useBackupJob } from './useBackupJob';
 import { useWhen } from './useWhen';
@@ -24,12 +24,7 @@ export function BackupScreen(): ReactElement {
   const job = useBackupJob();
   const when = useWhen();
   const footer = job.progress ? (
-    <Inline gap="lg">
-      <Column grow>
-        <Progress label={backupCopy.steps[job.progress.step]} share={job.progress.share} />
-      </Column>
-      <Button variant="secondary" label={backupCopy.stop} onPress={job.stop} />
-    </Inline>
+    <JobProgress job={job} />
   ) : (
     <Button
       icon={Download}

@@ -10,7 +10,7 @@ import { Button } from '@/ui/Button';
 import { Card, Inline, layout } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 
-import type { Question } from './useBackupJob';
+import type { Question } from './useFollowedJob';
 import { useWhen } from './useWhen';
 
 const { review, counted } = backupCopy;

@@ -1,77 +1,41 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState } from 'react';
 
-import type { RestorePreview, RestoreControls } from '@/actions/backup/restoring';
+import type { RestoreControls } from '@/actions/backup/restoring';
 import type { Manifest } from '@/core/backup/format';
-import { Stopped, type StepProgress } from '@/core/backup/progress';
 import { ALL_ITEMS } from '@/core/query/query';
-import { useAction } from '@/hooks/useAction';
-import { useUnloadGuard } from '@/hooks/useUnloadGuard';
 import { backupCopy } from '@/i18n/backup';
 import { confirm } from '@/ui/confirm';
 import { showFailure, showToast } from '@/ui/toast';
 
 import { useListState } from '../finding/listState';
+import { useFollowedJob, type FollowedJob } from './useFollowedJob';
 
 type Job = (controls: RestoreControls) => Promise<Manifest | null>;
 
-export interface Question extends RestorePreview {
-  answer: (approved: boolean) => void;
-}
-
-export interface BackupJob {
-  busy: boolean;
-  progress: StepProgress | null;
-  question: Question | null;
-  run: (job: () => Promise<void>) => void;
+export interface BackupJob extends FollowedJob {
   backUp: (job: Job) => void;
   restore: (job: Job) => void;
-  stop: () => void;
 }
 
-/** Runs the screen's jobs one at a time, with their progress and their question. */
+/** The jobs of Backup & Restore, which asks before it is left during one. */
 export function useBackupJob(): BackupJob {
-  const action = useAction();
+  const followed = useFollowedJob();
   const list = useListState();
   const navigation = useNavigation();
-  const running = useRef<AbortController>(null);
-  const [progress, setProgress] = useState<StepProgress | null>(null);
-  const [question, setQuestion] = useState<Question | null>(null);
 
-  useEffect(() => () => running.current?.abort(), []);
-  useUnloadGuard(progress !== null);
-  usePreventRemove(progress !== null, async ({ data }) => {
+  usePreventRemove(followed.progress !== null, async ({ data }) => {
     if (await confirm({ ...backupCopy.leave, destructive: true })) navigation.dispatch(data.action);
   });
 
-  function follow(job: Job, onDone: (manifest: Manifest) => void): void {
-    void action.run(async () => {
-      const { signal } = (running.current = new AbortController());
-      const approve = (preview: RestorePreview): Promise<boolean> =>
-        new Promise<boolean>((answer) => {
-          signal.addEventListener('abort', () => answer(false));
-          setProgress(null);
-          setQuestion({ ...preview, answer });
-        }).finally(() => setQuestion(null));
-      try {
-        const manifest = await job({ signal, approve, onProgress: setProgress });
-        if (manifest) onDone(manifest);
-      } catch (error) {
-        if (!(error instanceof Stopped)) throw error;
-        showToast(error.message);
-      } finally {
-        setProgress(null);
-      }
+  const follow = (job: Job, onDone: (manifest: Manifest) => void): void =>
+    followed.run(async (controls) => {
+      const manifest = await job(controls);
+      if (manifest) onDone(manifest);
     });
-  }
 
   return {
-    busy: action.busy,
-    progress,
-    question,
-    run: (job) => void action.run(job),
-    stop: () => running.current?.abort(),
+    ...followed,
     backUp: (job) =>
       follow(job, ({ counts, missingFiles }) => {
         if (missingFiles.length > 0) showFailure(backupCopy.missingFiles(missingFiles.length));
