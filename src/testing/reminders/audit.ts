@@ -3,94 +3,42 @@ import type { LocalTime, Reminder } from '@/core/reminders/model';
 import { REFILL_ID } from '@/core/reminders/notice';
 
 import type { Delivery } from './expoDouble';
-
-// The auditor works out what is owed by itself, without the planner or its date arithmetic.
+import { alertsBetween, asUtc, type OwedAlert } from './owed';
+import { createTimekeeper } from './timekeeper';
+import type { Wishes } from './wishes';
 
 export const EMPTY_TALLY = {
   delivered: 0,
   missedAfterNotice: 0,
   lostToSystem: 0,
   missedSilently: 0,
+  mistimed: 0,
   duplicated: 0,
   unwanted: 0,
   lostButNotShown: 0,
+  placesUnused: 0,
   misuses: 0,
 };
 export type Tally = typeof EMPTY_TALLY;
 
-/** What the owner has asked for, as the app was left. */
-export interface Wishes {
-  open: Reminder[];
-  alertTime: string;
-  isNotified: boolean;
-}
-
-interface Alert {
-  /** A snooze that ends together with an ordinary alert may come as that one. */
-  ids: string[];
-  moment: LocalTime;
-  reminder: Reminder;
+/** Of all alerts that were owed. */
+export function unarmedShare({ delivered, missedAfterNotice, lostToSystem }: Tally): number {
+  return missedAfterNotice / (delivered + missedAfterNotice + lostToSystem);
 }
 
 type Excuse = 'missedAfterNotice' | 'lostToSystem';
-type Debt = Alert & { instant: number; excuse?: Excuse; wasLookedFor?: boolean };
+type Debt = OwedAlert & { instant: number; excuse?: Excuse; wasLookedFor?: boolean };
 
 /** By then a clock time has passed in every zone, and the latest alarm has gone off. */
 const SURELY_DUE = 16 * HOUR;
-const asUtc = (time: LocalTime): number => Date.parse(`${time}Z`);
-const textOf = (utc: number): LocalTime => new Date(utc).toISOString().slice(0, 16);
 
 /** A shared notification tells only of the deadlines that were there when it came. */
 const keyOf = (id: string, { id: reminderId, source, dueAt }: Reminder): string =>
   `${id} ${reminderId} ${source === 'custom' ? '' : dueAt}`;
 
-function nth({ anchor, repeat, every }: Reminder, n: number): number {
-  const start = new Date(asUtc(anchor));
-  if (repeat === 'daily' || repeat === 'weekly') {
-    return start.getTime() + n * every * (repeat === 'daily' ? 1 : 7) * DAY;
-  }
-  const year = start.getUTCFullYear();
-  const month = start.getUTCMonth() + n * every * (repeat === 'yearly' ? 12 : 1);
-  const lastDay = new Date(Date.UTC(year, month + 1, 0)).getUTCDate();
-  return Date.UTC(year, month, Math.min(start.getUTCDate(), lastDay)) + (start.getTime() % DAY);
-}
-
-function ordinaryMoments(
-  reminder: Reminder,
-  alertTime: string,
-  from: number,
-  to: number,
-): number[] {
-  const due = asUtc(reminder.dueAt);
-  if (reminder.source !== 'custom') {
-    return [30, 1].map((days) => asUtc(`${reminder.dueAt.slice(0, 11)}${alertTime}`) - days * DAY);
-  }
-  const moments = reminder.snoozedUntil ? [] : [due];
-  if (reminder.repeat === 'none' || reminder.fromCompletion) return moments;
-  const last = Math.min(to, reminder.endsOn ? asUtc(`${reminder.endsOn}T23:59`) : Infinity);
-  for (let n = 0, moment; (moment = nth(reminder, n)) <= last; n += 1) {
-    if (moment > due && moment >= from) moments.push(moment);
-  }
-  return moments;
-}
-
-function alertsBetween({ open, alertTime, isNotified }: Wishes, from: number, to: number): Alert[] {
-  return (isNotified ? open : []).flatMap((reminder) => {
-    const idAt = (moment: LocalTime): string =>
-      reminder.source === 'custom'
-        ? `${reminder.id}@${moment}`
-        : `deadlines@${moment.slice(0, 10)}`;
-    const isInRange = (utc: number): boolean => utc >= from && utc <= to;
-    const moments = ordinaryMoments(reminder, alertTime, from, to).filter(isInRange).map(textOf);
-    const alerts = moments.map((moment) => ({ ids: [idAt(moment)], moment, reminder }));
-    const moment = reminder.snoozedUntil;
-    if (!moment || !isInRange(asUtc(moment))) return alerts;
-    const twin = moments.includes(moment) ? [idAt(moment)] : [];
-    return [...alerts, { ids: [`${reminder.id}@${moment}+snooze`, ...twin], moment, reminder }];
-  });
-}
-
-export function createAuditor() {
+/** `places` is how many alerts the phone should hold, and `lateness` how late it may be with one. */
+export function createAuditor({ places, lateness }: { places: number; lateness: number }) {
+  const timekeeper = createTimekeeper(lateness);
   const tally = { ...EMPTY_TALLY };
   const faults: string[] = [];
   const delivered = new Set<string>();
@@ -130,6 +78,7 @@ export function createAuditor() {
     /** The app is put away now, to be opened again at `until`. */
     expect(wishes: Wishes, now: number, until: number): void {
       const alerts = alertsBetween(wishes, now - 3 * DAY, until + DAY);
+      timekeeper.expect(alerts, now);
       const before = debts;
       debts = new Map();
       allowed = new Map();
@@ -156,6 +105,7 @@ export function createAuditor() {
         const keys = allowed.get(id) ?? [];
         if (keys.length !== spokenOf) fault('unwanted', `${id} "${title}"`);
         else if (keys.every((key) => delivered.has(key))) fault('duplicated', id);
+        else if (!timekeeper.isOnTime(id, delivery.at)) fault('mistimed', id);
         sent.add(id);
         keys.forEach((key) => delivered.add(key));
       }
@@ -165,7 +115,9 @@ export function createAuditor() {
       }
     },
     /** A pass has ended well, so an earlier notice excuses nothing that is still ahead. */
-    passEnded(firstUnarmed: LocalTime | null): void {
+    passEnded(firstUnarmed: LocalTime | null, alarms: number, now: number): void {
+      timekeeper.passEnded(now);
+      if (firstUnarmed && alarms < places) fault('placesUnused', `${alarms} of ${places} armed`);
       if (notice?.moment === firstUnarmed) return;
       for (const debt of debts.values()) debt.excuse = excuseFor(debt);
       notice = null;

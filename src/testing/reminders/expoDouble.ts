@@ -49,6 +49,7 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
     grant: 'granted' as Grant,
     isInForeground: false,
     fault: (): Fault => null,
+    lateness,
     misuses: [] as string[],
     delivered: [] as Delivery[],
     /** Notifications that came due and that the system did not show. */
@@ -164,7 +165,7 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
         if (phone === 'android') throw new Error('Maximum limit of concurrent alarms 500 reached');
         alarms.delete([...alarms.keys()][0] ?? '');
       }
-      const firesAt = date + (phone === 'android' ? lateness() : 0);
+      const firesAt = date + system.lateness();
       alarms.set(id, { request, date, firesAt, state: 'set' });
       return id;
     },

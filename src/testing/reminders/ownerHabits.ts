@@ -11,7 +11,7 @@ import {
 import { changeSettings } from '@/actions/settings';
 import { addDays, dayAt } from '@/core/days';
 import { BLANK_ITEM } from '@/core/item';
-import { DEADLINE_FIELDS, DEADLINE_KINDS, type ItemInput } from '@/core/model';
+import { DEADLINE_FIELDS, type ItemInput } from '@/core/model';
 import { Refusal } from '@/core/refusal';
 import { blankReminderInput, inputOf, type ReminderInput } from '@/core/reminders/input';
 import { REPEATS, type Reminder } from '@/core/reminders/model';
@@ -22,6 +22,7 @@ import type { TestPhone } from './testPhone';
 
 /** Among them the ends of the day, and times that daylight saving skips or doubles. */
 const CLOCKS = ['09:00', '09:00', '07:30', '18:00', '23:59', '00:00', '01:30', '02:30'];
+const KINDS = ['warranty', 'expiry', 'contract'] as const;
 
 /** What an owner does in the app, chosen at random. */
 export function createHabits(phone: TestPhone, random: Random) {
@@ -30,7 +31,7 @@ export function createHabits(phone: TestPhone, random: Random) {
   const someItem = (): ItemInput => ({
     ...BLANK_ITEM,
     name: `Item ${random.below(1000)}`,
-    [DEADLINE_FIELDS[random.pick(DEADLINE_KINDS)]]: someDay(-20, random.pick([60, 400, 1100])),
+    [DEADLINE_FIELDS[random.pick(KINDS)]]: someDay(-20, random.pick([60, 400, 1100])),
   });
   const someReminder = (): ReminderInput => ({
     ...blankReminderInput(phone.clock.now()),

@@ -4,16 +4,15 @@ import { answerNotification } from '@/actions/reminders/progress';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { DAY, HOUR, localTimeAt, MINUTE } from '@/core/reminders/localTime';
 import type { NoticeResponse } from '@/core/reminders/notice';
-import { hasPremium } from '@/repositories/entitlement';
 import { ALL_REMINDERS, listDueGroups } from '@/repositories/reminders/listing';
-import { selectReminders } from '@/repositories/reminders/rows';
-import { readSettings } from '@/repositories/settings';
+import type { Phone } from '@/services/notifier/phone';
 
 import { seededRandom, type Random } from '../random';
-import { createAuditor, EMPTY_TALLY, type Tally, type Wishes } from './audit';
+import { createAuditor, EMPTY_TALLY, type Tally } from './audit';
 import type { Delivery } from './expoDouble';
 import { createHabits } from './ownerHabits';
 import { createTestPhone, type TestPhone } from './testPhone';
+import { readWishes } from './wishes';
 import { setZone } from './zone';
 
 const ZONES = [
@@ -32,6 +31,16 @@ export interface Outcome {
   tally: Tally;
   faults: string[];
 }
+
+export interface Play {
+  days: number;
+  /** Breaks the app or its phone before the owner moves in, to show that the auditor notices. */
+  sabotage?: (phone: TestPhone) => unknown;
+}
+
+const PLACES = { ios: 62, android: 248 };
+
+export const phoneOf = (seed: number): Phone => (seed % 2 === 0 ? 'ios' : 'android');
 
 function timeAway(random: Random): number {
   if (random.chance(0.12)) return 60 * DAY + random.below(150 * DAY);
@@ -58,18 +67,6 @@ function troubledPass(phone: TestPhone, random: Random): Promise<NotificationSta
     phone.system.fault = () => null;
     if (!status) phone.relaunch();
     return status;
-  });
-}
-
-function readWishes({ app, system }: TestPhone): Promise<Wishes & { isPremium: boolean }> {
-  return app.db.read(async (sql) => {
-    const isPremium = await hasPremium(sql, app.clock.now());
-    return {
-      isPremium,
-      isNotified: isPremium && system.grant === 'granted',
-      open: await selectReminders(sql, 'WHERE done = 0 ORDER BY r.rowid'),
-      alertTime: (await readSettings(sql)).alertTime,
-    };
   });
 }
 
@@ -109,21 +106,24 @@ async function stayAway(phone: TestPhone, until: number, random: Random): Promis
 }
 
 /** Plays one owner's years with the real actions, pass and phone driver, and audits the result. */
-async function simulateOwner(seed: number, days: number): Promise<Outcome> {
+async function simulateOwner(seed: number, { days, sabotage }: Play): Promise<Outcome> {
   const random = seededRandom(seed);
   setZone(random.pick(ZONES));
-  const phone = await createTestPhone(seed % 2 === 0 ? 'ios' : 'android', {
-    lateness: () => (seed % 4 === 1 ? random.below(HOUR) : 0),
-  });
+  const lateness = seed % 4 === 1 ? HOUR : 0;
+  // Its own numbers, so that the owner lives the same life however many alarms are set.
+  const delays = seededRandom(-seed);
+  const phone = await createTestPhone(phoneOf(seed), { lateness: () => delays.below(lateness) });
+  await sabotage?.(phone);
   const { clock, system } = phone;
   const habits = createHabits(phone, random);
-  const auditor = createAuditor();
+  const auditor = createAuditor({ places: PLACES[phoneOf(seed)], lateness });
 
   async function pass(mustSucceed: boolean): Promise<void> {
     let status = await troubledPass(phone, random);
     // An owner who sees the app die while saving starts it again, and an open app retries.
     if (mustSucceed && (!status || status.failed)) status = await syncNotifications(phone.app);
-    if (status && !status.failed) auditor.passEnded(status.firstUnarmed);
+    if (!status || status.failed) return;
+    auditor.passEnded(status.firstUnarmed, system.alarmCount(), clock.now());
   }
 
   await habits.moveIn();
@@ -144,7 +144,7 @@ async function simulateOwner(seed: number, days: number): Promise<Outcome> {
     if (system.grant === 'unasked') await allowNotifications(phone.app);
     if (latest && random.chance(0.4)) await pressButton(phone, latest, random);
     for (let steps = random.below(3); steps > 0; steps -= 1) {
-      await habits.act(wishes.open, wishes.isPremium);
+      await habits.act(wishes.listed, wishes.isPremium);
     }
     await pass(true);
   }
@@ -162,8 +162,8 @@ export function addOutcomes(outcomes: readonly Outcome[]): Outcome {
   return { tally, faults: outcomes.flatMap(({ faults }) => faults) };
 }
 
-export async function simulateOwners(seeds: readonly number[], days: number): Promise<Outcome> {
+export async function simulateOwners(seeds: readonly number[], play: Play): Promise<Outcome> {
   const outcomes: Outcome[] = [];
-  for (const seed of seeds) outcomes.push(await simulateOwner(seed, days));
+  for (const seed of seeds) outcomes.push(await simulateOwner(seed, play));
   return addOutcomes(outcomes);
 }

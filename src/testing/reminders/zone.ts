@@ -9,3 +9,13 @@ export function setZone(zone = HOME): void {
   if (zone === undefined) delete env.TZ;
   else env.TZ = zone;
 }
+
+export const currentZone = (): string | undefined => env.TZ;
+
+export function inZone<T>(zone: string | undefined, job: () => T): T {
+  const before = currentZone();
+  setZone(zone);
+  const result = job();
+  setZone(before);
+  return result;
+}
