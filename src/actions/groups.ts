@@ -1,3 +1,5 @@
+import { locationRecord } from '@/core/backup/records';
+import { childrenOf, findMisnested, isTopLevel, splitPath } from '@/core/locations';
 import type { Group, GroupKind } from '@/core/model';
 import { rememberName, replaceGroup } from '@/core/query/rewrite';
 import { Refusal } from '@/core/refusal';
@@ -11,7 +13,7 @@ import { indexItems } from '@/repositories/search/indexing';
 import type { AppContext } from './context';
 import { regroup } from './items';
 import { writeWithQueries } from './queryRewrites';
-import { nameNotAmong, requireFreeName } from './validation';
+import { nameNotAmong, requireFreeName, requireStorable } from './validation';
 
 export type GroupInput = Pick<Group, 'name'> & Partial<Omit<Group, 'path'>>;
 
@@ -33,17 +35,17 @@ export function saveGroup(
     const { id = context.newId(), color = null, icon = null, parentId = null } = input;
     const groups = await listGroups(sql, kind);
     const before = groups.find((group) => group.id === id);
-    const children = groups.filter((group) => group.parentId === id);
-    const parent = groups.find((group) => group.id === parentId && group.id !== id);
-    if (parentId !== null && (parent?.parentId !== null || children.length > 0)) {
+    const others = groups.filter((group) => group !== before);
+    if (findMisnested([...others, { id, parentId }])) {
       throw new Refusal(organizeCopy.oneLevel, 'parentId');
     }
-    const siblings = groups.filter((group) => group.parentId === parentId && group.id !== id);
-    const name = requireFreeName(input.name, siblings);
+    const name = requireFreeName(input.name, childrenOf(others, parentId));
+    const group = { id, name, color, icon, parentId };
+    requireStorable(locationRecord, group);
 
-    await writeGroups(sql, kind, [{ id, name, color, icon, parentId }]);
+    await writeGroups(sql, kind, [group]);
     if (before && (before.name !== name || before.parentId !== parentId)) {
-      await reindexGroups(sql, kind, [before, ...children]);
+      await reindexGroups(sql, kind, [before, ...childrenOf(groups, id)]);
     }
     return id;
   });
@@ -56,16 +58,14 @@ export async function createGroupAtPath(
   path: string,
   color: string | null = null,
 ): Promise<string> {
-  const names = kind === 'location' ? path.split(/[>›]/) : [path];
+  const names = kind === 'location' ? splitPath(path) : [path];
   if (names.length > 2) throw new Refusal(organizeCopy.oneLevel);
   for (const name of names) requireFreeName(name, []);
   const groups = await context.db.read((sql) => listGroups(sql, kind));
   let id = '';
   for (const name of names) {
     const parentId = id || null;
-    const twin = groups.find(
-      (group) => group.parentId === parentId && isSameName(group.name, name),
-    );
+    const twin = childrenOf(groups, parentId).find((group) => isSameName(group.name, name));
     id = twin?.id ?? (await saveGroup(context, kind, { name, parentId, color }));
   }
   return id;
@@ -89,9 +89,9 @@ export function deleteGroup(
     const successor = others.find((group) => group.id === successorId);
     if (successorId !== null && !successor) throw new Refusal(organizeCopy.successorGone);
 
-    const children = others.filter((group) => group.parentId === id);
-    const parentId = successor?.parentId === null ? successor.id : null;
-    const siblings = others.filter((group) => group.parentId === parentId);
+    const children = childrenOf(others, id);
+    const parentId = isTopLevel(successor) ? successorId : null;
+    const siblings = childrenOf(others, parentId);
     for (const child of children) {
       // "Garage" from "House" becomes "Garage (House)" where its new siblings have a Garage.
       const name = nameNotAmong(

@@ -1,3 +1,4 @@
+import { isStoredValue, itemRecord } from '@/core/backup/records';
 import { instantAt } from '@/core/days';
 import { LIMITS } from '@/core/limits';
 import type { GroupKind, Item, ItemInput } from '@/core/model';
@@ -8,12 +9,14 @@ import { hasPremium } from '@/repositories/entitlement';
 import { filePathsOf } from '@/repositories/filePaths';
 import { GROUP_COLUMN } from '@/repositories/groups';
 import { deleteItemRows, readItem, seqsOf, setItemGroup, writeItems } from '@/repositories/items';
+import { listProperties } from '@/repositories/properties';
 import { indexItems, unindexItems } from '@/repositories/search/indexing';
 import { countItems, readTotals } from '@/repositories/totals';
 
 import type { AppContext } from './context';
 import { followItemChanges } from './derived';
 import { releaseFiles } from './files/release';
+import { requireStorable } from './validation';
 
 export async function requireExactTotal(sql: Reader): Promise<void> {
   const { totalMinor } = await readTotals(sql);
@@ -23,6 +26,14 @@ export async function requireExactTotal(sql: Reader): Promise<void> {
 async function store(context: AppContext, sql: Writer, items: readonly Item[]): Promise<void> {
   if (items.some(({ photos }) => photos.length > LIMITS.photosPerItem)) {
     throw new Refusal(itemCopy.tooManyPhotos(LIMITS.photosPerItem));
+  }
+  const properties = await listProperties(sql);
+  for (const item of items) {
+    requireStorable(itemRecord, item);
+    for (const { id, name, type } of properties) {
+      const value = item.properties[id];
+      if (value && !isStoredValue(type, value)) throw new Refusal(itemCopy.unstorable(name), id);
+    }
   }
   const seqs = await writeItems(sql, items, context.newId);
   await requireExactTotal(sql);

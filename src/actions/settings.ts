@@ -1,7 +1,9 @@
+import { settingsRecord } from '@/core/backup/records';
 import { LIMITS } from '@/core/limits';
 import type { Settings } from '@/core/model';
 import { minorDigits } from '@/core/money';
 import { Refusal } from '@/core/refusal';
+import type { Writer } from '@/db/types';
 import { settingsCopy } from '@/i18n/settings';
 import { countRoundedAmounts, largestAmount, shiftAmounts } from '@/repositories/amounts';
 import { createSettings, readSettings, writeSettings } from '@/repositories/settings';
@@ -9,17 +11,23 @@ import { countItems } from '@/repositories/totals';
 
 import type { AppContext } from './context';
 import { requireExactTotal } from './items';
+import { requireStorable } from './validation';
 
 /** Gives a new database its currency and device id. Later launches change nothing. */
 export function prepareSettings({ db, locale, newId }: AppContext): Promise<void> {
   return db.write((sql) => createSettings(sql, { currency: locale.currency, deviceId: newId() }));
 }
 
+async function storeSettings(sql: Writer, changes: Partial<Settings>): Promise<void> {
+  requireStorable(settingsRecord, { ...(await readSettings(sql)), ...changes });
+  await writeSettings(sql, changes);
+}
+
 export function changeSettings(
   { db }: AppContext,
   changes: Partial<Omit<Settings, 'currency' | 'deviceId'>>,
 ): Promise<void> {
-  return db.write((sql) => writeSettings(sql, changes));
+  return db.write((sql) => storeSettings(sql, changes));
 }
 
 export function previewCurrencyChange(
@@ -47,6 +55,6 @@ export function changeCurrency({ db }: AppContext, currency: string): Promise<vo
       await shiftAmounts(sql, shift);
       await requireExactTotal(sql);
     }
-    await writeSettings(sql, { currency });
+    await storeSettings(sql, { currency });
   });
 }

@@ -1,13 +1,25 @@
+import type { ZodMiniType } from 'zod/mini';
+
+import { typedFieldOf } from '@/core/itemEntry';
 import { LIMITS } from '@/core/limits';
 import type { Parsed } from '@/core/parsed';
 import { Refusal } from '@/core/refusal';
 import { clipLine, isSameName, parseLine } from '@/core/text';
 import { commonCopy } from '@/i18n/common';
+import { itemCopy } from '@/i18n/items';
 import { describeProblem } from '@/i18n/problems';
 
 export function requireValid<T>(parsed: Parsed<T>, field: string): T {
   if (parsed.ok) return parsed.value;
   throw new Refusal(describeProblem(parsed.problem), field);
+}
+
+/** Checks a record by the schema that a restore will, so that whatever is saved can be restored. */
+export function requireStorable<T>(schema: ZodMiniType<T>, record: NoInfer<T>): void {
+  const { error } = schema.safeParse(record);
+  if (!error) return;
+  const field = typedFieldOf(String(error.issues[0]?.path[0]));
+  throw new Refusal(itemCopy.unstorable(itemCopy.fields[field] ?? field), field);
 }
 
 /** Cleans the name of a category, location, property or view, and refuses one that is taken. */

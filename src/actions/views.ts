@@ -1,3 +1,4 @@
+import { viewRecord } from '@/core/backup/records';
 import { LIMITS } from '@/core/limits';
 import type { ItemQuery, SavedView } from '@/core/query/query';
 import { Refusal } from '@/core/refusal';
@@ -5,7 +6,7 @@ import { viewCopy } from '@/i18n/views';
 import { listViews, writeViews } from '@/repositories/views';
 
 import type { AppContext } from './context';
-import { nameNotAmong, requireFreeName } from './validation';
+import { nameNotAmong, requireFreeName, requireStorable } from './validation';
 
 function changeViews(
   { db }: AppContext,
@@ -14,6 +15,7 @@ function changeViews(
   return db.write(async (sql) => {
     const views = change(await listViews(sql));
     if (views.length > LIMITS.views) throw new Refusal(viewCopy.tooMany(LIMITS.views));
+    for (const view of views) requireStorable(viewRecord, view);
     await writeViews(sql, views);
   });
 }

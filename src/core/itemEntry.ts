@@ -1,37 +1,30 @@
 import { parseDay } from './days';
-import { LIMITS } from './limits';
+import {
+  FIELD_NAMES,
+  mapFields,
+  specOf,
+  type FieldName,
+  type FieldSpec,
+  type FieldsWith,
+  type ItemFields,
+} from './itemFields';
 import type { DeviceLocale, ItemInput, PropertyDef } from './model';
 import type { Money } from './money';
 import { parseWholeNumber } from './numbers';
-import { optional, type Parsed, type Problem } from './parsed';
+import { accept, optional, reject, type Parsed, type Problem } from './parsed';
 import { parsePropertyValue, propertyValueToInput } from './properties';
 import { parseLine, parseText } from './text';
 
-export type TypedField =
-  | 'name'
-  | 'brand'
-  | 'quantity'
-  | 'purchaseDate'
-  | 'purchasePrice'
-  | 'currentValue'
-  | 'barcode'
-  | 'notes'
-  | 'warrantyEnd'
-  | 'expiryDate'
-  | 'contractEnd';
+type StoredField = FieldsWith<{ asStored: true }>;
+/** An amount is typed in major units, so its text goes by the name without Minor. */
+type TextOf<Name> = Name extends `${infer Amount}Minor` ? Amount : Name;
+export type TypedField = TextOf<Exclude<FieldName, StoredField>>;
+
+export const typedFieldOf = (name: string): TypedField => name.replace(/Minor$/, '') as TypedField;
 
 /** An item while it is being edited: everything typed is still the text that was typed. */
 export type ItemEntry = Record<TypedField, string> &
-  Pick<
-    ItemInput,
-    | 'categoryId'
-    | 'locationId'
-    | 'valueSource'
-    | 'valueNote'
-    | 'properties'
-    | 'photos'
-    | 'attachments'
-  >;
+  Pick<ItemInput, StoredField | 'properties' | 'photos' | 'attachments'>;
 
 export interface EntryRules {
   money: Money;
@@ -43,23 +36,15 @@ export interface EntryRules {
 export type EntryProblems = Record<string, Problem>;
 
 export function toEntry(item: ItemInput, { money, locale, properties }: EntryRules): ItemEntry {
-  const amount = (minor: number | null): string => (minor === null ? '' : money.toInput(minor));
+  const fields = FIELD_NAMES.map((name) => {
+    const { type, asStored } = specOf(name);
+    const value = item[name];
+    if (asStored) return [name, value];
+    const text = type === 'amount' && value !== null ? money.toInput(Number(value)) : value;
+    return [typedFieldOf(name), String(text ?? '')];
+  });
   return {
-    name: item.name,
-    brand: item.brand ?? '',
-    categoryId: item.categoryId,
-    locationId: item.locationId,
-    quantity: String(item.quantity),
-    purchaseDate: item.purchaseDate ?? '',
-    purchasePrice: amount(item.purchasePriceMinor),
-    currentValue: amount(item.currentValueMinor),
-    valueSource: item.valueSource,
-    valueNote: item.valueNote,
-    barcode: item.barcode ?? '',
-    notes: item.notes ?? '',
-    warrantyEnd: item.warrantyEnd ?? '',
-    expiryDate: item.expiryDate ?? '',
-    contractEnd: item.contractEnd ?? '',
+    ...(Object.fromEntries(fields) as Pick<ItemEntry, TypedField | StoredField>),
     properties: Object.fromEntries(
       properties.flatMap((property) => {
         const stored = item.properties[property.id];
@@ -69,6 +54,33 @@ export function toEntry(item: ItemInput, { money, locale, properties }: EntryRul
     photos: item.photos,
     attachments: item.attachments,
   };
+}
+
+/** Reads what was typed into a field. Only a text that may not be null is required. */
+export function parseField(
+  spec: FieldSpec,
+  typed: string,
+  { money, locale }: Pick<EntryRules, 'money' | 'locale'>,
+): Parsed<string | number | null> {
+  const parsed = optional<string | number>(typed, (text) => {
+    switch (spec.type) {
+      case 'line':
+        return parseLine(text, spec.limit);
+      case 'text':
+        return parseText(text, spec.limit);
+      case 'whole':
+        return parseWholeNumber(text, locale, spec);
+      case 'amount':
+        return money.parse(text);
+      case 'day':
+        return parseDay(text);
+      case 'id':
+      case 'option':
+        return reject({ kind: 'notAChoice' });
+    }
+  });
+  if (!parsed.ok || parsed.value !== null) return parsed;
+  return spec.blank === '' ? reject({ kind: 'required' }) : accept(spec.blank ?? null);
 }
 
 export function parseEntry(
@@ -81,30 +93,16 @@ export function parseEntry(
     problems[key] = parsed.problem;
     return null;
   }
-  const field = <T>(key: TypedField, parse: (text: string) => Parsed<T>): T | null =>
-    take(key, optional(entry[key], parse));
+  const fields = mapFields((spec, name) => {
+    const key = typedFieldOf(name);
+    return spec.asStored ? entry[key] : take(key, parseField(spec, entry[key], { money, locale }));
+  }) as ItemFields;
 
-  const name = take('name', parseLine(entry.name, LIMITS.nameLength)) ?? '';
-  const currentValueMinor = field('currentValue', money.parse);
+  const isValued = fields.currentValueMinor !== null;
   const item: ItemInput = {
-    name,
-    brand: field('brand', (text) => parseLine(text, LIMITS.nameLength)),
-    categoryId: entry.categoryId,
-    locationId: entry.locationId,
-    quantity:
-      field('quantity', (text) =>
-        parseWholeNumber(text, locale, { min: 1, max: LIMITS.quantity }),
-      ) ?? 1,
-    purchaseDate: field('purchaseDate', parseDay),
-    purchasePriceMinor: field('purchasePrice', money.parse),
-    currentValueMinor,
-    valueSource: currentValueMinor === null ? null : (entry.valueSource ?? 'manual'),
-    valueNote: currentValueMinor === null ? null : entry.valueNote,
-    barcode: field('barcode', (text) => parseLine(text, LIMITS.barcodeLength)),
-    notes: field('notes', (text) => parseText(text, LIMITS.notesLength)),
-    warrantyEnd: field('warrantyEnd', parseDay),
-    expiryDate: field('expiryDate', parseDay),
-    contractEnd: field('contractEnd', parseDay),
+    ...fields,
+    valueSource: isValued ? (fields.valueSource ?? 'manual') : null,
+    valueNote: isValued ? fields.valueNote : null,
     properties: {},
     photos: entry.photos,
     attachments: entry.attachments,

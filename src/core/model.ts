@@ -1,36 +1,22 @@
+import { ITEM_FIELDS, type FieldsWith, type ItemFields } from './itemFields';
+
+export type { ItemFields };
+
 /** A calendar day as `YYYY-MM-DD`. It never passes through a time zone. */
 export type Day = string;
 /** A moment as an ISO 8601 string in UTC. */
 export type Instant = string;
 
-export const DEADLINE_FIELDS = {
-  warranty: 'warrantyEnd',
-  expiry: 'expiryDate',
-  contract: 'contractEnd',
-} as const;
-export type DeadlineKind = keyof typeof DEADLINE_FIELDS;
-export const DEADLINE_KINDS = ['warranty', 'expiry', 'contract'] as const;
+export type DeadlineField = FieldsWith<{ deadline: string }>;
+export type DeadlineKind = (typeof ITEM_FIELDS)[DeadlineField]['deadline'];
+export const DEADLINE_FIELDS = Object.fromEntries(
+  Object.entries(ITEM_FIELDS).flatMap(([name, spec]) =>
+    'deadline' in spec ? [[spec.deadline, name]] : [],
+  ),
+) as Record<DeadlineKind, DeadlineField>;
+export const DEADLINE_KINDS = Object.keys(DEADLINE_FIELDS) as readonly DeadlineKind[];
 
-export type ValueSource = 'manual' | 'ai' | 'invoice';
-
-/** What the owner sets on an item. Prices are per piece, in minor units. */
-export interface ItemFields {
-  name: string;
-  brand: string | null;
-  categoryId: string | null;
-  locationId: string | null;
-  quantity: number;
-  purchaseDate: Day | null;
-  purchasePriceMinor: number | null;
-  currentValueMinor: number | null;
-  valueSource: ValueSource | null;
-  valueNote: string | null;
-  barcode: string | null;
-  notes: string | null;
-  warrantyEnd: Day | null;
-  expiryDate: Day | null;
-  contractEnd: Day | null;
-}
+export type ValueSource = NonNullable<ItemFields['valueSource']>;
 
 /** Paths are relative to the file store. Stored files never change, so items may share them. */
 export interface PhotoFile {
@@ -102,8 +88,6 @@ export interface Group {
   /** With its parent, as in "House › Garage". */
   path: string;
 }
-
-export const PATH_SEPARATOR = ' › ';
 
 export const PROPERTY_TYPES = ['text', 'number', 'date', 'boolean', 'choice'] as const;
 export type PropertyType = (typeof PROPERTY_TYPES)[number];

@@ -1,3 +1,6 @@
+import type { TypedField } from '@/core/itemEntry';
+import type { GroupKind } from '@/core/model';
+
 import { count } from './common';
 
 export const itemCopy = {
@@ -15,7 +18,7 @@ export const itemCopy = {
     warrantyEnd: 'Warranty end',
     expiryDate: 'Expiry date',
     contractEnd: 'Contract end',
-  },
+  } satisfies Record<TypedField | GroupKind, string>,
   list: {
     title: 'Items',
     add: 'Add item',
@@ -66,6 +69,7 @@ export const itemCopy = {
   freeLimit: (limit: number): string =>
     `The free version holds ${limit} items. Premium removes the limit.`,
   inventoryFull: (limit: number): string => `An inventory holds at most ${count(limit)} items.`,
+  unstorable: (label: string): string => `Not saved: “${label}” has a value that can’t be stored.`,
   totalTooLarge:
     'The inventory’s total would be too large to add up exactly. Check the amounts and quantity.',
   tooManyPhotos: (limit: number): string => `An item holds at most ${limit} photos.`,

@@ -1,6 +1,7 @@
+import { FIELD_NAMES, specOf } from '@/core/itemFields';
 import type { Reader, Writer } from '@/db/types';
 
-const AMOUNT_COLUMNS = ['purchasePriceMinor', 'currentValueMinor'];
+const AMOUNT_COLUMNS = FIELD_NAMES.filter((name) => specOf(name).type === 'amount');
 
 /** How many amounts would be rounded if `digits` decimal places were dropped. */
 export async function countRoundedAmounts(sql: Reader, digits: number): Promise<number> {

@@ -1,5 +1,5 @@
-import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
-import { sortByName } from '@/core/sortKey';
+import { arrangeGroups } from '@/core/locations';
+import type { Group, GroupKind } from '@/core/model';
 import { fragment, trusted, upsertRows } from '@/db/statements';
 import type { Fragment, Reader, Writer } from '@/db/types';
 
@@ -13,21 +13,11 @@ const GROUP_TABLE = { category: 'categories', location: 'locations' } as const;
 /** In natural order, with each location's children straight after it. */
 export async function listGroups(sql: Reader, kind: GroupKind): Promise<Group[]> {
   const parentId = kind === 'location' ? 'parentId' : 'NULL';
-  const rows = sortByName(
+  return arrangeGroups(
     await sql.all<GroupRow>(
       `SELECT id, name, color, icon, ${parentId} AS parentId FROM ${GROUP_TABLE[kind]}`,
     ),
-    ({ name }) => name,
   );
-  const families = new Map<string, Group[]>();
-  for (const row of rows) {
-    if (row.parentId === null) families.set(row.id, [{ ...row, path: row.name }]);
-  }
-  for (const row of rows) {
-    const family = row.parentId === null ? undefined : families.get(row.parentId);
-    family?.push({ ...row, path: `${family[0]?.name}${PATH_SEPARATOR}${row.name}` });
-  }
-  return [...families.values()].flat();
 }
 
 export function writeGroups(
@@ -65,16 +55,4 @@ export async function countByGroup(
     where.params,
   );
   return Object.fromEntries(rows.map(({ id, count }) => [id ?? '', count]));
-}
-
-/** Adds each child's count to its parent's, since a location includes its children. */
-export function withChildren(
-  counts: Record<string, number>,
-  groups: readonly Group[],
-): Record<string, number> {
-  const totals = { ...counts };
-  for (const { id, parentId } of groups) {
-    if (parentId !== null) totals[parentId] = (totals[parentId] ?? 0) + (counts[id] ?? 0);
-  }
-  return totals;
 }

@@ -1,3 +1,4 @@
+import { FIELD_NAMES } from '@/core/itemFields';
 import type { AttachmentFile, InvoiceFacts, Item, PhotoFile } from '@/core/model';
 import { insertRows, JSON_LIST, upsertRows } from '@/db/statements';
 import type { Fragment, Reader, Writer } from '@/db/types';
@@ -5,24 +6,10 @@ import type { Fragment, Reader, Writer } from '@/db/types';
 import { itemKeys, propertyKeys } from './keys';
 import { listProperties, PROPERTY_VALUE_COLUMNS } from './properties';
 
-const ITEM_COLUMNS = [
+export const ITEM_COLUMNS = [
   'id',
-  'name',
-  'brand',
-  'categoryId',
-  'locationId',
-  'quantity',
-  'purchaseDate',
-  'purchasePriceMinor',
-  'currentValueMinor',
-  'valueSource',
+  ...FIELD_NAMES,
   'valueUpdatedAt',
-  'valueNote',
-  'barcode',
-  'notes',
-  'warrantyEnd',
-  'expiryDate',
-  'contractEnd',
   'createdAt',
   'updatedAt',
 ] as const;

@@ -1,4 +1,5 @@
-import { PATH_SEPARATOR, type ItemSummary } from '@/core/model';
+import { PATH_SEPARATOR } from '@/core/locations';
+import type { ItemSummary } from '@/core/model';
 import type { Reader } from '@/db/types';
 
 export interface SummaryRow extends ItemSummary {

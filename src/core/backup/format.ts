@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { BLANK_FIELDS } from '../itemFields';
 import { LIMITS } from '../limits';
 
 export const FORMAT_NAME = 'personal-inventory-backup';
@@ -24,8 +25,11 @@ export const filePathInBackup = (name: string): string => `files/${name}`;
 /** Takes one record from a format version to the next. */
 export type Upgrade = (recordKind: RecordKind, record: unknown) => unknown;
 
+const addBlankFields: Upgrade = (recordKind, record) =>
+  recordKind === 'items' ? { ...BLANK_FIELDS, ...(record as object) } : record;
+
 /** Entry n takes format n + 1 to n + 2. Released entries never change. */
-export const UPGRADES: readonly Upgrade[] = [];
+export const UPGRADES: readonly Upgrade[] = [addBlankFields];
 export const newestVersion = (upgrades: readonly Upgrade[]): number => upgrades.length + 1;
 
 /** Writing and restoring obey the same limits, so whatever is written can be restored. */

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { FIRST_DAY } from '../days';
+import { mapFields, type FieldName, type FieldSpec } from '../itemFields';
 import { LIMITS } from '../limits';
 import { PROPERTY_TYPES, type Item, type PropertyType, type Settings } from '../model';
 import { isKnownCurrency } from '../money';
@@ -79,24 +80,32 @@ const attachment = z.object({
   ),
 });
 
+function valueSchema(spec: FieldSpec): z.ZodMiniType {
+  switch (spec.type) {
+    case 'line':
+    case 'text':
+      return text(spec.limit, spec.blank === undefined ? 0 : 1);
+    case 'whole':
+      return whole(spec.min, spec.max);
+    case 'amount':
+      return amount;
+    case 'day':
+      return day;
+    case 'id':
+      return id;
+    case 'option':
+      return z.enum(spec.options);
+  }
+}
+
+const itemFields = mapFields((spec) =>
+  spec.blank === undefined ? z.nullable(valueSchema(spec)) : valueSchema(spec),
+) as { [Name in FieldName]: z.ZodMiniType<Item[Name]> };
+
 export const itemRecord: z.ZodMiniType<Item> = z.object({
   id,
-  name: text(LIMITS.nameLength, 1),
-  brand: z.nullable(text(LIMITS.nameLength)),
-  categoryId: z.nullable(id),
-  locationId: z.nullable(id),
-  quantity: whole(1, LIMITS.quantity),
-  purchaseDate: z.nullable(day),
-  purchasePriceMinor: z.nullable(amount),
-  currentValueMinor: z.nullable(amount),
-  valueSource: z.nullable(z.enum(['manual', 'ai', 'invoice'])),
+  ...itemFields,
   valueUpdatedAt: z.nullable(instant),
-  valueNote: z.nullable(text(LIMITS.notesLength)),
-  barcode: z.nullable(text(LIMITS.barcodeLength)),
-  notes: z.nullable(text(LIMITS.notesLength)),
-  warrantyEnd: z.nullable(day),
-  expiryDate: z.nullable(day),
-  contractEnd: z.nullable(day),
   createdAt: instant,
   updatedAt: instant,
   properties: z.record(z.string(), text(LIMITS.propertyTextLength, 1)),

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { dayAt } from '@/core/days';
-import type { Day, Item } from '@/core/model';
+import type { TypedField } from '@/core/itemEntry';
+import { DEADLINE_FIELDS, type Day, type DeadlineField, type Item } from '@/core/model';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { count } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
@@ -10,6 +11,8 @@ import { showPropertyValue } from '@/i18n/propertyValues';
 import { AppText } from '@/ui/AppText';
 import { Card, Inline, Section } from '@/ui/layout';
 
+/** Those that have no heading or section of their own. */
+type DetailField = Exclude<TypedField, 'name' | 'brand' | 'notes' | DeadlineField>;
 type Fact = readonly [label: string, value: string | null | undefined];
 
 function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): ReactElement | null {
@@ -45,28 +48,22 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
     day(item.valueUpdatedAt && dayAt(item.valueUpdatedAt)),
     item.valueNote,
   ];
+  const details: Record<DetailField | 'valuation' | 'added', Fact> = {
+    currentValue: [fields.currentValue, amount(item.currentValueMinor)],
+    valuation: [detail.valuation, valuation?.filter(Boolean).join(' · ')],
+    quantity: [fields.quantity, count(item.quantity)],
+    purchasePrice: [fields.purchasePrice, amount(item.purchasePriceMinor)],
+    purchaseDate: [fields.purchaseDate, day(item.purchaseDate)],
+    barcode: [fields.barcode, item.barcode],
+    added: [detail.added, day(dayAt(item.createdAt))],
+  };
 
   return (
     <>
-      <Facts
-        title={detail.details}
-        facts={[
-          [fields.currentValue, amount(item.currentValueMinor)],
-          [detail.valuation, valuation?.filter(Boolean).join(' · ')],
-          [fields.quantity, count(item.quantity)],
-          [fields.purchasePrice, amount(item.purchasePriceMinor)],
-          [fields.purchaseDate, day(item.purchaseDate)],
-          [fields.barcode, item.barcode],
-          [detail.added, day(dayAt(item.createdAt))],
-        ]}
-      />
+      <Facts title={detail.details} facts={Object.values(details)} />
       <Facts
         title={editor.deadlines}
-        facts={[
-          [fields.warrantyEnd, day(item.warrantyEnd)],
-          [fields.expiryDate, day(item.expiryDate)],
-          [fields.contractEnd, day(item.contractEnd)],
-        ]}
+        facts={Object.values(DEADLINE_FIELDS).map((field) => [fields[field], day(item[field])])}
       />
       <Facts
         title={editor.properties}

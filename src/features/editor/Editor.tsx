@@ -15,7 +15,7 @@ import { showFailure } from '@/ui/toast';
 
 import { AssistantPanel } from '../assistant/AssistantPanel';
 import { PhotosField } from '../capture/PhotosField';
-import { MAIN_FIELDS, MainFields, MoreFields } from './EntryFields';
+import { isMainField, MainFields, MoreFields } from './EntryFields';
 import type { EntryState } from '../entry/useEntry';
 
 interface EditorProps {
@@ -55,8 +55,8 @@ export function Editor({
     const parsed = form.check();
     if (!parsed.ok) {
       const keys = Object.keys(parsed.problems);
-      if (keys.some((key) => !MAIN_FIELDS.includes(key))) setExpanded(true);
-      if (keys.some((key) => MAIN_FIELDS.includes(key))) scroller.current?.scrollTo({ y: 0 });
+      if (!keys.every(isMainField)) setExpanded(true);
+      if (keys.some(isMainField)) scroller.current?.scrollTo({ y: 0 });
       // The field may be out of sight, so the message names it.
       const labels: Partial<Record<string, string>> = itemCopy.fields;
       showFailure(

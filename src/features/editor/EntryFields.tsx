@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import type { TypedField } from '@/core/itemEntry';
-import { GROUP_KINDS } from '@/core/model';
+import { DEADLINE_FIELDS, GROUP_KINDS, type DeadlineField } from '@/core/model';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { DateField } from '@/ui/DateField';
@@ -13,7 +13,10 @@ import { GroupPickerField } from '../organize/GroupPicker';
 import { PropertyField } from './PropertyField';
 import type { EntryFieldsProps } from '../entry/types';
 
-export const MAIN_FIELDS = ['name', 'currentValue'];
+const MAIN_FIELDS = ['name', 'currentValue'] as const;
+type FoldedField = Exclude<TypedField, (typeof MAIN_FIELDS)[number] | DeadlineField>;
+
+export const isMainField = (key: string): boolean => MAIN_FIELDS.some((field) => field === key);
 
 function bind({ entry, onChange, errorOf }: EntryFieldsProps, key: TypedField): TextFieldProps {
   return {
@@ -62,23 +65,32 @@ export function MoreFields(form: EntryFieldsProps): ReactElement {
   const { entry, onChange, errorOf } = form;
   const { money, scope } = useOwnerSetup();
   const { properties } = scope.catalog;
-  return (
-    <>
-      <TextField {...bind(form, 'brand')} autoCapitalize="words" />
-      <TextField {...bind(form, 'quantity')} inputMode="numeric" selectTextOnFocus />
-      <DayInput form={form} field="purchaseDate" />
+  const inputs: Record<FoldedField, ReactNode> = {
+    brand: <TextField {...bind(form, 'brand')} autoCapitalize="words" />,
+    quantity: <TextField {...bind(form, 'quantity')} inputMode="numeric" selectTextOnFocus />,
+    purchaseDate: <DayInput form={form} field="purchaseDate" />,
+    purchasePrice: (
       <TextField
         {...bind(form, 'purchasePrice')}
         inputMode="decimal"
         hint={itemCopy.editor.perPiece(money.currency)}
       />
+    ),
+    barcode: (
       <TextField {...bind(form, 'barcode')} autoCorrect={false} autoCapitalize="characters" />
-      <TextField {...bind(form, 'notes')} multiline />
+    ),
+    notes: <TextField {...bind(form, 'notes')} multiline />,
+  };
+  return (
+    <>
+      {Object.entries(inputs).map(([field, input]) => (
+        <Fragment key={field}>{input}</Fragment>
+      ))}
       <Section title={itemCopy.editor.deadlines}>
         <Column gap="lg">
-          <DayInput form={form} field="warrantyEnd" />
-          <DayInput form={form} field="expiryDate" />
-          <DayInput form={form} field="contractEnd" />
+          {Object.values(DEADLINE_FIELDS).map((field) => (
+            <DayInput key={field} form={form} field={field} />
+          ))}
         </Column>
       </Section>
       {properties.length > 0 && (

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { deleteGroup, saveGroup } from '@/actions/groups';
+import { childrenOf, isTopLevel } from '@/core/locations';
 import type { Group, GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
@@ -65,7 +66,7 @@ export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElem
         <PickerField
           label={fields.parent}
           noneLabel={fields.noParent}
-          options={groupOptions(others.filter(({ parentId }) => parentId === null))}
+          options={groupOptions(others.filter(isTopLevel))}
           value={draft.parentId}
           error={errors.parentId}
           onChange={(parentId) => change({ parentId })}
@@ -86,7 +87,7 @@ export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElem
       {deleting && group && (
         <DeleteSheet
           target={{ ...group, kind }}
-          childCount={others.filter(({ parentId }) => parentId === group.id).length}
+          childCount={childrenOf(others, group.id).length}
           successors={groupOptions(others)}
           remove={(successorId) => deleteGroup(app, kind, group.id, successorId).then(onClose)}
           onClose={() => setDeleting(false)}

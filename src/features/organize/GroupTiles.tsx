@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { saveGroup } from '@/actions/groups';
-import { PATH_SEPARATOR, type Group, type GroupKind } from '@/core/model';
+import { parentNameOf, withChildren } from '@/core/locations';
+import type { Group, GroupKind } from '@/core/model';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { organizeCopy } from '@/i18n/organize';
 import { DEFAULT_GROUP_ICON, GROUP_PRESETS } from '@/i18n/presets';
-import { countByGroup, withChildren } from '@/repositories/groups';
+import { countByGroup } from '@/repositories/groups';
 import { AppText, Emoji } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
@@ -37,7 +38,7 @@ function Tile({
   const { radius } = useTheme();
   const fill = group.color ?? TILE_COLORS.Slate;
   const ink = inkOn(fill);
-  const parent = group.path.slice(0, -(PATH_SEPARATOR + group.name).length);
+  const parent = parentNameOf(group);
   return (
     <View style={styles.cell}>
       <Tappable

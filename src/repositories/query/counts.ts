@@ -1,9 +1,10 @@
+import { withChildren } from '@/core/locations';
 import { withCondition, type ItemQuery, type Subject } from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import { fragment } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
-import { countByGroup, withChildren } from '../groups';
+import { countByGroup } from '../groups';
 import { countWhere } from '../totals';
 import { queryToSql } from './conditions';
 import type { QueryScope } from './scope';
