@@ -1,7 +1,25 @@
+import type { Period } from '@/core/query/periods';
 import type { Operator } from '@/core/query/query';
-import type { BuiltInSubject } from '@/core/query/subjects';
+import { perDeadlineKind, type BuiltInSubject } from '@/core/query/subjects';
 
 import { commonCopy, count, counted } from './common';
+import { reminderCopy } from './reminders';
+
+const OFFSET_WORDS = { [-1]: 'Last', 0: 'This', 1: 'Next' };
+
+const SUBJECT_NAMES: Record<BuiltInSubject, string> = {
+  category: 'Category',
+  location: 'Location',
+  value: 'Value',
+  deadline: 'Deadline',
+  ...perDeadlineKind((kind) => reminderCopy.kinds[kind]),
+  brand: 'Brand',
+  purchasePrice: 'Purchase price',
+  purchaseDate: 'Purchase date',
+  added: 'Date added',
+  photo: 'Photo',
+  invoice: 'Invoice',
+};
 
 export const filterCopy = {
   title: 'Filters',
@@ -11,20 +29,7 @@ export const filterCopy = {
   clearAll: 'Clear all',
   clear: 'Clear',
   any: 'Any',
-  subjects: {
-    category: 'Category',
-    location: 'Location',
-    value: 'Value',
-    deadline: 'Deadline',
-    warranty: 'Warranty',
-    expiry: 'Expiry',
-    contract: 'Contract',
-    brand: 'Brand',
-    purchaseDate: 'Purchase date',
-    added: 'Date added',
-    photo: 'Photo',
-    invoice: 'Invoice',
-  } satisfies Record<BuiltInSubject, string>,
+  subjects: SUBJECT_NAMES,
   operators: {
     anyOf: 'Any of',
     noneOf: 'None of',
@@ -36,6 +41,8 @@ export const filterCopy = {
     set: 'Set',
     unset: 'Not set',
     past: 'Already past',
+    notPast: 'Not yet ended',
+    period: 'Month or year',
   } satisfies Record<Operator, string>,
   has: 'Has one',
   hasNot: 'Has none',
@@ -50,8 +57,10 @@ export const filterCopy = {
   days: { nextDays: 'Within how many days', lastDays: 'In the last how many days' },
   quickDays: 'Common spans',
   dayCount: (n: number): string => counted(n, 'day'),
-  perPiece: (currency: string): string =>
-    `In ${currency}, per piece. Without a current value, the purchase price counts.`,
+  periods: 'Which month or year',
+  period: ({ unit, offset }: Period): string => `${OFFSET_WORDS[offset]} ${unit}`,
+  perPiece: (currency: string): string => `In ${currency}, per piece.`,
+  valueFallback: 'Without a current value, the purchase price counts.',
   findIn: (subject: string): string => `Find in ${subject}`,
   showMore: (n: number): string => `${count(n)} more`,
   fixFirst: 'Fix the marked field',

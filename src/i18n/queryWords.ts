@@ -10,7 +10,7 @@ import {
   type Sort,
   type Subject,
 } from '@/core/query/query';
-import { flawOf, isBlocked, isBuiltIn, propertyOf, typeOf } from '@/core/query/subjects';
+import { flawOf, holdsDays, isBlocked, isBuiltIn, propertyOf, typeOf } from '@/core/query/subjects';
 
 import { commonCopy } from './common';
 import { filterCopy } from './filters';
@@ -82,7 +82,7 @@ export function conditionWords(condition: Condition, words: Vocabulary): string 
   const flaw = flawOf(condition, words.catalog);
   if (flaw && flaw.kind !== 'optionsGone') return name;
 
-  const isDay = type === 'date' || type === 'itemDate';
+  const isDay = holdsDays(type);
   function operand(value: string): string {
     if (type === 'amount') return words.money.format(toMinor(value, words.money.currency));
     if (type === 'number') return showNumber(value, words.marks);
@@ -92,7 +92,9 @@ export function conditionWords(condition: Condition, words: Vocabulary): string 
   switch (condition.op) {
     case 'anyOf':
     case 'noneOf':
-      return listWords(condition, words);
+      return (
+        listWords(condition, words) + (condition.orNamed ? `, or named “${condition.orNamed}”` : '')
+      );
     case 'equals':
       return `${name} is ${operand(condition.value)}`;
     case 'contains':
@@ -111,6 +113,10 @@ export function conditionWords(condition: Condition, words: Vocabulary): string 
       return condition.days === 0
         ? `${name} today`
         : `${name} in the last ${filterCopy.dayCount(condition.days)}`;
+    case 'period':
+      return filterCopy.part(name, filterCopy.period(condition));
+    case 'notPast':
+      return `${name} not yet ended`;
     case 'past':
       return `${name} already past`;
     case 'set':
@@ -153,9 +159,7 @@ export function directionNames(by: Sort['by'], catalog: Catalog): string[] {
   if (type === 'amount' || type === 'number') return filterCopy.sort.numbers;
   if (type === 'choice') return filterCopy.sort.choices;
   if (type === 'boolean') return filterCopy.sort.booleans;
-  return type === 'date' || type === 'itemDate' || type === 'deadline'
-    ? filterCopy.sort.dates
-    : filterCopy.sort.words;
+  return holdsDays(type) ? filterCopy.sort.dates : filterCopy.sort.words;
 }
 
 export function sortWords(query: ItemQuery, words: Vocabulary): string {
@@ -164,17 +168,17 @@ export function sortWords(query: ItemQuery, words: Vocabulary): string {
   return `${sortName(sort.by, words)}: ${directionNames(sort.by, words.catalog)[Number(sort.descending)]}`;
 }
 
-/** One of an item's dates or property values, as a card shows it. */
+/** One of an item's dates, prices or property values, as a card shows it. */
 export function factWords(
   subject: Subject,
   value: string,
   words: Vocabulary,
 ): { label: string; text: string } {
   const property = propertyOf(subject, words.catalog);
-  const text = property
-    ? showPropertyValue(property, value, words.marks, words.formatDay)
-    : isBuiltIn(subject)
-      ? words.formatDay(value)
-      : value;
-  return { label: subjectName(subject, words), text };
+  const label = subjectName(subject, words);
+  if (property)
+    return { label, text: showPropertyValue(property, value, words.marks, words.formatDay) };
+  const type = typeOf(subject, words.catalog);
+  if (type === 'amount') return { label, text: words.money.format(Number(value)) };
+  return { label, text: holdsDays(type) ? words.formatDay(value) : value };
 }

@@ -2,6 +2,7 @@ import { dayAt, daysBetween } from '@/core/days';
 import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day, type Item } from '@/core/model';
 import { minorDigits } from '@/core/money';
 import {
+  nameAskedFor,
   NEWEST_FIRST,
   propertyIdOf,
   type Condition,
@@ -9,7 +10,14 @@ import {
   type Sort,
   type Subject,
 } from '@/core/query/query';
-import { isBlocked, propertyOf, typeOf } from '@/core/query/subjects';
+import {
+  isBlocked,
+  isBuiltIn,
+  perDeadlineKind,
+  propertyOf,
+  typeOf,
+  type BuiltInSubject,
+} from '@/core/query/subjects';
 import { sortKey } from '@/core/sortKey';
 import { comparableForms, comparableText } from '@/repositories/keys';
 import type { QueryScope } from '@/repositories/query/scope';
@@ -25,31 +33,29 @@ function factsAbout(subject: Subject, { catalog }: QueryScope): (item: Item) => 
   const parents = new Map(catalog.location.map(({ id, parentId }) => [id, parentId]));
   const propertyId = propertyIdOf(subject) ?? '';
   const isNumber = typeOf(subject, catalog) === 'number';
-  const readers: Partial<Record<Subject, (item: Item) => Fact[]>> = {
+  const readers: Record<BuiltInSubject, (item: Item) => Fact[]> = {
     category: (item) => known(item.categoryId),
     location: (item) => known(item.locationId, parents.get(item.locationId ?? '')),
     brand: (item) => known(item.brand),
     value: (item) => known(worth(item)),
-    deadline: (item) => known(item.warrantyEnd, item.expiryDate, item.contractEnd),
+    deadline: (item) => known(...DEADLINE_KINDS.map((kind) => item[DEADLINE_FIELDS[kind]])),
+    ...perDeadlineKind((kind) => (item: Item) => known(item[DEADLINE_FIELDS[kind]])),
+    purchasePrice: (item) => known(item.purchasePriceMinor),
     purchaseDate: (item) => known(item.purchaseDate),
     added: (item) => [dayAt(item.createdAt)],
     photo: (item) => item.photos.map(({ filePath }) => filePath),
     invoice: (item) =>
       item.attachments.filter(({ kind }) => kind === 'invoice').map(({ filePath }) => filePath),
   };
-  for (const kind of DEADLINE_KINDS) readers[kind] = (item) => known(item[DEADLINE_FIELDS[kind]]);
-  return (
-    readers[subject] ??
-    ((item) =>
-      known(item.properties[propertyId]).map((value) => (isNumber ? Number(value) : value)))
-  );
+  if (isBuiltIn(subject)) return readers[subject];
+  return (item) =>
+    known(item.properties[propertyId]).map((value) => (isNumber ? Number(value) : value));
 }
 
 function judge(
   condition: Condition,
   { today, currency, catalog }: QueryScope,
 ): (facts: Fact[]) => boolean {
-  if (isBlocked(condition, catalog)) return () => false;
   const type = typeOf(condition.subject, catalog);
   const typed = (operand: string): Fact => {
     if (type === 'amount') return Math.round(Number(operand) * 10 ** minorDigits(currency));
@@ -92,6 +98,15 @@ function judge(
       return some((fact) => daysAhead(fact) <= 0 && daysAhead(fact) >= -condition.days);
     case 'past':
       return some((fact) => daysAhead(fact) < 0);
+    case 'notPast':
+      return some((fact) => daysAhead(fact) >= 0);
+    case 'period': {
+      const place = (day: Fact): number => {
+        const [year = 0, month = 0] = String(day).split('-').map(Number);
+        return condition.unit === 'year' ? year : year * 12 + month;
+      };
+      return some((fact) => place(fact) - place(today) === condition.offset);
+    }
   }
 }
 
@@ -111,16 +126,20 @@ function sortKeys(by: Sort['by'], scope: QueryScope): (item: Item) => (Fact | un
 
 /**
  * A query's conditions and sort in plain JavaScript, sharing no SQL with the app: the oracle of the
- * property test and the peer in the benchmark. `items` are in the order in which they were added.
+ * property test and the baseline in the benchmark. `items` are in the order in which they were added.
  */
 export function evaluateQuery(
   items: readonly Item[],
   query: ItemQuery,
   scope: QueryScope,
 ): { ids: string[]; count: number; totalMinor: number } {
+  const named = nameAskedFor(query);
+  const isNamed = (item: Item): boolean =>
+    !!named && ` ${sortKey(item.name)} `.includes(` ${sortKey(named)} `);
   const checks = query.conditions.map((condition) => {
+    if (isBlocked(condition, scope.catalog)) return () => false;
     const [read, holds] = [factsAbout(condition.subject, scope), judge(condition, scope)];
-    return (item: Item) => holds(read(item));
+    return (item: Item) => holds(read(item)) || (condition.subject === 'location' && isNamed(item));
   });
   const matches = items.filter((item) => checks.every((check) => check(item)));
 
@@ -129,7 +148,10 @@ export function evaluateQuery(
   const keysOf = sortKeys(by, scope);
   const sign = descending ? -1 : 1;
   const sorted = matches
-    .map((item, place) => ({ id: item.id, keys: [...keysOf(item), place] }))
+    .map((item, place) => ({
+      id: item.id,
+      keys: [Number(!query.sort && isNamed(item)), ...keysOf(item), place],
+    }))
     .sort((a, b) => {
       const at = a.keys.findIndex((key, index) => key !== b.keys[index]);
       const [ours, theirs] = [a.keys[at], b.keys[at]];

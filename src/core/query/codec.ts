@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { PERIOD_OFFSETS, PERIOD_UNITS } from './periods';
 import {
   BUILT_IN_SORTS,
   propertyIdOf,
@@ -23,6 +24,7 @@ const condition = z
       subject,
       op: z.enum(['anyOf', 'noneOf']),
       values: z.array(operand).check(z.minLength(1)),
+      orNamed: z.optional(z.string()),
     }),
     z.object({
       subject,
@@ -35,7 +37,13 @@ const condition = z
       op: z.enum(['nextDays', 'lastDays']),
       days: z.int().check(z.gte(0), z.lte(MAX_DAYS)),
     }),
-    z.object({ subject, op: z.enum(['set', 'unset', 'past']) }),
+    z.object({
+      subject,
+      op: z.literal('period'),
+      unit: z.enum(PERIOD_UNITS),
+      offset: z.literal(PERIOD_OFFSETS),
+    }),
+    z.object({ subject, op: z.enum(['set', 'unset', 'past', 'notPast']) }),
   ])
   .check(
     z.refine(

@@ -4,7 +4,7 @@ import { toMajor, toMinor, type Money } from '../money';
 import { parseNumber, showNumber, type NumberMarks } from '../numbers';
 import { accept, type Parsed } from '../parsed';
 import { parseLine } from '../text';
-import type { SubjectType } from './subjects';
+import { holdsDays, type SubjectType } from './subjects';
 
 /** Between what is typed into a condition and what the query stores. */
 export interface OperandFormat {
@@ -18,6 +18,7 @@ export function operandFormat(type: SubjectType, money: Money, marks: NumberMark
     toInput: (operand: string) => operand,
     isReversed: (min: string, max: string) => min > max,
   };
+  if (holdsDays(type)) return { ...asText, parse: parseDay };
   const isReversed = (min: string, max: string): boolean => Number(min) > Number(max);
   switch (type) {
     case 'amount':
@@ -35,9 +36,6 @@ export function operandFormat(type: SubjectType, money: Money, marks: NumberMark
         toInput: (number) => showNumber(number, marks),
         isReversed,
       };
-    case 'date':
-    case 'itemDate':
-      return { ...asText, parse: parseDay };
     default:
       return { ...asText, parse: (text) => parseLine(text, LIMITS.propertyTextLength) };
   }

@@ -1,41 +1,40 @@
-import type { DeadlineKind } from '../model';
+import type { Period } from './periods';
+import type { BuiltInSubject } from './subjects';
 
 export const QUERY_VERSION = 1;
 
 export type PropertySubject = `property:${string}`;
 
-export type Subject =
-  | 'category'
-  | 'location'
-  | 'brand'
-  | 'value'
-  | 'deadline'
-  | DeadlineKind
-  | 'purchaseDate'
-  | 'added'
-  | 'photo'
-  | 'invoice'
-  | PropertySubject;
+export type Subject = BuiltInSubject | PropertySubject;
 
 /**
  * Operands are stored text: ids, choices, `YYYY-MM-DD` days and plain numbers. Amounts are in
  * major units, so that they keep their meaning when the currency changes.
  */
 export type Comparison =
-  /** A null among the values stands for "not set". */
-  | { op: 'anyOf' | 'noneOf'; values: (string | null)[] }
+  /** A null value is "not set". Items whose name holds the words `orNamed` pass wherever they are. */
+  | { op: 'anyOf' | 'noneOf'; values: (string | null)[]; orNamed?: string }
   | { op: 'equals' | 'contains'; value: string }
   | { op: 'range'; min: string | null; max: string | null }
   | { op: 'nextDays' | 'lastDays'; days: number }
-  | { op: 'set' | 'unset' | 'past' };
+  | ({ op: 'period' } & Period)
+  | { op: 'set' | 'unset' | 'past' | 'notPast' };
 
 export type Operator = Comparison['op'];
 export type Condition = { subject: Subject } & Comparison;
 
-export const BUILT_IN_SORTS = ['name', 'value', 'added', 'purchaseDate', 'deadline'] as const;
+export const BUILT_IN_SORTS = [
+  'name',
+  'value',
+  'purchasePrice',
+  'added',
+  'purchaseDate',
+  'deadline',
+] as const;
+export type BuiltInSort = (typeof BUILT_IN_SORTS)[number];
 
 export interface Sort {
-  by: (typeof BUILT_IN_SORTS)[number] | PropertySubject;
+  by: BuiltInSort | PropertySubject;
   descending: boolean;
 }
 
@@ -82,6 +81,12 @@ export function conditionOn(query: ItemQuery, subject: Subject): Condition | und
   return query.conditions.find((condition) => condition.subject === subject);
 }
 
+/** The words by which items pass a location condition from elsewhere. They are listed first. */
+export function nameAskedFor(query: ItemQuery): string | undefined {
+  const place = conditionOn(query, 'location');
+  return place?.op === 'anyOf' ? place.orNamed : undefined;
+}
+
 /** Sets, replaces or (with null) removes the condition on a subject. Others keep their places. */
 export function withCondition(
   query: ItemQuery,
@@ -100,7 +105,7 @@ export function canonicalForm({ text, conditions, sort }: ItemQuery): string {
   const parts = conditions.map((condition) =>
     JSON.stringify(
       'values' in condition ? { ...condition, values: [...condition.values].sort() } : condition,
-      ['subject', 'op', 'values', 'value', 'min', 'max', 'days'],
+      Object.keys(condition).sort(),
     ),
   );
   return JSON.stringify([text.trim(), parts.sort(), sort && [sort.by, sort.descending]]);

@@ -1,9 +1,16 @@
 import { parseDay } from '../days';
-import type { Catalog, PropertyDef, PropertyType } from '../model';
+import {
+  DEADLINE_KINDS,
+  type Catalog,
+  type DeadlineKind,
+  type PropertyDef,
+  type PropertyType,
+} from '../model';
 import { NO, YES } from '../properties';
 import { propertyIdOf, type Condition, type Operator, type Subject } from './query';
 
-export type SubjectType = PropertyType | 'group' | 'amount' | 'deadline' | 'itemDate' | 'file';
+export type SubjectType =
+  PropertyType | 'group' | 'amount' | 'deadline' | 'itemDate' | 'stamp' | 'file';
 
 /** The one list of what can be asked of each type. The first operator is the default. */
 export const OPERATORS: Record<SubjectType, readonly [Operator, ...Operator[]]> = {
@@ -12,27 +19,37 @@ export const OPERATORS: Record<SubjectType, readonly [Operator, ...Operator[]]> 
   boolean: ['anyOf'],
   text: ['contains', 'equals', 'set', 'unset'],
   number: ['range', 'equals', 'set', 'unset'],
-  date: ['range', 'equals', 'set', 'unset'],
+  date: ['range', 'period', 'equals', 'set', 'unset'],
   amount: ['range', 'unset'],
-  deadline: ['nextDays', 'past'],
-  itemDate: ['range', 'lastDays'],
+  deadline: ['nextDays', 'notPast', 'past', 'period', 'range', 'unset'],
+  itemDate: ['range', 'period', 'lastDays', 'unset'],
+  stamp: ['range', 'period', 'lastDays'],
   file: ['set', 'unset'],
 };
 
+export const holdsDays = (type: SubjectType | undefined): boolean =>
+  type !== undefined && OPERATORS[type].includes('period');
+
+/** The entries of a record over subjects that stand for the kinds of deadline. */
+export function perDeadlineKind<T>(entryOf: (kind: DeadlineKind) => T): Record<DeadlineKind, T> {
+  const entries = DEADLINE_KINDS.map((kind) => [kind, entryOf(kind)]);
+  return Object.fromEntries(entries) as Record<DeadlineKind, T>;
+}
+
+/** The one list of what every item can be filtered by, in the order of the filter sheet. */
 export const BUILT_IN_SUBJECTS = {
   category: 'group',
   location: 'group',
   value: 'amount',
   deadline: 'deadline',
-  warranty: 'deadline',
-  expiry: 'deadline',
-  contract: 'deadline',
-  brand: 'text',
-  purchaseDate: 'itemDate',
-  added: 'itemDate',
+  ...perDeadlineKind(() => 'deadline' as const),
   photo: 'file',
   invoice: 'file',
-} as const satisfies Partial<Record<Subject, SubjectType>>;
+  brand: 'text',
+  purchasePrice: 'amount',
+  purchaseDate: 'itemDate',
+  added: 'stamp',
+} as const satisfies Record<string, SubjectType>;
 
 export type BuiltInSubject = keyof typeof BUILT_IN_SUBJECTS;
 

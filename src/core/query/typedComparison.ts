@@ -1,6 +1,7 @@
 import { parseWholeNumber, type NumberMarks } from '../numbers';
 import { optional, type Problem } from '../parsed';
 import type { OperandFormat } from './operands';
+import type { Period } from './periods';
 import type { Operator, Comparison } from './query';
 import { MAX_DAYS } from './subjects';
 
@@ -11,9 +12,12 @@ export interface TypedComparison {
   min: string;
   max: string;
   days: string;
+  period: Period | null;
 }
 
-export type TypedProblems = Partial<Record<Exclude<keyof TypedComparison, 'op'>, Problem>>;
+export type TypedProblems = Partial<
+  Record<Exclude<keyof TypedComparison, 'op' | 'period'>, Problem>
+>;
 
 export function toTypedComparison(
   comparison: Comparison | undefined,
@@ -27,6 +31,8 @@ export function toTypedComparison(
     min: comparison && 'min' in comparison ? text(comparison.min) : '',
     max: comparison && 'max' in comparison ? text(comparison.max) : '',
     days: comparison && 'days' in comparison ? String(comparison.days) : '',
+    period:
+      comparison?.op === 'period' ? { unit: comparison.unit, offset: comparison.offset } : null,
   };
 }
 
@@ -68,6 +74,8 @@ export function parseTypedComparison(
       if (!days.ok) return refuse({ days: days.problem });
       return { comparison: days.value === null ? null : { op, days: days.value } };
     }
+    case 'period':
+      return { comparison: typed.period && { op, ...typed.period } };
     case 'anyOf':
     case 'noneOf':
       return { comparison: null };

@@ -1,15 +1,16 @@
 import { addDays, FIRST_DAY, LAST_DAY, startOfDay } from '@/core/days';
-import {
-  DEADLINE_FIELDS,
-  DEADLINE_KINDS,
-  type Day,
-  type Group,
-  type PropertyDef,
-} from '@/core/model';
+import { DEADLINE_FIELDS, type Day, type GroupKind, type PropertyDef } from '@/core/model';
 import { toMinor } from '@/core/money';
-import type { Condition, ItemQuery, Comparison } from '@/core/query/query';
-import { isSearching } from '@/core/query/query';
-import { isBlocked, propertyOf } from '@/core/query/subjects';
+import { daysOfPeriod } from '@/core/query/periods';
+import { isSearching, type Comparison, type Condition, type ItemQuery } from '@/core/query/query';
+import {
+  isBlocked,
+  isBuiltIn,
+  perDeadlineKind,
+  propertyOf,
+  type BuiltInSubject,
+} from '@/core/query/subjects';
+import { sortKey } from '@/core/sortKey';
 import { fragment, joinFragments, listOf, trusted } from '@/db/statements';
 import type { Bindable, Fragment, Reader } from '@/db/types';
 
@@ -18,6 +19,9 @@ import { comparableForms, propertyKeys } from '../keys';
 import { matchCondition } from '../search/matching';
 import { EVERY_ITEM } from '../totals';
 import type { QueryScope } from './scope';
+
+/** Turns a comparison into SQL over items aliased `i`. */
+type Translator = (comparison: Comparison, scope: QueryScope) => Fragment;
 
 const NOTHING = trusted('0');
 
@@ -73,16 +77,32 @@ function compareOptions(
   return comparison.op === 'anyOf' ? any : not(any);
 }
 
-function compareGroup(column: string, groups: readonly Group[], comparison: Comparison): Fragment {
-  const holds = (ids: string[]): Fragment => {
-    const named = new Set<string | null>(ids);
-    const members = groups.filter(({ id, parentId }) => named.has(id) || named.has(parentId));
-    return fragment`${trusted(column)} IN ${listOf(members.map(({ id }) => id))}`;
-  };
-  return compareOptions(comparison, holds, trusted(`${column} IS NULL`));
+/** Items whose name holds these whole words, one after the other. */
+export function namedWith(words: string): Fragment {
+  const key = sortKey(words);
+  // The first test is the cheaper, and few names pass it.
+  return fragment`i.seq IN (SELECT seq FROM items
+    WHERE instr(nameKey, ${key}) AND instr(' ' || nameKey || ' ', ${` ${key} `}))`;
 }
 
-function compareProperty({ id, type }: PropertyDef, comparison: Comparison): Fragment {
+function byGroup(kind: GroupKind): Translator {
+  const column = trusted(`i.${GROUP_COLUMN[kind]}`);
+  return (comparison, { catalog }) => {
+    const holds = (ids: string[]): Fragment => {
+      const named = new Set<string | null>(ids);
+      const members = catalog[kind].filter(
+        ({ id, parentId }) => named.has(id) || named.has(parentId),
+      );
+      return fragment`${column} IN ${listOf(members.map(({ id }) => id))}`;
+    };
+    const within = compareOptions(comparison, holds, fragment`${column} IS NULL`);
+    return comparison.op === 'anyOf' && comparison.orNamed
+      ? fragment`${within} OR ${namedWith(comparison.orNamed)}`
+      : within;
+  };
+}
+
+function compareProperty({ id, type }: PropertyDef, comparison: Comparison, today: Day): Fragment {
   const holding = (where: Fragment): Fragment =>
     fragment`i.seq IN (SELECT itemSeq FROM property_values WHERE propertyId = ${id} AND ${where})`;
   const unset = fragment`NOT EXISTS (SELECT 1 FROM property_values WHERE itemSeq = i.seq AND propertyId = ${id})`;
@@ -91,6 +111,7 @@ function compareProperty({ id, type }: PropertyDef, comparison: Comparison): Fra
   if (comparison.op === 'set') return holding(trusted('1'));
   if (comparison.op === 'unset') return unset;
   if (comparison.op === 'range') return holding(rangeOf('orderKey', comparison, orderKey));
+  if (comparison.op === 'period') return holding(between('orderKey', ...daysOf(comparison, today)));
   if (!('value' in comparison)) {
     return compareOptions(
       comparison,
@@ -113,7 +134,8 @@ function daysOf(comparison: Comparison, today: Day): [Day, Day] {
   if (comparison.op === 'range') return [comparison.min ?? FIRST_DAY, comparison.max ?? LAST_DAY];
   if (comparison.op === 'nextDays') return [today, addDays(today, comparison.days)];
   if (comparison.op === 'lastDays') return [addDays(today, -comparison.days), today];
-  return [FIRST_DAY, addDays(today, -1)];
+  if (comparison.op === 'period') return daysOfPeriod(today, comparison.unit, comparison.offset);
+  return comparison.op === 'notPast' ? [today, LAST_DAY] : [FIRST_DAY, addDays(today, -1)];
 }
 
 function addedBetween([first, last]: [Day, Day]): Fragment {
@@ -122,46 +144,46 @@ function addedBetween([first, last]: [Day, Day]): Fragment {
   return fragment`${from} AND i.createdAt < ${startOfDay(addDays(last, 1)).toISOString()}`;
 }
 
-function conditionToSql(condition: Condition, { today, currency, catalog }: QueryScope): Fragment {
-  if (isBlocked(condition, catalog)) return NOTHING;
-  const { subject } = condition;
-  const having = (owners: string): Fragment =>
-    trusted(`i.seq ${condition.op === 'set' ? '' : 'NOT '}IN (${owners})`);
-  const compareDay = (column: string): Fragment =>
-    between(`i.${column}`, ...daysOf(condition, today));
+function byAmount(column: string): Translator {
+  return (comparison, { currency }) =>
+    comparison.op === 'unset'
+      ? trusted(`${column} IS NULL`)
+      : rangeOf(column, comparison, (major) => toMinor(major, currency));
+}
 
-  switch (subject) {
-    case 'category':
-    case 'location':
-      return compareGroup(`i.${GROUP_COLUMN[subject]}`, catalog[subject], condition);
-    case 'brand':
-      return compareText('i.brandKey', condition);
-    case 'value':
-      return condition.op === 'unset'
-        ? trusted('i.valueMinor IS NULL')
-        : rangeOf('i.valueMinor', condition, (major) => toMinor(major, currency));
-    case 'deadline':
-      return joinFragments(
-        DEADLINE_KINDS.map((kind) => compareDay(DEADLINE_FIELDS[kind])),
-        ' OR ',
-      );
-    case 'warranty':
-    case 'expiry':
-    case 'contract':
-      return compareDay(DEADLINE_FIELDS[subject]);
-    case 'purchaseDate':
-      return compareDay('purchaseDate');
-    case 'added':
-      return addedBetween(daysOf(condition, today));
-    case 'photo':
-      return having('SELECT itemSeq FROM photos');
-    case 'invoice':
-      return having("SELECT itemSeq FROM attachments WHERE kind = 'invoice'");
-    default: {
-      const property = propertyOf(subject, catalog);
-      return property ? compareProperty(property, condition) : NOTHING;
-    }
-  }
+function byDay(...columns: string[]): Translator {
+  return (comparison, { today }) =>
+    comparison.op === 'unset'
+      ? trusted(columns.map((column) => `${column} IS NULL`).join(' AND '))
+      : joinFragments(
+          columns.map((column) => between(column, ...daysOf(comparison, today))),
+          ' OR ',
+        );
+}
+
+function byOwning(owners: string): Translator {
+  return ({ op }) => trusted(`i.seq ${op === 'set' ? '' : 'NOT '}IN (${owners})`);
+}
+
+const SUBJECT_SQL: Record<BuiltInSubject, Translator> = {
+  category: byGroup('category'),
+  location: byGroup('location'),
+  value: byAmount('i.valueMinor'),
+  deadline: byDay(...Object.values(DEADLINE_FIELDS).map((field) => `i.${field}`)),
+  ...perDeadlineKind((kind) => byDay(`i.${DEADLINE_FIELDS[kind]}`)),
+  photo: byOwning('SELECT itemSeq FROM photos'),
+  invoice: byOwning("SELECT itemSeq FROM attachments WHERE kind = 'invoice'"),
+  brand: (comparison) => compareText('i.brandKey', comparison),
+  purchasePrice: byAmount('i.purchasePriceMinor'),
+  purchaseDate: byDay('i.purchaseDate'),
+  added: (comparison, { today }) => addedBetween(daysOf(comparison, today)),
+};
+
+function conditionToSql(condition: Condition, scope: QueryScope): Fragment {
+  if (isBlocked(condition, scope.catalog)) return NOTHING;
+  if (isBuiltIn(condition.subject)) return SUBJECT_SQL[condition.subject](condition, scope);
+  const property = propertyOf(condition.subject, scope.catalog);
+  return property ? compareProperty(property, condition, scope.today) : NOTHING;
 }
 
 /** The conditions alone, over items aliased `i`. */

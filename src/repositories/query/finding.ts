@@ -23,7 +23,7 @@ export async function findPage(
   const { text, conditions, sort } = query;
   const filter = filterToSql(conditions, scope);
   const inOrder = (where: Fragment): Promise<number[]> =>
-    orderedSeqs(sql, where, sort, scope, { offset, limit: limit + 1 });
+    orderedSeqs(sql, where, query, scope, { offset, limit: limit + 1 });
   if (isSearching(query)) {
     const where = conditions.length > 0 ? filter : null;
     return searchPage(sql, { text, where, inOrder: sort && inOrder, offset, limit });
@@ -49,7 +49,7 @@ export async function findAllSeqs(
 ): Promise<number[]> {
   const sort =
     query.sort ?? (isSearching(query) ? { by: 'name' as const, descending: false } : null);
-  return orderedSeqs(sql, await queryToSql(sql, query, scope), sort, scope, {
+  return orderedSeqs(sql, await queryToSql(sql, query, scope), { ...query, sort }, scope, {
     offset: 0,
     limit: -1,
   });

@@ -1,18 +1,27 @@
 import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day, type PropertyDef } from '@/core/model';
-import { NEWEST_FIRST, propertyIdOf, type Sort } from '@/core/query/query';
+import {
+  nameAskedFor,
+  NEWEST_FIRST,
+  propertyIdOf,
+  type BuiltInSort,
+  type ItemQuery,
+  type Sort,
+} from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import { fragment, joinFragments, trusted } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
 import { EVERY_ITEM } from '../totals';
+import { namedWith } from './conditions';
 import type { QueryScope } from './scope';
 
 const SORT_COLUMNS: Partial<Record<Sort['by'], string>> = {
   name: 'nameKey',
   value: 'valueMinor',
+  purchasePrice: 'purchasePriceMinor',
   added: 'createdAt',
   purchaseDate: 'purchaseDate',
-};
+} satisfies Record<Exclude<BuiltInSort, 'deadline'>, string>;
 
 // A filter that passes one item in this many fills its page from the head of the order.
 const HEAD_FACTOR = 25;
@@ -74,16 +83,20 @@ function orderingBy(by: Sort['by'], direction: Fragment, { today, catalog }: Que
 export async function orderedSeqs(
   sql: Reader,
   where: Fragment,
-  sort: Sort | null,
+  asked: ItemQuery,
   scope: QueryScope,
   { offset, limit }: Window,
 ): Promise<number[]> {
+  const { sort } = asked;
   const isGone = sort && propertyIdOf(sort.by) !== null && !propertyOf(sort.by, scope.catalog);
   const { by, descending } = sort && !isGone ? sort : NEWEST_FIRST;
   const direction = trusted(descending ? 'DESC' : 'ASC');
   const { keys, indexed } = orderingBy(by, direction, scope);
+  const named = sort ? undefined : nameAskedFor(asked);
   const order = joinFragments(
-    keys.map((key) => fragment`${key} ${direction} NULLS LAST`),
+    [...(named ? [namedWith(named)] : []), ...keys].map(
+      (key) => fragment`${key} ${direction} NULLS LAST`,
+    ),
     ',',
   );
 
@@ -95,7 +108,7 @@ export async function orderedSeqs(
 
   // SQLite would gather and sort every match of a broad filter, though the first few will do.
   const isPlainWalk = where.sql === EVERY_ITEM.sql && by in SORT_COLUMNS;
-  if (indexed && limit > 0 && !isPlainWalk) {
+  if (indexed && limit > 0 && !isPlainWalk && !named) {
     const head = fragment`(${indexed} LIMIT ${(offset + limit) * HEAD_FACTOR})`;
     const page = await pageOf(fragment`${head} head CROSS JOIN items i ON i.seq = head.seq`);
     if (page.length === limit) return page;

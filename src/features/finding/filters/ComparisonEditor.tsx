@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { operandFormat } from '@/core/query/operands';
+import { PERIODS } from '@/core/query/periods';
 import type { Operator } from '@/core/query/query';
-import { OPERATORS, type SubjectType } from '@/core/query/subjects';
+import { holdsDays, OPERATORS, type SubjectType } from '@/core/query/subjects';
 import {
   parseTypedComparison,
   toTypedComparison,
@@ -13,7 +14,7 @@ import {
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { filterCopy } from '@/i18n/filters';
 import { describeProblem } from '@/i18n/problems';
-import { Choices } from '@/ui/ChoiceField';
+import { ChoiceField, Choices } from '@/ui/ChoiceField';
 import { DateField } from '@/ui/DateField';
 import { FieldNote } from '@/ui/Field';
 import { Inline } from '@/ui/layout';
@@ -26,6 +27,10 @@ const QUICK_DAYS = [7, 14, 30, 90].map((days) => ({
   value: String(days),
   label: filterCopy.dayCount(days),
 }));
+const PERIOD_OPTIONS = PERIODS.map((period, value) => ({
+  value,
+  label: filterCopy.period(period),
+}));
 const KEYPADS = { amount: 'decimal-pad', number: SIGNED_KEYPAD } as const;
 
 function operatorName(op: Operator, type: SubjectType): string {
@@ -34,7 +39,13 @@ function operatorName(op: Operator, type: SubjectType): string {
 }
 
 /** Any condition that is not a list of options: an operator, and the operands that it takes. */
-export function ComparisonEditor({ type, name, comparison, onChange }: EditorProps): ReactElement {
+export function ComparisonEditor({
+  subject,
+  type,
+  name,
+  comparison,
+  onChange,
+}: EditorProps): ReactElement {
   const { locale } = useApp();
   const { money } = useOwnerSetup();
   const format = operandFormat(type, money, locale);
@@ -42,7 +53,7 @@ export function ComparisonEditor({ type, name, comparison, onChange }: EditorPro
     toTypedComparison(comparison, OPERATORS[type][0], format),
   );
   const { problems } = parseTypedComparison(typed, format, locale);
-  const { op } = typed;
+  const { op, period } = typed;
 
   function update(part: Partial<TypedComparison>): void {
     const next = { ...typed, ...part };
@@ -60,8 +71,7 @@ export function ComparisonEditor({ type, name, comparison, onChange }: EditorPro
       error: problem && describeProblem(problem),
     };
     const set = (text: string): void => update({ [key]: text });
-    if (key !== 'days' && (type === 'date' || type === 'itemDate'))
-      return <DateField {...field} onChange={set} />;
+    if (key !== 'days' && holdsDays(type)) return <DateField {...field} onChange={set} />;
     const keypad =
       key === 'days'
         ? 'number-pad'
@@ -71,9 +81,15 @@ export function ComparisonEditor({ type, name, comparison, onChange }: EditorPro
     return <TextField {...field} onChangeText={set} keyboardType={keypad} autoCorrect={false} />;
   }
 
+  // A date has more operators than fit side by side.
+  const Modes = holdsDays(type) ? Choices : Segments;
+  const hints = [
+    filterCopy.perPiece(money.currency),
+    ...(subject === 'value' ? [filterCopy.valueFallback] : []),
+  ];
   return (
     <>
-      <Segments<Operator | null>
+      <Modes<Operator | null>
         label={filterCopy.match(name)}
         options={OPERATORS[type].map((value) => ({ value, label: operatorName(value, type) }))}
         // With no operand to leave blank, "no condition" shows as no operator.
@@ -87,12 +103,20 @@ export function ComparisonEditor({ type, name, comparison, onChange }: EditorPro
           <View style={styles.end}>{input('max', filterCopy.to)}</View>
         </Inline>
       )}
-      {type === 'amount' && op === 'range' && (
-        <FieldNote hint={filterCopy.perPiece(money.currency)} />
+      {type === 'amount' && op === 'range' && <FieldNote hint={hints.join(' ')} />}
+      {op === 'period' && (
+        <ChoiceField
+          label={filterCopy.periods}
+          options={PERIOD_OPTIONS}
+          value={PERIODS.findIndex(
+            ({ unit, offset }) => unit === period?.unit && offset === period.offset,
+          )}
+          onChange={(index) => update({ period: PERIODS[index] })}
+        />
       )}
       {(op === 'nextDays' || op === 'lastDays') && (
         <>
-          <Choices
+          <ChoiceField
             label={filterCopy.quickDays}
             options={QUICK_DAYS}
             value={typed.days}

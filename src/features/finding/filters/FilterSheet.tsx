@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { GROUP_KINDS, type Catalog } from '@/core/model';
+import type { Catalog } from '@/core/model';
 import { ALL_ITEMS, propertySubject, type ItemQuery, type Subject } from '@/core/query/query';
-import { typeOf } from '@/core/query/subjects';
+import { BUILT_IN_SUBJECTS, optionsOf, typeOf } from '@/core/query/subjects';
 import { filterCopy } from '@/i18n/filters';
 import { sortWords } from '@/i18n/queryWords';
 import { countMatches } from '@/repositories/query/counts';
@@ -22,18 +22,14 @@ export type SheetFocus = 'all' | 'sort' | Subject;
 function subjectsToOffer({ conditions }: ItemQuery, catalog: Catalog): Subject[] {
   const used = conditions.map(({ subject }) => subject);
   const deadlines = used.filter((subject) => typeOf(subject, catalog) === 'deadline');
-  const offered: Subject[] = [
-    ...GROUP_KINDS.filter((kind) => catalog[kind].length > 0),
-    'value',
-    ...(deadlines.length > 0 ? deadlines : ['deadline' as const]),
-    'photo',
-    'invoice',
-    ...catalog.properties.map(({ id }) => propertySubject(id)),
-    'brand',
-    'purchaseDate',
-    'added',
-  ];
-  return [...new Set([...offered, ...used])];
+  const builtIn = Object.entries(BUILT_IN_SUBJECTS).flatMap(([subject, type]) => {
+    // The kinds of deadline share one section, until several have a condition.
+    if (type === 'deadline') return deadlines.length > 0 ? deadlines : ['deadline' as const];
+    const isEmpty = type === 'group' && optionsOf(subject as Subject, catalog).length === 0;
+    return isEmpty ? [] : [subject as Subject];
+  });
+  const properties = catalog.properties.map(({ id }) => propertySubject(id));
+  return [...new Set([...builtIn, ...properties, ...used])];
 }
 
 /** Changes apply as they are made, so closing the sheet in any way loses nothing. */

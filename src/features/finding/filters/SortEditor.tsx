@@ -9,7 +9,7 @@ import { Segments } from '@/ui/Segments';
 import { useVocabulary } from '../useVocabulary';
 
 // People who sort by these want the greatest or the latest first.
-const DESCENDING_AT_FIRST: Sort['by'][] = ['value', 'added', 'purchaseDate'];
+const DESCENDING_AT_FIRST: Sort['by'][] = ['value', 'purchasePrice', 'added', 'purchaseDate'];
 
 export function SortEditor({
   query,

@@ -50,6 +50,8 @@ function anyQuery({ items, scope: { catalog, today } }) {
     amount: fc.constantFrom(...amounts),
     date: day,
     itemDate: day,
+    stamp: day,
+    deadline: fc.integer({ min: -400, max: 900 }).map((n) => addDays(today, n)),
   };
   function anyCondition(subject) {
     const type = typeOf(subject, catalog);
@@ -58,6 +60,17 @@ function anyQuery({ items, scope: { catalog, today } }) {
       const rest = {
         ...(op.endsWith('Of') && {
           values: fc.uniqueArray(option, { minLength: 1, maxLength: 4 }),
+        }),
+        ...(subject === 'location' &&
+          op === 'anyOf' && {
+            orNamed: fc.option(fc.constantFrom('Drill', 'box', 'black', 'bla'), {
+              nil: undefined,
+              freq: 2,
+            }),
+          }),
+        ...(op === 'period' && {
+          unit: fc.constantFrom('month', 'year'),
+          offset: fc.constantFrom(-1, 0, 1),
         }),
         ...(['equals', 'contains'].includes(op) && { value: operands[type] }),
         ...(op === 'range' && { min: fc.option(operands[type]), max: fc.option(operands[type]) }),
