@@ -1,6 +1,7 @@
 import { ASSISTANT_TABLES } from './schema/assistant';
 import { BACKUP_TABLES } from './schema/backup';
 import { INVENTORY_TABLES } from './schema/inventory';
+import { REMINDER_RULES } from './schema/reminderRules';
 import { REMINDER_TABLES } from './schema/reminders';
 import { SEARCH_TABLES } from './schema/search';
 import { SETTINGS_TABLES } from './schema/settings';
@@ -17,6 +18,7 @@ export const MIGRATIONS: readonly string[] = [
     BACKUP_TABLES,
     ASSISTANT_TABLES,
   ].join('\n'),
+  REMINDER_RULES,
 ];
 
 export class NewerDatabaseError extends Error {}

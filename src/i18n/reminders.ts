@@ -140,6 +140,10 @@ export const reminderCopy = {
   needsPremium: 'Your own reminders are part of Premium.',
   tooMany: (limit: number): string =>
     `There are already ${count(limit)} open reminders. Complete or delete some first.`,
+  doneOn: {
+    ahead: 'Choose today or an earlier day.',
+    beforeLast: 'It was last done after this day. Choose a later one.',
+  },
   snooze: {
     title: 'Snooze',
     fromNow: { hour: 'An hour', day: 'Tomorrow', week: 'A week' },
@@ -190,6 +194,7 @@ const PROBLEMS: Record<Extract<ReminderProblem, string>, string> = {
   notATime: 'This isn’t a complete time.',
   past: 'This is in the past. Choose a moment that is still ahead.',
   endsTooSoon: 'It would end before it comes up. Choose a later end date, or none.',
+  neverInSeason: 'It would never come up in these months. Choose others, or another date.',
   noSuchDeadline: 'The item has no such date.',
 };
 

@@ -1,18 +1,20 @@
 import { addDays, dayAt } from '@/core/days';
 import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day } from '@/core/model';
 import { dayAlertId, daysAlertedAt } from '@/core/reminders/alerts';
-import {
-  deadlineDueAt,
-  deadlineId,
-  deadlineReminder,
-  followLead,
-} from '@/core/reminders/deadlines';
-import { instantOf, onDay } from '@/core/reminders/localTime';
+import { deadlineId, followLead } from '@/core/reminders/deadlines';
+import { dayOf, instantOf, onDay } from '@/core/reminders/localTime';
 import type { NamedReminder } from '@/core/reminders/model';
+import { asOf, followItemDate } from '@/core/reminders/renewal';
+import { isOccurrence } from '@/core/reminders/series';
 import type { Writer } from '@/db/types';
 import { forgetDelivered } from '@/repositories/reminders/armed';
-import { readItemsToFollow } from '@/repositories/reminders/datedItems';
-import { deleteReminderRows, writeReminders } from '@/repositories/reminders/rows';
+import {
+  readItemSeqs,
+  readItemsToFollow,
+  readWronglyPast,
+  writeTermEnds,
+} from '@/repositories/reminders/datedItems';
+import { deleteReminderRows, readRenewing, writeReminders } from '@/repositories/reminders/rows';
 import { readSettings } from '@/repositories/settings';
 
 import type { AppContext } from '../context';
@@ -48,16 +50,15 @@ export async function followDeadlines(
 
   for (const item of items) {
     for (const kind of DEADLINE_KINDS) {
-      const day = item[DEADLINE_FIELDS[kind]];
       const before = stored.get(deadlineId(item.id, kind));
-      if (day === null) {
+      const deadline = followItemDate(before, item, kind, today);
+      if (!deadline) {
         if (before) removed.push(before.id);
-      } else if (before?.dueAt !== deadlineDueAt(day)) {
-        entered.add(day);
-        // A date that is past when it is entered is a record, not something to do.
-        changed.push({ ...deadlineReminder(item, kind, day, day < today), itemName: item.name });
-      } else if (before.title !== item.name) {
-        changed.push({ ...before, title: item.name });
+      } else if (deadline !== before || deadline.title !== item.name) {
+        if (deadline.anchor !== before?.anchor || !isOccurrence(before, deadline.dueAt)) {
+          entered.add(dayOf(deadline.dueAt));
+        }
+        changed.push({ ...deadline, title: item.name, itemName: item.name });
       }
     }
   }
@@ -71,5 +72,24 @@ export async function followDeadlines(
   }
   await deleteReminderRows(sql, removed);
   await writeReminders(sql, changed);
+  await writeTermEnds(
+    sql,
+    changed.filter(
+      ({ term, itemId }) => term && term.end !== itemsById.get(itemId ?? '')?.contractEnd,
+    ),
+  );
   await alertAgain(sql, entered, clock.now());
+}
+
+/** Rolls contracts on to today's term, and opens deadlines that only a wrong clock had closed. */
+export async function catchUpDeadlines(context: AppContext): Promise<void> {
+  const today = dayAt(context.clock.now());
+  const outOfStep = await context.db.read(async (sql) => [
+    ...(await readWronglyPast(sql, today)),
+    ...(await readRenewing(sql)).filter((deadline) => asOf(deadline, today) !== deadline),
+  ]);
+  if (outOfStep.length === 0) return;
+  await context.db.write(async (sql) => {
+    await followDeadlines(context, sql, await readItemSeqs(sql, outOfStep));
+  });
 }

@@ -1,6 +1,6 @@
 import { PremiumNeeded, Refusal } from '@/core/refusal';
 import { readReminderInput, type ReminderInput } from '@/core/reminders/input';
-import { REMINDER_LIMITS, type NamedReminder } from '@/core/reminders/model';
+import { PLAIN_REMINDER, REMINDER_LIMITS, type NamedReminder } from '@/core/reminders/model';
 import type { Reader } from '@/db/types';
 import { describeReminderProblem, reminderCopy } from '@/i18n/reminders';
 import { hasPremium } from '@/repositories/entitlement';
@@ -43,20 +43,21 @@ export function saveReminder(
     if (input.itemId !== null && !item) throw new Refusal(reminderCopy.itemGone, 'itemId');
 
     const scope = { now, marks: context.locale, item, before };
-    const { title, timing, problems } = readReminderInput(input, scope);
-    if (!title || !timing) {
+    const { wording, timing, problems } = readReminderInput(input, scope);
+    if (!wording || !timing) {
       const [[field, problem] = []] = Object.entries(problems);
       throw new Refusal(describeReminderProblem(problem) ?? '', field);
     }
     const reminder: NamedReminder = {
+      ...PLAIN_REMINDER,
       ...timing,
-      title,
+      ...wording,
+      untilDone: input.untilDone,
       id: id ?? context.newId(),
       source: 'custom',
       itemId: input.itemId,
       itemName: item?.name ?? null,
       history: before?.history ?? [],
-      unseenAlert: null,
     };
     await writeReminders(sql, [reminder]);
     return reminder.id;

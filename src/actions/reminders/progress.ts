@@ -1,5 +1,6 @@
+import { dayAt, parseDay } from '@/core/days';
 import { Refusal } from '@/core/refusal';
-import { instantOf, isLocalTime } from '@/core/reminders/localTime';
+import { clockOf, dayOf, instantOf, isLocalTime, onDay } from '@/core/reminders/localTime';
 import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
 import type { NoticeResponse } from '@/core/reminders/notice';
 import {
@@ -49,6 +50,20 @@ function advance(
 export const completeReminder = (context: AppContext, shown: Shown): Promise<Change> =>
   advance(context, shown, complete);
 
+/** Done, but on an earlier day. Occurrences that came after that day stay open. */
+export function completeOnDay(context: AppContext, shown: Shown, typed: string): Promise<Change> {
+  return advance(context, shown, (reminder, _latest, now) => {
+    const day = parseDay(typed);
+    if (!day.ok || day.value > dayAt(now)) throw new Refusal(reminderCopy.doneOn.ahead, 'doneOn');
+    if (day.value < dayOf(reminder.history[0] ?? '')) {
+      throw new Refusal(reminderCopy.doneOn.beforeLast, 'doneOn');
+    }
+    const at =
+      day.value === dayAt(now) ? now : instantOf(onDay(day.value, clockOf(reminder.anchor)));
+    return complete(reminder, currentOccurrence(reminder, at), at);
+  });
+}
+
 export const skipOccurrence = (context: AppContext, shown: Shown): Promise<Change> =>
   advance(context, shown, skip);
 
@@ -72,7 +87,7 @@ export function reopenReminder({ db }: AppContext, id: string): Promise<Change> 
     const reminder = await requireReminder(sql, id);
     // A series may have ended with a skip, so only a one-off's last completion is surely this one.
     const history = reminder.history.slice(reminder.done && reminder.repeat === 'none' ? 1 : 0);
-    return apply(sql, reminder, { ...reminder, done: false, history });
+    return apply(sql, reminder, { ...reminder, done: false, pastWhenEntered: false, history });
   });
 }
 

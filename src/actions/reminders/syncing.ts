@@ -1,6 +1,7 @@
 import type { Database } from '@/db/types';
 
 import type { AppContext } from '../context';
+import { catchUpDeadlines } from './deadlines';
 import { runPass, type NotificationStatus } from './pass';
 
 const RELEVANT_TABLES = ['reminders', 'settings', 'entitlement'];
@@ -44,6 +45,8 @@ export function syncNotifications(
   const passes = passesOf(context);
   passes.rearm ||= rearm;
   passes.waiting ??= passes.last.then(async () => {
+    // A full disk must not keep notifications from being armed.
+    await catchUpDeadlines(context).catch(() => undefined);
     const isRearming = passes.rearm;
     passes.waiting = null;
     passes.rearm = false;

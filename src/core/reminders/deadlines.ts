@@ -1,7 +1,7 @@
 import { addDays } from '../days';
 import type { Day, DeadlineKind } from '../model';
 import { clockOf, dayOf, onDay, shift } from './localTime';
-import { ONE_OFF, type Lead, type LocalTime, type Reminder } from './model';
+import { PLAIN_REMINDER, type Lead, type LocalTime, type Reminder } from './model';
 
 export const ALERT_DAYS_BEFORE = [30, 1] as const;
 
@@ -32,22 +32,16 @@ export function deadlineReminder(
   item: { id: string; name: string },
   kind: DeadlineKind,
   day: Day,
-  done: boolean,
 ): Reminder {
   const dueAt = deadlineDueAt(day);
   return {
-    ...ONE_OFF,
+    ...PLAIN_REMINDER,
     id: deadlineId(item.id, kind),
     itemId: item.id,
     source: kind,
     title: item.name,
     anchor: dueAt,
     dueAt,
-    done,
-    snoozedUntil: null,
-    lead: null,
-    history: [],
-    unseenAlert: null,
   };
 }
 

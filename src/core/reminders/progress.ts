@@ -4,6 +4,7 @@ import {
   fromWall,
   HOUR,
   instantOf,
+  LAST_WALL,
   localTimeAt,
   MINUTE,
   onDay,
@@ -11,7 +12,14 @@ import {
   toWall,
 } from './localTime';
 import { REMINDER_LIMITS, type LocalTime, type Reminder, type Series } from './model';
-import { isOccurrence, occurrenceAfter, passedSince, REPEAT_UNITS, upcoming } from './series';
+import {
+  isOccurrence,
+  occurrenceAfter,
+  passedSince,
+  REPEAT_UNITS,
+  seasonFrom,
+  upcoming,
+} from './series';
 
 /** When a reminder becomes overdue. A snooze hides neither a deadline nor a later repeat. */
 export function waitsUntil(reminder: Reminder): LocalTime {
@@ -36,49 +44,58 @@ export function isOpenOccurrence(reminder: Reminder, occurrence: LocalTime): boo
   return !reminder.done && occurrence >= reminder.dueAt && isOccurrence(reminder, occurrence);
 }
 
-/** The first time at a clock reading, whole steps of a repeat after a day. */
-function stepFrom(reminder: Reminder, start: LocalTime): LocalTime | null {
-  if (reminder.repeat === 'none') return null;
-  const from = onDay(dayOf(start), clockOf(reminder.anchor));
-  const next = shift(from, reminder.every, REPEAT_UNITS[reminder.repeat]);
-  return reminder.endsOn !== null && dayOf(next) > reminder.endsOn ? null : next;
+/** When a series that is counted from completion comes next, if it is done at a time. */
+export function stepFrom(series: Series, doneAt: LocalTime): LocalTime | null {
+  if (series.repeat === 'none') return null;
+  const stepped = toWall(shift(doneAt, series.every, REPEAT_UNITS[series.repeat]));
+  const day = dayOf(fromWall(Math.min(seasonFrom(series.months, stepped), LAST_WALL)));
+  const hasEnded = day === dayOf(doneAt) || (series.endsOn !== null && day > series.endsOn);
+  return hasEnded ? null : onDay(day, clockOf(series.anchor));
 }
 
 function moveOn(reminder: Reminder, next: LocalTime | null): Reminder {
-  if (next === null) return { ...reminder, done: true, snoozedUntil: null, unseenAlert: null };
-  const anchor = reminder.fromCompletion ? next : reminder.anchor;
-  return { ...reminder, anchor, dueAt: next, snoozedUntil: null };
+  const { fromCompletion, times } = reminder;
+  const cleared = { ...reminder, snoozedUntil: null, unseenAlert: null };
+  if (next === null || (fromCompletion && times === 1)) return { ...cleared, done: true };
+  if (!fromCompletion) return { ...cleared, dueAt: next };
+  return { ...cleared, anchor: next, dueAt: next, times: times && times - 1 };
 }
 
-/** Closes an occurrence and those missed before it. */
-export function complete(reminder: Reminder, occurrence: LocalTime, now: number): Reminder {
-  const doneAt = localTimeAt(now);
-  const history = [doneAt, ...reminder.history].slice(0, REMINDER_LIMITS.history);
+/** Closes an occurrence and those missed before it, as done at an instant. */
+export function complete(reminder: Reminder, occurrence: LocalTime, at: number): Reminder {
+  const doneAt = localTimeAt(at);
   const next = reminder.fromCompletion
     ? stepFrom(reminder, doneAt)
     : occurrenceAfter(reminder, occurrence);
-  return moveOn(reminder.source === 'custom' ? { ...reminder, history } : reminder, next);
+  if (reminder.source !== 'custom') {
+    const term = reminder.term && { ...reminder.term, doneThrough: occurrence };
+    return moveOn({ ...reminder, term }, next);
+  }
+  const history = [doneAt, ...reminder.history].slice(0, REMINDER_LIMITS.history);
+  return moveOn({ ...reminder, history }, next);
 }
 
 /** Like `complete`, but nothing was done: there is no history, and no new day to count from. */
 export function skip(reminder: Reminder, occurrence: LocalTime, now: number): Reminder {
   if (!reminder.fromCompletion) return moveOn(reminder, occurrenceAfter(reminder, occurrence));
-  const [next = null] = upcoming(
-    { ...reminder, fromCompletion: false },
-    Math.max(now, instantOf(occurrence)),
-    1,
-  );
+  let next = stepFrom(reminder, occurrence);
+  while (next !== null && instantOf(next) <= now) next = stepFrom(reminder, next);
   return moveOn(reminder, next);
 }
 
-/** What is to come. A series counted from completion is shown as if each were done on time. */
+/** What is to come. Counted from completion, that is if each is done on its day, or else today. */
 export function nextTimes(
   timing: Series & Pick<Reminder, 'dueAt'>,
   now: number,
   count: number,
 ): LocalTime[] {
-  const after = Math.max(now, instantOf(timing.dueAt) - 1);
-  return upcoming({ ...timing, fromCompletion: false }, after, count);
+  const due = instantOf(timing.dueAt);
+  if (!timing.fromCompletion) return upcoming(timing, Math.max(now, due - 1), count);
+  const most = Math.min(count, (timing.times ?? Infinity) - Number(due <= now));
+  const times: LocalTime[] = [];
+  let next = due > now ? timing.dueAt : stepFrom(timing, localTimeAt(now));
+  for (; next !== null && times.length < most; next = stepFrom(timing, next)) times.push(next);
+  return times;
 }
 
 export function snooze(reminder: Reminder, occurrence: LocalTime, until: LocalTime): Reminder {

@@ -1,7 +1,7 @@
-import type { Item } from '@/core/model';
-import type { NamedReminder } from '@/core/reminders/model';
+import type { Day, Item } from '@/core/model';
+import type { NamedReminder, Reminder } from '@/core/reminders/model';
 import { JSON_LIST } from '@/db/statements';
-import type { Reader } from '@/db/types';
+import type { Reader, Writer } from '@/db/types';
 
 import { selectReminders } from './rows';
 
@@ -27,4 +27,26 @@ export async function readItemsToFollow(
   if (items.length === 0) return { items, reminders: [] };
   const ids = JSON.stringify(items.map(({ id }) => id));
   return { items, reminders: await selectReminders(sql, `WHERE r.itemId IN ${JSON_LIST}`, [ids]) };
+}
+
+export async function readItemSeqs(sql: Reader, reminders: readonly Reminder[]): Promise<number[]> {
+  const rows = await sql.all<{ seq: number }>(`SELECT seq FROM items WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(reminders.map(({ itemId }) => itemId)),
+  ]);
+  return rows.map(({ seq }) => seq);
+}
+
+/** Deadlines that were past when they were entered, and are not past now. */
+export function readWronglyPast(sql: Reader, today: Day): Promise<NamedReminder[]> {
+  return selectReminders(sql, 'WHERE pastWhenEntered = 1 AND dueAt >= ?', [today]);
+}
+
+/** Gives the items of contracts that have renewed the end of their present term. */
+export async function writeTermEnds(sql: Writer, renewed: readonly Reminder[]): Promise<void> {
+  if (renewed.length === 0) return;
+  await sql.run(
+    `UPDATE items SET contractEnd = term.value ->> 'end'
+     FROM json_each(?) term WHERE items.id = term.value ->> 'itemId'`,
+    [JSON.stringify(renewed.map(({ itemId, term }) => ({ itemId, end: term?.end })))],
+  );
 }

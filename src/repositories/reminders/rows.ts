@@ -1,37 +1,46 @@
 import { foldings } from '@/core/search/fold';
-import type { Lead, LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
+import type { NamedReminder, Reminder } from '@/core/reminders/model';
 import { shownAt } from '@/core/reminders/progress';
 import { JSON_LIST, upsertRows } from '@/db/statements';
 import type { Bindable, Reader, Writer } from '@/db/types';
 
-const COLUMNS = [
+const PLAIN_COLUMNS = [
   'id',
   'itemId',
   'source',
   'title',
+  'notes',
   'dueAt',
-  'done',
   'snoozedUntil',
   'anchor',
   'repeat',
   'every',
+  'times',
   'endsOn',
-  'fromCompletion',
-  'lead',
-  'history',
   'unseenAlert',
-] as const satisfies (keyof Reminder)[];
+] as const;
+const FLAG_COLUMNS = ['done', 'fromCompletion', 'untilDone', 'pastWhenEntered'] as const;
+const JSON_COLUMNS = [
+  'weekdays',
+  'monthDay',
+  'months',
+  'noticePeriod',
+  'lead',
+  'term',
+  'history',
+] as const;
+const COLUMNS = [...PLAIN_COLUMNS, ...FLAG_COLUMNS, ...JSON_COLUMNS] satisfies (keyof Reminder)[];
+
+// SQLite builds each reminder: one text crosses to the app faster than two dozen columns do.
+const AS_JSON = `json_object(${[
+  ...PLAIN_COLUMNS.map((column) => `'${column}', r.${column}`),
+  ...FLAG_COLUMNS.map((column) => `'${column}', json(iif(r.${column}, 'true', 'false'))`),
+  ...JSON_COLUMNS.map((column) => `'${column}', json(r.${column})`),
+].join()}, 'itemName', (SELECT name FROM items WHERE id = r.itemId))`;
 
 /** Open custom reminders and snoozed deadlines, in the words of the index that holds them. */
 export const SELF_TIMED = `INDEXED BY reminders_self_timed
   WHERE done = 0 AND (source = 'custom' OR snoozedUntil IS NOT NULL)`;
-
-type Row = Omit<NamedReminder, 'done' | 'fromCompletion' | 'lead' | 'history'> & {
-  done: number;
-  fromCompletion: number;
-  lead: string | null;
-  history: string;
-};
 
 /** Reminders, aliased `r`, chosen and ordered by the rest of a statement. */
 export async function selectReminders(
@@ -39,28 +48,28 @@ export async function selectReminders(
   rest: string,
   params: readonly Bindable[] = [],
 ): Promise<NamedReminder[]> {
-  const rows = await sql.all<Row>(
-    `SELECT ${COLUMNS.map((column) => `r.${column}`).join()},
-       (SELECT name FROM items WHERE id = r.itemId) AS itemName
-     FROM reminders r ${rest}`,
+  const rows = await sql.all<{ json: string }>(
+    `SELECT ${AS_JSON} AS json FROM reminders r ${rest}`,
     params,
   );
-  return rows.map((row) => ({
-    ...row,
-    done: row.done === 1,
-    fromCompletion: row.fromCompletion === 1,
-    lead: row.lead === null ? null : (JSON.parse(row.lead) as Lead),
-    history: JSON.parse(row.history) as LocalTime[],
-  }));
+  return rows.map(({ json }) => JSON.parse(json) as NamedReminder);
 }
 
 export async function readReminder(sql: Reader, id: string): Promise<NamedReminder | null> {
   return (await selectReminders(sql, 'WHERE r.id = ?', [id]))[0] ?? null;
 }
 
-function textKeyOf({ source, title, itemName }: NamedReminder): string {
-  return foldings(source === 'custom' && itemName ? `${title} ${itemName}` : title).join(' ');
+/** The deadlines of contracts that renew. */
+export function readRenewing(sql: Reader): Promise<NamedReminder[]> {
+  return selectReminders(sql, 'INDEXED BY reminders_renewing WHERE term IS NOT NULL');
 }
+
+function textKeyOf({ source, title, itemName, notes }: NamedReminder): string {
+  const texts = source === 'custom' ? [title, itemName, notes] : [title];
+  return foldings(texts.filter(Boolean).join(' ')).join(' ');
+}
+
+const toJson = (value: unknown): string | null => (value === null ? null : JSON.stringify(value));
 
 export function writeReminders(sql: Writer, reminders: readonly NamedReminder[]): Promise<void> {
   return upsertRows(
@@ -71,8 +80,15 @@ export function writeReminders(sql: Writer, reminders: readonly NamedReminder[])
       ...reminder,
       done: Number(reminder.done),
       fromCompletion: Number(reminder.fromCompletion),
-      lead: reminder.lead && JSON.stringify(reminder.lead),
-      history: JSON.stringify(reminder.history),
+      untilDone: Number(reminder.untilDone),
+      pastWhenEntered: Number(reminder.pastWhenEntered),
+      weekdays: toJson(reminder.weekdays),
+      monthDay: toJson(reminder.monthDay),
+      months: toJson(reminder.months),
+      noticePeriod: toJson(reminder.noticePeriod),
+      lead: toJson(reminder.lead),
+      term: toJson(reminder.term),
+      history: toJson(reminder.history),
       shownAt: shownAt(reminder),
       textKey: textKeyOf(reminder),
     })),

@@ -1,30 +1,24 @@
 import { instantAt } from '@/core/days';
 import { ALERT_DAYS_BEFORE } from '@/core/reminders/deadlines';
 import { isLocalTime, onDay } from '@/core/reminders/localTime';
-import { ONE_OFF, REPEATS, type NamedReminder, type Repeat } from '@/core/reminders/model';
+import { PLAIN_REMINDER, REPEATS, type NamedReminder, type Rule } from '@/core/reminders/model';
 import { planAlerts, type Agenda } from '@/core/reminders/planner';
 
 import { setZone } from './zone';
 
 export type ScheduleCase = { zone: string; after: string } & (
-  | { start: string; repeat: Repeat; every?: number; count: number }
-  | { deadline: string; time: string }
+  ({ start: string; count: number } & Partial<Rule>) | { deadline: string; time: string }
 );
 
 export function customReminder(fields: Partial<NamedReminder> & { anchor: string }): NamedReminder {
   return {
-    ...ONE_OFF,
+    ...PLAIN_REMINDER,
     id: 'reminder',
     itemId: null,
     itemName: null,
     source: 'custom',
     title: 'Reminder',
     dueAt: fields.anchor,
-    done: false,
-    snoozedUntil: null,
-    lead: null,
-    history: [],
-    unseenAlert: null,
     ...fields,
   };
 }
@@ -35,12 +29,15 @@ function agendaOf(example: ScheduleCase): Agenda {
   if ('deadline' in example) {
     return { reminders: [], deadlineDays: [example.deadline], alertTime: example.time };
   }
-  const { start: anchor, repeat, every = 1 } = example;
+  const { start: anchor, repeat = 'none', every = 1 } = example;
+  const { weekdays = null, monthDay = null, months = null, times = null, endsOn = null } = example;
   if (!REPEATS.includes(repeat) || !Number.isInteger(every) || every < 1) {
     throw new Error(`"${repeat}" every ${every} is not a repeat.`);
   }
   return {
-    reminders: [customReminder({ anchor, repeat, every })],
+    reminders: [
+      customReminder({ anchor, repeat, every, weekdays, monthDay, months, times, endsOn }),
+    ],
     deadlineDays: [],
     alertTime: '',
   };

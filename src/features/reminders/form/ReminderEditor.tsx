@@ -10,10 +10,10 @@ import {
   inputOf,
   readReminderInput,
   type ReminderInput,
-  type Timing,
 } from '@/core/reminders/input';
 import type { Reminder } from '@/core/reminders/model';
 import { nextTimes } from '@/core/reminders/progress';
+import type { Timing } from '@/core/reminders/timing';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';

@@ -1,0 +1,86 @@
+import { DEADLINE_FIELDS, type Day, type DeadlineKind } from '../model';
+import { deadlineDueAt, deadlineReminder } from './deadlines';
+import type { ItemDeadlines } from './input';
+import { dayOf, shift } from './localTime';
+import type { Period, Reminder } from './model';
+import { occurrenceAfter, occurrenceAtOrAfter } from './series';
+
+/** What a contract says about its end. Either may be set without the other. */
+interface Renewal {
+  months: number | null;
+  noticePeriod: Period | null;
+}
+
+const NO_RENEWAL: Renewal = { months: null, noticePeriod: null };
+
+/** Turns the deadline of a contract's end into that of its last day to cancel. */
+export function withRenewal(deadline: Reminder, { months, noticePeriod }: Renewal): Reminder {
+  const { anchor } = deadline;
+  const dueAt = noticePeriod ? shift(anchor, -noticePeriod.amount, noticePeriod.unit) : anchor;
+  if (months === null) return { ...deadline, dueAt, noticePeriod };
+  const term = { end: dayOf(anchor), doneThrough: null };
+  return { ...deadline, dueAt, noticePeriod, repeat: 'monthly', every: months, term };
+}
+
+/** Whether a deadline is a last day to cancel, rather than an end. */
+export const isCancellable = ({
+  term,
+  noticePeriod,
+}: Pick<Reminder, 'term' | 'noticePeriod'>): boolean => term !== null || noticePeriod !== null;
+
+function termEndFrom(deadline: Reminder, day: Day): Day {
+  const ends = { ...deadline, noticePeriod: null };
+  return dayOf(occurrenceAtOrAfter(ends, deadlineDueAt(day)) ?? deadline.anchor);
+}
+
+/** When a contract ends if it is cancelled on a day. */
+export function endIfCancelledOn(deadline: Reminder, day: Day): Day {
+  const { amount = 0, unit = 'days' } = deadline.noticePeriod ?? {};
+  const lastDay = occurrenceAtOrAfter(deadline, deadlineDueAt(day)) ?? deadline.dueAt;
+  return termEndFrom(deadline, dayOf(shift(lastDay, amount, unit)));
+}
+
+/**
+ * A deadline as it stands on a day; the same object if it stands so already. What the calendar
+ * decides is worked out afresh, so that it comes right again after a clock has been wrong.
+ */
+export function asOf(deadline: Reminder, today: Day): Reminder {
+  const tonight = deadlineDueAt(today);
+  const { term, pastWhenEntered } = deadline;
+  if (!term) {
+    const isAheadAgain = pastWhenEntered && deadline.dueAt >= tonight;
+    return isAheadAgain ? { ...deadline, done: false, pastWhenEntered: false } : deadline;
+  }
+  const dueAt =
+    term.doneThrough !== null && term.doneThrough >= tonight
+      ? occurrenceAfter(deadline, term.doneThrough)
+      : occurrenceAtOrAfter(deadline, tonight);
+  const end = termEndFrom(deadline, today);
+  if (dueAt === null || (dueAt === deadline.dueAt && end === term.end)) return deadline;
+  return { ...deadline, dueAt, term: { ...term, end } };
+}
+
+/** The same for two deadlines that were made from the same entries on an item. */
+const originOf = ({ term, anchor, repeat, every, noticePeriod }: Reminder): string =>
+  [term?.end ?? dayOf(anchor), repeat, every, noticePeriod?.amount, noticePeriod?.unit].join();
+
+/** The deadline that an item's date calls for. It keeps its state while that date stays. */
+export function followItemDate(
+  before: Reminder | undefined,
+  item: ItemDeadlines & { id: string; name: string },
+  kind: DeadlineKind,
+  today: Day,
+): Reminder | null {
+  const day = item[DEADLINE_FIELDS[kind]];
+  if (day === null) return null;
+  const end = deadlineReminder(item, kind, day);
+  const entered = withRenewal(end, NO_RENEWAL);
+  // Too late to cancel a contract that does not renew: its end is what is left to know.
+  const fresh = !entered.term && dayOf(entered.dueAt) < today ? end : entered;
+  if (before && [entered, fresh].map(originOf).includes(originOf(before))) {
+    return asOf(before, today);
+  }
+  // A date that is past when it is entered is a record, not something to do.
+  const isPast = !fresh.term && day < today;
+  return asOf({ ...fresh, done: isPast, pastWhenEntered: isPast }, today);
+}
