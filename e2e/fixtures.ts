@@ -1,5 +1,6 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { spaceOutClicks } from '@/testing/browser/clicks';
 import { serveTestBuild } from '@/testing/browser/site';
 
 export { openApp, visit } from '@/testing/browser/visit';
@@ -8,8 +9,9 @@ export { expect };
 const isLoopback = ({ protocol, hostname }: URL) =>
   !protocol.startsWith('http') || ['127.0.0.1', 'localhost'].includes(hostname);
 
-/** Blocks every request that would leave the machine, and collects console errors. */
+/** Paces clicks, blocks every request that would leave the machine, and collects console errors. */
 export async function guard(context: BrowserContext, errors: string[]) {
+  await spaceOutClicks(context);
   await context.route(
     (url) => !isLoopback(url),
     (route) => route.abort('internetdisconnected'),

@@ -68,6 +68,7 @@ interface IconButtonProps extends Pick<ButtonProps, 'label' | 'onPress' | 'disab
   icon: Icon;
   tone?: Signal | 'muted';
   color?: string;
+  repeats?: boolean;
 }
 
 export function IconButton({

@@ -29,7 +29,7 @@ export function Chip({
   onPress,
   icon: Glyph,
   detail,
-  selected = false,
+  selected,
   warning,
   role = 'button',
   onRemove,
@@ -48,9 +48,10 @@ export function Chip({
       <Tappable
         label={spokenLabel ?? null}
         role={role}
-        aria-checked={role === 'button' ? undefined : selected}
+        aria-checked={role === 'button' ? undefined : Boolean(selected)}
         accessibilityState={role === 'button' ? { selected } : undefined}
         onPress={onPress}
+        repeats={selected !== undefined}
         style={[styles.body, onRemove && styles.beforeRemove]}
       >
         {Glyph && <Glyph size={16} color={colors[signal ?? 'accent']} />}

@@ -9,6 +9,7 @@ import {
 
 import { Layer } from './Layer';
 import { layout } from './layout';
+import { TapArea } from './Tappable';
 import { useTheme } from './theme';
 
 interface OverlayProps {
@@ -22,11 +23,9 @@ interface OverlayProps {
 export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
   return (
     <Layer label={label} onClose={onClose}>
-      <View
-        aria-hidden
+      <TapArea
         style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors.scrim }]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onPress={onClose}
       />
       <KeyboardAvoidingView behavior="padding" style={[layout.grow, styles.passThrough]}>
         <View onAccessibilityEscape={onClose} style={[layout.grow, styles.passThrough, style]}>

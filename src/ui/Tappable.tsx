@@ -9,11 +9,14 @@ import {
 } from 'react-native';
 
 import { TAP_SIZE } from './theme';
+import { useSingleTap } from './useSingleTap';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. Null where the text inside says it all. */
   label: string | null;
   onPress: () => void;
+  /** Takes both taps of a double tap, as a stepper should. Whatever toggles does by default. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -24,8 +27,11 @@ export function Tappable({
   role = 'button',
   style,
   onPress,
+  repeats,
   ...props
 }: TappableProps): ReactElement {
+  const toggles = (props['aria-checked'] ?? props['aria-expanded']) !== undefined;
+  const onTap = useSingleTap(() => onPress(), repeats ?? toggles);
   // react-native-web presses on Space for buttons only, but people expect it of checkboxes too.
   const keys = Platform.OS === 'web' &&
     role !== 'button' &&
@@ -42,7 +48,9 @@ export function Tappable({
       {...keys}
       role={role}
       aria-label={label ?? undefined}
-      onPress={() => onPress()}
+      onPress={onTap}
+      // Without this, VoiceOver would send a touch that looks like any other.
+      onAccessibilityTap={props.disabled ? undefined : () => onPress()}
       style={({ pressed }) => [
         styles.target,
         style,
@@ -51,6 +59,15 @@ export function Tappable({
       ]}
     />
   );
+}
+
+/** A shortcut for a finger, where keyboards and screen readers have a control of their own. */
+export function TapArea({
+  onPress,
+  style,
+}: Pick<TappableProps, 'onPress' | 'style'>): ReactElement {
+  const onTap = useSingleTap(() => onPress());
+  return <Pressable aria-hidden accessible={false} tabIndex={-1} style={style} onPress={onTap} />;
 }
 
 const styles = StyleSheet.create({

@@ -53,6 +53,7 @@ export function ImageViewer({ title, path, footer, onClose }: ImageViewerProps):
             {title}
           </AppText>
           <IconButton
+            repeats
             icon={zoomed ? ZoomOut : ZoomIn}
             label={zoomed ? copy.zoomOut : copy.zoomIn}
             onPress={() => setZoomedPath(zoomed ? null : path)}

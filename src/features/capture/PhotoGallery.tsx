@@ -72,11 +72,15 @@ export function PhotoViewer({
   const several = photos.length > 1;
   const footer = (several || children) && (
     <Inline gap="xs">
-      {several && <IconButton icon={ChevronLeft} label={copy.previous} onPress={() => step(-1)} />}
+      {several && (
+        <IconButton repeats icon={ChevronLeft} label={copy.previous} onPress={() => step(-1)} />
+      )}
       <Inline grow wrap>
         {children}
       </Inline>
-      {several && <IconButton icon={ChevronRight} label={copy.next} onPress={() => step(1)} />}
+      {several && (
+        <IconButton repeats icon={ChevronRight} label={copy.next} onPress={() => step(1)} />
+      )}
     </Inline>
   );
   return (

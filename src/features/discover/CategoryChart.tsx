@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts/dist/BarChart';
 
 import { barsOf, type CategoryTotals } from '@/core/reports/bars';
@@ -8,7 +8,7 @@ import { commonCopy } from '@/i18n/common';
 import { discoverCopy as copy } from '@/i18n/discover';
 import { AppText } from '@/ui/AppText';
 import { Card, Column, layout } from '@/ui/layout';
-import { Tappable } from '@/ui/Tappable';
+import { TapArea, Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
 import { openList } from '../items/links';
@@ -71,12 +71,7 @@ export function CategoryChart({ rows }: { rows: readonly CategoryTotals[] }): Re
           {/* Whole columns, since a low bar is too small to hit. */}
           <View style={[StyleSheet.absoluteFill, styles.columns]}>
             {bars.map(({ query }, at) => (
-              <Pressable
-                key={at}
-                tabIndex={-1}
-                style={layout.grow}
-                onPress={() => openList(query)}
-              />
+              <TapArea key={at} style={layout.grow} onPress={() => openList(query)} />
             ))}
           </View>
         </View>

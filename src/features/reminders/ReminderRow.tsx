@@ -30,16 +30,6 @@ interface ReminderRowProps {
   besideItem?: boolean;
 }
 
-/** The second tap of a double tap would land on the row that moves up, or the next repeat. */
-const DOUBLE_TAP_MS = 300;
-let lastTickAt = -Infinity;
-
-function isSecondTap(): boolean {
-  const previous = lastTickAt;
-  lastTickAt = performance.now();
-  return lastTickAt - previous < DOUBLE_TAP_MS;
-}
-
 export const ReminderRow = memo(function ReminderRow({
   reminder,
   now,
@@ -54,13 +44,12 @@ export const ReminderRow = memo(function ReminderRow({
   const title = besideItem && source !== 'custom' ? copy.kinds[source] : reminder.title;
 
   async function toggle(): Promise<void> {
-    if (isSecondTap()) return;
     if (done) announceChange(app, 'reopened', await reopenReminder(app, id));
     else announceChange(app, 'done', await completeReminder(app, reminder));
   }
 
   async function dismiss(): Promise<void> {
-    if (!isSecondTap()) announceChange(app, 'dismissed', await dismissAlert(app, id));
+    announceChange(app, 'dismissed', await dismissAlert(app, id));
   }
 
   function open(): void {
@@ -75,6 +64,8 @@ export const ReminderRow = memo(function ReminderRow({
         <Tappable
           role="checkbox"
           aria-checked={done}
+          // A second tap would tick the row that moves up, or the next repeat.
+          repeats={false}
           label={copy.markDone(title)}
           onPress={() => void run(toggle)}
           style={layout.centered}
