@@ -43,7 +43,10 @@ export function directlyIn(kind: GroupKind, id: string): Fragment {
   return fragment`i.${trusted(GROUP_COLUMN[kind])} = ${id}`;
 }
 
-/** How many of the items that meet `where` name each group; those that name none are under ''. */
+/** The key under which counts hold the items that have no group, or no value. */
+export const UNSET_OPTION = '';
+
+/** How many of the items that meet `where` name each group. */
 export async function countByGroup(
   sql: Reader,
   kind: GroupKind,
@@ -54,5 +57,5 @@ export async function countByGroup(
     `SELECT ${column} AS id, count(*) AS count FROM items i WHERE ${where.sql} GROUP BY ${column}`,
     where.params,
   );
-  return Object.fromEntries(rows.map(({ id, count }) => [id ?? '', count]));
+  return Object.fromEntries(rows.map(({ id, count }) => [id ?? UNSET_OPTION, count]));
 }

@@ -1,4 +1,5 @@
 import { addDays, FIRST_DAY, LAST_DAY, startOfDay } from '@/core/days';
+import { idsWithChildren } from '@/core/locations';
 import { DEADLINE_FIELDS, type Day, type GroupKind, type PropertyDef } from '@/core/model';
 import { toMinor } from '@/core/money';
 import { daysOfPeriod } from '@/core/query/periods';
@@ -88,13 +89,8 @@ export function namedWith(words: string): Fragment {
 function byGroup(kind: GroupKind): Translator {
   const column = trusted(`i.${GROUP_COLUMN[kind]}`);
   return (comparison, { catalog }) => {
-    const holds = (ids: string[]): Fragment => {
-      const named = new Set<string | null>(ids);
-      const members = catalog[kind].filter(
-        ({ id, parentId }) => named.has(id) || named.has(parentId),
-      );
-      return fragment`${column} IN ${listOf(members.map(({ id }) => id))}`;
-    };
+    const holds = (ids: string[]): Fragment =>
+      fragment`${column} IN ${listOf(idsWithChildren(catalog[kind], ids))}`;
     const within = compareOptions(comparison, holds, fragment`${column} IS NULL`);
     return comparison.op === 'anyOf' && comparison.orNamed
       ? fragment`${within} OR ${namedWith(comparison.orNamed)}`

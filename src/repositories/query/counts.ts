@@ -4,14 +4,13 @@ import { propertyOf } from '@/core/query/subjects';
 import { fragment } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
-import { countByGroup } from '../groups';
+import { countByGroup, UNSET_OPTION } from '../groups';
 import { countWhere } from '../totals';
 import { queryToSql } from './conditions';
 import type { QueryScope } from './scope';
 
 /** By option: a group id, a choice, yes or no. Items with none are under `UNSET_OPTION`. */
 export type OptionCounts = Record<string, number>;
-export const UNSET_OPTION = '';
 
 export async function countMatches(
   sql: Reader,

@@ -4,13 +4,14 @@ import { addDays } from '@/core/days';
 import { decodeQuery, encodeQuery } from '@/core/query/codec';
 import { BUILT_IN_SORTS, propertySubject, queryOf, withCondition } from '@/core/query/query';
 import { BUILT_IN_SUBJECTS, OPERATORS, optionsOf, typeOf } from '@/core/query/subjects';
+import { UNSET_OPTION } from '@/repositories/groups';
 import { readItems, seqsOf } from '@/repositories/items';
 import { createTestContext } from '@/testing/context';
 import { evaluateQuery } from '@/testing/evaluateQuery';
 import { fill } from '@/testing/fill';
 import { fileRows, GENERATED_PROPERTIES, generateSeeds } from '@/testing/generate';
 
-import { countOptions, UNSET_OPTION } from '../counts';
+import { countOptions } from '../counts';
 import { findAllSeqs, findPage, findTotals } from '../finding';
 import { readScope } from '../scope';
 
