@@ -6,7 +6,8 @@ export type FieldSpec = (
   /** Per piece, in minor units. Its name ends in Minor. */
   | { type: 'amount' }
   /** With the name of a deadline kind, it has reminders, a filter and a place in Discover. */
-  | { type: 'day'; deadline?: string }
+  | { type: 'day'; deadline: string; alertDays: readonly number[] }
+  | { type: 'day' }
   | { type: 'id' }
   | { type: 'option'; options: readonly string[] }
 ) & {
@@ -30,9 +31,9 @@ export const ITEM_FIELDS = {
   valueNote: { type: 'text', limit: LIMITS.notesLength, asStored: true },
   barcode: { type: 'line', limit: LIMITS.barcodeLength },
   notes: { type: 'text', limit: LIMITS.notesLength },
-  warrantyEnd: { type: 'day', deadline: 'warranty' },
-  expiryDate: { type: 'day', deadline: 'expiry' },
-  contractEnd: { type: 'day', deadline: 'contract' },
+  warrantyEnd: { type: 'day', deadline: 'warranty', alertDays: [30, 1] },
+  expiryDate: { type: 'day', deadline: 'expiry', alertDays: [30, 1] },
+  contractEnd: { type: 'day', deadline: 'contract', alertDays: [30, 1] },
 } as const satisfies Record<string, FieldSpec>;
 
 type Table = typeof ITEM_FIELDS;

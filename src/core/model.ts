@@ -112,6 +112,8 @@ export interface Settings {
   layout: 'list' | 'grid';
   /** The local clock time of automatic alerts, as `HH:mm`. */
   alertTime: string;
+  /** How many days ahead the alerts come, for the kinds of deadline where the owner has chosen. */
+  alertDays: Partial<Record<DeadlineKind, number[]>>;
   onboarded: boolean;
   aiEnabled: boolean;
   deviceId: string;

@@ -2,7 +2,8 @@ import type { Settings } from '@/core/model';
 import type { Reader, Writer } from '@/db/types';
 
 type Flag = 'onboarded' | 'aiEnabled' | 'driveConnected';
-type SettingsRow = Omit<Settings, Flag> & Record<Flag, number>;
+type SettingsRow = Omit<Settings, Flag | 'alertDays'> &
+  Record<Flag, number> & { alertDays: string };
 
 const COLUMNS = [
   'currency',
@@ -11,6 +12,7 @@ const COLUMNS = [
   'accentColor',
   'layout',
   'alertTime',
+  'alertDays',
   'onboarded',
   'aiEnabled',
   'deviceId',
@@ -33,6 +35,7 @@ export async function readSettings(sql: Reader): Promise<Settings> {
   if (!row) throw new Error('The settings row is missing.');
   return {
     ...row,
+    alertDays: JSON.parse(row.alertDays) as Settings['alertDays'],
     onboarded: row.onboarded === 1,
     aiEnabled: row.aiEnabled === 1,
     driveConnected: row.driveConnected === 1,
@@ -45,6 +48,7 @@ export async function writeSettings(sql: Writer, changes: Partial<Settings>): Pr
   await sql.run(
     `UPDATE settings SET ${columns.map((column) => `${column} = ?`).join()}`,
     columns.map((column) => {
+      if (column === 'alertDays') return JSON.stringify(changes.alertDays);
       const value = changes[column] ?? null;
       return typeof value === 'boolean' ? Number(value) : value;
     }),

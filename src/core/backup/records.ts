@@ -3,10 +3,17 @@ import * as z from 'zod/mini';
 import { FIRST_DAY } from '../days';
 import { mapFields, type FieldName, type FieldSpec } from '../itemFields';
 import { LIMITS } from '../limits';
-import { PROPERTY_TYPES, type Item, type PropertyType, type Settings } from '../model';
+import {
+  DEADLINE_KINDS,
+  PROPERTY_TYPES,
+  type Item,
+  type PropertyType,
+  type Settings,
+} from '../model';
 import { isKnownCurrency } from '../money';
 import { NO, YES } from '../properties';
 import { itemQuerySchema } from '../query/codec';
+import { ALERT_DAY_LIMITS } from '../reminders/alertDays';
 import { isClock } from '../reminders/localTime';
 
 const UNSTORABLE = /[\0\p{Cs}]/u;
@@ -31,6 +38,12 @@ const currency = z.string().check(z.refine(isKnownCurrency));
 const fileName = z.string().check(z.regex(/^\w[\w.-]{0,99}$/));
 const pixels = whole(1, 100_000);
 
+const alertDays = z.array(whole(0, ALERT_DAY_LIMITS.days)).check(
+  z.minLength(1),
+  z.maxLength(ALERT_DAY_LIMITS.count),
+  z.refine((days) => days.every((each, index) => each < (days[index - 1] ?? Infinity))),
+);
+
 type PhoneSetting = 'onboarded' | 'aiEnabled' | 'deviceId' | 'driveConnected' | 'lastBackupAt';
 export type OwnerSettings = Omit<Settings, PhoneSetting>;
 
@@ -42,6 +55,7 @@ export const settingsRecord: z.ZodMiniType<OwnerSettings> = z.object({
   accentColor: label,
   layout: z.enum(['list', 'grid']),
   alertTime: z.string().check(z.refine(isClock)),
+  alertDays: z._default(z.partialRecord(z.enum(DEADLINE_KINDS), alertDays), {}),
 });
 
 export const categoryRecord = z.object({

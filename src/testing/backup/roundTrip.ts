@@ -43,10 +43,10 @@ export async function contentsOf({ db, files }: TestContext) {
   for (const path of items.flatMap(filesOf)) {
     if (await files.uri(path)) contents.set(path, (await files.bytes(path)).toString('base64'));
   }
-  const { currency, theme, design, accentColor, layout, alertTime } = settings;
+  const { currency, theme, design, accentColor, layout, alertTime, alertDays } = settings;
   return {
     ...rest,
-    settings: { currency, theme, design, accentColor, layout, alertTime },
+    settings: { currency, theme, design, accentColor, layout, alertTime, alertDays },
     items: items.map((item) => withFilesRenamed(item, (path) => contents.get(path) ?? 'lost')),
   };
 }
