@@ -41,7 +41,8 @@ test('acceptance 10: a backup brings items, photos and categories back in a fres
   });
   await expect(text(page, 'No backup yet')).toBeVisible();
   await createBackup(page, file);
-  await expect(text(page, /^Last backup: /)).toBeVisible();
+  await expect(text(page, /^Last file made: /)).toBeVisible();
+  await expect(text(page, 'can’t tell whether you saved it')).toBeVisible();
 
   const profile = await browser.newContext({ ...PHONE, baseURL });
   await guard(profile, consoleErrors);
@@ -52,6 +53,7 @@ test('acceptance 10: a backup brings items, photos and categories back in a fres
   await button(fresh, 'Backup & Restore').click();
   await pickBackup(fresh, file);
   await expect(fresh.getByLabel('Items: 0 now, 3 in the backup')).toBeVisible();
+  await expect(text(fresh, /^Takes [\d.]+ kB once unpacked/)).toBeVisible();
   expect((await new AxeBuilder({ page: fresh }).withTags('wcag2aa').analyze()).violations).toEqual(
     [],
   );

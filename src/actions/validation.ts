@@ -1,10 +1,12 @@
 import type { ZodMiniType } from 'zod/mini';
 
+import { fitsBackup } from '@/core/backup/bounds';
 import { typedFieldOf } from '@/core/itemEntry';
 import { LIMITS } from '@/core/limits';
 import type { Parsed } from '@/core/parsed';
 import { Refusal } from '@/core/refusal';
 import { clipLine, isSameName, parseLine } from '@/core/text';
+import { backupCopy } from '@/i18n/backup';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
 import { describeProblem } from '@/i18n/problems';
@@ -16,6 +18,7 @@ export function requireValid<T>(parsed: Parsed<T>, field: string): T {
 
 /** Checks a record by the schema that a restore will, so that whatever is saved can be restored. */
 export function requireStorable<T>(schema: ZodMiniType<T>, record: NoInfer<T>): void {
+  if (!fitsBackup(record)) throw new Refusal(backupCopy.refusals.tooMuchToSave);
   const { error } = schema.safeParse(record);
   if (!error) return;
   const field = typedFieldOf(String(error.issues[0]?.path[0]));

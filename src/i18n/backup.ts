@@ -1,4 +1,5 @@
-import type { Counts } from '@/core/backup/format';
+import type { Counts, RecordKind } from '@/core/backup/format';
+import type { Loss } from '@/core/backup/losses';
 import type { Step } from '@/core/backup/progress';
 
 import { commonCopy, count, counted } from './common';
@@ -19,12 +20,14 @@ export const backupCopy = {
     title: 'Backup file',
     about:
       'One file with your items, photos, documents, views and reminders. It is not encrypted, so keep it somewhere private, away from this device.',
-    last: (when: string): string => `Last backup: ${when}`,
+    last: (when: string): string => `Last file made: ${when}`,
+    unconfirmed: 'The app can’t tell whether you saved it. Check that it is where you sent it.',
     never: 'No backup yet',
     create: 'Create local backup',
     restore: 'Restore from file',
   },
-  made: (items: number): string => `Backup of ${commonCopy.items(items)} made`,
+  made: (items: number): string =>
+    `Backup of ${commonCopy.items(items)} made. Check that the file was saved.`,
   missingFiles: (n: number): string =>
     `The backup lacks ${counted(n, 'file')} that the device had already lost.`,
   restored: (items: number): string => `${commonCopy.items(items)} restored`,
@@ -48,6 +51,7 @@ export const backupCopy = {
   review: {
     title: 'Restore this backup?',
     madeAt: (when: string): string => `Made ${when}`,
+    size: (bytes: number): string => `Takes ${fileSize(bytes)} once unpacked`,
     now: 'Now',
     backup: 'Backup',
     row: (label: string, now: number, backup: number): string =>
@@ -55,6 +59,15 @@ export const backupCopy = {
     warning:
       'Restoring replaces your whole inventory, and can’t be undone. Premium, AI credits and your Google Drive connection stay as they are.',
     confirm: 'Replace my data',
+  },
+  losses: {
+    title: 'Restore the rest?',
+    warning: (items: number): string =>
+      `Some files in this backup are damaged or missing. Everything else can be restored, but ${commonCopy.items(items)} would come back without them. Nothing has been replaced yet.`,
+    of: ({ photos, attachmentNames }: Loss): string =>
+      `Loses ${[...(photos > 0 ? [counted(photos, 'photo')] : []), ...attachmentNames.map((name) => `“${name}”`)].join(', ')}`,
+    more: (n: number): string => `And ${counted(n, 'more item')}`,
+    confirm: 'Restore the rest',
   },
   counted: {
     items: 'Items',
@@ -77,15 +90,20 @@ export const backupCopy = {
       `Too many ${what.toLowerCase()} for one backup: there are ${count(n)}, and the limit is ${count(limit)}.`,
     tooLarge: (what: string, bytes: number, limit: number): string =>
       `${what} is too large: it has ${fileSize(bytes)}, and the limit is ${fileSize(limit)}.`,
+    overfull: (record: string): string => `There is more in ${record} than a backup can hold.`,
+    tooMuchToSave: 'This is more than a backup could hold. Remove some of it, and save again.',
     files: 'files',
     whole: 'This backup',
+    oneFile: 'A photo or document in this backup',
+    manifest: 'This backup’s list of contents',
+    listOf: (recordKind: RecordKind): string => `This backup’s list of ${recordKind}`,
+    partOf: (recordKind: RecordKind): string => `A part of this backup’s list of ${recordKind}`,
   },
   damage: {
     directory: 'its list of contents can’t be read',
-    missing: (path: string): string => `${path} is missing`,
-    unreadable: (path: string): string => `${path} can’t be read`,
-    invalid: (path: string, record: number, field: string): string =>
-      `record ${count(record)} of ${path} has an invalid ${field || 'form'}`,
+    missing: (recordKind: RecordKind): string => `some of its ${recordKind} are missing`,
+    unreadable: (recordKind: RecordKind): string => `some of its ${recordKind} can’t be read`,
+    repeated: (record: string): string => `${record} is in it twice`,
     miscounted: (what: string): string => `the number of ${what} is not the one that it states`,
     nesting: (name: string): string => `the location “${name}” is not inside a top-level one`,
   },
@@ -114,12 +132,21 @@ export const driveCopy = {
   },
   backUpNow: 'Back up now',
   weekly: 'Automatic weekly backup',
-  weeklyHint: 'Skipped when nothing has changed. It may use mobile data.',
+  weeklyHint: 'Waits for Wi-Fi, and is skipped when nothing has changed.',
   last: (when: string): string => `Last Drive backup: ${when}`,
   never: 'No Drive backup from this device yet',
   unchanged: (when: string): string => `Nothing had changed on ${when}.`,
   failed: (when: string, cause: string): string => `The backup on ${when} failed. ${cause}`,
   weeklyFailed: (cause: string): string => `The weekly backup failed. ${cause}`,
+  overdue:
+    'The weekly backup is overdue. It runs by itself only on Wi-Fi, while “Back up now” also uses mobile data.',
+  advisories: {
+    running: 'Weekly backup under way',
+    overdue: 'Weekly backup is overdue',
+    failed: 'Weekly backup failed',
+    accessEnded: 'Weekly backup stopped: connect Google Drive again',
+    lapsed: 'Weekly backup is paused without Premium',
+  },
   list: 'Restore from Drive',
   empty: 'No backups in your Drive yet.',
   showOlder: 'Show older backups',

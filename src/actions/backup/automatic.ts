@@ -1,41 +1,50 @@
+import { Stopped, type StepProgress } from '@/core/backup/progress';
+import { isWeeklyDue } from '@/core/backup/weekly';
 import type { Reader } from '@/db/types';
 import { describeError } from '@/i18n/problems';
-import { readDriveState } from '@/repositories/backup/driveState';
-import { readCounts } from '@/repositories/backup/inventory';
+import { readWeeklyState } from '@/repositories/backup/driveState';
 import { hasPremium } from '@/repositories/entitlement';
 import { readSettings } from '@/repositories/settings';
 
 import type { AppContext } from '../context';
 import { backUpToDrive } from './drive';
-
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
-
-// The background task and a launch may both ask.
-const running = new WeakSet<AppContext>();
+import { announceWeeklyRun, weeklyRunOf } from './weeklyRun';
 
 async function isDue(sql: Reader, now: number): Promise<boolean> {
-  const { weekly, settledAt } = await readDriveState(sql);
-  // Either way round, so that a clock that was once far ahead cannot stop the backups.
-  const isRecent = settledAt !== null && Math.abs(now - Date.parse(settledAt)) < WEEK_MS;
-  if (!weekly || isRecent) return false;
-  if (!(await readSettings(sql)).driveConnected || !(await hasPremium(sql, now))) return false;
-  const { items, reminders } = await readCounts(sql);
-  return items + reminders > 0;
+  const state = await readWeeklyState(sql);
+  if (!state || !isWeeklyDue(state.settledAt, now)) return false;
+  return (await readSettings(sql)).driveConnected && hasPremium(sql, now);
 }
 
-/** Makes the weekly Drive backup if one is due. Never throws: it gives the failure's words. */
-export async function runDueBackup(context: AppContext): Promise<string | null> {
-  if (running.has(context)) return null;
-  running.add(context);
+async function runInSight(context: AppContext): Promise<void> {
+  const controller = new AbortController();
+  const stop = (): void => controller.abort();
+  const onProgress = (progress: StepProgress): void =>
+    announceWeeklyRun(context, { progress, stop });
+  const stopListening = context.network.onChange((connection) => {
+    if (connection === 'metered') stop();
+  });
   try {
-    const due = await context.db.read((sql) => isDue(sql, context.clock.now()), {
-      background: true,
-    });
-    if (due) await backUpToDrive(context, {}, true);
+    onProgress({ step: 'reading', share: 0 });
+    await backUpToDrive(context, { signal: controller.signal, onProgress }, true);
+  } finally {
+    stopListening();
+    announceWeeklyRun(context, null);
+  }
+}
+
+/**
+ * Makes the weekly Drive backup if one is due and the connection is not metered. Never throws: it
+ * gives the failure's words.
+ */
+export async function runDueBackup(context: AppContext): Promise<string | null> {
+  const { db, clock, network } = context;
+  try {
+    const due = await db.read((sql) => isDue(sql, clock.now()), { background: true });
+    // The background task and a launch may both ask.
+    if (due && !(await network.isMetered()) && !weeklyRunOf(context)) await runInSight(context);
     return null;
   } catch (error) {
-    return describeError(error);
-  } finally {
-    running.delete(context);
+    return error instanceof Stopped ? null : describeError(error);
   }
 }

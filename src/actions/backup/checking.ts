@@ -1,13 +1,6 @@
 import type { ZodMiniType } from 'zod/mini';
 
-import {
-  BACKUP_LIMITS,
-  COUNTED,
-  partPath,
-  RECORD_KINDS,
-  type Counts,
-  type RecordKind,
-} from '@/core/backup/format';
+import { BACKUP_LIMITS, COUNTED, type Counts, type RecordKind } from '@/core/backup/format';
 import type { JobControls } from '@/core/backup/progress';
 import {
   categoryRecord,
@@ -20,15 +13,17 @@ import {
   viewRecord,
   type OwnerSettings,
 } from '@/core/backup/records';
+import { findMisnested, isTopLevel } from '@/core/locations';
 import type { Item, PropertyDef } from '@/core/model';
 import type { SavedView } from '@/core/query/query';
+import { damaged, requireAtMost, requireRecordFits } from '@/formats/backupRefusals';
 import { backupCopy } from '@/i18n/backup';
+import { recordName, unreadableField } from '@/i18n/backupRecords';
 import type { GroupRow } from '@/repositories/groups';
 import { portableReminder, type PortableReminder } from '@/repositories/reminders/portable';
 
 import { startStep } from './meter';
 import { readJson, type OpenBackup } from './opening';
-import { damaged, requireAtMost } from '@/formats/backupRefusals';
 
 const { damage } = backupCopy;
 
@@ -45,8 +40,23 @@ export interface CheckedData {
 /** The large ones, which are passed on a part at a time. Items come first. */
 export type CheckedPart = { items: Item[] } | { reminders: PortableReminder[] };
 
+const REPEATED = Symbol('repeated');
+
 /** Gives the name of a field that does not agree with the records before it. */
-type Objection<T> = (record: T) => string | false | undefined;
+type Objection<T> = (record: T) => keyof T | typeof REPEATED | false;
+
+function checkRecord<T>(
+  recordKind: RecordKind,
+  record: unknown,
+  schema: ZodMiniType<T>,
+  objection: Objection<T>,
+): T {
+  const { data, error } = schema.safeParse(record);
+  const field = error ? error.issues[0]?.path[0] : objection(data);
+  if (field === REPEATED) throw damaged(damage.repeated(recordName(recordKind, record)));
+  if (error || field) throw damaged(unreadableField(recordKind, record, field));
+  return data;
+}
 
 function isRepeat(seen: Set<string>, key: string): boolean {
   return seen.size === seen.add(key).size;
@@ -54,13 +64,11 @@ function isRepeat(seen: Set<string>, key: string): boolean {
 
 /** Brings every record to the current format, and checks it alone and against the others. */
 export async function checkData(
-  { file, manifest, entry, upgrades }: OpenBackup,
+  { file, manifest, parts, upgrades }: OpenBackup,
   controls: JobControls,
   onPart: (part: CheckedPart) => Promise<void>,
 ): Promise<CheckedData> {
-  const partsOf = (recordKind: RecordKind): number => manifest.parts[recordKind] ?? 0;
-  const partCount = RECORD_KINDS.reduce((sum, recordKind) => sum + partsOf(recordKind), 0);
-  const advance = startStep(controls, 'checking', partCount);
+  const advance = startStep(controls, 'checking', parts.length);
   const found = Object.fromEntries(COUNTED.map((key) => [key, 0])) as Counts;
   function tally(key: keyof Counts, more: number): void {
     found[key] += more;
@@ -73,18 +81,16 @@ export async function checkData(
     objection: Objection<T>,
     take: (records: T[]) => Promise<void> | void,
   ): Promise<void> {
-    for (let number = 1; number <= partsOf(recordKind); number += 1) {
-      const path = partPath(recordKind, number);
-      const json = await readJson(file, entry(path));
-      if (!Array.isArray(json)) throw damaged(damage.unreadable(path));
+    for (const { entry } of parts.filter((part) => part.recordKind === recordKind)) {
+      const json = await readJson(file, entry);
+      if (!Array.isArray(json) || json.length > BACKUP_LIMITS.listLength) {
+        throw damaged(damage.unreadable(recordKind));
+      }
       const records: T[] = [];
       for (const raw of json) {
+        requireRecordFits(recordKind, raw);
         const current = upgrades.reduce<unknown>((record, next) => next(recordKind, record), raw);
-        const { data, error } = schema.safeParse(current);
-        const field = error ? (error.issues[0]?.path.join('.') ?? '') : objection(data);
-        if (typeof field === 'string')
-          throw damaged(damage.invalid(path, records.length + 1, field));
-        records.push(data as T);
+        records.push(checkRecord(recordKind, current, schema, objection));
         if (records.length % 50 === 0) await advance(0);
       }
       await take(records);
@@ -100,9 +106,9 @@ export async function checkData(
     const names = new Set<string>();
     const namesAreUnique = recordKind === 'categories' || recordKind === 'properties';
     const objection: Objection<T> = (record) => {
-      if (byId.has(record.id)) return 'id';
+      if (byId.has(record.id)) return REPEATED;
       byId.set(record.id, record);
-      return namesAreUnique && isRepeat(names, record.name) && 'name';
+      return namesAreUnique && isRepeat(names, record.name) && REPEATED;
     };
     await eachPart(recordKind, schema, objection, ({ length }) => tally(recordKind, length));
     return byId;
@@ -115,28 +121,25 @@ export async function checkData(
     () => false,
     ([first]) => void (settings = first),
   );
-  if (!settings) throw damaged(damage.missing(partPath('settings', 1)));
+  if (!settings) throw damaged(damage.missing('settings'));
   const categories = await named('categories', categoryRecord);
   const locations = await named('locations', locationRecord);
-  for (const { name, parentId } of locations.values()) {
-    if (parentId !== null && locations.get(parentId)?.parentId !== null) {
-      throw damaged(damage.nesting(name));
-    }
-  }
+  const misnested = findMisnested([...locations.values()]);
+  if (misnested) throw damaged(damage.nesting(misnested.name));
   const properties = await named('properties', propertyRecord);
   const views = await named('views', viewRecord);
 
   const itemIds = new Set<string>();
   const fileNames = new Set<string>();
   const objectToItem: Objection<Item> = (item) => {
-    if (isRepeat(itemIds, item.id)) return 'id';
+    if (isRepeat(itemIds, item.id)) return REPEATED;
     if (item.categoryId !== null && !categories.has(item.categoryId)) return 'categoryId';
     if (item.locationId !== null && !locations.has(item.locationId)) return 'locationId';
     return Object.entries(item.properties).some(([id, value]) => {
       const property = properties.get(id);
       return !property || !isStoredValue(property.type, value);
     })
-      ? 'property value'
+      ? 'properties'
       : false;
   };
   await eachPart('items', itemRecord, objectToItem, (items) => {
@@ -155,7 +158,7 @@ export async function checkData(
     const { source, itemId } = reminder;
     if (itemId !== null && !itemIds.has(itemId)) return 'itemId';
     return (
-      isRepeat(reminderKeys, source === 'custom' ? reminder.id : `${source}/${itemId}`) && 'id'
+      isRepeat(reminderKeys, source === 'custom' ? reminder.id : `${source}/${itemId}`) && REPEATED
     );
   };
   await eachPart('reminders', portableReminder, objectToReminder, (reminders) => {
@@ -169,7 +172,9 @@ export async function checkData(
     settings,
     categories: [...categories.values()].map((category) => ({ ...category, parentId: null })),
     // Parents first, since a row must exist before another can refer to it.
-    locations: [...locations.values()].sort((a, b) => Number(!!a.parentId) - Number(!!b.parentId)),
+    locations: [...locations.values()].sort(
+      (a, b) => Number(isTopLevel(b)) - Number(isTopLevel(a)),
+    ),
     properties: [...properties.values()],
     views: [...views.values()],
     fileNames,

@@ -17,6 +17,7 @@ import { requireGoingOn, startStep } from './meter';
 import { withBackup } from './packing';
 import { restoreFrom, type RestoreControls } from './restoring';
 import { writeNewFile } from './staging';
+import { weeklyRunOf } from './weeklyRun';
 
 const NO_FAILURE = { failedAt: null, failure: null };
 
@@ -55,27 +56,29 @@ export function connectDrive(context: AppContext): Promise<void> {
   });
 }
 
-export async function disconnectDrive({ db, drive }: AppContext): Promise<void> {
-  await drive.disconnect();
-  await db.write(async (sql) => {
+export async function disconnectDrive(context: AppContext): Promise<void> {
+  weeklyRunOf(context)?.stop();
+  await context.drive.disconnect();
+  await context.db.write(async (sql) => {
     await writeSettings(sql, { driveConnected: false });
     await writeDriveState(sql, UNUSED_DRIVE);
   });
 }
 
-export const setWeeklyBackup = (context: AppContext, weekly: boolean): Promise<void> =>
-  note(context, { weekly });
+export function setWeeklyBackup(context: AppContext, weekly: boolean): Promise<void> {
+  if (!weekly) weeklyRunOf(context)?.stop();
+  return note(context, { weekly });
+}
 
 /** Newest first. */
 export function listDriveBackups(context: AppContext): Promise<DriveBackup[]> {
   return onDrive(context, {}, () => context.drive.list());
 }
 
-/** Null if `skipUnchanged` is set and Drive's newest backup already holds this data. */
-export async function backUpToDrive(
+async function packAndUpload(
   context: AppContext,
-  controls: JobControls = {},
-  skipUnchanged = false,
+  controls: JobControls,
+  skipUnchanged: boolean,
 ): Promise<Manifest | null> {
   const { drive, files, clock } = context;
   const now = (): string => instantAt(clock.now());
@@ -100,6 +103,27 @@ export async function backUpToDrive(
     }
     throw error;
   }
+}
+
+const latestUpload = new WeakMap<AppContext, Promise<Manifest | null>>();
+
+/**
+ * Null if `skipUnchanged` is set and Drive's newest backup already holds this data. One that is
+ * asked for during another waits for it, and never sends the same data again.
+ */
+export function backUpToDrive(
+  context: AppContext,
+  controls: JobControls = {},
+  skipUnchanged = false,
+): Promise<Manifest | null> {
+  const earlier = latestUpload.get(context)?.catch(() => null) ?? Promise.resolve(null);
+  const upload = earlier.then(
+    async (sent) => (await packAndUpload(context, controls, skipUnchanged || !!sent)) ?? sent,
+  );
+  latestUpload.set(context, upload);
+  return upload.finally(() => {
+    if (latestUpload.get(context) === upload) latestUpload.delete(context);
+  });
 }
 
 export function restoreFromDrive(

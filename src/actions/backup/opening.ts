@@ -1,22 +1,31 @@
 import { strFromU8 } from 'fflate';
 
+import { isWithinBounds } from '@/core/backup/bounds';
 import {
   MANIFEST_PATH,
   manifestHead,
   manifestSchema,
   newestVersion,
+  partPath,
+  RECORD_KINDS,
   UPGRADES,
   type Manifest,
+  type RecordKind,
   type Upgrade,
 } from '@/core/backup/format';
 import { Refusal } from '@/core/refusal';
-import { backupCopy } from '@/i18n/backup';
-import type { FileReader } from '@/services/files/types';
-
-import { damaged, requireCountsFit, requireTotalFits } from '@/formats/backupRefusals';
+import {
+  damaged,
+  requireCountsFit,
+  requireManifestFits,
+  requirePartFits,
+  requireTotalFits,
+} from '@/formats/backupRefusals';
 import { readDirectory, type ZipEntry } from '@/formats/zip/directory';
 import { readEntry } from '@/formats/zip/reader';
 import { joinChunks } from '@/formats/zip/writer';
+import { backupCopy } from '@/i18n/backup';
+import type { FileReader } from '@/services/files/types';
 
 const { damage, refusals } = backupCopy;
 
@@ -25,14 +34,16 @@ export interface OpenBackup {
   manifest: Manifest;
   /** Those that its records still have to go through. */
   upgrades: readonly Upgrade[];
-  /** By its path within the backup. Refuses if there is none. */
-  entry: (path: string) => ZipEntry;
+  /** By its path within the backup. */
+  entry: (path: string) => ZipEntry | undefined;
+  parts: { recordKind: RecordKind; entry: ZipEntry }[];
+  unpackedBytes: number;
 }
 
-/** Undefined for an entry that is intact but is not JSON. */
+/** Undefined for an entry that is damaged, or is not JSON. */
 export async function readJson(file: FileReader, entry: ZipEntry): Promise<unknown> {
   const chunks: Uint8Array[] = [];
-  await readEntry(file, entry, async (chunk) => void chunks.push(chunk));
+  if (!(await readEntry(file, entry, async (chunk) => void chunks.push(chunk)))) return undefined;
   try {
     return JSON.parse(strFromU8(joinChunks(chunks)));
   } catch {
@@ -40,36 +51,62 @@ export async function readJson(file: FileReader, entry: ZipEntry): Promise<unkno
   }
 }
 
-/** The outermost folder with a manifest, since a backup may have been zipped again inside one. */
-function findRoot(paths: readonly string[]): string {
-  const [outermost] = paths
-    .filter((path) => `/${path}`.endsWith(`/${MANIFEST_PATH}`) && !path.startsWith('__MACOSX/'))
-    .sort((a, b) => a.length - b.length);
-  if (outermost === undefined) throw new Refusal(refusals.notABackup);
-  return outermost.slice(0, -MANIFEST_PATH.length);
+/** The outermost one, since a backup may have been zipped again inside a folder. */
+function findManifest(entries: readonly ZipEntry[]): ZipEntry {
+  const [outermost] = entries
+    .filter(({ path }) => `/${path}`.endsWith(`/${MANIFEST_PATH}`) && !path.startsWith('__MACOSX/'))
+    .sort((a, b) => a.path.length - b.path.length);
+  if (!outermost) throw new Refusal(refusals.notABackup);
+  return outermost;
+}
+
+async function readManifest(file: FileReader, entry: ZipEntry, newest: number): Promise<Manifest> {
+  requireManifestFits(entry.size);
+  const json = await readJson(file, entry);
+  if (json === undefined) throw damaged(damage.directory);
+  const head = manifestHead.safeParse(json).data;
+  if (!head) throw new Refusal(refusals.notABackup);
+  if (head.version > newest) throw new Refusal(refusals.newer);
+  // A device may have lost more files than a list holds. The manifest's size bounds those.
+  const manifest =
+    isWithinBounds({ ...json, missingFiles: null }) && manifestSchema.safeParse(json).data;
+  if (!manifest) throw damaged(damage.directory);
+  requireCountsFit(manifest.counts);
+  return manifest;
+}
+
+function findParts(manifest: Manifest, entryAt: OpenBackup['entry']): OpenBackup['parts'] {
+  const parts: OpenBackup['parts'] = [];
+  for (const recordKind of RECORD_KINDS) {
+    let kindBytes = 0;
+    for (let number = 1; number <= (manifest.parts[recordKind] ?? 0); number += 1) {
+      const entry = entryAt(partPath(recordKind, number));
+      if (!entry) throw damaged(damage.missing(recordKind));
+      kindBytes += entry.size;
+      requirePartFits(recordKind, entry.size, kindBytes);
+      parts.push({ recordKind, entry });
+    }
+  }
+  return parts;
 }
 
 /** Reads the directory and the manifest, and refuses whatever those show to be unusable. */
 export async function openBackup(file: FileReader, upgrades = UPGRADES): Promise<OpenBackup> {
   const entries = await readDirectory(file);
-  const root = findRoot([...entries.keys()]);
-  function entry(path: string): ZipEntry {
-    const found = entries.get(root + path);
-    if (!found) throw damaged(damage.missing(path));
-    return found;
-  }
-
-  const json = await readJson(file, entry(MANIFEST_PATH));
-  const head = manifestHead.safeParse(json).data;
-  if (!head) throw new Refusal(refusals.notABackup);
-  if (head.version > newestVersion(upgrades)) throw new Refusal(refusals.newer);
-  const manifest = manifestSchema.safeParse(json).data;
-  if (!manifest) throw damaged(damage.unreadable(MANIFEST_PATH));
-
-  requireCountsFit(manifest.counts);
-  const contents = [...entries.values()].filter(
-    ({ path }) => path.startsWith(`${root}data/`) || path.startsWith(`${root}files/`),
-  );
-  requireTotalFits(contents.reduce((sum, { size }) => sum + size, 0));
-  return { file, manifest, entry, upgrades: upgrades.slice(manifest.version - 1) };
+  const manifestEntry = findManifest([...entries.values()]);
+  const root = manifestEntry.path.slice(0, -MANIFEST_PATH.length);
+  const entry: OpenBackup['entry'] = (path) => entries.get(root + path);
+  const manifest = await readManifest(file, manifestEntry, newestVersion(upgrades));
+  const unpackedBytes = [...entries.values()]
+    .filter(({ path }) => path.startsWith(`${root}data/`) || path.startsWith(`${root}files/`))
+    .reduce((sum, { size }) => sum + size, 0);
+  requireTotalFits(unpackedBytes);
+  return {
+    file,
+    manifest,
+    upgrades: upgrades.slice(manifest.version - 1),
+    entry,
+    parts: findParts(manifest, entry),
+    unpackedBytes,
+  };
 }

@@ -12,15 +12,20 @@ import {
 import type { JobControls } from '@/core/backup/progress';
 import { instantAt } from '@/core/days';
 import { localTimeAt } from '@/core/reminders/localTime';
+import {
+  requireAtMost,
+  requireFileFits,
+  requireManifestFits,
+  requireTotalFits,
+} from '@/formats/backupRefusals';
+import { CHUNK_BYTES, zipInto, type ZipWriter } from '@/formats/zip/writer';
 import { backupCopy } from '@/i18n/backup';
 import type { FileHold, FileReader, FileWriter } from '@/services/files/types';
 
 import type { AppContext } from '../context';
 import { withFiles } from '../files/release';
 import { startStep, type Meter } from './meter';
-import { requireAtMost, requireEntryFits, requireTotalFits } from '@/formats/backupRefusals';
 import { atOneMoment, writeSnapshot, type Snapshot } from './snapshot';
-import { CHUNK_BYTES, zipInto, type ZipWriter } from '@/formats/zip/writer';
 
 export interface PackedBackup {
   /** A temporary file, which lasts as long as the job. */
@@ -68,7 +73,7 @@ async function addFiles(
   for (const name of fileNames) {
     const size = await files.size(name);
     (size === null ? missing : present).push(name);
-    requireEntryFits(name, size ?? 0);
+    requireFileFits(size ?? 0);
     fileBytes += size ?? 0;
     await stillSizing(0);
   }
@@ -107,7 +112,9 @@ async function begin(
       parts: snapshot.parts,
       missingFiles: await addFiles(context, zip, snapshot, controls),
     };
-    await zip.add(MANIFEST_PATH, (append) => append(strToU8(JSON.stringify(manifest, null, 2))));
+    const bytes = strToU8(JSON.stringify(manifest, null, 2));
+    requireManifestFits(bytes.length);
+    await zip.add(MANIFEST_PATH, (append) => append(bytes));
     await zip.end();
     unclosed.delete(file);
     await file.close();

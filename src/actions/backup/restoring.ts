@@ -1,8 +1,9 @@
 import type { Counts, Manifest } from '@/core/backup/format';
+import { withoutDamaged, type Loss } from '@/core/backup/losses';
 import type { JobControls } from '@/core/backup/progress';
 import { withFilesRenamed } from '@/core/backup/records';
 import type { Writer } from '@/db/types';
-import { deleteOwnerRows, readCounts } from '@/repositories/backup/inventory';
+import { deleteOwnerRows, eachItemBatch, readCounts } from '@/repositories/backup/inventory';
 import { writeGroups } from '@/repositories/groups';
 import { writeItems } from '@/repositories/items';
 import { writeProperties } from '@/repositories/properties';
@@ -18,16 +19,18 @@ import { sweepFiles } from '../files/release';
 import { requireExactTotal } from '../items';
 import { startStep, type Meter } from './meter';
 import { openBackup } from './opening';
-import { PAGE_ROWS } from './snapshot';
-import { stageBackup, type StagedBackup } from './staging';
+import { findLosses, stageBackup, type StagedBackup } from './staging';
 
 export interface RestorePreview {
   manifest: Manifest;
   current: Counts;
+  unpackedBytes: number;
+  /** Set when the owner is asked a second time, since files turned out to be damaged. */
+  losses?: Loss[];
 }
 
 export interface RestoreControls extends JobControls {
-  /** Asks the owner. Nothing is unpacked before a yes. */
+  /** Asks the owner. Nothing is unpacked before the first yes, or replaced before the last. */
   approve: (preview: RestorePreview) => Promise<boolean>;
 }
 
@@ -45,23 +48,23 @@ async function switchTo(
   await writeProperties(sql, staged.properties);
   await writeViews(sql, staged.views);
 
-  const seqs: number[] = [];
   const freshPath = (name: string): string => staged.paths.get(name) ?? name;
   await staged.eachPart(async (part) => {
     if ('reminders' in part) {
       await writePortableReminders(sql, part.reminders);
       return advance(0);
     }
-    const items = part.items.map((item) => withFilesRenamed(item, freshPath));
-    for (const seq of await writeItems(sql, items, context.newId)) seqs.push(seq);
+    const items = part.items.map((item) =>
+      withFilesRenamed(withoutDamaged(item, staged.damaged), freshPath),
+    );
+    await writeItems(sql, items, context.newId);
     return advance(items.length);
   });
   await requireExactTotal(sql);
-  for (let start = 0; start < seqs.length; start += PAGE_ROWS) {
-    const page = seqs.slice(start, start + PAGE_ROWS);
-    await followItemChanges(context, sql, page);
-    await advance(page.length);
-  }
+  await eachItemBatch(sql, async (seqs) => {
+    await followItemChanges(context, sql, seqs);
+    await advance(seqs.length);
+  });
 }
 
 /** Replaces all that the owner made with the backup at `path`. Null if the owner declines. */
@@ -78,8 +81,12 @@ export async function restoreFrom(
   try {
     const backup = await openBackup(file);
     manifest = backup.manifest;
-    if (!(await controls.approve({ manifest, current: await db.read(readCounts) }))) return null;
+    const current = await db.read(readCounts);
+    const preview = { manifest, current, unpackedBytes: backup.unpackedBytes };
+    if (!(await controls.approve(preview))) return null;
     staged = await stageBackup(context, hold, backup, controls);
+    const losses = await findLosses(staged);
+    if (losses.length > 0 && !(await controls.approve({ ...preview, losses }))) return null;
   } finally {
     await file.close();
   }

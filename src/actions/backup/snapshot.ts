@@ -4,19 +4,22 @@ import { partPath, type Counts, type Manifest, type RecordKind } from '@/core/ba
 import type { JobControls } from '@/core/backup/progress';
 import { filesOf, settingsRecord } from '@/core/backup/records';
 import type { Database, Reader } from '@/db/types';
-import { OWNER_TABLES, readCounts } from '@/repositories/backup/inventory';
+import { requireCountsFit, requirePartFits, requireRecordFits } from '@/formats/backupRefusals';
+import type { ZipWriter } from '@/formats/zip/writer';
+import {
+  BATCH_ROWS,
+  eachItemBatch,
+  OWNER_TABLES,
+  readCounts,
+} from '@/repositories/backup/inventory';
 import { readCatalog } from '@/repositories/catalog';
-import { readItems, seqsWhere } from '@/repositories/items';
+import { readItems } from '@/repositories/items';
 import { readPortableReminders } from '@/repositories/reminders/portable';
 import { readSettings } from '@/repositories/settings';
-import { EVERY_ITEM } from '@/repositories/totals';
 import { listViews } from '@/repositories/views';
 
 import { startStep } from './meter';
-import { requireCountsFit, requireEntryFits } from '@/formats/backupRefusals';
-import type { ZipWriter } from '@/formats/zip/writer';
 
-export const PAGE_ROWS = 500;
 // A part ends at the first record past this length, so that a phone never parses much at once.
 const PART_LENGTH = 256 * 1024;
 
@@ -41,6 +44,7 @@ export async function writeSnapshot(
   const parts: Manifest['parts'] = {};
   const fileNames = new Set<string>();
   let dataBytes = 0;
+  let kindBytes = 0;
   let checksum = 0;
   let lines: string[] = [];
   let length = 0;
@@ -50,7 +54,8 @@ export async function writeSnapshot(
     const number = (parts[recordKind] ?? 0) + 1;
     const path = partPath(recordKind, number);
     const bytes = strToU8(`[\n${lines.join(',\n')}\n]\n`);
-    requireEntryFits(path, bytes.length);
+    kindBytes = (number === 1 ? 0 : kindBytes) + bytes.length;
+    requirePartFits(recordKind, bytes.length, kindBytes);
     checksum = (Math.imul(checksum, 31) + (await zip.add(path, (append) => append(bytes)))) >>> 0;
     parts[recordKind] = number;
     dataBytes += bytes.length;
@@ -62,6 +67,7 @@ export async function writeSnapshot(
     isLast = true,
   ): Promise<void> {
     for (const record of records) {
+      requireRecordFits(recordKind, record);
       const line = JSON.stringify(record);
       lines.push(line);
       length += line.length;
@@ -85,15 +91,15 @@ export async function writeSnapshot(
   await add('views', await listViews(sql));
 
   // In the order of their keys, which breaks ties in every list.
-  const seqs = (await seqsWhere(sql, EVERY_ITEM)).sort((a, b) => a - b);
-  for (let start = 0; start < seqs.length; start += PAGE_ROWS) {
-    const items = await readItems(sql, seqs.slice(start, start + PAGE_ROWS));
+  await eachItemBatch(sql, async (seqs) => {
+    const items = await readItems(sql, seqs);
     items.flatMap(filesOf).forEach((name) => fileNames.add(name));
-    await add('items', items, start + PAGE_ROWS >= seqs.length);
-  }
+    await add('items', items, false);
+  });
+  await endPart('items');
   let after: string | null = null;
   do {
-    const { reminders, next } = await readPortableReminders(sql, after, PAGE_ROWS);
+    const { reminders, next } = await readPortableReminders(sql, after, BATCH_ROWS);
     await add('reminders', reminders, next === null);
     after = next;
   } while (after !== null);

@@ -1,19 +1,28 @@
 import { strFromU8, strToU8 } from 'fflate';
 
 import { filePathInBackup } from '@/core/backup/format';
+import { lossesOf, type Loss } from '@/core/backup/losses';
 import type { JobControls } from '@/core/backup/progress';
+import { aFewAtOnce } from '@/core/concurrency';
+import { requireFileFits } from '@/formats/backupRefusals';
+import type { ZipEntry } from '@/formats/zip/directory';
+import { readEntry } from '@/formats/zip/reader';
 import type { FileHold, FileWriter, Lifetime } from '@/services/files/types';
 
 import type { AppContext } from '../context';
 import { checkData, type CheckedData, type CheckedPart } from './checking';
 import { startStep } from './meter';
 import type { OpenBackup } from './opening';
-import { readEntry } from '@/formats/zip/reader';
 
-/** A backup that is checked, current and unpacked, and that no row refers to yet. */
-export interface StagedBackup extends CheckedData {
+interface UnpackedFiles {
   /** The fresh path of each file, by its name in the backup. */
   paths: Map<string, string>;
+  /** The names of those that the backup should hold, but does not hold whole. */
+  damaged: Set<string>;
+}
+
+/** A backup that is checked, current and unpacked, and that no row refers to yet. */
+export interface StagedBackup extends CheckedData, UnpackedFiles {
   eachPart: (take: (part: CheckedPart) => Promise<void>) => Promise<void>;
 }
 
@@ -34,26 +43,30 @@ async function unpackFiles(
   { file, manifest, entry }: OpenBackup,
   names: ReadonlySet<string>,
   controls: JobControls,
-): Promise<Map<string, string>> {
+): Promise<UnpackedFiles> {
   const lost = new Set(manifest.missingFiles);
-  // Looked up first, so that an absent one is refused before any is unpacked.
-  const wanted = [...names].map((name) => ({
-    name,
-    packed: lost.has(name) ? null : entry(filePathInBackup(name)),
-  }));
-  const total = wanted.reduce((sum, { packed }) => sum + (packed?.size ?? 0), 0);
-  const advance = startStep(controls, 'unpacking', total);
   const paths = new Map<string, string>();
-  for (const { name, packed } of wanted) {
-    const unpacked =
-      packed &&
-      (await writeNewFile(hold, 'stored', name.slice(name.lastIndexOf('.') + 1), ({ write }) =>
-        readEntry(file, packed, (chunk) => write(chunk).then(() => advance(chunk.length))),
-      ));
+  const damaged = new Set<string>();
+  const wanted: { name: string; packed: ZipEntry }[] = [];
+  for (const name of names) {
+    const packed = entry(filePathInBackup(name));
+    requireFileFits(packed?.size ?? 0);
     // A lost file gets a name that nothing has, so that it cannot show another item's.
-    paths.set(name, unpacked?.path ?? newId());
+    if (lost.has(name)) paths.set(name, newId());
+    else if (packed) wanted.push({ name, packed });
+    else damaged.add(name);
   }
-  return paths;
+  const total = wanted.reduce((sum, { packed }) => sum + packed.size, 0);
+  const advance = startStep(controls, 'unpacking', total);
+  await aFewAtOnce(wanted, async ({ name, packed }) => {
+    const extension = name.slice(name.lastIndexOf('.') + 1);
+    const { path, result: isIntact } = await writeNewFile(hold, 'stored', extension, ({ write }) =>
+      readEntry(file, packed, (chunk) => write(chunk).then(() => advance(chunk.length))),
+    );
+    if (isIntact) paths.set(name, path);
+    else damaged.add(name);
+  });
+  return { paths, damaged };
 }
 
 /** Touches nothing that the app uses. The hold removes it all unless rows come to name the files. */
@@ -83,6 +96,15 @@ export async function stageBackup(
       await spool.close();
     }
   }
-  const paths = await unpackFiles(context, hold, backup, data.fileNames, controls);
-  return { ...data, paths, eachPart };
+  const files = await unpackFiles(context, hold, backup, data.fileNames, controls);
+  return { ...data, ...files, eachPart };
+}
+
+export async function findLosses({ damaged, eachPart }: StagedBackup): Promise<Loss[]> {
+  const losses: Loss[] = [];
+  if (damaged.size === 0) return losses;
+  await eachPart(async (part) => {
+    if ('items' in part) losses.push(...lossesOf(part.items, damaged));
+  });
+  return losses;
 }

@@ -17,6 +17,8 @@ export const RECORD_KINDS = [
   'reminders',
 ] as const;
 export type RecordKind = (typeof RECORD_KINDS)[number];
+/** A restore takes these a part at a time, and keeps the other kinds in memory. */
+export const STREAMED_KINDS: readonly RecordKind[] = ['items', 'reminders'];
 
 export const partPath = (recordKind: RecordKind, number: number): string =>
   `data/${recordKind}-${number}.json`;
@@ -36,8 +38,18 @@ export const newestVersion = (upgrades: readonly Upgrade[]): number => upgrades.
 export const BACKUP_LIMITS = {
   files: 250_000,
   totalBytes: 64e9,
-  /** One photo, attachment or data part. */
-  entryBytes: 32e6,
+  /** One photo or attachment. */
+  fileBytes: 32e6,
+  /** The manifest, or one data part. Parsed, it may take twenty times as much. */
+  jsonBytes: 4e6,
+  /** All the parts of one kind that a restore keeps in memory. */
+  heldBytes: 32e6,
+  /** The entries of one list or object. */
+  listLength: 10_000,
+  /** The values of one record, at any depth. */
+  recordValues: 25_000,
+  /** Its characters as JSON. At three bytes each, it still fits a part beside others. */
+  recordLength: 1e6,
   /** Leaves room for the twin that macOS adds to each entry when it zips a folder. */
   entries: 600_000,
 } as const;
@@ -69,6 +81,8 @@ export const manifestSchema = z.extend(manifestHead, {
   counts: z.record(z.enum(COUNTED), tally),
   parts: z.partialRecord(z.enum(RECORD_KINDS), tally),
   /** Files that records name, but that the device had already lost. */
-  missingFiles: z.array(z.string()),
+  missingFiles: z.custom<string[]>(
+    (names) => Array.isArray(names) && names.every((name) => typeof name === 'string'),
+  ),
 });
 export type Manifest = z.infer<typeof manifestSchema>;

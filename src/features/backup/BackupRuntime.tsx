@@ -1,37 +1,72 @@
-import { useEffect } from 'react';
+import { router } from 'expo-router';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { runDueBackup } from '@/actions/backup/automatic';
-import type { AppContext } from '@/actions/context';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
-import { useLiveRead } from '@/hooks/useLiveRead';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { driveCopy } from '@/i18n/backup';
 import { commonCopy } from '@/i18n/common';
-import { readDriveState } from '@/repositories/backup/driveState';
+import type { DriveState } from '@/repositories/backup/driveState';
 import { showFailure } from '@/ui/toast';
 
-async function backUpIfDue(app: AppContext): Promise<void> {
-  const failure = await runDueBackup(app);
-  // Being offline passes by itself. Anything else needs the owner.
-  if (failure !== null && failure !== commonCopy.needsInternet) {
-    showFailure(driveCopy.weeklyFailed(failure));
-  }
+import { Advisory } from '../items/Advisories';
+import { useWeekly, useWeeklyRun } from './useWeekly';
+
+// A full Drive is not worth packing everything again on each return.
+const PAUSE_WHEN_FULL_MS = 60 * 60 * 1000;
+
+/** Being offline passes by itself. */
+const needsOwner = (failure: string | null): failure is string =>
+  failure !== null && failure !== commonCopy.needsInternet;
+
+function WeeklyAdvisory({ about }: { about: keyof typeof driveCopy.advisories }): ReactElement {
+  const isRunning = about === 'running';
+  return (
+    <Advisory
+      kind="backup"
+      tone={isRunning ? 'accent' : 'warning'}
+      icon={isRunning ? CloudUpload : CloudAlert}
+      title={driveCopy.advisories[about]}
+      onPress={() => router.push('/backup')}
+    />
+  );
 }
 
-/** Makes a weekly backup that is due: at launch, on return, and as soon as it is turned on. */
-export function BackupRuntime(): null {
+/** Tries at once, on each return to the app, and whenever the connection turns unmetered. */
+function DueBackup({ failure, failedAt }: DriveState): ReactElement | null {
   const app = useApp();
-  const { premium, settings } = useOwnerSetup();
-  const state = useLiveRead(readDriveState, [], { background: true }).data;
-  const isOn = premium && settings.driveConnected && state?.weekly;
+  const run = useWeeklyRun();
+  const [hasTried, setHasTried] = useState(false);
+
+  function attempt(): void {
+    void runDueBackup(app).then((outcome) => {
+      if (needsOwner(outcome) && outcome !== failure) showFailure(driveCopy.weeklyFailed(outcome));
+      setHasTried(true);
+    });
+  }
+  const attemptFromEffect = useEffectEvent(attempt);
   useEffect(() => {
-    if (isOn) void backUpIfDue(app);
-  }, [app, isOn]);
+    attemptFromEffect();
+    return app.network.onChange((connection) => {
+      if (connection === 'unmetered') attemptFromEffect();
+    });
+  }, [app]);
   useOnForeground(() => {
-    // A full Drive is not worth packing everything again on each return.
-    if (isOn && (state.failure ?? commonCopy.needsInternet) === commonCopy.needsInternet) {
-      void backUpIfDue(app);
-    }
+    const isFull = failure === driveCopy.refusals.full && failedAt !== null;
+    if (!isFull || Math.abs(app.clock.now() - Date.parse(failedAt)) > PAUSE_WHEN_FULL_MS) attempt();
   });
-  return null;
+
+  if (run) return <WeeklyAdvisory about="running" />;
+  return hasTried ? <WeeklyAdvisory about={needsOwner(failure) ? 'failed' : 'overdue'} /> : null;
+}
+
+/** Makes a weekly backup that is due, and says so on the Item List until one has worked. */
+export function BackupRuntime(): ReactElement | null {
+  const { premium, settings } = useOwnerSetup();
+  const weekly = useWeekly();
+  if (weekly && !settings.driveConnected) return <WeeklyAdvisory about="accessEnded" />;
+  if (!weekly?.isDue) return null;
+  return premium ? <DueBackup {...weekly} /> : <WeeklyAdvisory about="lapsed" />;
 }

@@ -14,6 +14,7 @@ import { DriveSection } from './DriveSection';
 import { JobProgress } from './JobProgress';
 import { RestoreReview } from './RestoreReview';
 import { useBackupJob } from './useBackupJob';
+import { useWeeklyRun } from './useWeekly';
 import { useWhen } from './useWhen';
 
 const { local } = backupCopy;
@@ -23,8 +24,10 @@ export function BackupScreen(): ReactElement {
   const { lastBackupAt } = useOwnerSetup().settings;
   const job = useBackupJob();
   const when = useWhen();
-  const footer = job.progress ? (
-    <JobProgress job={job} />
+  const weeklyRun = useWeeklyRun();
+  const shown = job.progress ? job : weeklyRun;
+  const footer = shown ? (
+    <JobProgress job={shown} />
   ) : (
     <Button
       icon={Download}
@@ -41,6 +44,7 @@ export function BackupScreen(): ReactElement {
             <AppText variant="strong">
               {lastBackupAt === null ? local.never : local.last(when(lastBackupAt))}
             </AppText>
+            {lastBackupAt !== null && <AppText variant="small">{local.unconfirmed}</AppText>}
             <AppText variant="small" tone="muted">
               {local.about}
             </AppText>

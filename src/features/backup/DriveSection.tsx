@@ -23,6 +23,7 @@ import { Loaded } from '@/ui/Loaded';
 
 import { DriveBackups } from './DriveBackups';
 import type { BackupJob } from './useBackupJob';
+import { useWeekly, useWeeklyRun } from './useWeekly';
 import { useWhen } from './useWhen';
 
 function Quiet({ children }: { children: string }): ReactElement {
@@ -33,9 +34,30 @@ function Quiet({ children }: { children: string }): ReactElement {
   );
 }
 
+/** Why Drive does not have the current data. */
+function Shortfall({ state: { weekly, failedAt, failure } }: { state: DriveState }): ReactElement {
+  const { premium, settings } = useOwnerSetup();
+  const when = useWhen();
+  const isRunning = useWeeklyRun() !== null;
+  const isDue = useWeekly()?.isDue;
+  if (isRunning) return <Banner>{driveCopy.advisories.running}</Banner>;
+  if (weekly && !settings.driveConnected) {
+    return <Banner tone="danger">{driveCopy.refusals.reconnect}</Banner>;
+  }
+  return (
+    <>
+      {failedAt !== null && failure !== null && (
+        <Banner tone="danger">{driveCopy.failed(when(failedAt), failure)}</Banner>
+      )}
+      {isDue && premium && <Banner tone="warning">{driveCopy.overdue}</Banner>}
+    </>
+  );
+}
+
 function Connected({ job, state }: { job: BackupJob; state: DriveState }): ReactElement {
   const app = useApp();
   const when = useWhen();
+  const isWeeklyRunning = useWeeklyRun() !== null;
   const { weekly, uploadedAt, settledAt } = state;
   return (
     <>
@@ -52,7 +74,7 @@ function Connected({ job, state }: { job: BackupJob; state: DriveState }): React
           variant="secondary"
           icon={CloudUpload}
           label={driveCopy.backUpNow}
-          disabled={job.busy}
+          disabled={job.busy || isWeeklyRunning}
           onPress={() => job.backUp((controls) => backUpToDrive(app, controls))}
         />
         <ToggleRow
@@ -73,7 +95,6 @@ export function DriveSection({ job }: { job: BackupJob }): ReactElement {
   const app = useApp();
   const { premium, settings } = useOwnerSetup();
   const read = useLiveRead(readDriveState, []);
-  const when = useWhen();
   const { unavailable, notice } = app.drive;
   const connected = settings.driveConnected;
 
@@ -114,11 +135,9 @@ export function DriveSection({ job }: { job: BackupJob }): ReactElement {
       {(state) => (
         <Column>
           {notice && <Banner tone="warning">{notice}</Banner>}
-          {state.failedAt !== null && state.failure !== null && (
-            <Banner tone="danger">{driveCopy.failed(when(state.failedAt), state.failure)}</Banner>
-          )}
+          <Shortfall state={state} />
           {premium && connected ? <Connected job={job} state={state} /> : invitation}
-          {connected && (
+          {(connected || state.weekly) && (
             <Button
               variant="plain"
               label={driveCopy.disconnect}

@@ -10,7 +10,7 @@ import type { FollowedJob } from './useFollowedJob';
 export function JobProgress({
   job: { progress, stop },
 }: {
-  job: FollowedJob;
+  job: Pick<FollowedJob, 'progress' | 'stop'>;
 }): ReactElement | null {
   if (!progress) return null;
   return (

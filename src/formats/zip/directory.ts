@@ -35,10 +35,12 @@ export interface ZipEntry {
   offset: number;
 }
 
-export async function viewAt(file: FileReader, offset: number, length: number): Promise<DataView> {
+export const viewOf = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+
+async function viewAt(file: FileReader, offset: number, length: number): Promise<DataView> {
   if (offset + length > file.size) throw damaged(backupCopy.damage.directory);
-  const bytes = await file.read(offset, length);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  return viewOf(await file.read(offset, length));
 }
 
 export const u16 = (view: DataView, at: number): number => view.getUint16(at, true);

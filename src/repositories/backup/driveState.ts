@@ -38,3 +38,13 @@ export async function writeDriveState(sql: Writer, changes: Partial<DriveState>)
     [{ ...state, id: 1, weekly: Number(state.weekly) }],
   );
 }
+
+/** Null unless the weekly backup is on and there is something to back up. */
+export async function readWeeklyState(sql: Reader): Promise<DriveState | null> {
+  const state = await readDriveState(sql);
+  if (!state.weekly) return null;
+  const anything = await sql.first(
+    `SELECT 1 FROM items UNION ALL SELECT 1 FROM reminders WHERE source = 'custom' LIMIT 1`,
+  );
+  return anything ? state : null;
+}

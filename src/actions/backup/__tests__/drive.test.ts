@@ -19,6 +19,7 @@ import {
   restoreFromDrive,
   setWeeklyBackup,
 } from '../drive';
+import { onWeeklyRun, weeklyRunOf } from '../weeklyRun';
 
 const DAY = 24 * 60 * 60 * 1000;
 const approve = async () => true;
@@ -140,6 +141,9 @@ describe('the real client on a loopback Drive', () => {
     const [backup] = await listDriveBackups(context);
     const before = await contentsOf(context);
     backups()[0].content[1_000_000] ^= 1;
+    const onlyWhole = { approve: async ({ losses }) => !losses };
+    expect(await restoreFromDrive(context, backup, onlyWhole)).toBeNull();
+    backups()[0].content[100] ^= 1;
     await expect(restoreFromDrive(context, backup, { approve })).rejects.toThrow(/damaged/);
     server.files.length = 0;
     await expect(restoreFromDrive(context, backup, { approve })).rejects.toThrow(/no longer/);
@@ -200,6 +204,55 @@ describe('the weekly backup', () => {
     await after(0);
     backups()[0].trashed = true;
     expect(await after(7)).toBe(2);
+  });
+
+  /** Runs a due backup, and `interrupt` once its upload has begun. */
+  async function duringUpload(interrupt) {
+    await setWeeklyBackup(context, true);
+    await addLargeItem();
+    let interruption;
+    const stopListening = onWeeklyRun(() => {
+      const { step, share } = weeklyRunOf(context)?.progress ?? {};
+      if (step === 'uploading' && share > 0) interruption ??= Promise.resolve(interrupt());
+    });
+    expect(await runDueBackup(context).finally(stopListening)).toBeNull();
+    expect(weeklyRunOf(context)).toBeNull();
+    return interruption;
+  }
+
+  test('waits for an unmetered connection, which "Back up now" does not', async () => {
+    await setWeeklyBackup(context, true);
+    await fill(context, [{ name: 'Cup' }]);
+    context.network.changeTo('metered');
+    server.requests.length = 0;
+    expect([await after(0), server.requests]).toEqual([0, []]);
+    await backUpToDrive(context);
+    expect(backups()).toHaveLength(1);
+  });
+
+  test('stops when the phone goes over to mobile data, and stays due', async () => {
+    await duringUpload(() => context.network.changeTo('metered'));
+    expect([backups(), (await state()).failure]).toEqual([[], null]);
+    context.network.changeTo('unmetered');
+    expect(await after(0)).toBe(1);
+  });
+
+  test.each([
+    ['turned off', () => setWeeklyBackup(context, false)],
+    ['disconnected', () => disconnectDrive(context)],
+  ])('stops when it is %s', async (_, end) => {
+    await duringUpload(end);
+    expect([backups(), (await state()).failure]).toEqual([[], null]);
+  });
+
+  test('and "Back up now" beside it upload once, unless the data has changed', async () => {
+    expect(await duringUpload(() => backUpToDrive(context))).toMatchObject({
+      counts: { items: 1 },
+    });
+    expect(backups()).toHaveLength(1);
+    context.clock.advance(7 * DAY);
+    await duringUpload(() => fill(context, [{ name: 'Cup' }]).then(() => backUpToDrive(context)));
+    expect((await listDriveBackups(context)).map(({ items }) => items)).toEqual([3, 2, 1]);
   });
 
   test('notes a failure without throwing, and stays due', async () => {

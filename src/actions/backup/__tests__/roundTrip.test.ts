@@ -7,12 +7,13 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { addItem, deleteItems } from '@/actions/items';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { changeSettings } from '@/actions/settings';
+import { UPGRADES } from '@/core/backup/format';
 import { BLANK_ITEM } from '@/core/item';
 import { LIMITS } from '@/core/limits';
 import { queryOf } from '@/core/query/query';
 import { PremiumNeeded } from '@/core/refusal';
 import { clipLine } from '@/core/text';
-import { readCounts } from '@/repositories/backup/inventory';
+import { eachItemBatch, readCounts } from '@/repositories/backup/inventory';
 import { readCredits, writeCredits } from '@/repositories/credits';
 import { readEntitlement } from '@/repositories/entitlement';
 import { findAllIds } from '@/repositories/query/finding';
@@ -154,6 +155,29 @@ test('the owner sees both counts first, and a no changes nothing', async () => {
   expect(await contentsOf(target)).toEqual(before);
 });
 
+test('the size that the owner sees is the unpacked one', async () => {
+  const entries = unzipSync(await backUp(await furnished()));
+  const approve = jest.fn(async () => false);
+  await restore(await createTestContext(), zipSync(entries), { approve });
+  delete entries['manifest.json'];
+  const total = Object.values(entries).reduce((sum, { length }) => sum + length, 0);
+  expect(approve.mock.calls[0][0].unpackedBytes).toBe(total);
+});
+
+test('items with long texts go in smaller batches, each item once and in order', async () => {
+  const source = await createTestContext();
+  const long = { name: 'Long', notes: 'é '.repeat(LIMITS.notesLength / 2).trim() };
+  await fill(source, [...Array(30).fill(long), ...Array(300).fill({ name: 'Short' })]);
+  const batches = [];
+  await source.db.read((sql) => eachItemBatch(sql, async (seqs) => void batches.push(seqs)));
+  expect(batches.map(({ length }) => length)).toEqual([9, 9, 9, 250, 53]);
+  expect(batches.flat()).toEqual([...new Set(batches.flat())].sort((a, b) => a - b));
+  const target = await createTestContext();
+  await restore(target, await backUp(source));
+  expect(await contentsOf(target)).toEqual(await contentsOf(source));
+  expect(await search(target, 'long')).toHaveLength(30);
+});
+
 test('an item that was added just before is in the backup, and the time is noted', async () => {
   const source = await createTestContext();
   const adding = addItem(source, { ...BLANK_ITEM, name: 'Last minute' });
@@ -211,7 +235,9 @@ test('records of an older format are upgraded in staging', async () => {
     recordKind === 'categories' ? { ...record, name: record.name.toUpperCase() } : record;
   const staged = await withFiles(context, async (hold) => {
     const file = await context.files.open((await hold.pick([])).path);
-    return stageBackup(context, hold, await openBackup(file, [shout]), {}).finally(file.close);
+    return stageBackup(context, hold, await openBackup(file, [...UPGRADES, shout]), {}).finally(
+      file.close,
+    );
   });
   expect(staged.categories.map(({ name }) => name)).toEqual(['TOOLS']);
 });
