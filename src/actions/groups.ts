@@ -22,7 +22,8 @@ async function reindexGroups(
   kind: GroupKind,
   groups: readonly Group[],
 ): Promise<void> {
-  for (const { id } of groups) await indexItems(sql, await seqsWhere(sql, directlyIn(kind, id)));
+  const where = directlyIn(kind, ...groups.map(({ id }) => id));
+  await indexItems(sql, await seqsWhere(sql, where), ['place']);
 }
 
 /** Creates a category or location, or changes the one with `input.id`. Gives its id. */

@@ -128,7 +128,7 @@ export async function regroup(
   groupId: string | null,
 ): Promise<void> {
   await setItemGroup(sql, seqs, GROUP_COLUMN[kind], groupId, instantAt(context.clock.now()));
-  await indexItems(sql, seqs);
+  await indexItems(sql, seqs, ['place']);
 }
 
 /** Sets or clears the category or location of many items at once. */

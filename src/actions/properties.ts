@@ -75,7 +75,7 @@ async function convertValues(
 
   const holders = await listHolders(sql, source.id);
   await moveValues(sql, source.id, target, replacements);
-  await indexItems(sql, holders);
+  await indexItems(sql, holders, ['codes']);
   return (query) =>
     replaceProperty(replaceChoices(query, source.id, replacements), source.id, target.id);
 }
@@ -125,7 +125,7 @@ export function deleteProperty(
     }
     const holders = await listHolders(sql, id);
     await deletePropertyRow(sql, id);
-    await indexItems(sql, holders);
+    await indexItems(sql, holders, ['codes']);
     await follow((query) => rememberName(query, source));
   });
 }

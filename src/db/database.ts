@@ -29,6 +29,8 @@ export async function openDatabase(driver: Driver, migrations = MIGRATIONS): Pro
   const dependentsOf = await readDependents(driver);
   const enqueue = createQueue();
   const listeners = new Set<(tables: ReadonlySet<string>) => void>();
+  const followers = new Set<(share: number | null) => void>();
+  const tellProgress = (share: number | null): void => followers.forEach((tell) => tell(share));
 
   const readerOver = (all: Reader['all']): Reader => ({
     all,
@@ -56,6 +58,7 @@ export async function openDatabase(driver: Driver, migrations = MIGRATIONS): Pro
         return count;
       },
       exec: driver.exec,
+      tellProgress,
     };
   }
 
@@ -64,10 +67,16 @@ export async function openDatabase(driver: Driver, migrations = MIGRATIONS): Pro
     write: (job) =>
       enqueue(async () => {
         const changed = new Set<string>();
-        const result = await inTransaction(driver, () => job(writerNoting(changed)));
+        const result = await inTransaction(driver, () => job(writerNoting(changed))).finally(() =>
+          tellProgress(null),
+        );
         if (changed.size > 0) listeners.forEach((listener) => listener(changed));
         return result;
       }),
+    onProgress(listener) {
+      followers.add(listener);
+      return () => followers.delete(listener);
+    },
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -11,10 +11,12 @@ export interface Writer extends Reader {
   run: (statement: string, params?: readonly Bindable[]) => Promise<number>;
   /** Several statements without parameters, for schema changes. Live reads do not notice it. */
   exec: (script: string) => Promise<void>;
+  /** For a job that can take long: how far it is, from 0 to 1. */
+  tellProgress: (share: number) => void;
 }
 
 /** One SQLite connection. Only `Database` talks to it. */
-export interface Driver extends Omit<Writer, 'first'> {
+export interface Driver extends Omit<Writer, 'first' | 'tellProgress'> {
   close: () => Promise<void>;
 }
 
@@ -30,6 +32,8 @@ export interface Database {
   read: <T>(job: (sql: Reader) => Promise<T>, options?: ReadOptions) => Promise<T>;
   /** Runs the job in a transaction, which a throw rolls back. */
   write: <T>(job: (sql: Writer) => Promise<T>) => Promise<T>;
+  /** Passes on a write's progress, and null when it has ended. Returns the way to stop. */
+  onProgress: (listener: (share: number | null) => void) => () => void;
   /** Tells of the tables that each committed write changed. Returns the way to stop. */
   onChange: (listener: (tables: ReadonlySet<string>) => void) => () => void;
   close: () => Promise<void>;

@@ -1,6 +1,6 @@
 import { arrangeGroups } from '@/core/locations';
 import type { Group, GroupKind } from '@/core/model';
-import { fragment, trusted, upsertRows } from '@/db/statements';
+import { fragment, listOf, trusted, upsertRows } from '@/db/statements';
 import type { Fragment, Reader, Writer } from '@/db/types';
 
 import { EVERY_ITEM } from './totals';
@@ -38,9 +38,9 @@ export async function deleteGroupRow(sql: Writer, kind: GroupKind, id: string): 
   await sql.run(`DELETE FROM ${GROUP_TABLE[kind]} WHERE id = ?`, [id]);
 }
 
-/** Items, aliased `i`, that name this very group. */
-export function directlyIn(kind: GroupKind, id: string): Fragment {
-  return fragment`i.${trusted(GROUP_COLUMN[kind])} = ${id}`;
+/** Items, aliased `i`, that name one of these very groups. */
+export function directlyIn(kind: GroupKind, ...ids: string[]): Fragment {
+  return fragment`i.${trusted(GROUP_COLUMN[kind])} IN ${listOf(ids)}`;
 }
 
 /** The key under which counts hold the items that have no group, or no value. */

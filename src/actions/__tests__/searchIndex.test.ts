@@ -8,6 +8,7 @@ import { rebuildStep } from '@/repositories/search/rebuilding';
 import { createTestContext, type TestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 import { fillGenerated } from '@/testing/generate';
+import { namesFor } from '@/testing/inventory';
 
 import { deleteGroup, saveGroup } from '../groups';
 import { deleteItems, duplicateItem, editItem, moveItems } from '../items';
@@ -103,4 +104,28 @@ test('a rebuild reports progress, goes on where it stopped, and runs once', asyn
   await updateSearchIndex(context, (share) => shares.push(share));
   expect(shares).toEqual([0, 2048 / 2100]);
   expect(JSON.stringify(await snapshot(context)) === before).toBe(true);
+});
+
+test('an edit writes only the terms that changed', async () => {
+  const context = await createTestContext();
+  const notes = Array.from({ length: 900 }, (_, n) => `word${n}`).join(' ');
+  const [id] = await fill(context, [{ name: 'Diary', notes }]);
+  const item = await context.db.read((sql) => readItem(sql, id));
+  const changes = async () =>
+    (await context.db.read((sql) => sql.first('SELECT total_changes() AS n'))).n;
+  const before = await changes();
+  await editItem(context, id, { ...item, notes: `${notes} walnut` });
+  expect((await changes()) - before).toBeLessThan(20);
+  expect(await namesFor(context, { text: 'walnut word7' })).toEqual(['Diary']);
+});
+
+test('long notes are indexed a few at a time, with progress', async () => {
+  const context = await createTestContext();
+  const shares = [];
+  context.db.onProgress((share) => shares.push(share));
+  await fill(
+    context,
+    Array.from({ length: 12 }, (_, n) => ({ name: 'Diary', notes: `day${n} `.repeat(1600) })),
+  );
+  expect(shares).toEqual([0.25, 0.5, 0.75, 1, null]);
 });

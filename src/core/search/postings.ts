@@ -1,5 +1,4 @@
 import { fold } from './fold';
-import { piecesOf, termsOf } from './terms';
 import { chunksOf, isUnspaced } from './words';
 
 /*
@@ -35,37 +34,10 @@ function slotOf(field: Field, text: string): number {
 
 export const blockOf = (seq: number): number => seq >> BLOCK_BITS;
 
-export interface FieldText {
-  seq: number;
-  field: Field;
-  text: string;
-}
-
-export function postingOf({ seq, field, text }: FieldText): string {
-  return String.fromCharCode((slotOf(field, text) << BLOCK_BITS) | (seq % BLOCK_SIZE));
-}
-
-/** The postings, by term, of texts of one block. */
-export function invert(texts: readonly FieldText[]): Map<string, string> {
-  const byPiece = new Map<string, string>();
-  for (const entry of texts) {
-    const posting = postingOf(entry);
-    for (const piece of new Set(piecesOf(entry.text, entry.field === 'codes'))) {
-      byPiece.set(piece, (byPiece.get(piece) ?? '') + posting);
-    }
-  }
-  const byTerm = new Map<string, string>();
-  const merged = new Set<string>();
-  byPiece.forEach((postings, piece) => {
-    for (const term of termsOf(piece)) {
-      const earlier = byTerm.get(term);
-      if (earlier === postings) continue;
-      if (earlier !== undefined) merged.add(term);
-      byTerm.set(term, (earlier ?? '') + postings);
-    }
-  });
-  for (const term of merged) byTerm.set(term, [...new Set(byTerm.get(term))].join(''));
-  return byTerm;
+/** The postings of items of one block whose field holds this text. */
+export function postingsOf(field: Field, text: string, seqs: readonly number[]): string {
+  const slot = slotOf(field, text) << BLOCK_BITS;
+  return String.fromCharCode(...seqs.map((seq) => slot | (seq % BLOCK_SIZE)));
 }
 
 /** Postings of one block as they were read, and what the way in which they were found costs. */

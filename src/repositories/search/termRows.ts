@@ -1,4 +1,4 @@
-import { invert, postingOf, type FieldText } from '@/core/search/postings';
+import { withoutPostings, type IndexPatch } from '@/core/search/patches';
 import { isDictionaryWord, letterBits } from '@/core/search/spelling';
 import { JSON_LIST } from '@/db/statements';
 import type { Writer } from '@/db/types';
@@ -9,53 +9,63 @@ function jsonObject(keys: readonly string[], valueOf: (key: string) => unknown):
   return `{${entries.join()}}`;
 }
 
-function appendPostings(
+function writePostings(
   sql: Writer,
   block: number,
   byTerm: ReadonlyMap<string, string>,
+  way: 'append' | 'replace',
 ): Promise<number> {
   return sql.run(
     `INSERT INTO search_terms (term, block, postings)
      SELECT key, ?, value FROM json_each(?) WHERE true ORDER BY key
-     ON CONFLICT DO UPDATE SET postings = postings || excluded.postings`,
+     ON CONFLICT DO UPDATE SET postings = ${way === 'append' ? 'postings || ' : ''}excluded.postings`,
     [block, jsonObject([...byTerm.keys()], (term) => byTerm.get(term))],
   );
 }
 
-export async function addTexts(
+async function addPostings(
   sql: Writer,
   block: number,
-  texts: readonly FieldText[],
+  arriving: Map<string, string>,
 ): Promise<void> {
-  if (texts.length === 0) return;
-  const byTerm = invert(texts);
-  await appendPostings(sql, block, byTerm);
+  await writePostings(sql, block, arriving, 'append');
   await sql.run('INSERT OR IGNORE INTO search_words SELECT key, value FROM json_each(?)', [
-    jsonObject([...byTerm.keys()].filter(isDictionaryWord), letterBits),
+    jsonObject([...arriving.keys()].filter(isDictionaryWord), letterBits),
   ]);
 }
 
-export async function removeTexts(
+async function removePostings(
   sql: Writer,
   block: number,
-  texts: readonly FieldText[],
+  leaving: Map<string, string>,
 ): Promise<void> {
-  if (texts.length === 0) return;
-  const terms = [...invert(texts).keys()];
-  const leaving = new Set(texts.map(postingOf));
+  const ofTerms = `FROM search_terms WHERE term IN ${JSON_LIST} AND block = ?`;
   const rows = await sql.all<{ term: string; postings: string }>(
-    `DELETE FROM search_terms WHERE term IN ${JSON_LIST} AND block = ? RETURNING term, postings`,
-    [JSON.stringify(terms), block],
+    `SELECT term, postings ${ofTerms}`,
+    [JSON.stringify([...leaving.keys()]), block],
   );
   const staying = new Map<string, string>();
+  const emptied: string[] = [];
   for (const { term, postings } of rows) {
-    const rest = postings.split('').filter((posting) => !leaving.has(posting));
-    if (rest.length > 0) staying.set(term, rest.join(''));
+    const rest = withoutPostings(postings, leaving.get(term) ?? '');
+    if (rest === '') emptied.push(term);
+    else staying.set(term, rest);
   }
-  await appendPostings(sql, block, staying);
+  // Rows shrink where they lie, so that a delete needs no new pages.
+  await sql.run(`DELETE ${ofTerms}`, [JSON.stringify(emptied), block]);
+  await writePostings(sql, block, staying, 'replace');
   await sql.run(
     `DELETE FROM search_words WHERE word IN ${JSON_LIST}
      AND NOT EXISTS (SELECT 1 FROM search_terms WHERE term = word)`,
-    [JSON.stringify(terms.filter((term) => !staying.has(term) && isDictionaryWord(term)))],
+    [JSON.stringify(emptied.filter(isDictionaryWord))],
   );
+}
+
+export async function applyPatch(
+  sql: Writer,
+  block: number,
+  { leaving, arriving }: IndexPatch,
+): Promise<void> {
+  if (leaving.size > 0) await removePostings(sql, block, leaving);
+  if (arriving.size > 0) await addPostings(sql, block, arriving);
 }

@@ -1,0 +1,19 @@
+/** Cuts a list into parts that weigh at most `limit`, or else hold one value. */
+export function partsByWeight<T>(
+  values: readonly T[],
+  weigh: (value: T) => number,
+  limit: number,
+): T[][] {
+  const parts: T[][] = [];
+  let weight = Infinity;
+  for (const value of values) {
+    const more = weigh(value);
+    if (weight + more > limit) {
+      parts.push([]);
+      weight = 0;
+    }
+    parts.at(-1)?.push(value);
+    weight += more;
+  }
+  return parts;
+}
