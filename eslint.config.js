@@ -22,6 +22,7 @@ const FEATURES = [
   'settings',
   'detail',
   'editor',
+  'recovery',
   'backup',
   'discover',
   'reports',

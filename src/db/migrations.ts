@@ -1,6 +1,7 @@
 import { ASSISTANT_TABLES } from './schema/assistant';
 import { BACKUP_TABLES } from './schema/backup';
 import { INVENTORY_TABLES } from './schema/inventory';
+import { RECOVERY_TABLES } from './schema/recovery';
 import { REMINDER_RULES } from './schema/reminderRules';
 import { REMINDER_TABLES } from './schema/reminders';
 import { SEARCH_TABLES } from './schema/search';
@@ -19,13 +20,18 @@ export const MIGRATIONS: readonly string[] = [
     ASSISTANT_TABLES,
   ].join('\n'),
   REMINDER_RULES,
+  RECOVERY_TABLES,
 ];
 
 export class NewerDatabaseError extends Error {}
 
-export async function migrate(driver: Driver, migrations: readonly string[]): Promise<void> {
+export async function readVersion(driver: Driver): Promise<number> {
   const [row] = await driver.all<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
+  return row?.user_version ?? 0;
+}
+
+export async function migrate(driver: Driver, migrations: readonly string[]): Promise<void> {
+  const version = await readVersion(driver);
   // Checked before any pragma, since changing the journal mode writes to the file.
   if (version > migrations.length) {
     throw new NewerDatabaseError(`Database version ${version} is newer than ${migrations.length}.`);

@@ -1,7 +1,11 @@
 import type { Driver } from './types';
 
-export async function inTransaction<T>(driver: Driver, job: () => Promise<T>): Promise<T> {
-  await driver.exec('BEGIN IMMEDIATE');
+export async function inTransaction<T>(
+  driver: Driver,
+  job: () => Promise<T>,
+  mode: 'IMMEDIATE' | 'DEFERRED' = 'IMMEDIATE',
+): Promise<T> {
+  await driver.exec(`BEGIN ${mode}`);
   try {
     const result = await job();
     await driver.exec('COMMIT');

@@ -1,22 +1,46 @@
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import type { AppContext } from '@/actions/context';
 import { FONT_FILES } from '@/ui/theme/fonts';
 
 import { OwnerSetupProvider } from './OwnerSetupProvider';
 import { OpenAppContext } from './contexts';
-import { GateFailure } from './GateFailure';
 import { createLiveClient } from './liveReads';
-import { openApp } from './openApp';
+import { damage, openApp } from './openApp';
 
 type Readiness = { app: AppContext; client: QueryClient } | { error: unknown } | null;
 
-/** Holds the app back until its database is open, and says why if that fails. */
-export function ReadinessGate({ children }: { children: ReactNode }): ReactElement | null {
+export interface FailureProps {
+  error: unknown;
+  reopen: () => void;
+}
+
+interface ReadinessGateProps {
+  failure: ComponentType<FailureProps>;
+  children: ReactNode;
+}
+
+/** Holds the app back until its database is open, and again if that turns out to be damaged. */
+export function ReadinessGate({
+  failure: Failure,
+  children,
+}: ReadinessGateProps): ReactElement | null {
   const [readiness, setReadiness] = useState<Readiness>(null);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const damaged = damage.useValue();
+  const reopen = useCallback(() => {
+    damage.set(null);
+    setReadiness(null);
+  }, []);
 
   const waiting = readiness === null;
   useEffect(() => {
@@ -28,8 +52,8 @@ export function ReadinessGate({ children }: { children: ReactNode }): ReactEleme
   }, [waiting]);
 
   if (readiness === null || !(fontsLoaded || fontError)) return null;
-  if ('error' in readiness)
-    return <GateFailure error={readiness.error} retry={() => setReadiness(null)} />;
+  if ('error' in readiness) return <Failure error={readiness.error} reopen={reopen} />;
+  if (damaged) setReadiness({ error: damaged });
   return (
     <OpenAppContext value={readiness.app}>
       <QueryClientProvider client={readiness.client}>

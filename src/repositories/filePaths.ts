@@ -11,11 +11,12 @@ export async function filePathsOf(sql: Reader, seqs: readonly number[]): Promise
   return rows.flatMap(({ filePath, thumbPath }) => (thumbPath ? [filePath, thumbPath] : filePath));
 }
 
-/** Those of the paths that no photo or attachment names. */
+/** Those of the paths that no row names. */
 export async function unnamedPaths(sql: Reader, paths: readonly string[]): Promise<string[]> {
   const asked = JSON.stringify(paths);
   const rows = await sql.all<{ value: string }>(
     `SELECT value FROM json_each(?)
+     EXCEPT SELECT path FROM set_aside_files
      EXCEPT SELECT filePath FROM photos WHERE filePath IN ${JSON_LIST}
      EXCEPT SELECT thumbPath FROM photos WHERE thumbPath IN ${JSON_LIST}
      EXCEPT SELECT filePath FROM attachments WHERE filePath IN ${JSON_LIST}`,

@@ -30,6 +30,10 @@ export async function createSettings(
   );
 }
 
+export async function hasSettings(sql: Reader): Promise<boolean> {
+  return (await sql.first('SELECT 1 FROM settings')) !== null;
+}
+
 export async function readSettings(sql: Reader): Promise<Settings> {
   const row = await sql.first<SettingsRow>(`SELECT ${COLUMNS.join()} FROM settings`);
   if (!row) throw new Error('The settings row is missing.');

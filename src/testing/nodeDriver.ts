@@ -5,8 +5,9 @@ import type { Bindable, Driver } from '@/db/types';
 const KEPT_STATEMENTS = 100;
 
 /** Real SQLite for tests and benchmarks in Node. */
-export function openNodeDriver(path = ':memory:'): Driver {
-  const connection = new Sqlite(path);
+export function openNodeDriver(path = ':memory:', beforeStatement?: () => void): Driver {
+  // Without SQLite's defensive mode, which expo-sqlite does not turn on either.
+  const connection = new Sqlite(path, { verbose: beforeStatement }).unsafeMode();
   const statements = new Map<string, Sqlite.Statement<Bindable[]>>();
 
   function prepared(text: string): Sqlite.Statement<Bindable[]> {

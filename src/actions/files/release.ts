@@ -1,3 +1,4 @@
+import { aFewAtOnce } from '@/core/concurrency';
 import { unnamedPaths } from '@/repositories/filePaths';
 import { isTemporary } from '@/services/files/paths';
 import type { FileHold } from '@/services/files/types';
@@ -17,7 +18,7 @@ export async function releaseFiles(
   const unused = free.every(isTemporary)
     ? free
     : await db.read((sql) => unnamedPaths(sql, free), { background: true }).catch(() => []);
-  for (const path of unused) await files.remove(path).catch(ignore);
+  await aFewAtOnce(unused, (path) => files.remove(path).catch(ignore));
 }
 
 /** Removes the hold's temporary files, and its stored files that no row names. */

@@ -14,6 +14,9 @@ import { BackupRuntime } from '../backup/BackupRuntime';
 import { FileSweep } from '../capture/FileSweep';
 import { ListStateProvider } from '../finding/ListStateProvider';
 import { EntitlementCheck } from '../premium/EntitlementCheck';
+import { EvictionWarning } from '../recovery/EvictionWarning';
+import { RecoveryScreen } from '../recovery/RecoveryScreen';
+import { SetAsideFiles } from '../recovery/SetAsideFiles';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
 import { screenLayout, STACK_OPTIONS } from './navigation';
@@ -35,6 +38,8 @@ function App(): ReactElement {
           <ReminderRuntime />
           <BackupRuntime />
           <FileSweep />
+          <SetAsideFiles />
+          <EvictionWarning />
         </SearchIndexGate>
       ) : (
         <Onboarding />
@@ -47,7 +52,7 @@ function App(): ReactElement {
 
 export function RootLayout(): ReactElement {
   return (
-    <ReadinessGate>
+    <ReadinessGate failure={RecoveryScreen}>
       <App />
     </ReadinessGate>
   );

@@ -12,6 +12,9 @@ const picked = new Map<string, Blob>();
 const urls = new Map<string, string>();
 /** Temporary files that a download may still be reading. The next launch sweeps them. */
 const downloading = new Set<string>();
+// Chromium writes to a twin with this ending, which stays if its process is ended meanwhile.
+const SWAP_ENDING = '.crswap';
+const swapFiles = new Set<string>();
 
 const folder = (lifetime: Lifetime): Promise<FileSystemDirectoryHandle> =>
   (folders[lifetime] ??= navigator.storage
@@ -91,16 +94,23 @@ export const disk: Disk = {
   },
 
   async list(lifetime) {
-    const names: string[] = [];
-    for await (const name of (await folder(lifetime)).keys()) names.push(name);
-    // Chromium lists the scratch file of a write in progress.
-    return names.filter((name) => !name.endsWith('.crswap'));
+    const names = new Set<string>();
+    for await (const name of (await folder(lifetime)).keys()) {
+      const isSwap = name.endsWith(SWAP_ENDING);
+      if (isSwap) swapFiles.add(name);
+      // Under its file's name, so that a hold protects a write in progress.
+      names.add(isSwap ? name.slice(0, -SWAP_ENDING.length) : name);
+    }
+    return [...names];
   },
 
   async remove({ lifetime, name }) {
     forgetUrl(name);
     if (picked.delete(name) || downloading.has(name)) return;
-    await (await folder(lifetime)).removeEntry(name).catch(nullIfMissing);
+    const swap = name + SWAP_ENDING;
+    for (const entry of swapFiles.delete(swap) ? [swap, name] : [name]) {
+      await (await folder(lifetime)).removeEntry(entry).catch(nullIfMissing);
+    }
   },
 
   async handOut(place) {

@@ -1,2 +1,7 @@
-/** Only a browser can have the database open twice, or evict it. */
+// Only a browser can have the database open twice, or evict it.
+
 export async function claimStorage(): Promise<void> {}
+
+export const isStorageLasting = async (): Promise<boolean> => true;
+
+export const retryOpening = (reopen: () => void): void => reopen();

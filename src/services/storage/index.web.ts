@@ -7,6 +7,7 @@ import { OpenElsewhereError } from './errors';
 const LOCK_WAIT_MS = 1500;
 
 let holdsLock = false;
+let lasting = Promise.resolve(false);
 
 /** Makes this tab the only one with the database, and asks the browser never to evict it. */
 export async function claimStorage(): Promise<void> {
@@ -22,5 +23,11 @@ export async function claimStorage(): Promise<void> {
   });
   holdsLock = true;
   // Not awaited: Firefox asks the owner first.
-  void navigator.storage.persist();
+  lasting = navigator.storage.persist().catch(() => false);
 }
+
+/** Whether the browser has promised not to evict the data. */
+export const isStorageLasting = (): Promise<boolean> => lasting;
+
+/** Once SQLite's worker has failed to get its files, it fails for as long as the page lives. */
+export const retryOpening = (): void => location.reload();

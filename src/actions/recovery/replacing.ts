@@ -1,0 +1,87 @@
+import type { Manifest } from '@/core/backup/format';
+import { Refusal } from '@/core/refusal';
+import { copyTables } from '@/db/copying';
+import { openDatabase } from '@/db/database';
+import { migrate, MIGRATIONS, readVersion } from '@/db/migrations';
+import type { Driver } from '@/db/types';
+import { recoveryCopy } from '@/i18n/recovery';
+import { isIndexTable, markIndexStale } from '@/repositories/search/outdating';
+
+import { restoreFromFile } from '../backup/local';
+import type { RestoreControls } from '../backup/restoring';
+import type { AppContext } from '../context';
+import { prepareSettings } from '../settings';
+import { INVENTORY, removeDatabase, REPLACEMENT, withDriver, type ClosedApp } from './opening';
+import { setAsideUnknownFiles } from './setAside';
+
+/** What no backup would bring back. */
+const DEVICE_TABLES = ['settings', 'entitlement', 'credit_balance', 'drive_state'];
+
+export const isDamagedCopy = (path: string): boolean => /\.(db|wal)$/.test(path);
+
+/** Moves it among the stored files, where the database that follows it sets it aside. */
+async function retireInventory(app: ClosedApp): Promise<void> {
+  const file = await app.databaseFiles.uri(INVENTORY);
+  const log = await app.databaseFiles.uri(`${INVENTORY}-wal`);
+  if (file === null) throw new Refusal(recoveryCopy.notKept);
+  const hold = app.files.hold();
+  try {
+    await hold.adopt('stored', 'db', file);
+    if (log !== null) await hold.adopt('stored', 'wal', log);
+  } finally {
+    hold.end();
+  }
+  await removeDatabase(app, INVENTORY);
+}
+
+/** Leaves the inventory as it is unless `fill` succeeds with something other than null. */
+async function replaceInventory<T>(
+  app: ClosedApp,
+  fill: (replacement: Driver) => Promise<T>,
+): Promise<T> {
+  const dropReplacement = (): Promise<void> => removeDatabase(app, REPLACEMENT);
+  await dropReplacement();
+  const result = await withDriver(app, REPLACEMENT, fill).catch(async (error: unknown) => {
+    await dropReplacement();
+    throw error;
+  });
+  await (result === null ? dropReplacement() : retireInventory(app));
+  return result;
+}
+
+async function beginEmpty(app: ClosedApp, replacement: Driver): Promise<AppContext> {
+  const context = { ...app, db: await openDatabase(replacement) };
+  // This makes SQLite read what is left of a file that is cut short.
+  await replacement.exec('PRAGMA writable_schema = ON');
+  for (const table of DEVICE_TABLES) {
+    await copyTables(replacement, INVENTORY, (name) => name === table).catch(() => undefined);
+  }
+  await replacement.exec('PRAGMA writable_schema = OFF');
+  await setAsideUnknownFiles(context);
+  await prepareSettings(context);
+  return context;
+}
+
+/** Copies every row to a new file, whose indexes are built anew. Fails if one cannot be read. */
+export async function repairInventory(app: ClosedApp): Promise<void> {
+  const version = await withDriver(app, INVENTORY, readVersion);
+  await replaceInventory(app, async (replacement) => {
+    await migrate(replacement, MIGRATIONS.slice(0, version));
+    await copyTables(replacement, INVENTORY, (table) => !isIndexTable(table));
+    await (await openDatabase(replacement)).write(markIndexStale);
+  });
+}
+
+export async function startEmpty(app: ClosedApp): Promise<void> {
+  await replaceInventory(app, (replacement) => beginEmpty(app, replacement));
+}
+
+/** Null if the owner picks nothing or declines. */
+export function restoreToNewFile(
+  app: ClosedApp,
+  controls: RestoreControls,
+): Promise<Manifest | null> {
+  return replaceInventory(app, async (replacement) =>
+    restoreFromFile(await beginEmpty(app, replacement), controls),
+  );
+}

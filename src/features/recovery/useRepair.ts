@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+
+import { repairInventory } from '@/actions/recovery/replacing';
+import { recoveryCopy } from '@/i18n/recovery';
+import { whileClosed } from '@/providers/openApp';
+import { showToast } from '@/ui/toast';
+
+// Storage that damages each new file would otherwise be filled with copies.
+const REPAIRS_PER_LAUNCH = 2;
+let repairs = 0;
+
+/** Closes a damaged database and repairs it. Null while that goes on, and then why it failed. */
+export function useRepair(
+  error: unknown,
+  isDamaged: boolean,
+  reopen: () => void,
+): { cause: unknown } | null {
+  const [failure, setFailure] = useState(isDamaged ? null : { cause: error });
+  useEffect(() => {
+    if (!isDamaged) return;
+    whileClosed((app) =>
+      repairs < REPAIRS_PER_LAUNCH ? repairInventory(app) : Promise.reject(error),
+    ).then(
+      () => {
+        repairs += 1;
+        showToast(recoveryCopy.repaired);
+        reopen();
+      },
+      (cause: unknown) => setFailure({ cause }),
+    );
+  }, [error, isDamaged, reopen]);
+  return failure;
+}
