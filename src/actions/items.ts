@@ -8,9 +8,9 @@ import { itemCopy } from '@/i18n/items';
 import { hasPremium } from '@/repositories/entitlement';
 import { filePathsOf } from '@/repositories/filePaths';
 import { GROUP_COLUMN } from '@/repositories/groups';
-import { deleteItemRows, readItem, seqsOf, setItemGroup, writeItems } from '@/repositories/items';
+import { readItem, seqsOf, setItemGroup, writeItems } from '@/repositories/items';
 import { listProperties } from '@/repositories/properties';
-import { indexItems, unindexItems } from '@/repositories/search/indexing';
+import { indexItems } from '@/repositories/search/indexing';
 import { countItems, readTotals } from '@/repositories/totals';
 
 import type { AppContext } from './context';
@@ -106,18 +106,6 @@ export async function editItem(context: AppContext, id: string, input: ItemInput
     return paths;
   });
   await releaseFiles(context, formerFiles);
-}
-
-/** Gives the number deleted. */
-export async function deleteItems(context: AppContext, ids: readonly string[]): Promise<number> {
-  const { count, paths } = await context.db.write(async (sql) => {
-    const seqs = await seqsOf(sql, ids);
-    const paths = await filePathsOf(sql, seqs);
-    await unindexItems(sql, seqs);
-    return { count: await deleteItemRows(sql, seqs), paths };
-  });
-  await releaseFiles(context, paths);
-  return count;
 }
 
 export async function regroup(

@@ -1,6 +1,8 @@
 export const LIMITS = {
   freeItems: 100,
   items: 200_000,
+  /** The most that one Undo brings back. They wait in memory. */
+  undoItems: 1000,
   nameLength: 120,
   /** Names of categories, locations, properties, choices and views. */
   labelLength: 60,

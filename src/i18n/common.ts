@@ -21,6 +21,7 @@ export const commonCopy = {
   yes: 'Yes',
   retry: 'Retry',
   save: 'Save',
+  saving: 'Saving changes',
   needsInternet: 'Needs internet',
   items: (n: number): string => counted(n, 'item'),
   clearText: 'Clear text',

@@ -1,5 +1,6 @@
 import type { Problem } from '@/core/parsed';
 import { Refusal } from '@/core/refusal';
+import { isStorageFull } from '@/core/storageFull';
 
 import { commonCopy, count, counted } from './common';
 
@@ -36,12 +37,9 @@ export function describeProblem(problem: Problem): string {
   }
 }
 
-// As SQLite, browsers, Android and iOS word it.
-const DISK_FULL = /disk is full|QuotaExceeded|ENOSPC|No space left|enough space|out of space/i;
-
 /** Words anything thrown for the owner. */
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
-  if (DISK_FULL.test(String(error))) return commonCopy.diskFull;
+  if (isStorageFull(error)) return commonCopy.diskFull;
   return commonCopy.failed(error instanceof Error ? error.message : String(error));
 }

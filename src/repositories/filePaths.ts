@@ -1,5 +1,7 @@
-import { JSON_LIST } from '@/db/statements';
+import { fragment, JSON_LIST, listOf } from '@/db/statements';
 import type { Reader } from '@/db/types';
+
+import { seqsWhere } from './items';
 
 export async function filePathsOf(sql: Reader, seqs: readonly number[]): Promise<string[]> {
   const wanted = JSON.stringify(seqs);
@@ -9,6 +11,13 @@ export async function filePathsOf(sql: Reader, seqs: readonly number[]): Promise
     [wanted, wanted],
   );
   return rows.flatMap(({ filePath, thumbPath }) => (thumbPath ? [filePath, thumbPath] : filePath));
+}
+
+/** The files of these items that no other item shares. */
+export async function filePathsOnlyOf(sql: Reader, seqs: readonly number[]): Promise<string[]> {
+  const others = await seqsWhere(sql, fragment`i.seq NOT IN ${listOf(seqs)}`);
+  const shared = new Set(await filePathsOf(sql, others));
+  return (await filePathsOf(sql, seqs)).filter((path) => !shared.has(path));
 }
 
 /** Those of the paths that no row names. */

@@ -129,6 +129,22 @@ export async function writeItems(
   return seqs;
 }
 
+/** Before `writeItems`: gives items their former keys, and so their former order, where still free. */
+export function reclaimSeqs(
+  sql: Writer,
+  items: readonly Item[],
+  seqs: readonly number[],
+): Promise<void> {
+  const rows = items.map((item, index) => ({ ...item, seq: seqs[index] ?? null, nameKey: '' }));
+  return insertRows(
+    sql,
+    'items',
+    [...ITEM_COLUMNS, 'seq', 'nameKey'],
+    rows,
+    'ON CONFLICT DO NOTHING',
+  );
+}
+
 export async function setItemGroup(
   sql: Writer,
   seqs: readonly number[],

@@ -1,3 +1,4 @@
+import { deleteItems } from '@/actions/deleting/deleteItems';
 import { BLANK_ITEM } from '@/core/item';
 import { LIMITS } from '@/core/limits';
 import { PremiumNeeded } from '@/core/refusal';
@@ -7,7 +8,7 @@ import { createTestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 import { idsByName, itemsFor, namesFor } from '@/testing/inventory';
 
-import { addItem, deleteItems, duplicateItem, editItem, moveItems } from '../items';
+import { addItem, duplicateItem, editItem, moveItems } from '../items';
 import { buyPremium, checkEntitlement } from '../premium';
 import { changeCurrency, previewCurrencyChange } from '../settings';
 

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { deleteItems } from '@/actions/deleting/deleteItems';
 import { Refusal } from '@/core/refusal';
 import { listGroups } from '@/repositories/groups';
 import { readItem } from '@/repositories/items';
@@ -11,7 +12,7 @@ import { fillGenerated } from '@/testing/generate';
 import { namesFor } from '@/testing/inventory';
 
 import { deleteGroup, saveGroup } from '../groups';
-import { deleteItems, duplicateItem, editItem, moveItems } from '../items';
+import { duplicateItem, editItem, moveItems } from '../items';
 import { deleteProperty, saveProperty } from '../properties';
 import { updateSearchIndex } from '../search';
 

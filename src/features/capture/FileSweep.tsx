@@ -9,6 +9,7 @@ const AFTER_LAUNCH_MS = 3000;
 export function FileSweep(): null {
   const app = useApp();
   useEffect(() => {
+    void app.files.reserve.keep();
     const timer = setTimeout(() => void sweepFiles(app), AFTER_LAUNCH_MS);
     return () => clearTimeout(timer);
   }, [app]);

@@ -4,11 +4,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { deleteItems, duplicateItem } from '@/actions/items';
+import { deleteWithUndo } from '@/actions/deleting/deleteItems';
+import { duplicateItem } from '@/actions/items';
 import { GROUP_KINDS, type Item } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
+import { deleteCopy } from '@/i18n/deleting';
 import { itemCopy } from '@/i18n/items';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
@@ -20,6 +22,7 @@ import { showToast } from '@/ui/toast';
 
 import { ItemAttachments } from '../capture/ItemAttachments';
 import { ItemPhotos } from '../capture/ItemPhotos';
+import { announceDeletion } from '../items/announceDeletion';
 import { GROUP_GLYPHS } from '../organize/glyphs';
 import { ItemReminders } from '../reminders/ItemReminders';
 import { ItemOutputs } from '../reports/ItemOutputs';
@@ -41,10 +44,10 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
   }
 
   async function remove(): Promise<void> {
-    if (!(await confirmDelete(copy.deleteTitle(name), copy.deleteMessage))) return;
-    await deleteItems(app, [id]);
+    if (!(await confirmDelete(copy.deleteTitle(name), deleteCopy.message(1)))) return;
+    const deletion = await deleteWithUndo(app, [id]);
     goBack();
-    showToast(copy.deleted(name));
+    announceDeletion(copy.deleted(name), deletion);
   }
 
   const edit = (): void => router.push({ pathname: '/item/[id]/edit', params: { id } });

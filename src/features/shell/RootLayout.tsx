@@ -19,6 +19,7 @@ import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { SetAsideFiles } from '../recovery/SetAsideFiles';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
+import { LongWriteProgress } from './LongWriteProgress';
 import { screenLayout, STACK_OPTIONS } from './navigation';
 import { Onboarding } from './Onboarding';
 
@@ -44,6 +45,7 @@ function App(): ReactElement {
       ) : (
         <Onboarding />
       )}
+      <LongWriteProgress />
       <DialogHost />
       <ToastHost />
     </>

@@ -2,6 +2,7 @@ import { Refusal } from '@/core/refusal';
 import { captureCopy } from '@/i18n/capture';
 
 import { isTemporary, pathAt, placeOf, safeFileName } from './paths';
+import { reserveOn } from './reserve';
 import type { Disk, FileHold, FileStore, Lifetime, PickedFile, Place } from './types';
 
 interface Held {
@@ -77,6 +78,7 @@ export function storeOn(disk: Disk, newId: () => string): FileStore {
 
   return {
     hold,
+    reserve: reserveOn(disk),
     unheld: (paths) => paths.filter(isFree),
     uri: (path) => ask(path, disk.uri),
     size: (path) => ask(path, disk.size),

@@ -20,7 +20,15 @@ export interface PickedFile {
 }
 
 /** Stored files are in the document directory, for rows to name. Temporary ones are in the cache. */
-export type Lifetime = 'stored' | 'temporary';
+export type Lifetime = 'stored' | 'temporary' | 'reserve';
+
+/** Room that the app keeps for itself, since even a delete needs some. None of these throws. */
+export interface Reserve {
+  keep: () => Promise<void>;
+  spend: () => Promise<void>;
+  /** False on a storage that is full or nearly so. */
+  hasRoomBeside: () => Promise<boolean>;
+}
 
 /** Keeps files from being removed while a job uses them. Every new file starts in a hold. */
 export interface FileHold {
@@ -42,6 +50,7 @@ export interface FileHold {
 /** Files by relative path. A file never changes once it is written. */
 export interface FileStore {
   hold: () => FileHold;
+  reserve: Reserve;
   /** Those of the paths that nobody holds. The others come back when their hold ends. */
   unheld: (paths: readonly string[]) => string[];
   /** For display and for other libraries; never store it. Null if the file is missing. */

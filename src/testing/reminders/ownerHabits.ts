@@ -1,4 +1,5 @@
-import { addItems, deleteItems, duplicateItem, editItem } from '@/actions/items';
+import { deleteItems } from '@/actions/deleting/deleteItems';
+import { addItems, duplicateItem, editItem } from '@/actions/items';
 import { buyPremium, checkEntitlement } from '@/actions/premium';
 import { deleteReminder, saveReminder } from '@/actions/reminders/editing';
 import {

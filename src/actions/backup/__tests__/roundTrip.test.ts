@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
-import { addItem, deleteItems } from '@/actions/items';
+import { deleteItems } from '@/actions/deleting/deleteItems';
+import { addItem } from '@/actions/items';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { changeSettings } from '@/actions/settings';
 import { UPGRADES } from '@/core/backup/format';

@@ -1,8 +1,9 @@
+import { deleteItems } from '@/actions/deleting/deleteItems';
 import { BLANK_ITEM } from '@/core/item';
 import { safeFileName } from '@/services/files/paths';
 import { createTestContext } from '@/testing/context';
 
-import { addItem, deleteItems, duplicateItem, editItem } from '../../items';
+import { addItem, duplicateItem, editItem } from '../../items';
 import { endHold, sweepFiles, withFiles } from '../release';
 import { shareFile } from '../share';
 

@@ -1,4 +1,5 @@
-import { addItem, deleteItems, duplicateItem, editItem } from '@/actions/items';
+import { deleteItems } from '@/actions/deleting/deleteItems';
+import { addItem, duplicateItem, editItem } from '@/actions/items';
 import { buyPremium, checkEntitlement } from '@/actions/premium';
 import { changeSettings } from '@/actions/settings';
 import { BLANK_ITEM } from '@/core/item';

@@ -4,11 +4,13 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 
-import { deleteItems, moveItems } from '@/actions/items';
+import { deleteWithUndo } from '@/actions/deleting/deleteItems';
+import { moveItems } from '@/actions/items';
 import type { GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
+import { deleteCopy } from '@/i18n/deleting';
 import { selectionCopy as copy } from '@/i18n/filters';
 import { listGroups } from '@/repositories/groups';
 import { AppText } from '@/ui/AppText';
@@ -19,6 +21,7 @@ import { Tappable } from '@/ui/Tappable';
 import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 
+import { announceDeletion } from '../../items/announceDeletion';
 import { useGroupPicker } from '../../organize/GroupPicker';
 import { openExport } from '../../items/openExport';
 
@@ -68,8 +71,9 @@ export function SelectionActions({
   }
 
   async function remove(): Promise<void> {
-    if (!(await confirmDelete(copy.deleteTitle(ids.size), copy.deleteMessage))) return;
-    showToast(copy.deleted(await deleteItems(app, [...ids])));
+    if (!(await confirmDelete(copy.deleteTitle(ids.size), deleteCopy.message(ids.size)))) return;
+    const deletion = await deleteWithUndo(app, [...ids]);
+    announceDeletion(copy.deleted(deletion.count), deletion);
     onDone();
   }
 
