@@ -34,6 +34,15 @@ export const ITEM_FIELDS = {
   warrantyEnd: { type: 'day', deadline: 'warranty', alertDays: [30, 1] },
   expiryDate: { type: 'day', deadline: 'expiry', alertDays: [30, 1] },
   contractEnd: { type: 'day', deadline: 'contract', alertDays: [30, 1] },
+  renewalMonths: { type: 'whole', min: 1, max: 120 },
+  noticeAmount: { type: 'whole', min: 0, max: 365 },
+  noticeUnit: {
+    type: 'option',
+    options: ['days', 'weeks', 'months'],
+    blank: 'months',
+    asStored: true,
+  },
+  returnBy: { type: 'day', deadline: 'return', alertDays: [3, 1] },
 } as const satisfies Record<string, FieldSpec>;
 
 type Table = typeof ITEM_FIELDS;

@@ -62,6 +62,7 @@ export interface ItemSummary {
   quantity: number;
   /** The value per piece that totals use. */
   valueMinor: number | null;
+  expiryDate: Day | null;
   thumbPath: string | null;
   categoryName: string | null;
   categoryColor: string | null;

@@ -1,5 +1,6 @@
 import { ASSISTANT_TABLES } from './schema/assistant';
 import { BACKUP_TABLES } from './schema/backup';
+import { DEADLINE_TERMS } from './schema/deadlineTerms';
 import { INVENTORY_TABLES } from './schema/inventory';
 import { RECOVERY_TABLES } from './schema/recovery';
 import { REMINDER_RULES } from './schema/reminderRules';
@@ -21,6 +22,7 @@ export const MIGRATIONS: readonly string[] = [
   ].join('\n'),
   REMINDER_RULES,
   RECOVERY_TABLES,
+  DEADLINE_TERMS,
 ];
 
 export class NewerDatabaseError extends Error {}

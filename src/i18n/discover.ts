@@ -1,12 +1,4 @@
-import type { DeadlineKind } from '@/core/model';
-
 import { commonCopy, counted } from './common';
-
-const DEADLINE_NAMES: Record<DeadlineKind, string> = {
-  warranty: 'Warranty ends',
-  expiry: 'Expires',
-  contract: 'Contract ends',
-};
 
 export const discoverCopy = {
   total: 'Total value',
@@ -20,7 +12,7 @@ export const discoverCopy = {
   allByValue: 'All items by value',
   deadlines: (days: number): string => `Deadlines in the next ${days} days`,
   noDeadlines: 'Nothing ends or expires in this time.',
-  deadline: (kind: DeadlineKind, day: string): string => `${DEADLINE_NAMES[kind]} ${day}`,
+  expired: (n: number): string => `${commonCopy.items(n)} ${n === 1 ? 'has' : 'have'} expired`,
   daysLeft: (days: number): string => ['Today', 'Tomorrow'][days] ?? `In ${counted(days, 'day')}`,
   allDeadlines: (n: number): string => `Show ${commonCopy.items(n)} in the list`,
   byCategory: 'Value by category',

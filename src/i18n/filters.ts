@@ -3,7 +3,7 @@ import type { Operator } from '@/core/query/query';
 import { perDeadlineKind, type BuiltInSubject } from '@/core/query/subjects';
 
 import { commonCopy, count, counted } from './common';
-import { reminderCopy } from './reminders';
+import { DEADLINE_COPY } from './deadlines';
 
 const OFFSET_WORDS = { [-1]: 'Last', 0: 'This', 1: 'Next' };
 
@@ -12,7 +12,7 @@ const SUBJECT_NAMES: Record<BuiltInSubject, string> = {
   location: 'Location',
   value: 'Value',
   deadline: 'Deadline',
-  ...perDeadlineKind((kind) => reminderCopy.kinds[kind]),
+  ...perDeadlineKind((kind) => DEADLINE_COPY[kind].name),
   brand: 'Brand',
   purchasePrice: 'Purchase price',
   purchaseDate: 'Purchase date',

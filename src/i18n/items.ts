@@ -1,7 +1,12 @@
 import type { TypedField } from '@/core/itemEntry';
-import type { GroupKind } from '@/core/model';
+import { DEADLINE_FIELDS, DEADLINE_KINDS, type DeadlineField, type GroupKind } from '@/core/model';
 
 import { count } from './common';
+import { DEADLINE_COPY } from './deadlines';
+
+const DEADLINE_LABELS = Object.fromEntries(
+  DEADLINE_KINDS.map((kind) => [DEADLINE_FIELDS[kind], DEADLINE_COPY[kind].field]),
+) as Record<DeadlineField, string>;
 
 export const itemCopy = {
   fields: {
@@ -15,9 +20,9 @@ export const itemCopy = {
     currentValue: 'Current value',
     barcode: 'Barcode',
     notes: 'Notes',
-    warrantyEnd: 'Warranty end',
-    expiryDate: 'Expiry date',
-    contractEnd: 'Contract end',
+    ...DEADLINE_LABELS,
+    renewalMonths: 'Renews every (months)',
+    noticeAmount: 'Notice period',
   } satisfies Record<TypedField | GroupKind, string>,
   list: {
     title: 'Items',
@@ -46,6 +51,7 @@ export const itemCopy = {
     moreDetails: 'More details',
     perPiece: (currency: string): string => `${currency}, per piece`,
     deadlines: 'Deadlines',
+    noticeUnit: 'Unit of the notice period',
     properties: 'Your properties',
     saveAndAddAnother: 'Save and add another',
     saved: (name: string): string => `Saved “${name}”`,

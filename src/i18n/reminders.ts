@@ -1,5 +1,6 @@
 import { daysBetween } from '@/core/days';
 import type { Day, DeadlineKind } from '@/core/model';
+import { perDeadlineKind } from '@/core/query/subjects';
 import type { TimeFormats } from '@/core/reminders/formats';
 import type { QuickChoice, ReminderProblem } from '@/core/reminders/input';
 import { dayOf } from '@/core/reminders/localTime';
@@ -8,24 +9,9 @@ import type { DueGroup } from '@/core/reminders/dueGroups';
 import { REPEAT_UNITS } from '@/core/reminders/series';
 
 import { count, counted } from './common';
+import { DEADLINE_COPY, deadlineCopy, describeDeadline, UNIT_NAMES } from './deadlines';
 import { describeProblem } from './problems';
 
-const DEADLINE_ENDS: Record<DeadlineKind, string> = {
-  warranty: 'Warranty ends',
-  expiry: 'Expires',
-  contract: 'Contract ends',
-};
-
-const DEADLINE_ENDED: Record<DeadlineKind, string> = {
-  warranty: 'Warranty ended',
-  expiry: 'Expired',
-  contract: 'Contract ended',
-};
-const BEFORE: Record<DeadlineKind, string> = {
-  warranty: 'the warranty ends',
-  expiry: 'it expires',
-  contract: 'the contract ends',
-};
 const REPEATS: Record<Repeat, string> = {
   none: 'None',
   daily: 'Daily',
@@ -33,11 +19,10 @@ const REPEATS: Record<Repeat, string> = {
   monthly: 'Monthly',
   yearly: 'Yearly',
 };
-const UNITS = { days: 'day', weeks: 'week', months: 'month', years: 'year' };
 
 function describeRepeat({ repeat, every, fromCompletion }: Series): string | null {
   if (repeat === 'none') return null;
-  const step = counted(every, UNITS[REPEAT_UNITS[repeat]]);
+  const step = counted(every, UNIT_NAMES[REPEAT_UNITS[repeat]]);
   if (fromCompletion) return `Repeats ${step} after it is done`;
   return every === 1 ? REPEATS[repeat] : `Every ${step}`;
 }
@@ -72,9 +57,7 @@ export const reminderCopy = {
   allKinds: 'All',
   kinds: {
     custom: 'My own',
-    warranty: 'Warranty',
-    expiry: 'Expiry',
-    contract: 'Contract',
+    ...perDeadlineKind((kind) => DEADLINE_COPY[kind].name),
   } satisfies Record<Source, string>,
   groups: {
     overdue: 'Overdue',
@@ -100,8 +83,8 @@ export const reminderCopy = {
   until: (day: string): string => `until ${day}`,
   lead: ({ kind, amount, unit }: Lead): string =>
     amount === 0
-      ? `The day ${BEFORE[kind]}`
-      : `${counted(amount, UNITS[unit])} before ${BEFORE[kind]}`,
+      ? `The day ${DEADLINE_COPY[kind].event}`
+      : `${deadlineCopy.duration({ amount, unit })} before ${DEADLINE_COPY[kind].event}`,
   alerts: (days: readonly string[]): string => `Alerts ${days.join(' and ')}`,
   pastAlert: (day: string): string => `${day} (past)`,
   unseenAlert: (day: string): string => `You may have missed the alert of ${day}`,
@@ -131,8 +114,15 @@ export const reminderCopy = {
   goneTitle: 'Nothing here',
   showAll: 'Show reminders',
   stale: 'That notification was out of date, so nothing has changed.',
-  deadline: (kind: DeadlineKind, day: string, isPast = false): string =>
-    `${(isPast ? DEADLINE_ENDED : DEADLINE_ENDS)[kind]} ${day}`,
+  deadline: (source: DeadlineKind, day: string): string => describeDeadline({ source }, day),
+  moved: {
+    overdue: (title: string, day: string): string =>
+      `The reminder “${title}” moved to ${day}, which is past, so it is overdue.`,
+    reopened: (title: string, day: string): string =>
+      `The reminder “${title}” was done, and is open again for ${day}.`,
+    more: (n: number): string => `${counted(n, 'more reminder')} moved too.`,
+    show: 'Show',
+  },
   gone: 'This reminder has been deleted.',
   itemGone: 'This item has been deleted. Choose another, or none.',
   changed: 'This reminder has changed in the meantime, so it was left as it is.',
@@ -173,7 +163,7 @@ export const reminderFormCopy = {
   } satisfies Record<QuickChoice, string>,
   when: 'When',
   onADay: 'On a day',
-  before: (kind: DeadlineKind): string => `Before ${BEFORE[kind]}`,
+  before: (kind: DeadlineKind): string => `Before ${DEADLINE_COPY[kind].event}`,
   leadAmount: 'How long before',
   leadHint: (deadline: string): string => `${deadline}. The reminder moves if that date does.`,
   leadUnit: 'Unit',

@@ -1,15 +1,15 @@
 import { addDays, dayAt } from '@/core/days';
-import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day } from '@/core/model';
+import { DEADLINE_KINDS, type Day } from '@/core/model';
 import { dayAlertId, daysAlertedAt } from '@/core/reminders/alerts';
 import { deadlineId, followLead } from '@/core/reminders/deadlines';
 import { dayOf, instantOf, onDay } from '@/core/reminders/localTime';
 import type { NamedReminder } from '@/core/reminders/model';
-import { asOf, followItemDate } from '@/core/reminders/renewal';
+import { asOf, endOf, followItemDate } from '@/core/reminders/renewal';
 import { isOccurrence } from '@/core/reminders/series';
 import type { Writer } from '@/db/types';
+import { seqsOf } from '@/repositories/items';
 import { forgetDelivered } from '@/repositories/reminders/armed';
 import {
-  readItemSeqs,
   readItemsToFollow,
   readWronglyPast,
   writeTermEnds,
@@ -46,12 +46,14 @@ export async function followDeadlines(
   const today = dayAt(clock.now());
   const changed: NamedReminder[] = [];
   const removed: string[] = [];
+  const ends = new Map<string, Day>();
   const entered = new Set<Day>();
 
   for (const item of items) {
     for (const kind of DEADLINE_KINDS) {
       const before = stored.get(deadlineId(item.id, kind));
       const deadline = followItemDate(before, item, kind, today);
+      if (deadline) ends.set(deadline.id, endOf(deadline));
       if (!deadline) {
         if (before) removed.push(before.id);
       } else if (deadline !== before || deadline.title !== item.name) {
@@ -67,7 +69,8 @@ export async function followDeadlines(
     if (reminder.source !== 'custom' || !item) continue;
     const { lead } = reminder;
     // Written even where it stays put, since it is found by its item's name too.
-    const followed = lead ? followLead(reminder, lead, item[DEADLINE_FIELDS[lead.kind]]) : reminder;
+    const end = lead && ends.get(deadlineId(item.id, lead.kind));
+    const followed = lead ? followLead(reminder, lead, end ?? null) : reminder;
     changed.push({ ...followed, itemName: item.name });
   }
   await deleteReminderRows(sql, removed);
@@ -89,7 +92,6 @@ export async function catchUpDeadlines(context: AppContext): Promise<void> {
     ...(await readRenewing(sql)).filter((deadline) => asOf(deadline, today) !== deadline),
   ]);
   if (outOfStep.length === 0) return;
-  await context.db.write(async (sql) => {
-    await followDeadlines(context, sql, await readItemSeqs(sql, outOfStep));
-  });
+  const itemIds = outOfStep.flatMap(({ itemId }) => itemId ?? []);
+  await context.db.write(async (sql) => followDeadlines(context, sql, await seqsOf(sql, itemIds)));
 }

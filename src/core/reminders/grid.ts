@@ -1,5 +1,5 @@
 import { DAY, shiftWall, toWall, type Unit, type Wall } from './localTime';
-import { WEEKDAYS, type MonthDay, type Period, type Series } from './model';
+import { WEEKDAYS, type MonthDay, type Duration, type Series } from './model';
 
 /** The places at which a repeat can fall, numbered in order, before its start, season and end. */
 export interface Grid {
@@ -65,7 +65,7 @@ export function gridOf({ anchor, every, weekdays, monthDay }: Series, unit: Unit
   return evenGrid(start - weekdayIndex(start) * DAY, every * WEEK, days);
 }
 
-export function broughtForward(grid: Grid, { amount, unit }: Period): Grid {
+export function broughtForward(grid: Grid, { amount, unit }: Duration): Grid {
   return {
     at: (slot) => shiftWall(grid.at(slot), -amount, unit),
     near: (wall) => grid.near(shiftWall(wall, amount, unit)),

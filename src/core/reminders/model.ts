@@ -34,13 +34,13 @@ export const REMINDER_LIMITS = {
   history: 10,
 } as const;
 
-export interface Period {
+export interface Duration {
   amount: number;
   unit: LeadUnit;
 }
 
 /** Ties a reminder to a time before one of its item's deadlines. */
-export interface Lead extends Period {
+export interface Lead extends Duration {
   kind: DeadlineKind;
 }
 
@@ -70,7 +70,7 @@ export interface Series {
   /** The next occurrence is counted from the day on which this one is done. */
   fromCompletion: boolean;
   /** A contract's rule gives the ends of its terms, and each occurrence is this long before one. */
-  noticePeriod: Period | null;
+  noticePeriod: Duration | null;
 }
 
 export interface Reminder extends Series {
@@ -100,6 +100,11 @@ export interface Reminder extends Series {
 export interface NamedReminder extends Reminder {
   itemName: string | null;
 }
+
+export type Deadline = NamedReminder & { source: DeadlineKind; itemId: string };
+
+export const isDeadline = (reminder: NamedReminder): reminder is Deadline =>
+  reminder.source !== 'custom';
 
 export type Rule = Omit<Series, 'anchor'>;
 

@@ -1,17 +1,28 @@
-import { DEADLINE_FIELDS, type Day, type DeadlineKind } from '../model';
+import {
+  DEADLINE_FIELDS,
+  type Day,
+  type DeadlineField,
+  type DeadlineKind,
+  type Item,
+} from '../model';
 import { deadlineDueAt, deadlineReminder } from './deadlines';
-import type { ItemDeadlines } from './input';
 import { dayOf, shift } from './localTime';
-import type { Period, Reminder } from './model';
+import type { Duration, Reminder } from './model';
 import { occurrenceAfter, occurrenceAtOrAfter } from './series';
 
 /** What a contract says about its end. Either may be set without the other. */
 interface Renewal {
   months: number | null;
-  noticePeriod: Period | null;
+  noticePeriod: Duration | null;
 }
 
-const NO_RENEWAL: Renewal = { months: null, noticePeriod: null };
+export const RENEWAL_FIELDS = ['renewalMonths', 'noticeAmount', 'noticeUnit'] as const;
+export type DatedItem = Pick<Item, 'id' | 'name' | DeadlineField | (typeof RENEWAL_FIELDS)[number]>;
+
+const renewalOf = ({ renewalMonths, noticeAmount, noticeUnit }: DatedItem): Renewal => ({
+  months: renewalMonths,
+  noticePeriod: noticeAmount ? { amount: noticeAmount, unit: noticeUnit } : null,
+});
 
 /** Turns the deadline of a contract's end into that of its last day to cancel. */
 export function withRenewal(deadline: Reminder, { months, noticePeriod }: Renewal): Reminder {
@@ -23,10 +34,8 @@ export function withRenewal(deadline: Reminder, { months, noticePeriod }: Renewa
 }
 
 /** Whether a deadline is a last day to cancel, rather than an end. */
-export const isCancellable = ({
-  term,
-  noticePeriod,
-}: Pick<Reminder, 'term' | 'noticePeriod'>): boolean => term !== null || noticePeriod !== null;
+export const isCancellable = (deadline: Partial<Reminder>): boolean =>
+  Boolean(deadline.term ?? deadline.noticePeriod);
 
 function termEndFrom(deadline: Reminder, day: Day): Day {
   const ends = { ...deadline, noticePeriod: null };
@@ -60,21 +69,25 @@ export function asOf(deadline: Reminder, today: Day): Reminder {
   return { ...deadline, dueAt, term: { ...term, end } };
 }
 
+/** The date that a deadline's item shows. */
+export const endOf = ({ term, anchor }: Pick<Reminder, 'term' | 'anchor'>): Day =>
+  term?.end ?? dayOf(anchor);
+
 /** The same for two deadlines that were made from the same entries on an item. */
-const originOf = ({ term, anchor, repeat, every, noticePeriod }: Reminder): string =>
-  [term?.end ?? dayOf(anchor), repeat, every, noticePeriod?.amount, noticePeriod?.unit].join();
+const originOf = ({ repeat, every, noticePeriod, ...deadline }: Reminder): string =>
+  [endOf(deadline), repeat, every, noticePeriod?.amount, noticePeriod?.unit].join();
 
 /** The deadline that an item's date calls for. It keeps its state while that date stays. */
 export function followItemDate(
   before: Reminder | undefined,
-  item: ItemDeadlines & { id: string; name: string },
+  item: DatedItem,
   kind: DeadlineKind,
   today: Day,
 ): Reminder | null {
   const day = item[DEADLINE_FIELDS[kind]];
   if (day === null) return null;
   const end = deadlineReminder(item, kind, day);
-  const entered = withRenewal(end, NO_RENEWAL);
+  const entered = kind === 'contract' ? withRenewal(end, renewalOf(item)) : end;
   // Too late to cancel a contract that does not renew: its end is what is left to know.
   const fresh = !entered.term && dayOf(entered.dueAt) < today ? end : entered;
   if (before && [entered, fresh].map(originOf).includes(originOf(before))) {

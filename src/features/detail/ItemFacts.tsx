@@ -3,16 +3,18 @@ import { StyleSheet } from 'react-native';
 
 import { dayAt } from '@/core/days';
 import type { TypedField } from '@/core/itemEntry';
-import { DEADLINE_FIELDS, type Day, type DeadlineField, type Item } from '@/core/model';
+import { DEADLINE_FIELDS, type Day, type Item } from '@/core/model';
+import type { DatedItem } from '@/core/reminders/renewal';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { count } from '@/i18n/common';
+import { deadlineCopy } from '@/i18n/deadlines';
 import { itemCopy } from '@/i18n/items';
 import { showPropertyValue } from '@/i18n/propertyValues';
 import { AppText } from '@/ui/AppText';
 import { Card, Inline, Section } from '@/ui/layout';
 
 /** Those that have no heading or section of their own. */
-type DetailField = Exclude<TypedField, 'name' | 'brand' | 'notes' | DeadlineField>;
+type DetailField = Exclude<TypedField, 'brand' | 'notes' | keyof DatedItem>;
 type Fact = readonly [label: string, value: string | null | undefined];
 
 function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): ReactElement | null {
@@ -34,6 +36,17 @@ function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): Rea
       </Card>
     </Section>
   );
+}
+
+function renewalFacts({ contractEnd, renewalMonths, noticeAmount, noticeUnit }: Item): Fact[] {
+  if (!contractEnd) return [];
+  return [
+    [deadlineCopy.renews, renewalMonths ? deadlineCopy.renewal(renewalMonths) : null],
+    [
+      itemCopy.fields.noticeAmount,
+      noticeAmount ? deadlineCopy.duration({ amount: noticeAmount, unit: noticeUnit }) : null,
+    ],
+  ];
 }
 
 export function ItemFacts({ item }: { item: Item }): ReactElement {
@@ -63,7 +76,10 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
       <Facts title={detail.details} facts={Object.values(details)} />
       <Facts
         title={editor.deadlines}
-        facts={Object.values(DEADLINE_FIELDS).map((field) => [fields[field], day(item[field])])}
+        facts={Object.values(DEADLINE_FIELDS).flatMap((field): Fact[] => [
+          [fields[field], day(item[field])],
+          ...(field === 'contractEnd' ? renewalFacts(item) : []),
+        ])}
       />
       <Facts
         title={editor.properties}

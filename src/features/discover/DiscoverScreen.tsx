@@ -1,12 +1,15 @@
 import { useIsFocused } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 
 import { daysBetween } from '@/core/days';
 import { ALL_ITEMS, type ItemQuery } from '@/core/query/query';
+import { dayOf } from '@/core/reminders/localTime';
 import type { FoundItem } from '@/core/search/results';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
+import { describeDeadline } from '@/i18n/deadlines';
 import { discoverCopy as copy } from '@/i18n/discover';
 import { shellCopy } from '@/i18n/shell';
 import {
@@ -55,17 +58,19 @@ function Deadlines({ deadlines, dueItems }: Discovery): ReactElement {
   return (
     <>
       <Card flush>
-        {deadlines.map(({ itemId, name, kind, day }) => (
+        {deadlines.map((deadline) => (
           <ListRow
-            key={itemId + kind}
-            title={name}
-            subtitle={copy.deadline(kind, formatDay(day))}
-            detail={copy.daysLeft(daysBetween(scope.today, day))}
-            onPress={() => openItem(itemId)}
+            key={deadline.id}
+            title={deadline.title}
+            subtitle={describeDeadline(deadline, formatDay(dayOf(deadline.dueAt)))}
+            detail={copy.daysLeft(daysBetween(scope.today, dayOf(deadline.dueAt)))}
+            onPress={() => openItem(deadline.itemId)}
           />
         ))}
       </Card>
-      <ListLink label={copy.allDeadlines(dueItems)} query={DISCOVER_QUERIES.due} />
+      {dueItems > 0 && (
+        <ListLink label={copy.allDeadlines(dueItems)} query={DISCOVER_QUERIES.due} />
+      )}
     </>
   );
 }
@@ -89,6 +94,15 @@ function Summary(found: Discovery): ReactElement {
     <>
       <Section title={copy.deadlines(DAYS_AHEAD)}>
         <Deadlines {...found} />
+        {found.expiredItems > 0 && (
+          <Card flush>
+            <ListRow
+              icon={CalendarX}
+              title={copy.expired(found.expiredItems)}
+              onPress={() => openList(DISCOVER_QUERIES.expired)}
+            />
+          </Card>
+        )}
       </Section>
       <Section title={copy.valuable}>
         {cardsOf(found.valuable)}

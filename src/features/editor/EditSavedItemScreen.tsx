@@ -7,6 +7,7 @@ import { useApp } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 
 import { WithItem } from '../items/WithItem';
+import { announcingMovedReminders } from '../reminders/announce';
 import { Editor } from './Editor';
 import { useEntry } from '../entry/useEntry';
 
@@ -16,7 +17,11 @@ function LoadedEditor({ item }: { item: Item }): ReactElement {
     <Editor
       title={itemCopy.editor.editTitle}
       form={useEntry(item)}
-      save={(input) => editItem(app, item.id, input).then(() => item.id)}
+      save={(input) =>
+        announcingMovedReminders(app, item.id, () => editItem(app, item.id, input)).then(
+          () => item.id,
+        )
+      }
       onSaved={(id) => router.dismissTo({ pathname: '/item/[id]', params: { id } })}
     />
   );

@@ -1,31 +1,25 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import type { TypedField } from '@/core/itemEntry';
-import { DEADLINE_FIELDS, GROUP_KINDS, type DeadlineField } from '@/core/model';
+import { DEADLINE_FIELDS, GROUP_KINDS } from '@/core/model';
+import type { DatedItem } from '@/core/reminders/renewal';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { DateField } from '@/ui/DateField';
 import { Column, Section } from '@/ui/layout';
-import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { TextField } from '@/ui/TextField';
 
 import { AttachmentsField } from '../capture/AttachmentsField';
 import { GroupPickerField } from '../organize/GroupPicker';
+import { bind } from './bind';
+import { RenewalFields, ReturnChoices } from './DeadlineExtras';
 import { PropertyField } from './PropertyField';
 import type { EntryFieldsProps } from '../entry/types';
 
 const MAIN_FIELDS = ['name', 'currentValue'] as const;
-type FoldedField = Exclude<TypedField, (typeof MAIN_FIELDS)[number] | DeadlineField>;
+type FoldedField = Exclude<TypedField, (typeof MAIN_FIELDS)[number] | keyof DatedItem>;
 
 export const isMainField = (key: string): boolean => MAIN_FIELDS.some((field) => field === key);
-
-function bind({ entry, onChange, errorOf }: EntryFieldsProps, key: TypedField): TextFieldProps {
-  return {
-    label: itemCopy.fields[key],
-    value: entry[key],
-    error: errorOf(key),
-    onChangeText: (text) => onChange({ [key]: text }),
-  };
-}
 
 function DayInput({ form, field }: { form: EntryFieldsProps; field: TypedField }): ReactElement {
   const { label, value, error, onChangeText } = bind(form, field);
@@ -89,7 +83,11 @@ export function MoreFields(form: EntryFieldsProps): ReactElement {
       <Section title={itemCopy.editor.deadlines}>
         <Column gap="lg">
           {Object.values(DEADLINE_FIELDS).map((field) => (
-            <DayInput key={field} form={form} field={field} />
+            <Column key={field} gap="sm">
+              <DayInput form={form} field={field} />
+              {field === 'contractEnd' && <RenewalFields {...form} />}
+              {field === 'returnBy' && <ReturnChoices {...form} />}
+            </Column>
           ))}
         </Column>
       </Section>

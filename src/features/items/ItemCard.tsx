@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FoundItem, Span } from '@/core/search/results';
 import { useOwnerSetup } from '@/hooks/useApp';
+import { DEADLINE_COPY } from '@/i18n/deadlines';
 import { itemCopy } from '@/i18n/items';
 import { AppText } from '@/ui/AppText';
 import { Column, Inline, layout, useCardStyle } from '@/ui/layout';
@@ -38,8 +39,9 @@ export const ItemCard = memo(function ItemCard({
   grid,
   selected,
 }: ItemCardProps): ReactElement {
-  const { money } = useOwnerSetup();
+  const { money, scope } = useOwnerSetup();
   const { colors } = useTheme();
+  const hasExpired = item.expiryDate !== null && item.expiryDate < scope.today;
   const picking = selected !== undefined;
   return (
     <Tappable
@@ -62,8 +64,13 @@ export const ItemCard = memo(function ItemCard({
           <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
             <Highlighted text={item.name} spans={item.marks?.name} />
           </AppText>
-          {(item.categoryName || item.locationPath) && (
+          {(hasExpired || item.categoryName || item.locationPath) && (
             <Inline wrap style={styles.places}>
+              {hasExpired && (
+                <AppText variant="smallStrong" tone="danger">
+                  {DEADLINE_COPY.expiry.ended}
+                </AppText>
+              )}
               {item.categoryName && (
                 <Pill color={item.categoryColor}>
                   <Highlighted text={item.categoryName} spans={item.marks?.categoryName} onFill />

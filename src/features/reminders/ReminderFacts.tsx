@@ -8,6 +8,7 @@ import type { LocalTime, Reminder } from '@/core/reminders/model';
 import { waitsUntil } from '@/core/reminders/progress';
 import { passedSince } from '@/core/reminders/series';
 import { useOwnerSetup } from '@/hooks/useApp';
+import { describeDeadline } from '@/i18n/deadlines';
 import { reminderCopy as copy } from '@/i18n/reminders';
 import { AppText } from '@/ui/AppText';
 
@@ -34,18 +35,19 @@ function customFacts(reminder: Reminder, now: LocalTime, formats: TimeFormats): 
 }
 
 function deadlineFacts(
-  { source, dueAt, done }: Reminder & { source: DeadlineKind },
+  deadline: Reminder & { source: DeadlineKind },
   now: LocalTime,
   formats: TimeFormats,
   alertTime: string,
 ): Facts {
+  const { dueAt, done } = deadline;
   const day = dayOf(dueAt);
   const hasEnded = day < dayOf(now);
   const alerts = deadlineAlerts(day, alertTime).map((time) =>
     time > now ? formats.shortDay(time) : copy.pastAlert(formats.shortDay(time)),
   );
   return {
-    when: copy.deadline(source, copy.deadlineDay(day, dayOf(now), formats), hasEnded),
+    when: describeDeadline(deadline, copy.deadlineDay(day, dayOf(now), formats), hasEnded),
     notes: [!done && !hasEnded && copy.alerts(alerts)],
   };
 }

@@ -1,10 +1,13 @@
 import type { AppContext } from '@/actions/context';
 import { undoChange, type Change } from '@/actions/reminders/progress';
 import { timeFormats } from '@/core/reminders/formats';
-import { localTimeAt } from '@/core/reminders/localTime';
-import type { LocalTime } from '@/core/reminders/model';
+import { dayOf, localTimeAt } from '@/core/reminders/localTime';
+import type { LocalTime, NamedReminder } from '@/core/reminders/model';
 import { reminderCopy as copy } from '@/i18n/reminders';
+import { listItemReminders } from '@/repositories/reminders/listing';
 import { showError, showToast } from '@/ui/toast';
+
+import { openReminder } from './links';
 
 export type Step = keyof typeof copy.outcomes | 'snoozed';
 
@@ -20,4 +23,29 @@ export function announceChange(app: AppContext, step: Step, change: Change): voi
       : copy.outcomes[step] + next,
     { label: copy.undo, onPress: () => void undoChange(app, change).catch(showError) },
   );
+}
+
+/** Saves an item, and says so if that reopens a reminder set before one of its dates or makes it overdue. */
+export async function announcingMovedReminders(
+  app: AppContext,
+  itemId: string,
+  save: () => Promise<unknown>,
+): Promise<void> {
+  const read = (): Promise<NamedReminder[]> => app.db.read((sql) => listItemReminders(sql, itemId));
+  const before = new Map((await read()).map((reminder) => [reminder.id, reminder]));
+  await save();
+  const now = localTimeAt(app.clock.now());
+  const [first, ...others] = (await read()).filter(({ id, lead, dueAt }) => {
+    const was = before.get(id);
+    return lead && was && was.dueAt !== dueAt && (was.done || dueAt <= now);
+  });
+  if (!first) return;
+  const sentence = copy.moved[first.dueAt <= now ? 'overdue' : 'reopened'](
+    first.title,
+    timeFormats(app.locale).day(dayOf(first.dueAt)),
+  );
+  showToast(others.length > 0 ? `${sentence} ${copy.moved.more(others.length)}` : sentence, {
+    label: copy.moved.show,
+    onPress: () => openReminder(first.id),
+  });
 }

@@ -1,13 +1,13 @@
-import type { Day, Item } from '@/core/model';
+import { DEADLINE_FIELDS, type Day } from '@/core/model';
 import type { NamedReminder, Reminder } from '@/core/reminders/model';
+import { RENEWAL_FIELDS, type DatedItem } from '@/core/reminders/renewal';
 import { JSON_LIST } from '@/db/statements';
 import type { Reader, Writer } from '@/db/types';
 
 import { selectReminders } from './rows';
 
-type DatedItem = Pick<Item, 'id' | 'name' | 'warrantyEnd' | 'expiryDate' | 'contractEnd'>;
-
-const SELECT = 'SELECT id, name, warrantyEnd, expiryDate, contractEnd FROM items i';
+const DAYS = Object.values(DEADLINE_FIELDS).join();
+const SELECT = `SELECT id, name, ${DAYS}, ${RENEWAL_FIELDS.join()} FROM items i`;
 
 export function readDatedItem(sql: Reader, id: string): Promise<DatedItem | null> {
   return sql.first(`${SELECT} WHERE id = ?`, [id]);
@@ -20,20 +20,13 @@ export async function readItemsToFollow(
 ): Promise<{ items: DatedItem[]; reminders: NamedReminder[] }> {
   const items = await sql.all<DatedItem>(
     `${SELECT} WHERE seq IN ${JSON_LIST}
-       AND (coalesce(warrantyEnd, expiryDate, contractEnd) IS NOT NULL
+       AND (coalesce(${DAYS}) IS NOT NULL
          OR EXISTS (SELECT 1 FROM reminders WHERE itemId = i.id))`,
     [JSON.stringify(seqs)],
   );
   if (items.length === 0) return { items, reminders: [] };
   const ids = JSON.stringify(items.map(({ id }) => id));
   return { items, reminders: await selectReminders(sql, `WHERE r.itemId IN ${JSON_LIST}`, [ids]) };
-}
-
-export async function readItemSeqs(sql: Reader, reminders: readonly Reminder[]): Promise<number[]> {
-  const rows = await sql.all<{ seq: number }>(`SELECT seq FROM items WHERE id IN ${JSON_LIST}`, [
-    JSON.stringify(reminders.map(({ itemId }) => itemId)),
-  ]);
-  return rows.map(({ seq }) => seq);
 }
 
 /** Deadlines that were past when they were entered, and are not past now. */

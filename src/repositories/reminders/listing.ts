@@ -1,6 +1,12 @@
 import type { Day } from '@/core/model';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
-import type { LocalTime, NamedReminder, Source } from '@/core/reminders/model';
+import {
+  isDeadline,
+  type Deadline,
+  type LocalTime,
+  type NamedReminder,
+  type Source,
+} from '@/core/reminders/model';
 import { DUE_GROUPS, spanOf, type DueGroup } from '@/core/reminders/dueGroups';
 import { foldings } from '@/core/search/fold';
 import { fragment, joinFragments } from '@/db/statements';
@@ -62,6 +68,20 @@ export async function listDueGroups(
 
 export function listItemReminders(sql: Reader, itemId: string): Promise<NamedReminder[]> {
   return selectReminders(sql, 'WHERE r.itemId = ? ORDER BY +done, shownAt', [itemId]);
+}
+
+export async function listOpenDeadlines(
+  sql: Reader,
+  [first, last]: [Day, Day],
+  limit: number,
+): Promise<Deadline[]> {
+  const rows = await selectReminders(
+    sql,
+    `INDEXED BY reminders_open_deadlines WHERE done = 0 AND source <> 'custom'
+       AND dueAt BETWEEN ? AND ? ORDER BY dueAt LIMIT ?`,
+    [first, deadlineDueAt(last), limit],
+  );
+  return rows.filter(isDeadline);
 }
 
 /** Overdue and today's reminders. */

@@ -26,7 +26,7 @@ const day = z
   .string()
   .check(z.refine((text) => isLocalTime(onDay(text, '00:00')), 'Expected YYYY-MM-DD'));
 const amount = (least: number) => z.int().check(z.gte(least), z.lte(REMINDER_LIMITS.amount));
-const period = z.object({ amount: amount(0), unit: z.enum(LEAD_UNITS) });
+const duration = z.object({ amount: amount(0), unit: z.enum(LEAD_UNITS) });
 const someOf = <T extends string | number>(values: readonly T[]) =>
   z.array(z.literal(values)).check(z.minLength(1), z.maxLength(values.length));
 // Format 1 has none of the fields that these two describe.
@@ -61,7 +61,7 @@ const customReminder = z
       z.string().check(z.refine((text) => parseText(text, REMINDER_LIMITS.notesLength).ok)),
     ),
     untilDone: orFalse,
-    lead: z.nullable(z.object({ kind: z.enum(DEADLINE_KINDS), ...period.shape })),
+    lead: z.nullable(z.object({ kind: z.enum(DEADLINE_KINDS), ...duration.shape })),
     history: z.array(localTime).check(z.maxLength(REMINDER_LIMITS.history)),
   })
   .check(
@@ -79,7 +79,7 @@ const deadlineState = z.object({
   done: z.boolean(),
   pastWhenEntered: orFalse,
   snoozedUntil: z.nullable(localTime),
-  noticePeriod: orNull(period),
+  noticePeriod: orNull(duration),
   renewal: orNull(z.object({ months: amount(1), end: day, doneThrough: z.nullable(localTime) })),
 });
 

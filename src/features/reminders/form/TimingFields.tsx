@@ -10,7 +10,8 @@ import {
 } from '@/core/reminders/input';
 import { clockOf, dayOf, onDay } from '@/core/reminders/localTime';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
-import { reminderCopy, reminderFormCopy as copy } from '@/i18n/reminders';
+import { describeDeadline } from '@/i18n/deadlines';
+import { reminderFormCopy as copy } from '@/i18n/reminders';
 import { Chip, ChipCloud } from '@/ui/Chip';
 import { ChoiceField, Choices, optionsFrom } from '@/ui/ChoiceField';
 import { DateField, TimeField } from '@/ui/DateField';
@@ -136,7 +137,7 @@ export function TimingFields({
           value={leadKind}
           hint={
             deadline
-              ? copy.leadHint(reminderCopy.deadline(leadKind, formatDay(deadline)))
+              ? copy.leadHint(describeDeadline({ source: leadKind }, formatDay(deadline)))
               : undefined
           }
           error={fields.errors.leadKind}
