@@ -44,6 +44,10 @@ export const reportCopy = {
     `A PDF holds up to ${count(most)} items, and this has ${count(n)}. Filter the list, for example by location, and export each part.`,
   tooManyPhotos: (n: number, most: number): string =>
     `A PDF holds up to ${count(most)} photos, and this has ${count(n)}. Filter the list, pick fewer items, or turn off Photos.`,
+  tooMuchText:
+    'This is more text than one PDF holds. Filter the list and export each part, or include fewer properties.',
+  noRoomForPhotos:
+    'These photos don’t fit in one PDF, even scaled down. Filter the list, pick fewer items, or turn off Photos.',
   printed: {
     created: (day: string): string => `Created ${day}`,
     number: 'No.',

@@ -21,7 +21,8 @@ const JOBS: Record<Task, (currency: string) => string> = {
 "name": what its owner would call it, with make and model where you are sure of them; null for a barcode that you do not know.
 "category": a broad household category of one or two words.
 "description": one or two factual sentences.`,
-  invoice: () => `Read the attached invoice or receipt.
+  invoice:
+    () => `Read the attached invoice or receipt. A long receipt is cut into parts that lie side by side in order, and a line at a cut may show in both.
 "date": the day of purchase as YYYY-MM-DD.
 "price": what one piece of the named item cost, tax included, as a number. If no item is named and several are listed, null.
 "currency": the ISO 4217 code of that price as invoiced. Never convert it.

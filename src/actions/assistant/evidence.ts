@@ -1,6 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { ASSIST_LIMITS, type AssistRequest, type SentFile, type Task } from '@/core/assist/wire';
+import { parseBarcode } from '@/core/barcode';
 import type { ItemEntry } from '@/core/itemEntry';
 import { LIMITS } from '@/core/limits';
 import type { AttachmentFile } from '@/core/model';
@@ -17,8 +18,15 @@ export interface Errand {
   invoice?: AttachmentFile;
 }
 
-async function imageAt(context: AppContext, path: string): Promise<SentFile> {
-  const image = await readImageBase64(context, path, ASSIST_LIMITS.imageEdge);
+async function imageAt(
+  context: AppContext,
+  path: string,
+  { cutsStrips = false } = {},
+): Promise<SentFile> {
+  const image = await readImageBase64(context, path, {
+    longEdge: ASSIST_LIMITS.imageEdge,
+    cutsStrips,
+  });
   if (!image) throw new Refusal(assistantCopy.fileMissing);
   return { mime: 'image/jpeg', data: image.base64 };
 }
@@ -46,8 +54,11 @@ function describe(facts: Record<string, string>): string | undefined {
 export async function gatherEvidence(
   context: AppContext,
   { task, invoice }: Errand,
-  { name, brand, barcode, purchaseDate, photos: [photo] }: ItemEntry,
+  { name, brand, barcode: typedCode, purchaseDate, photos: [photo] }: ItemEntry,
 ): Promise<Pick<AssistRequest, 'text' | 'file'>> {
+  // The field may also hold a serial number or a QR code's text, which are private.
+  const product = parseBarcode(typedCode);
+  const barcode = product.ok ? product.code : '';
   switch (task) {
     case 'recognize': {
       const text = describe({ barcode });
@@ -56,9 +67,12 @@ export async function gatherEvidence(
     }
     case 'invoice': {
       if (!invoice) break;
-      const read = invoice.mime === 'application/pdf' ? pdfAt : imageAt;
+      const file =
+        invoice.mime === 'application/pdf'
+          ? await pdfAt(context, invoice.filePath)
+          : await imageAt(context, invoice.filePath, { cutsStrips: true });
       // The name picks the item's line out of a longer invoice.
-      return { text: describe({ name }), file: await read(context, invoice.filePath) };
+      return { text: describe({ name }), file };
     }
     case 'value':
       if (!describe({ name })) break;

@@ -45,13 +45,13 @@ export async function storePhoto(
   });
 }
 
-/** A stored image as a JPEG of at most this long edge. Null if the file is missing. */
+/** A stored image as a JPEG within a bound. Null if the file is missing. */
 export async function readImageBase64(
   { files, images }: AppContext,
   path: string,
-  longEdge: number,
+  bound: Omit<ImageBound, 'quality'>,
 ): Promise<(Size & { base64: string }) | null> {
   const uri = await files.uri(path);
   if (uri === null) return null;
-  return images.decode(uri, (image) => image.base64({ longEdge, quality: PHOTO.quality }));
+  return images.decode(uri, (image) => image.base64({ ...bound, quality: PHOTO.quality }));
 }

@@ -2,36 +2,23 @@ import { dayAt, parseDay } from '@/core/days';
 import { Refusal } from '@/core/refusal';
 import {
   BLANK_CLAIM,
+  MOST_REPORT_BYTES,
   MOST_REPORT_ITEMS,
   paperFor,
-  photoPathsOf,
   REPORT_PHOTOS,
   type Claim,
   type ReportRequest,
 } from '@/core/reports/model';
+import { reportPage, type ReportContent } from '@/formats/report/page';
 import { reportCopy as copy } from '@/i18n/reports';
 import { readScope } from '@/repositories/query/scope';
 import { readReportLines, readSelectionTotals } from '@/repositories/reports';
 
 import type { AppContext } from '../context';
-import { readImageBase64 } from '../files/images';
 import { withFiles } from '../files/release';
 import { shareFile } from '../files/share';
 import { requireValid } from '../validation';
-import { reportHtml, type ReportContent } from '@/formats/report/page';
-
-// Decoding runs off the JavaScript thread, and a decoded photo takes about 6 MB.
-const PHOTOS_AT_ONCE = 6;
-
-export interface PhotoProgress {
-  done: number;
-  all: number;
-}
-
-interface ReportControls {
-  onProgress?: (progress: PhotoProgress) => void;
-  signal?: AbortSignal;
-}
+import { inlinePhotos, type ReportControls } from './photos';
 
 function checkedClaim({ clock }: AppContext, { kind, claim }: ReportRequest): Claim {
   if (kind !== 'claim') return BLANK_CLAIM;
@@ -57,47 +44,33 @@ function readContent(
   });
 }
 
-function nullIfRefused(error: unknown): null {
-  if (error instanceof Refusal) return null;
-  throw error;
-}
-
 /** Makes the PDF and opens the share sheet. Resolves to null if it was stopped by `signal`. */
 export async function exportReport(
   context: AppContext,
   typed: ReportRequest,
-  { onProgress, signal }: ReportControls = {},
+  controls: ReportControls = {},
 ): Promise<{ missingPhotos: number } | null> {
   const request = { ...typed, claim: checkedClaim(context, typed) };
   const content = await readContent(context, request);
-  const { most, longEdge } = REPORT_PHOTOS[request.kind];
-  const shown = content.lines.flatMap(({ item }) => photoPathsOf(item, request));
+  const { locale, printer } = context;
+  const { kind } = request;
+  const { signal } = controls;
+  const { most } = REPORT_PHOTOS[kind];
+  const { shown, bytes, html } = reportPage(request, content, locale);
   if (shown.length > most) throw new Refusal(copy.tooManyPhotos(shown.length, most), 'selection');
-  const paths = [...new Set(shown)];
 
   return withFiles(context, async (hold) => {
-    hold.keep(paths);
-    const photos = new Map<string, string>();
-    async function inline(path: string): Promise<void> {
-      const image = await readImageBase64(context, path, longEdge).catch(nullIfRefused);
-      if (image) photos.set(path, image.base64);
-    }
-    for (let done = 0; done < paths.length && !signal?.aborted; done += PHOTOS_AT_ONCE) {
-      onProgress?.({ done, all: paths.length });
-      await Promise.all(paths.slice(done, done + PHOTOS_AT_ONCE).map(inline));
-    }
+    hold.keep(shown);
+    const room = MOST_REPORT_BYTES - bytes;
+    const photos = await inlinePhotos(context, { shown, kind, room }, controls);
     if (signal?.aborted) return null;
-    onProgress?.({ done: paths.length, all: paths.length });
-
-    const { locale, printer } = context;
-    const html = reportHtml(request, content, photos, locale);
-    const uri = await printer.print(html, paperFor(locale.region));
+    const uri = await printer.print(html(photos), paperFor(locale.region));
     if (uri !== null) {
       const path = await hold.adopt('temporary', 'pdf', uri);
       if (signal?.aborted) return null;
-      const name = `${copy.kinds[request.kind]} ${content.scope.today}.pdf`;
+      const name = `${copy.kinds[kind]} ${content.scope.today}.pdf`;
       await shareFile(context, { path, name, mime: 'application/pdf' });
     }
-    return { missingPhotos: paths.length - photos.size };
+    return { missingPhotos: [...photos.values()].filter((jpeg) => !jpeg).length };
   });
 }

@@ -33,9 +33,12 @@ export interface ReportLine {
 
 // A PDF is laid out in memory, photos and all.
 export const MOST_REPORT_ITEMS = 10_000;
+/** Android prints blank pages once the HTML passes about 15.5 MB. */
+export const MOST_REPORT_BYTES = 14_000_000;
+/** Photos shrink to fit those bytes, but to no less than `leastEdge`, which prints at 144 dpi. */
 export const REPORT_PHOTOS = {
-  inventory: { most: 2000, longEdge: 200 },
-  claim: { most: 500, longEdge: 640 },
+  inventory: { most: 2000, longEdge: 200, leastEdge: 84 },
+  claim: { most: 500, longEdge: 640, leastEdge: 224 },
 } as const;
 
 /** An inventory shows each item's first photo, small. A claim shows all of them. */

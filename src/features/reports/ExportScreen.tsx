@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { exportReport, type PhotoProgress } from '@/actions/reports/exportReport';
+import { exportReport } from '@/actions/reports/exportReport';
+import type { PhotoProgress } from '@/actions/reports/photos';
 import {
   BLANK_CLAIM,
   REPORT_PHOTOS,

@@ -38,11 +38,50 @@ function claimant(claim: Claim): Markup {
   return markup`<dl>${facts}</dl>`;
 }
 
-/** The whole document. `photos` holds base64 JPEGs by path; one that is absent prints as missing. */
-export function reportHtml(
+export interface ReportPage {
+  /** The paths of the photos, in the order and as often as they are shown. */
+  shown: string[];
+  /** What the document takes at most as UTF-8, apart from the photos' data. */
+  bytes: number;
+  /** `photos` holds base64 JPEGs by path; one that is absent prints as missing. */
+  html: (photos: ReadonlyMap<string, string | null>) => string;
+}
+
+// No text can be mistaken for it, since text is escaped.
+const PHOTO_PLACE: Markup = { source: '<photo>' };
+
+function photoHtml(jpeg?: string | null): string {
+  // Base64 has nothing to escape, and is most of the document.
+  return jpeg
+    ? `<img class="photo" alt="" src="data:image/jpeg;base64,${jpeg}">`
+    : markup`<span class="photo quiet">${copy.photoMissing}</span>`.source;
+}
+
+/** The text comes first, since its size decides how large the photos can be. */
+export function reportPage(
+  request: ReportRequest,
+  content: ReportContent,
+  locale: DeviceLocale,
+): ReportPage {
+  const shown = content.lines.flatMap(({ item }) => photoPathsOf(item, request));
+  const text = reportText(request, content, locale);
+  const tagBytes = Math.max(photoHtml('=').length, photoHtml().length);
+  return {
+    shown,
+    bytes: new TextEncoder().encode(text).length + shown.length * tagBytes,
+    html(photos) {
+      const tags = shown.map((path) => photoHtml(photos.get(path)));
+      return text
+        .split(PHOTO_PLACE.source)
+        .map((piece, at) => piece + (tags[at] ?? ''))
+        .join('');
+    },
+  };
+}
+
+function reportText(
   request: ReportRequest,
   { scope: { catalog, currency, today }, totals, lines }: ReportContent,
-  photos: ReadonlyMap<string, string>,
   locale: DeviceLocale,
 ): string {
   const isClaim = request.kind === 'claim';
@@ -77,16 +116,8 @@ export function reportHtml(
     ];
   }
 
-  function photo(path: string): Markup {
-    const jpeg = photos.get(path);
-    // Base64 has nothing to escape, and is most of the document.
-    return jpeg
-      ? markup`<img class="photo" alt="" src="data:image/jpeg;base64,${{ source: jpeg }}">`
-      : markup`<span class="photo quiet">${copy.photoMissing}</span>`;
-  }
-
   function row({ item, totalMinor }: ReportLine, index: number): Markup {
-    const pictures = photoPathsOf(item, request).map(photo);
+    const pictures = photoPathsOf(item, request).map(() => PHOTO_PLACE);
     const pictured = pictures.length > 0;
     const unvalued = item.currentValueMinor === null && item.purchasePriceMinor === null;
     return markup`<tbody><tr><td class="figure quiet">${count(index + 1)}</td>

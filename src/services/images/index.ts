@@ -1,25 +1,38 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import type { ImageRef, ImageResult } from 'expo-image-manipulator';
 
 import { Refusal } from '@/core/refusal';
 import { captureCopy } from '@/i18n/capture';
 
-import { fitWithin, shrinkSteps } from './fit';
-import type { ImageBound, Images, Size } from './types';
+import { layOut } from './layout';
+import { render } from './manipulation';
+import type { ImageBound, Images } from './types';
 
-async function render(source: string | ImageRef, steps: readonly Size[]): Promise<ImageRef> {
-  const manipulation = ImageManipulator.manipulate(source);
+/** How PNG, GIF and WebP files begin. */
+const MAY_BE_SEE_THROUGH = /^(.PNG|GIF8|RIFF)/;
+
+/** JPEG has no transparency, and Android would turn it black. */
+async function needsBackground(uri: string, image: ImageRef): Promise<boolean> {
+  const file = new File(uri).open();
   try {
-    for (const size of steps) manipulation.resize(size);
-    return await manipulation.renderAsync();
+    if (!MAY_BE_SEE_THROUGH.test(String.fromCharCode(...(await file.readBytes(4))))) return false;
   } finally {
-    manipulation.release();
+    file.close();
   }
+  return (await import('./pasting')).isSeeThrough(image);
 }
 
-async function encode(image: ImageRef, bound: ImageBound, base64: boolean): Promise<ImageResult> {
-  const bounded = await render(image, shrinkSteps(image, fitWithin(image, bound.longEdge)));
+async function encode(
+  { image, onWhite }: { image: ImageRef; onWhite: boolean },
+  bound: ImageBound,
+  base64: boolean,
+): Promise<ImageResult> {
+  const layout = layOut(image, bound);
+  const bounded =
+    onWhite || layout.parts.length > 1
+      ? await (await import('./pasting')).pasteOnWhite(image, layout)
+      : await render(image, layout.parts[0] ?? null);
   try {
     return await bounded.saveAsync({ format: SaveFormat.JPEG, compress: bound.quality, base64 });
   } finally {
@@ -30,16 +43,17 @@ async function encode(image: ImageRef, bound: ImageBound, base64: boolean): Prom
 export function createImages(): Images {
   return {
     async decode(uri, job) {
-      const image = await render(uri, []).catch(() => {
+      const image = await render(uri, null).catch(() => {
         throw new Refusal(captureCopy.unreadableImage);
       });
       try {
+        const original = { image, onWhite: await needsBackground(uri, image) };
         return await job({
           width: image.width,
           height: image.height,
-          save: (bound) => encode(image, bound, false),
+          save: (bound) => encode(original, bound, false),
           async base64(bound) {
-            const { uri: saved, width, height, base64 = '' } = await encode(image, bound, true);
+            const { uri: saved, width, height, base64 = '' } = await encode(original, bound, true);
             new File(saved).delete();
             return { base64, width, height };
           },

@@ -1,12 +1,19 @@
 import { Refusal } from '@/core/refusal';
 import { captureCopy } from '@/i18n/capture';
 
-import { fitWithin } from './fit';
+import { layOut, type Area } from './layout';
 import type { ImageBound, Images, Size } from './types';
+
+const boxOf = ({ originX, originY, width, height }: Area): [number, number, number, number] => [
+  originX,
+  originY,
+  width,
+  height,
+];
 
 // expo-image-manipulator's web version encodes a full-size PNG at every step and never frees it.
 async function encode(image: ImageBitmap, bound: ImageBound): Promise<Size & { blob: Blob }> {
-  const { width, height } = fitWithin(image, bound.longEdge);
+  const { width, height, parts } = layOut(image, bound);
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   if (!pen) throw new Refusal(captureCopy.unreadableImage);
@@ -14,7 +21,7 @@ async function encode(image: ImageBitmap, bound: ImageBound): Promise<Size & { b
   pen.fillStyle = 'white';
   pen.fillRect(0, 0, width, height);
   pen.imageSmoothingQuality = 'medium';
-  pen.drawImage(image, 0, 0, width, height);
+  for (const { from, to } of parts) pen.drawImage(image, ...boxOf(from), ...boxOf(to));
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: bound.quality });
   return { blob, width, height };
 }

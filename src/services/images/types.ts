@@ -8,6 +8,8 @@ export interface ImageBound {
   longEdge: number;
   /** JPEG quality, from 0 to 1. */
   quality: number;
+  /** Cuts a long strip, such as a till roll, into parts that lie side by side, so it shrinks less. */
+  cutsStrips?: boolean;
 }
 
 /** An upright image in memory. What is made from it is a JPEG without the original's metadata. */

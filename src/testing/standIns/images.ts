@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 
 import { Refusal } from '@/core/refusal';
 import { captureCopy } from '@/i18n/capture';
-import { fitWithin } from '@/services/images/fit';
-import type { Images, Size } from '@/services/images/types';
+import { layOut } from '@/services/images/layout';
+import type { ImageBound, Images, Size } from '@/services/images/types';
 
 import { scratchFile } from './files';
 
@@ -18,14 +18,18 @@ export function createImagesStandIn(): Images {
         /^image (\d+)x(\d+) (.*)/.exec(readFileSync(uri, 'utf8')) ?? [];
       if (!width) throw new Refusal(captureCopy.unreadableImage);
       const original = { width: Number(width), height: Number(height) };
+      function sizeWithin(bound: ImageBound): Size {
+        const { parts: _, ...size } = layOut(original, bound);
+        return size;
+      }
       return job({
         ...original,
-        async save({ longEdge }) {
-          const size = fitWithin(original, longEdge);
+        async save(bound) {
+          const size = sizeWithin(bound);
           return { ...size, uri: scratchFile('image.jpg', fakeImage(size, label)) };
         },
-        async base64({ longEdge }) {
-          const size = fitWithin(original, longEdge);
+        async base64(bound) {
+          const size = sizeWithin(bound);
           return { ...size, base64: Buffer.from(fakeImage(size, label)).toString('base64') };
         },
       });

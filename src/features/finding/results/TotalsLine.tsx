@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isNarrowed, type ItemQuery } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
@@ -7,9 +7,9 @@ import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { filterCopy, selectionCopy } from '@/i18n/filters';
 import { describeError } from '@/i18n/problems';
 import { findAllIds, findTotals } from '@/repositories/query/finding';
-import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Inline, layout } from '@/ui/layout';
+import { LiveText } from '@/ui/LiveText';
 import { space } from '@/ui/theme';
 
 import type { Selection } from '../selection/useSelection';
@@ -29,27 +29,21 @@ export function TotalsLine({
   const { run } = useAction();
   const line = totals ? filterCopy.totals(totals.count, money.format(totals.totalMinor)) : '';
 
-  // iOS has no live regions.
-  const spoken = Platform.OS === 'ios' && isNarrowed(query) ? line : '';
-  useEffect(() => {
-    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
-
   const { ids, choose } = selection;
   const selectAll = (): void =>
     void run(async () => choose(await db.read((sql) => findAllIds(sql, query, scope))));
   const hasAll = ids !== null && ids.size === totals?.count;
   return (
     <Inline style={styles.line}>
-      <AppText
+      <LiveText
         variant="smallStrong"
         tone={error ? 'danger' : 'muted'}
-        aria-live="polite"
+        quiet={!isNarrowed(query)}
         testID="list-totals"
         style={layout.grow}
       >
         {error ? describeError(error) : line}
-      </AppText>
+      </LiveText>
       {ids && !hasAll ? (
         <Button variant="plain" label={selectionCopy.all} onPress={selectAll} />
       ) : (

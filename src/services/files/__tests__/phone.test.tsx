@@ -94,7 +94,7 @@ test('a photo is resized into the documents, and still opens after the app’s f
   jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
 
   expect(await context.files.uri(filePath)).toBe(`file:///mock/updated/files/${filePath}`);
-  expect(await readImageBase64(context, filePath, 1024)).toMatchObject({
+  expect(await readImageBase64(context, filePath, { longEdge: 1024 })).toMatchObject({
     width: 1024,
     height: 768,
   });
