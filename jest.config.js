@@ -14,7 +14,6 @@ const untranspiled = [
   '@expo',
   'standard-navigation',
   'gifted-charts-core',
-  '@shopify/flash-list',
 ];
 
 const phone = (platform) => ({

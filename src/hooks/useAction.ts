@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 
 import { PremiumNeeded, Refusal } from '@/core/refusal';
-import { showError } from '@/ui/toast';
+import { showError, shownFailure, withdrawToast, type ToastContent } from '@/ui/toast';
 
 interface Action {
   /** Resolves to undefined if the job failed, or was dropped because another is still running. */
@@ -14,10 +14,11 @@ interface Action {
 
 /**
  * Runs what a tap asks for, once however fast the taps come. A refusal that names one of `fields`
- * goes to `errors`, and any other failure to a toast.
+ * goes to `errors`, and any other failure to a toast. The next run takes both away.
  */
 export function useAction(fields: readonly string[] = []): Action {
   const running = useRef(false);
+  const lastFailure = useRef<ToastContent>(null);
   const [busy, setBusy] = useState(false);
   const [errors, setErrors] = useState<Action['errors']>({});
 
@@ -26,6 +27,8 @@ export function useAction(fields: readonly string[] = []): Action {
     running.current = true;
     setBusy(true);
     setErrors({});
+    withdrawToast(lastFailure.current);
+    const failureBefore = shownFailure();
     try {
       return await job();
     } catch (error) {
@@ -37,6 +40,7 @@ export function useAction(fields: readonly string[] = []): Action {
       if (error instanceof PremiumNeeded) router.push('/premium');
       return undefined;
     } finally {
+      lastFailure.current = shownFailure() === failureBefore ? null : shownFailure();
       running.current = false;
       setBusy(false);
     }

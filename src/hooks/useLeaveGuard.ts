@@ -2,14 +2,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 
-import { commonCopy } from '@/i18n/common';
-import { confirm } from '@/ui/confirm';
+import { confirmDiscard } from '@/ui/confirm';
 
 import { useUnloadGuard } from './useUnloadGuard';
-
-export function confirmDiscard(): Promise<boolean> {
-  return confirm({ ...commonCopy.discard, destructive: true });
-}
 
 /** Asks before a screen with unsaved changes is left. Call the result once they are saved. */
 export function useLeaveGuard(unsaved: boolean): () => void {

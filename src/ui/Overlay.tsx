@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
   StyleSheet,
@@ -7,33 +7,27 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { Layer } from './Layer';
+import { Layer } from './layers/Layer';
+import type { LayerProps } from './layers/stack';
 import { layout } from './layout';
 import { TapArea } from './Tappable';
 import { useTheme } from './theme';
 
-interface OverlayProps {
-  label: string;
-  onClose: () => void;
+interface OverlayProps extends LayerProps {
   style: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
 /** A dimmed layer over the app. Back, Escape and a tap outside all close it. */
-export function Overlay({ label, onClose, style, children }: OverlayProps): ReactElement {
+export function Overlay({ style, children, ...layer }: OverlayProps): ReactElement {
   return (
-    <Layer label={label} onClose={onClose}>
+    <Layer {...layer}>
       <TapArea
         style={[StyleSheet.absoluteFill, { backgroundColor: useTheme().colors.scrim }]}
-        onPress={onClose}
+        onPress={layer.onClose}
       />
-      <KeyboardAvoidingView behavior="padding" style={[layout.grow, styles.passThrough]}>
-        <View onAccessibilityEscape={onClose} style={[layout.grow, styles.passThrough, style]}>
-          {children}
-        </View>
+      <KeyboardAvoidingView behavior="padding" style={[layout.grow, layout.passThrough]}>
+        <View style={[layout.grow, layout.passThrough, style]}>{children}</View>
       </KeyboardAvoidingView>
     </Layer>
   );
 }
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } });

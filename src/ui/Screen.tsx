@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +11,8 @@ import { settingsCopy } from '@/i18n/settings';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Inline, layout } from './layout';
-import { space, useTheme } from './theme';
+import { space, TAB_BAR_HEIGHT, useTheme } from './theme';
+import { ToastFloor } from './ToastFloor';
 
 /** Also works on a screen that was opened by a link, with nothing behind it. */
 export function goBack(): void {
@@ -45,6 +46,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const tabBar = tab ? TAB_BAR_HEIGHT : 0;
   const clearance = {
     paddingTop: top,
     paddingLeft: left,
@@ -90,18 +92,29 @@ export function Screen({
         ) : (
           <View style={[layout.grow, layout.page]}>{children}</View>
         )}
-        {footer && <Footer>{footer}</Footer>}
+        {footer ? <Footer raisedBy={tabBar}>{footer}</Footer> : <ToastFloor height={tabBar} />}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-export function Footer({ children }: { children: ReactNode }): ReactElement {
+interface FooterProps {
+  /** The height of what lies beneath it, such as the tab bar. */
+  raisedBy?: number;
+  children: ReactNode;
+}
+
+export function Footer({ raisedBy = 0, children }: FooterProps): ReactElement {
+  const [height, setHeight] = useState(0);
   return (
-    <View style={[styles.rule, { borderColor: useTheme().colors.border }]}>
+    <View
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={[styles.rule, { borderColor: useTheme().colors.border }]}
+    >
       <Column gap="xs" style={[layout.page, styles.footer]}>
         {children}
       </Column>
+      <ToastFloor height={raisedBy + height} />
     </View>
   );
 }

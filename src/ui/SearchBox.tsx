@@ -1,11 +1,12 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { commonCopy } from '@/i18n/common';
 
 import { IconButton } from './Button';
+import { ControlledInput } from './ControlledInput';
 import { useFieldBox } from './Field';
 import { inputStyles } from './TextField';
 import { space, TAP_SIZE, useTheme } from './theme';
@@ -26,7 +27,7 @@ export function SearchBox({ label, accessory, ...input }: SearchBoxProps): React
   const { colors, scheme } = useTheme();
   return (
     <View style={styles.frame}>
-      <TextInput
+      <ControlledInput
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,16 +7,21 @@ import { commonCopy } from '@/i18n/common';
 
 import { AppText } from './AppText';
 import { IconButton } from './Button';
+import { confirmDiscard } from './confirm';
 import { Inline, layout } from './layout';
 import { Overlay } from './Overlay';
 import { Rising } from './Rising';
 import { Footer } from './Screen';
 import { space, useTheme } from './theme';
-import { ToastHost } from './toast';
+import { ToastFloor } from './ToastFloor';
 
 interface SheetProps {
   title: string;
   onClose: () => void;
+  /** Asks before it closes, since that would lose what was typed. */
+  unsaved?: boolean;
+  /** Asks before a notification or a link closes it, where that would stop a job. */
+  confirmInterrupt?: () => Promise<boolean>;
   /** Buttons before the title and before Close. */
   start?: ReactNode;
   actions?: ReactNode;
@@ -30,10 +35,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** A toast goes above a sheet that leaves this much room, and so covers none of it. */
+const ROOM_FOR_TOAST = 160;
+
 /** Open for as long as it is mounted. */
 export function Sheet({
   title,
   onClose,
+  unsaved,
+  confirmInterrupt,
   start,
   actions,
   header,
@@ -44,6 +54,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { colors, radius } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const [{ y, height }, setFrame] = useState({ y: 0, height: 0 });
   const panel = {
     backgroundColor: colors.page,
     borderColor: colors.border,
@@ -52,20 +63,31 @@ export function Sheet({
     paddingBottom: bottom,
   };
 
+  async function close(ask = unsaved ? confirmDiscard : undefined): Promise<boolean> {
+    if (ask && !(await ask())) return false;
+    onClose();
+    return true;
+  }
+  const askToClose = (): void => void close();
+
   return (
     <Overlay
       label={title}
-      onClose={onClose}
+      onClose={askToClose}
+      onInterrupt={() => close(confirmInterrupt)}
       style={[styles.bottom, { paddingTop: top + space.xxl }]}
     >
-      <Rising style={[layout.page, styles.panel, tall && layout.grow, panel]}>
+      <Rising
+        onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+        style={[layout.page, styles.panel, tall && layout.grow, panel]}
+      >
         <Inline gap="none" style={[styles.title, !start && styles.titleAlone]}>
           {start}
           <AppText variant="heading" role="heading" style={layout.grow}>
             {title}
           </AppText>
           {actions}
-          <IconButton icon={X} tone="muted" label={commonCopy.close} onPress={onClose} />
+          <IconButton icon={X} tone="muted" label={commonCopy.close} onPress={askToClose} />
         </Inline>
         {header && <View style={styles.header}>{header}</View>}
         <ScrollView
@@ -77,7 +99,7 @@ export function Sheet({
         </ScrollView>
         {footer && <Footer>{footer}</Footer>}
       </Rising>
-      <ToastHost />
+      {y - top >= ROOM_FOR_TOAST && <ToastFloor height={height - bottom} />}
     </Overlay>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, Ref } from 'react';
-import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
+import { ControlledInput } from './ControlledInput';
 import { Field, useFieldBox, type FieldProps } from './Field';
 import { space, TAP_SIZE, useTheme } from './theme';
 import { FONTS } from './theme/fonts';
@@ -29,7 +30,7 @@ export function TextField({
   const box = useFieldBox(error);
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextInput
+      <ControlledInput
         aria-label={spokenLabel ?? label}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.muted}

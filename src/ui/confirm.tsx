@@ -38,6 +38,10 @@ export function confirmDelete(title: string, message: string): Promise<boolean> 
   return confirm({ title, message, confirm: commonCopy.delete, destructive: true });
 }
 
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({ ...commonCopy.discard, destructive: true });
+}
+
 export function DialogHost(): ReactElement | null {
   const question = open.useValue();
   if (!question) return null;

@@ -78,6 +78,7 @@ export const layout = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
   padded: { padding: space.lg },
   gutters: { paddingHorizontal: space.lg },
+  passThrough: { pointerEvents: 'box-none' },
   clipped: { overflow: 'hidden' },
   centered: { alignItems: 'center', justifyContent: 'center' },
   page: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' },

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -11,13 +11,14 @@ import { Inline, layout } from './layout';
 import { Tappable } from './Tappable';
 import { space, useTheme } from './theme';
 import { inkOn } from './theme/color';
+import { useToastFloor } from './ToastFloor';
 
 interface ToastAction extends LabelledAction {
   /** Called once if the toast goes without a press: timed out, swiped away or replaced. */
   onLapse?: () => void;
 }
 
-interface ToastContent {
+export interface ToastContent {
   message: string;
   failed?: boolean;
   action?: ToastAction;
@@ -31,25 +32,28 @@ function lapse(): void {
   ended?.action?.onLapse?.();
 }
 
-function draw(content: ToastContent): void {
+function show(content: ToastContent): void {
+  lapse();
+  showing = content;
   Toast.show({
     type: 'app',
     props: content,
     visibilityTime: content.failed || content.action ? 7000 : 3000,
     onHide: () => showing === content && lapse(),
   });
-}
-
-function show(content: ToastContent): void {
-  lapse();
-  showing = content;
-  draw(content);
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
 export const showToast = (message: string, action?: ToastAction): void => show({ message, action });
 export const showFailure = (message: string): void => show({ message, failed: true });
 export const showError = (error: unknown): void => showFailure(describeError(error));
+
+export const shownFailure = (): ToastContent | null => (showing?.failed ? showing : null);
+
+/** Hides a toast, unless another has taken its place. */
+export function withdrawToast(toast: ToastContent | null): void {
+  if (toast && toast === showing) Toast.hide();
+}
 
 function ToastBody({ message, failed, action }: ToastContent): ReactElement {
   const { colors, radius } = useTheme();
@@ -83,20 +87,20 @@ const CONFIG: ToastConfig = {
   app: ({ isVisible, props }) => isVisible && <ToastBody {...(props as ToastContent)} />,
 };
 
-export function ToastHost(): ReactElement {
-  const { top } = useSafeAreaInsets();
-  useEffect(
-    () => () => {
-      if (showing) draw(showing);
-    },
-    [],
+export const ToastHost = memo(function ToastHost(): ReactElement {
+  const marginBottom = useSafeAreaInsets().bottom + useToastFloor();
+  // The library's own offset is fixed once a toast shows, and avoids only an iPhone's keyboard.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, layout.passThrough]}>
+      <View style={[layout.grow, layout.passThrough, layout.clipped, { marginBottom }]}>
+        <Toast config={CONFIG} position="bottom" bottomOffset={space.sm} avoidKeyboard={false} />
+      </View>
+    </KeyboardAvoidingView>
   );
-  // Between Back and the header's last button, so that it covers nothing that is needed next.
-  return <Toast config={CONFIG} topOffset={top + space.xs} />;
-}
+});
 
 const styles = StyleSheet.create({
-  toast: { maxWidth: '72%', paddingHorizontal: space.lg },
+  toast: { maxWidth: '92%', paddingHorizontal: space.lg },
   message: { flexShrink: 1, paddingVertical: 14 },
   action: { textDecorationLine: 'underline' },
 });

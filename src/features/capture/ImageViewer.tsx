@@ -13,7 +13,6 @@ import { Inline, layout } from '@/ui/layout';
 import { Overlay } from '@/ui/Overlay';
 import { Footer } from '@/ui/Screen';
 import { space, useTheme } from '@/ui/theme';
-import { ToastHost } from '@/ui/toast';
 
 import { FilePicture } from '../items/FilePicture';
 
@@ -75,7 +74,6 @@ export function ImageViewer({ title, path, footer, onClose }: ImageViewerProps):
         </View>
         {footer && <Footer>{footer}</Footer>}
       </View>
-      <ToastHost />
     </Overlay>
   );
 }

@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
-import { confirmDiscard } from '@/hooks/useLeaveGuard';
 import { commonCopy } from '@/i18n/common';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/layout';
@@ -24,9 +23,6 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
-  async function close(): Promise<void> {
-    if (!unsaved || (await confirmDiscard())) onClose();
-  }
   const footer = (
     <Inline wrap>
       {onDelete && (
@@ -36,7 +32,7 @@ export function FormSheet({
     </Inline>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={() => void close()}>
+    <Sheet title={title} footer={footer} unsaved={unsaved} onClose={onClose}>
       {children}
     </Sheet>
   );

@@ -1,4 +1,5 @@
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarButtonProps } from 'expo-router/js-tabs';
+import { PlatformPressable } from 'expo-router/react-navigation';
 import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
@@ -7,9 +8,10 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shellCopy } from '@/i18n/shell';
-import { useTheme } from '@/ui/theme';
+import { TAB_BAR_HEIGHT, useTheme } from '@/ui/theme';
 import { inkOn } from '@/ui/theme/color';
 import { FONTS } from '@/ui/theme/fonts';
+import { useSingleTap } from '@/ui/useSingleTap';
 
 import { useDueCount } from '../reminders/useDueCount';
 import { screenLayout } from './navigation';
@@ -20,7 +22,11 @@ const TABS = [
   { route: 'discover', title: shellCopy.tabs.discover, Glyph: ChartColumn },
   { route: 'reminders', title: shellCopy.tabs.reminders, Glyph: Bell },
 ];
-const BAR_HEIGHT = 58;
+
+/** A sheet's last button lies over the tab bar, where its second tap would land. */
+function TabButton({ onPress = () => undefined, ...props }: BottomTabBarButtonProps): ReactElement {
+  return <PlatformPressable {...props} onPress={useSingleTap(onPress)} />;
+}
 
 export function TabsLayout(): ReactElement {
   const { colors } = useTheme();
@@ -31,10 +37,11 @@ export function TabsLayout(): ReactElement {
       screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.muted,
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         tabBarLabelStyle: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
         tabBarBadgeStyle: {
           fontFamily: FONTS.bold,

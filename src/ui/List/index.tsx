@@ -1,21 +1,47 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { useCallback, type ReactElement, type Ref } from 'react';
+import { FlatList, InteractionManager, Platform, View } from 'react-native';
 
 import type { ListProps } from './types';
 
-// Otherwise a row added at the top would arrive out of sight.
-const FREE_SCROLLING = { disabled: true };
+// Without a deadline, further rows wait for an idle callback, which a browser may withhold for good.
+if (Platform.OS === 'web') InteractionManager.setDeadline(16);
 
-export function List<Entry>({ ref, ...props }: ListProps<Entry>): ReactElement {
+const SCROLLING = Platform.select({
+  // react-native-web takes any scroll for a drag, also the one to the top at each typed key.
+  web: { windowSize: 3 },
+  // A finger flings further than a wheel.
+  default: { windowSize: 7, keyboardDismissMode: 'on-drag' as const },
+});
+
+// By place, so that new results update the rows on screen and do not replace them.
+const placeOf = (_: unknown, index: number): string => String(index);
+
+export function List<Entry>({
+  ref,
+  renderItem,
+  numColumns = 1,
+  ...props
+}: ListProps<Entry>): ReactElement {
+  const renderCell = useCallback(
+    (row: { item: Entry }) => (
+      <View style={{ width: `${100 / numColumns}%` }}>{renderItem(row)}</View>
+    ),
+    [numColumns, renderItem],
+  );
   return (
-    <FlashList
-      key={props.numColumns}
+    <FlatList
+      key={numColumns}
       {...props}
-      ref={ref as Ref<FlashListRef<Entry>>}
+      ref={ref as Ref<FlatList<Entry>>}
+      numColumns={numColumns}
+      keyExtractor={placeOf}
+      renderItem={renderCell}
+      initialNumToRender={7}
+      {...SCROLLING}
+      removeClippedSubviews={false}
+      updateCellsBatchingPeriod={10}
       onEndReachedThreshold={2}
-      maintainVisibleContentPosition={FREE_SCROLLING}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
     />
   );
 }
