@@ -1,1 +1,1 @@
-export { redirectSystemPath } from '@/features/backup/signInLink';
+export { redirectSystemPath } from '@/features/shell/incomingLink';

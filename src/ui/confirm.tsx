@@ -48,7 +48,12 @@ export function DialogHost(): ReactElement | null {
 
   const { title, message, cancel = commonCopy.cancel, destructive, answer } = question;
   return (
-    <Overlay label={title} onClose={() => answer(false)} style={[layout.centered, styles.margins]}>
+    <Overlay
+      key={title}
+      label={title}
+      onClose={() => answer(false)}
+      style={[layout.centered, styles.margins]}
+    >
       <Card style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.words}>
           <AppText variant="heading" role="heading">

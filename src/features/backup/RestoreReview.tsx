@@ -12,6 +12,7 @@ import { Button } from '@/ui/Button';
 import { Card, Column, Inline, layout } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 
+import { confirmStop } from './confirmStop';
 import type { Question } from './useFollowedJob';
 import { useWhen } from './useWhen';
 
@@ -93,7 +94,13 @@ export function RestoreReview({ answer, losses, ...preview }: Question): ReactEl
     </Inline>
   );
   return (
-    <Sheet key={title} title={title} onClose={() => answer(false)} footer={footer}>
+    <Sheet
+      key={title}
+      title={title}
+      onClose={() => answer(false)}
+      confirmInterrupt={confirmStop}
+      footer={footer}
+    >
       {losses ? <Losses losses={losses} /> : <Contents {...preview} />}
     </Sheet>
   );

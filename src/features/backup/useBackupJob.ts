@@ -5,10 +5,10 @@ import type { RestoreControls } from '@/actions/backup/restoring';
 import type { Manifest } from '@/core/backup/format';
 import { ALL_ITEMS } from '@/core/query/query';
 import { backupCopy } from '@/i18n/backup';
-import { confirm } from '@/ui/confirm';
 import { showFailure, showToast } from '@/ui/toast';
 
 import { useListState } from '../finding/listState';
+import { confirmStop } from './confirmStop';
 import { useFollowedJob, type FollowedJob } from './useFollowedJob';
 
 type Job = (controls: RestoreControls) => Promise<Manifest | null>;
@@ -25,7 +25,7 @@ export function useBackupJob(): BackupJob {
   const navigation = useNavigation();
 
   usePreventRemove(followed.progress !== null, async ({ data }) => {
-    if (await confirm({ ...backupCopy.leave, destructive: true })) navigation.dispatch(data.action);
+    if (await confirmStop()) navigation.dispatch(data.action);
   });
 
   const follow = (job: Job, onDone: (manifest: Manifest) => void): void =>

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { captureCopy } from '@/i18n/capture';
@@ -15,27 +15,25 @@ import { Footer } from '@/ui/Screen';
 import { space, useTheme } from '@/ui/theme';
 
 import { FilePicture } from '../items/FilePicture';
+import { useZoom } from './useZoom';
 
 const copy = captureCopy.photos;
-const ZOOM = 3;
 
 interface ImageViewerProps {
   title: string;
   path: string;
   footer?: ReactNode;
+  /** Set where there are pictures before and after this one. */
+  onSwipe?: (step: 1 | -1) => void;
   onClose: () => void;
 }
 
-export function ImageViewer({ title, path, footer, onClose }: ImageViewerProps): ReactElement {
+function ViewerPage({ title, path, footer, onSwipe, onClose }: ImageViewerProps): ReactElement {
   const { colors } = useTheme();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const [zoomedPath, setZoomedPath] = useState<string | null>(null);
-  const [frame, setFrame] = useState({ width: 0, height: 0 });
-  const [shape, setShape] = useState({ width: 1, height: 1 });
-  const zoomed = zoomedPath === path;
-  // Never narrower than the frame, so that a till roll can be read.
-  const fit = Math.min(frame.width / shape.width, frame.height / shape.height);
-  const scale = Math.max(fit * ZOOM, frame.width / shape.width);
+  const { pose, toggle, onPictureSize, frameProps } = useZoom(path, onSwipe);
+  const zoomed = pose.scale > 1;
+  const transform = [{ translateX: pose.x }, { translateY: pose.y }, { scale: pose.scale }];
   const page = {
     backgroundColor: colors.page,
     paddingTop: top,
@@ -45,41 +43,40 @@ export function ImageViewer({ title, path, footer, onClose }: ImageViewerProps):
   };
 
   return (
-    <Overlay label={title} onClose={onClose} style={null}>
-      <View style={[layout.grow, page]}>
-        <Inline gap="none" style={styles.header}>
-          <AppText variant="heading" role="heading" numberOfLines={1} style={layout.grow}>
-            {title}
-          </AppText>
-          <IconButton
-            repeats
-            icon={zoomed ? ZoomOut : ZoomIn}
-            label={zoomed ? copy.zoomOut : copy.zoomIn}
-            onPress={() => setZoomedPath(zoomed ? null : path)}
-          />
-          <IconButton icon={X} tone="muted" label={commonCopy.close} onPress={onClose} />
-        </Inline>
-        <View style={layout.grow} onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-          {zoomed ? (
-            <ScrollView tabIndex={0} contentContainerStyle={styles.zoomed}>
-              <ScrollView horizontal tabIndex={0} style={styles.across}>
-                <View style={{ width: shape.width * scale, height: shape.height * scale }}>
-                  <FilePicture path={path} label={title} fit="contain" />
-                </View>
-              </ScrollView>
-            </ScrollView>
-          ) : (
-            <FilePicture path={path} label={title} fit="contain" onSize={setShape} />
-          )}
+    <View style={[layout.grow, page]}>
+      <Inline gap="none" style={styles.header}>
+        <AppText variant="heading" role="heading" numberOfLines={1} style={layout.grow}>
+          {title}
+        </AppText>
+        <IconButton
+          repeats
+          icon={zoomed ? ZoomOut : ZoomIn}
+          label={zoomed ? copy.zoomOut : copy.zoomIn}
+          onPress={() => setZoomedPath(zoomed ? null : path)}
+        />
+        <IconButton icon={X} tone="muted" label={commonCopy.close} onPress={onClose} />
+      </Inline>
+      <View {...frameProps} style={[layout.grow, layout.clipped, styles.frame]}>
+        <View style={[styles.picture, { transform }]}>
+          <FilePicture path={path} label={title} fit="contain" zoomable onSize={onPictureSize} />
         </View>
-        {footer && <Footer>{footer}</Footer>}
       </View>
+      {footer && <Footer>{footer}</Footer>}
+    </View>
+  );
+}
+
+export function ImageViewer(props: ImageViewerProps): ReactElement {
+  return (
+    <Overlay label={props.title} onClose={props.onClose} style={null}>
+      <ViewerPage {...props} />
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   header: { padding: space.xs, paddingLeft: space.lg },
-  zoomed: { flexGrow: 1, justifyContent: 'center' },
-  across: { flexGrow: 0 },
+  // A browser would otherwise zoom the page, select or drag the image.
+  frame: { touchAction: 'none', userSelect: 'none' },
+  picture: { flex: 1, pointerEvents: 'none' },
 });

@@ -88,6 +88,7 @@ export function PhotoViewer({
       title={copy.position(index, photos.length)}
       path={photo.filePath}
       footer={footer}
+      onSwipe={several ? step : undefined}
       onClose={() => onShow(null)}
     />
   );

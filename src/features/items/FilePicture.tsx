@@ -14,6 +14,8 @@ interface FilePictureProps {
   /** Null for decoration. */
   label: string | null;
   fit?: 'cover' | 'contain';
+  /** Keeps every pixel, where a phone would decode only as many as the view has. */
+  zoomable?: boolean;
   onSize?: (size: Size) => void;
 }
 
@@ -22,6 +24,7 @@ export function FilePicture({
   path,
   label,
   fit = 'cover',
+  zoomable = false,
   onSize,
 }: FilePictureProps): ReactElement {
   const { files } = useApp();
@@ -59,6 +62,7 @@ export function FilePicture({
       accessible={label !== null}
       accessibilityLabel={label ?? ''}
       contentFit={fit}
+      allowDownscaling={!zoomable}
       // A disk cache would keep copies of deleted photos.
       cachePolicy="memory"
       loading="eager"

@@ -11,6 +11,7 @@ import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { reminderCopy } from '@/i18n/reminders';
+import { closeLayers } from '@/ui/layers/stack';
 import { showError, showToast } from '@/ui/toast';
 
 import { openItem } from '../items/links';
@@ -20,13 +21,14 @@ import { openReminder, openReminderTab } from './links';
 
 async function respond(app: AppContext, answer: NoticeResponse): Promise<void> {
   const { reminder, change } = await answerNotification(app, answer);
+  if (answer.action === 'open' && !(await closeLayers())) return;
   if (change) {
     announceChange(app, answer.action === 'done' ? 'done' : 'snoozed', change);
+  } else if (answer.action !== 'open') {
+    showToast(reminder ? reminderCopy.stale : reminderCopy.gone);
   } else if (!reminder) {
     openReminderTab();
     if (answer.notice.subject) showToast(reminderCopy.gone);
-  } else if (answer.action !== 'open') {
-    showToast(reminderCopy.stale);
   } else if (reminder.source !== 'custom' && reminder.itemId) {
     openItem(reminder.itemId);
   } else {

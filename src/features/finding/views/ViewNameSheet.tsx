@@ -26,6 +26,7 @@ export function ViewNameSheet({
   return (
     <Sheet
       title={title}
+      unsaved={name !== initialName}
       onClose={onClose}
       footer={<Button label={commonCopy.save} onPress={submit} />}
     >
