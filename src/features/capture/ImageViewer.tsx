@@ -52,7 +52,7 @@ function ViewerPage({ title, path, footer, onSwipe, onClose }: ImageViewerProps)
           repeats
           icon={zoomed ? ZoomOut : ZoomIn}
           label={zoomed ? copy.zoomOut : copy.zoomIn}
-          onPress={() => setZoomedPath(zoomed ? null : path)}
+          onPress={toggle}
         />
         <IconButton icon={X} tone="muted" label={commonCopy.close} onPress={onClose} />
       </Inline>

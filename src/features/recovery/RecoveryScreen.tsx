@@ -19,11 +19,12 @@ import { Themed } from '@/providers/Themed';
 import { retryOpening } from '@/services/storage';
 import { OpenElsewhereError } from '@/services/storage/errors';
 import { Button } from '@/ui/Button';
-import { confirm, DialogHost } from '@/ui/confirm';
+import { confirm } from '@/ui/confirm';
+import { LayerHost } from '@/ui/layers/LayerHost';
 import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 import { useTheme } from '@/ui/theme';
-import { showToast, ToastHost } from '@/ui/toast';
+import { showToast } from '@/ui/toast';
 
 import { JobProgress } from '../backup/JobProgress';
 import { RestoreReview } from '../backup/RestoreReview';
@@ -108,9 +109,9 @@ export function RecoveryScreen({ error, reopen }: FailureProps): ReactElement {
     return <GateFailure error={error} retry={() => retryOpening(reopen)} />;
   return (
     <Themed>
-      <Remedies error={error} reopen={reopen} />
-      <DialogHost />
-      <ToastHost />
+      <LayerHost>
+        <Remedies error={error} reopen={reopen} />
+      </LayerHost>
     </Themed>
   );
 }

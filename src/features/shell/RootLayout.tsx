@@ -5,13 +5,14 @@ import { useEffect, type ReactElement } from 'react';
 import { useOwnerSetup } from '@/hooks/useApp';
 import '@/hooks/useUnloadGuard';
 import { shellCopy } from '@/i18n/shell';
+import { OwnerSetupContext } from '@/providers/contexts';
 import { GateFailure } from '@/providers/GateFailure';
 import { ReadinessGate } from '@/providers/ReadinessGate';
-import { DialogHost } from '@/ui/confirm';
-import { ToastHost } from '@/ui/toast';
+import { LayerHost } from '@/ui/layers/LayerHost';
 
 import { BackupRuntime } from '../backup/BackupRuntime';
 import { FileSweep } from '../capture/FileSweep';
+import { ListStateContext } from '../finding/listState';
 import { ListStateProvider } from '../finding/ListStateProvider';
 import { EntitlementCheck } from '../premium/EntitlementCheck';
 import { EvictionWarning } from '../recovery/EvictionWarning';
@@ -29,7 +30,7 @@ function App(): ReactElement {
   const { settings } = useOwnerSetup();
   useEffect(() => hideSplash(), []);
   return (
-    <>
+    <LayerHost contexts={[OwnerSetupContext, ListStateContext]}>
       {settings.onboarded ? (
         <SearchIndexGate>
           <ListStateProvider>
@@ -46,9 +47,7 @@ function App(): ReactElement {
         <Onboarding />
       )}
       <LongWriteProgress />
-      <DialogHost />
-      <ToastHost />
-    </>
+    </LayerHost>
   );
 }
 
