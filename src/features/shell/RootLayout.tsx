@@ -30,24 +30,26 @@ function App(): ReactElement {
   const { settings } = useOwnerSetup();
   useEffect(() => hideSplash(), []);
   return (
-    <LayerHost contexts={[OwnerSetupContext, ListStateContext]}>
-      {settings.onboarded ? (
-        <SearchIndexGate>
-          <ListStateProvider>
-            <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />
-          </ListStateProvider>
-          <EntitlementCheck />
-          <ReminderRuntime />
-          <BackupRuntime />
-          <FileSweep />
-          <SetAsideFiles />
-          <EvictionWarning />
-        </SearchIndexGate>
-      ) : (
-        <Onboarding />
-      )}
+    <>
+      <LayerHost contexts={[OwnerSetupContext, ListStateContext]}>
+        {settings.onboarded ? (
+          <SearchIndexGate>
+            <ListStateProvider>
+              <Stack screenOptions={STACK_OPTIONS} screenLayout={screenLayout} />
+            </ListStateProvider>
+            <EntitlementCheck />
+            <ReminderRuntime />
+            <BackupRuntime />
+            <FileSweep />
+            <SetAsideFiles />
+            <EvictionWarning />
+          </SearchIndexGate>
+        ) : (
+          <Onboarding />
+        )}
+      </LayerHost>
       <LongWriteProgress />
-    </LayerHost>
+    </>
   );
 }
 
