@@ -1,5 +1,6 @@
 import { ASSISTANT_TABLES } from './schema/assistant';
 import { BACKUP_TABLES } from './schema/backup';
+import { COUNTED_ALERTS } from './schema/countedAlerts';
 import { DEADLINE_TERMS } from './schema/deadlineTerms';
 import { INVENTORY_TABLES } from './schema/inventory';
 import { RECOVERY_TABLES } from './schema/recovery';
@@ -23,6 +24,7 @@ export const MIGRATIONS: readonly string[] = [
   REMINDER_RULES,
   RECOVERY_TABLES,
   DEADLINE_TERMS,
+  COUNTED_ALERTS,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -1,3 +1,5 @@
+import type { NamedReminder } from '@/core/reminders/model';
+
 import { count } from './common';
 
 interface Wording {
@@ -5,11 +7,20 @@ interface Wording {
   body: string;
 }
 
+/** About what an unfolded notification has room for. */
+const NOTES_SHOWN = 160;
+
+function startOf(notes: string): string {
+  const characters = [...notes.slice(0, 2 * NOTES_SHOWN + 1)];
+  return characters.length > NOTES_SHOWN ? `${characters.slice(0, NOTES_SHOWN).join('')}…` : notes;
+}
+
 export const noticeCopy = {
   channel: 'Reminders and deadlines',
   actions: { done: 'Done', snooze: 'Snooze 1 hour' },
-  custom: (itemName: string | null, when: string): string =>
-    itemName ? `${itemName} · ${when}` : when,
+  custom: ({ itemName, notes }: NamedReminder, when: string): string =>
+    (itemName ? `${itemName} · ${when}` : when) + (notes ? `\n${startOf(notes)}` : ''),
+  stillOpen: (when: string): string => `Still to do since ${when}`,
   group: (total: number, named: readonly Wording[]): Wording => ({
     title: `${count(total)} deadlines are coming up`,
     body: [
@@ -45,6 +56,9 @@ export const deliveryCopy = {
   browserSettings: 'Allow notifications in the site settings, beside your browser’s address bar.',
   nothingToSend: 'Notifications are on. None is waiting.',
   setThrough: (day: string): string => `Notifications are set through ${day}.`,
+  setForGood: 'Notifications are set, with no end date.',
+  noRoomAgain: (day: string): string =>
+    `From ${day} on there is no room to remind you again, since first alerts go first.`,
   setUntil: (when: string): string => `Notifications are set only until ${when}.`,
   laterOnes: 'Opening the app sets more.',
   someFailed: 'The system refused a change to them. The app keeps trying while it is open.',

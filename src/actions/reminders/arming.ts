@@ -1,14 +1,11 @@
-import { DAY } from '@/core/reminders/localTime';
+import { RECORDS_KEPT, type Armed } from '@/core/reminders/armed';
 import { REFILL_ID, roomIn, type ArmedRecord, type Notice } from '@/core/reminders/notice';
-import type { Armed } from '@/core/reminders/planner';
 import { deleteArmedRecords, writeArmedRecords } from '@/repositories/reminders/armed';
 
 import type { AppContext } from '../context';
 
 /** An alarm this close may go off while it is being replaced, and so come twice. */
 const IMMINENT = 5000;
-/** Longer than any change of zone can put the clock back. */
-const RECORDS_KEPT = 3 * DAY;
 
 const recordOf = ({ id, subject, moment, at }: Notice): ArmedRecord => ({
   notificationId: id,
@@ -21,7 +18,13 @@ const isSame = (a: Notice, b: Notice): boolean =>
   a.at === b.at &&
   a.title === b.title &&
   a.body === b.body &&
-  JSON.stringify(a.subject) === JSON.stringify(b.subject);
+  a.subject?.reminderId === b.subject?.reminderId &&
+  a.subject?.occurrence === b.subject?.occurrence &&
+  a.subject?.snoozedUntil === b.subject?.snoozedUntil;
+
+/** Whether two notices under different ids could both give the same occurrence. */
+const mayOverlap = (a: Notice, b: Notice): boolean =>
+  Boolean(a.repeats ?? b.repeats) && a.subject?.reminderId === b.subject?.reminderId;
 
 /** The calls of one pass to the system. A refused call is noted and stops nothing. */
 export interface Arming {
@@ -29,6 +32,8 @@ export interface Arming {
   held: ReadonlyMap<string, Notice>;
   hasFailed: () => boolean;
   needsArming: (notice: Notice) => boolean;
+  /** Records what repeating triggers have delivered, before any of them is changed. */
+  recordDelivered: (records: ArmedRecord[]) => Promise<void>;
   /** Records notices before they are armed, so that none is delivered unrecorded after a crash. */
   announce: (notices: readonly Notice[]) => Promise<void>;
   arm: (notice: Notice) => Promise<boolean>;
@@ -45,6 +50,7 @@ export function beginArming(
   const held = new Map(armed.held);
   const records = new Map(armed.records);
   const undelivered = new Set(held.keys());
+  const uncancelled: Notice[] = [];
   let hasFailed = false;
 
   async function attempt(call: Promise<void>): Promise<boolean> {
@@ -83,6 +89,7 @@ export function beginArming(
       const isDoubtful = distrustHeld && waiting === armed.held.get(notice.id);
       return isDoubtful && waiting.at > clock.now() + IMMINENT;
     },
+    recordDelivered: (delivered) => store(delivered, []),
     announce(notices) {
       notices.forEach(({ id }) => undelivered.add(id));
       // Until the call is made, either the old alarm or the new one may be the one that goes off.
@@ -97,12 +104,15 @@ export function beginArming(
       const alerts = held.size - Number(held.has(REFILL_ID));
       const fits =
         notice.id === REFILL_ID || held.has(notice.id) || alerts < roomIn(notifier.capacity);
-      const isArmed = fits && (await attempt(notifier.schedule(notice)));
+      const wouldDouble = uncancelled.some((other) => mayOverlap(notice, other));
+      const isArmed = fits && !wouldDouble && (await attempt(notifier.schedule(notice)));
       if (isArmed) held.set(notice.id, notice);
       return isArmed;
     },
     async disarm(id) {
+      const notice = held.get(id);
       if (await attempt(notifier.cancel(id))) held.delete(id);
+      else if (notice) uncancelled.push(notice);
     },
     settle() {
       const isObsolete = ({ notificationId: id, armedFor }: ArmedRecord): boolean =>

@@ -1,9 +1,10 @@
 import { addDays, dayAt } from '@/core/days';
 import { DEADLINE_KINDS, type Day } from '@/core/model';
-import { dayAlertId, daysAlertedAt } from '@/core/reminders/alerts';
+import { dayAlertId } from '@/core/reminders/alerts';
+import { withAlertOn } from '@/core/reminders/deadlineAlerts';
 import { deadlineId, followLead } from '@/core/reminders/deadlines';
 import { dayOf, instantOf, onDay } from '@/core/reminders/localTime';
-import type { NamedReminder } from '@/core/reminders/model';
+import type { NamedReminder, Reminder } from '@/core/reminders/model';
 import { asOf, endOf, followItemDate } from '@/core/reminders/renewal';
 import { isOccurrence } from '@/core/reminders/series';
 import type { Writer } from '@/db/types';
@@ -21,13 +22,14 @@ import type { AppContext } from '../context';
 import { markUnseenAlerts } from './unseen';
 
 /** A day's alert may have come before its time did: the alert time was moved, or the owner flew west. */
-async function alertAgain(sql: Writer, entered: ReadonlySet<Day>, now: number): Promise<void> {
-  if (entered.size === 0) return;
-  const { alertTime } = await readSettings(sql);
+async function alertAgain(sql: Writer, entered: readonly Reminder[], now: number): Promise<void> {
+  if (entered.length === 0) return;
+  const settings = await readSettings(sql);
   const today = dayAt(now);
-  const ids = [onDay(today, alertTime), onDay(addDays(today, 1), alertTime)]
+  const ids = [today, addDays(today, 1)]
+    .map((day) => onDay(day, settings.alertTime))
     .filter((moment) => instantOf(moment) > now)
-    .filter((moment) => daysAlertedAt(moment).some((day) => entered.has(day)))
+    .filter((moment) => withAlertOn(entered, dayOf(moment), settings).length > 0)
     .map(dayAlertId);
   await forgetDelivered(sql, ids, now);
 }
@@ -47,7 +49,7 @@ export async function followDeadlines(
   const changed: NamedReminder[] = [];
   const removed: string[] = [];
   const ends = new Map<string, Day>();
-  const entered = new Set<Day>();
+  const entered: Reminder[] = [];
 
   for (const item of items) {
     for (const kind of DEADLINE_KINDS) {
@@ -58,7 +60,7 @@ export async function followDeadlines(
         if (before) removed.push(before.id);
       } else if (deadline !== before || deadline.title !== item.name) {
         if (deadline.anchor !== before?.anchor || !isOccurrence(before, deadline.dueAt)) {
-          entered.add(dayOf(deadline.dueAt));
+          entered.push(deadline);
         }
         changed.push({ ...deadline, title: item.name, itemName: item.name });
       }

@@ -1,75 +1,92 @@
 import type { Day } from '@/core/model';
-import { daysAlertedAt } from '@/core/reminders/alerts';
+import type { Armed } from '@/core/reminders/armed';
+import { alertLeads, laterTermsAlerted } from '@/core/reminders/deadlineAlerts';
 import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf, fromWall } from '@/core/reminders/localTime';
-import type { LocalTime } from '@/core/reminders/model';
+import type { LocalTime, NamedReminder } from '@/core/reminders/model';
 import { REFILL_ID, type Notice } from '@/core/reminders/notice';
 import {
-  deadlineDaysNeeded,
+  alertDatesNeeded,
   planAlerts,
   planStart,
-  type Armed,
+  type Agenda,
+  type Plan,
   type PlannedAlert,
 } from '@/core/reminders/planner';
+import { passedSince } from '@/core/reminders/series';
 import type { Reader } from '@/db/types';
-import { reminderCopy } from '@/i18n/reminders';
+import { describeDeadline } from '@/i18n/deadlines';
 import { noticeCopy } from '@/i18n/remindersDelivery';
 import {
-  readDeadlineDays,
-  readDeadlinesOn,
+  readAlertDates,
+  readAlertedDeadlines,
   readSelfTimed,
+  type AlertedDeadlines,
   type DeadlineBrief,
-  type DeadlinesOfDay,
 } from '@/repositories/reminders/agenda';
+import { readRenewing } from '@/repositories/reminders/rows';
 import { readSettings } from '@/repositories/settings';
 
 const NAMED_IN_A_GROUP = 3;
 
 type Content = Pick<Notice, 'title' | 'body' | 'subject'>;
 
-export interface WantedNotices {
+export interface WantedNotices extends Omit<Plan, 'alerts'> {
   notices: Notice[];
-  firstUnarmed: LocalTime | null;
 }
 
-function deadlineContent(
-  { id, source, title, dueAt, snoozedUntil }: DeadlineBrief,
-  formats: TimeFormats,
-): Content {
+function deadlineContent(deadline: DeadlineBrief, formats: TimeFormats): Content {
+  const { id, title, dueAt, snoozedUntil } = deadline;
   return {
     title,
-    body: reminderCopy.deadline(source, formats.day(dayOf(dueAt))),
+    body: describeDeadline(deadline, formats.day(dayOf(dueAt))),
     subject: { reminderId: id, occurrence: dueAt, snoozedUntil },
   };
 }
 
-function groupContent(days: readonly DeadlinesOfDay[], formats: TimeFormats): Content {
-  const count = days.reduce((sum, day) => sum + day.count, 0);
-  const named = days
+const nearestFirst = (a: DeadlineBrief, b: DeadlineBrief): number =>
+  Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt);
+
+function groupContent(parts: readonly AlertedDeadlines[], formats: TimeFormats): Content {
+  const count = parts.reduce((sum, part) => sum + part.count, 0);
+  const named = parts
     .flatMap(({ first }) => first)
+    .sort(nearestFirst)
     .slice(0, NAMED_IN_A_GROUP)
     .map((deadline) => deadlineContent(deadline, formats));
   if (count === 1 && named[0]) return named[0];
   return { ...noticeCopy.group(count, named), subject: null };
 }
 
-function contentOf(
-  { reminder, moment, isSnooze }: PlannedAlert,
-  deadlines: ReadonlyMap<Day, DeadlinesOfDay>,
+function reminderContent(
+  reminder: NamedReminder,
+  { moment, cause, repeats }: PlannedAlert,
   formats: TimeFormats,
 ): Content {
-  if (!reminder) {
-    const days = daysAlertedAt(moment).flatMap((day) => deadlines.get(day) ?? []);
-    return groupContent(days, formats);
-  }
-  const { id, source, title, dueAt, itemName } = reminder;
+  const { id, source, title, dueAt } = reminder;
   if (source !== 'custom') return deadlineContent({ ...reminder, source }, formats);
-  const occurrence = isSnooze ? dueAt : moment;
+  const occurrence = cause === 'occurrence' ? moment : passedSince(reminder, dueAt, moment).latest;
+  // A repeating trigger says the same each time, so it names no day.
+  const when = repeats ? formats.clock(occurrence) : formats.dayAndClock(occurrence);
   return {
     title,
-    body: noticeCopy.custom(itemName, formats.dayAndClock(occurrence)),
+    body: noticeCopy.custom(reminder, cause === 'again' ? noticeCopy.stillOpen(when) : when),
     subject: { reminderId: id, occurrence },
   };
+}
+
+async function readDeadlinesByDay(
+  sql: Reader,
+  days: readonly Day[],
+  { renewing, settings }: Agenda,
+): Promise<Map<Day, AlertedDeadlines[]>> {
+  const byDay = new Map(days.map((day): [Day, AlertedDeadlines[]] => [day, []]));
+  const open = await readAlertedDeadlines(sql, alertLeads(settings), days, NAMED_IN_A_GROUP);
+  for (const part of open) byDay.get(part.day)?.push(part);
+  for (const { day, term } of laterTermsAlerted(renewing, days, settings)) {
+    byDay.get(day)?.push({ day, count: 1, first: [{ ...term, source: 'contract' }] });
+  }
+  return byDay;
 }
 
 /** The notifications that should be waiting, in order of time. */
@@ -80,19 +97,24 @@ export async function readWantedNotices(
   formats: TimeFormats,
 ): Promise<WantedNotices> {
   const firstDay = dayOf(fromWall(planStart(armed)));
+  const settings = await readSettings(sql);
   const agenda = {
     reminders: await readSelfTimed(sql),
-    deadlineDays: await readDeadlineDays(sql, firstDay, deadlineDaysNeeded(room)),
-    alertTime: (await readSettings(sql)).alertTime,
+    alertDates: await readAlertDates(sql, alertLeads(settings), firstDay, alertDatesNeeded(room)),
+    renewing: await readRenewing(sql),
+    settings,
   };
-  const { alerts, firstUnarmed } = planAlerts(agenda, armed, room);
-  const days = alerts.flatMap(({ reminder, moment }) => (reminder ? [] : daysAlertedAt(moment)));
-  const deadlines = await readDeadlinesOn(sql, days, NAMED_IN_A_GROUP);
-  const notices = alerts.map((alert) => {
-    const { id, at, moment } = alert;
-    return { id, at, moment, ...contentOf(alert, deadlines, formats) };
+  const { alerts, ...unarmed } = planAlerts(agenda, armed, room);
+  const days = alerts.filter(({ reminder }) => !reminder).map(({ moment }) => dayOf(moment));
+  const deadlines = await readDeadlinesByDay(sql, days, agenda);
+  const notices = alerts.map((alert): Notice => {
+    const { id, at, moment, repeats, reminder } = alert;
+    const { title, body, subject } = reminder
+      ? reminderContent(reminder, alert, formats)
+      : groupContent(deadlines.get(dayOf(moment)) ?? [], formats);
+    return { id, at, moment, repeats, title, body, subject };
   });
-  return { notices, firstUnarmed };
+  return { notices, ...unarmed };
 }
 
 export function refillNotice(firstUnarmed: LocalTime, at: number, formats: TimeFormats): Notice {

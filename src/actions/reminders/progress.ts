@@ -1,5 +1,6 @@
 import { dayAt, parseDay } from '@/core/days';
 import { Refusal } from '@/core/refusal';
+import { markSeen } from '@/core/reminders/deadlineAlerts';
 import { clockOf, dayOf, instantOf, isLocalTime, onDay } from '@/core/reminders/localTime';
 import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
 import type { NoticeResponse } from '@/core/reminders/notice';
@@ -94,7 +95,7 @@ export function reopenReminder({ db }: AppContext, id: string): Promise<Change> 
 export function dismissAlert({ db }: AppContext, id: string): Promise<Change> {
   return db.write(async (sql) => {
     const reminder = await requireReminder(sql, id);
-    return apply(sql, reminder, { ...reminder, unseenAlert: null });
+    return apply(sql, reminder, markSeen(reminder, reminder.unseenAlert ?? ''));
   });
 }
 

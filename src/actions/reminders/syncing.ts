@@ -8,7 +8,10 @@ const RELEVANT_TABLES = ['reminders', 'settings', 'entitlement'];
 const UNKNOWN: NotificationStatus = {
   access: 'unknown',
   lastArmed: null,
+  isEndless: false,
   firstUnarmed: null,
+  firstUnarmedAgain: null,
+  isInDoubt: false,
   failed: true,
 };
 
@@ -51,7 +54,7 @@ export function syncNotifications(
     passes.waiting = null;
     passes.rearm = false;
     const status = await runPass(context, isRearming).catch(() => UNKNOWN);
-    passes.rearm ||= isRearming && status.failed;
+    passes.rearm ||= isRearming && (status.failed || status.isInDoubt);
     if (JSON.stringify(status) !== JSON.stringify(passes.status)) {
       passes.status = status;
       passes.listeners.forEach((listener) => listener());

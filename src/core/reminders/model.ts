@@ -87,7 +87,7 @@ export interface Reminder extends Series {
   done: boolean;
   /** A deadline that the clock closed and not the owner, so it opens if its day is ahead again. */
   pastWhenEntered: boolean;
-  /** Moves the occurrence at `dueAt`, and no other. */
+  /** Moves the occurrence at `dueAt`. A custom reminder is quiet until then. */
   snoozedUntil: LocalTime | null;
   lead: Lead | null;
   term: Term | null;
@@ -95,6 +95,8 @@ export interface Reminder extends Series {
   history: LocalTime[];
   /** A deadline's latest alert, from when it comes due until the owner is known to have seen it. */
   unseenAlert: LocalTime | null;
+  /** The day of its latest automatic alert, which counts once however the clock is moved. */
+  alertedOn: Day | null;
 }
 
 export interface NamedReminder extends Reminder {
@@ -135,4 +137,5 @@ export const PLAIN_REMINDER: Omit<
   term: null,
   history: [],
   unseenAlert: null,
+  alertedOn: null,
 };

@@ -1,4 +1,7 @@
-import type { LocalTime } from './model';
+import type { LocalTime, Repeat } from './model';
+
+/** How often a repeating trigger of the system goes off. */
+export type Cycle = Exclude<Repeat, 'none'>;
 
 /** The occurrence that a notification was sent for. */
 export interface NoticeOccurrence {
@@ -15,6 +18,8 @@ export interface Notice {
   at: number;
   /** The clock time that it stands for; for the refill notice, the first that is not armed. */
   moment: LocalTime;
+  /** It comes again in each cycle at that clock time, until it is cancelled. */
+  repeats?: Cycle;
   title: string;
   body: string;
   /** With a subject it offers Done and Snooze; without one it opens the tab. */

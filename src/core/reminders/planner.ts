@@ -1,60 +1,59 @@
 import type { Day } from '../model';
 import {
+  againCandidates,
   alertId,
   deadlineCandidates,
   following,
+  laterTermCandidates,
   reminderCandidates,
   twinOfSnooze,
+  type AlertCause,
   type Candidate,
 } from './alerts';
-import { ALERT_DAYS_BEFORE } from './deadlines';
+import { wasDelivered, type Armed } from './armed';
+import type { AlertSettings } from './deadlineAlerts';
 import {
   DAY,
   earliestWallAfter,
   fromWall,
-  HOUR,
   instantOf,
   instantOfWall,
   toWall,
   type Wall,
 } from './localTime';
-import type { LocalTime, NamedReminder } from './model';
-import { REFILL_ID, type ArmedRecord, type Notice } from './notice';
+import type { LocalTime, NamedReminder, Reminder } from './model';
+import { REFILL_ID, type Notice } from './notice';
+import { cycleAt, cyclesLater, triggerId } from './repeating';
 
 const NEAR_FUTURE = 14 * DAY;
+const YEAR = 366 * DAY;
 /** Android delivers up to an hour late, and later still in Doze. Beyond this an alarm is dead. */
 const LONGEST_DELAY = DAY;
-/** The second leaves room for the notice itself to be an hour late. */
-const REFILL_LEADS = [DAY, 1.5 * HOUR];
-
-/** What the system holds now, and what it was given before. */
-export interface Armed {
-  now: number;
-  held: ReadonlyMap<string, Notice>;
-  records: ReadonlyMap<string, ArmedRecord>;
-}
+/** A repeating trigger that is set a moment too late waits a whole cycle. */
+const TIME_TO_ARM = 30_000;
 
 export interface Agenda {
   /** Open custom reminders, and deadlines that are snoozed. */
   reminders: readonly NamedReminder[];
-  /** The days of open deadlines, in order: `deadlineDaysNeeded` of them, from `planStart` on. */
-  deadlineDays: readonly Day[];
-  alertTime: string;
+  /** The days on which open deadlines have alerts: `alertDatesNeeded`, from `planStart` on. */
+  alertDates: readonly Day[];
+  /** The deadlines of contracts that renew. `alertDates` has only their open terms. */
+  renewing: readonly Reminder[];
+  settings: AlertSettings;
 }
 
-export interface PlannedAlert {
-  id: string;
-  at: number;
-  moment: LocalTime;
+export interface PlannedAlert extends Pick<Notice, 'id' | 'at' | 'moment' | 'repeats'> {
+  cause: AlertCause;
   /** Null for the automatic alerts of a day. */
   reminder: NamedReminder | null;
-  isSnooze: boolean;
 }
 
-interface Plan {
+export interface Plan {
   /** In order of time. */
   alerts: PlannedAlert[];
   firstUnarmed: LocalTime | null;
+  /** The same for the alerts that remind again, which `firstUnarmed` leaves out. */
+  firstUnarmedAgain: LocalTime | null;
 }
 
 /** The earliest clock time that can matter: a waiting alarm's may lie behind the clock. */
@@ -66,12 +65,8 @@ export function planStart({ now, held }: Armed): Wall {
   return start;
 }
 
-/** Each day gives at least one alert; the rest allow for the long lead and for days just past. */
-export const deadlineDaysNeeded = (room: number): number => room + ALERT_DAYS_BEFORE[0] + 10;
-
-function wasDelivered({ now, held, records }: Armed, id: string): boolean {
-  return !held.has(id) && (records.get(id)?.armedFor ?? Infinity) <= now;
-}
+/** One more than fits, and a few for days that are just past. */
+export const alertDatesNeeded = (room: number): number => room + 10;
 
 /** When an alert should be delivered, or null if it should not. */
 function deliveryTime(armed: Armed, id: string, moment: LocalTime, instant: number): number | null {
@@ -84,6 +79,24 @@ function deliveryTime(armed: Armed, id: string, moment: LocalTime, instant: numb
   const refill = held.get(REFILL_ID);
   const standIn = waiting ?? (refill && refill.moment <= moment ? refill : null);
   return standIn && standIn.at > now ? now : null;
+}
+
+/** The repeating trigger that gives this occurrence next, if there is one. */
+function asRepeating(alert: PlannedAlert, wall: Wall, { now, held }: Armed): PlannedAlert | null {
+  const { reminder, at, moment, cause } = alert;
+  const repeats = reminder && cause === 'occurrence' && cycleAt(reminder, wall);
+  if (!repeats || instantOfWall(cyclesLater(wall, repeats, -1)) > now) return null;
+  const id = triggerId(reminder.id, repeats, moment);
+  if (at > now + TIME_TO_ARM) return { id, at, moment, repeats, cause, reminder };
+
+  // Setting it again could drop an alarm that is about to go off, or is late.
+  const trigger = held.get(id);
+  if (!trigger) return null;
+  const awaited = held.get(alert.id);
+  const isOnItsWay = awaited
+    ? awaited.repeats && awaited.at <= now
+    : at > now && instantOf(trigger.moment) === trigger.at;
+  return isOnItsWay ? { ...alert, id, at: trigger.at, moment: trigger.moment, repeats } : null;
 }
 
 const inOrder = (a: Candidate, b: Candidate): number => a.wall - b.wall;
@@ -99,62 +112,58 @@ function insertInOrder(queue: Candidate[], candidate: Candidate | null): void {
   queue.splice(low, 0, candidate);
 }
 
-/** Chooses up to `room` alerts: the near future, then what is next of each, then later repeats. */
+/**
+ * Chooses up to `room` alerts: the near future, then what is next of each, then the rest of the
+ * year, and last whatever reminds again or lies further off.
+ */
 export function planAlerts(agenda: Agenda, armed: Armed, room: number): Plan {
+  const { reminders, settings } = agenda;
   const start = planStart(armed);
-  const queue = [
-    ...deadlineCandidates(agenda.deadlineDays, agenda.alertTime, start),
-    ...reminderCandidates(agenda.reminders, start),
+  let queue = [
+    ...deadlineCandidates(agenda.alertDates, settings.alertTime),
+    ...laterTermCandidates(agenda.renewing, settings, start),
+    ...reminderCandidates(reminders, start),
   ].sort(inOrder);
+  const alerts = new Map<string, PlannedAlert>();
 
   function alertFor(candidate: Candidate): PlannedAlert | null {
-    const { reminder, isSnooze, wall } = candidate;
+    const { reminder, cause, wall } = candidate;
     const moment = fromWall(wall);
-    const twin = reminder && isSnooze && twinOfSnooze(reminder, moment, agenda.alertTime);
+    const twin = reminder && cause === 'snooze' && twinOfSnooze(reminder, moment, settings);
     if (twin && !wasDelivered(armed, twin)) return null;
     const id = alertId(candidate, moment);
-    const at = deliveryTime(armed, id, moment, instantOfWall(wall));
-    return at === null ? null : { id, at, moment, reminder, isSnooze };
+    const at = alerts.has(id) ? null : deliveryTime(armed, id, moment, instantOfWall(wall));
+    if (at === null) return null;
+    const alert = { id, at, moment, cause, reminder };
+    return asRepeating(alert, wall, armed) ?? alert;
   }
 
   function takeFirst(isWanted: (candidate: Candidate) => boolean): PlannedAlert | null {
     for (let index; (index = queue.findIndex(isWanted)) >= 0;) {
       const [candidate] = queue.splice(index, 1) as [Candidate];
       const alert = alertFor(candidate);
-      const isAhead = alert !== null && alert.at > armed.now;
-      insertInOrder(queue, following(candidate, candidate.isNext && !isAhead));
+      const isStillNext = candidate.isNext && !(alert && alert.at > armed.now);
+      insertInOrder(queue, following(candidate, Boolean(alert?.repeats), isStillNext));
       if (alert) return alert;
     }
     return null;
   }
 
-  const horizon = earliestWallAfter(armed.now) + NEAR_FUTURE;
-  const tiers: ((candidate: Candidate) => boolean)[] = [
-    ({ wall }) => wall <= horizon,
-    ({ isNext }) => isNext,
-    () => true,
-  ];
-  const alerts: PlannedAlert[] = [];
-  for (const tier of tiers) {
-    for (let alert; alerts.length < room && (alert = takeFirst(tier));) alerts.push(alert);
+  function fillWith(isWanted: (candidate: Candidate) => boolean): void {
+    for (let alert; alerts.size < room && (alert = takeFirst(isWanted));) {
+      alerts.set(alert.id, alert);
+    }
   }
+
+  const today = earliestWallAfter(armed.now);
+  fillWith(({ wall }) => wall <= today + NEAR_FUTURE);
+  fillWith(({ isNext }) => isNext);
+  fillWith(({ wall }) => wall <= today + YEAR);
+  queue = [...queue, ...againCandidates(reminders, start)].sort(inOrder);
+  fillWith(() => true);
   return {
-    alerts: alerts.sort((a, b) => a.at - b.at),
-    firstUnarmed: takeFirst(() => true)?.moment ?? null,
+    alerts: [...alerts.values()].sort((a, b) => a.at - b.at),
+    firstUnarmed: takeFirst(({ cause }) => cause !== 'again')?.moment ?? null,
+    firstUnarmedAgain: takeFirst(({ cause }) => cause === 'again')?.moment ?? null,
   };
-}
-
-/** The first of the usual times before a moment that is still ahead. */
-export function refillLead(firstUnarmed: LocalTime, now: number): number | null {
-  return REFILL_LEADS.map((lead) => instantOf(firstUnarmed) - lead).find((at) => at > now) ?? null;
-}
-
-/** When to ask the owner to open the app; null if it is too late to do so again. */
-export function refillTime(firstUnarmed: LocalTime, armed: Armed): number | null {
-  const usual = refillLead(firstUnarmed, armed.now);
-  if (usual !== null) return usual;
-  const waiting = armed.held.get(REFILL_ID);
-  if (waiting?.moment === firstUnarmed) return Math.min(waiting.at, armed.now);
-  const wasTold = armed.records.get(REFILL_ID)?.moment === firstUnarmed;
-  return wasTold && wasDelivered(armed, REFILL_ID) ? null : armed.now;
 }

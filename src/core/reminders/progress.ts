@@ -21,13 +21,10 @@ import {
   upcoming,
 } from './series';
 
-/** When a reminder becomes overdue. A snooze hides neither a deadline nor a later repeat. */
-export function waitsUntil(reminder: Reminder): LocalTime {
-  const { dueAt, snoozedUntil } = reminder;
+/** When a reminder becomes overdue. A snooze that ends before a deadline does not bring it nearer. */
+export function waitsUntil({ source, dueAt, snoozedUntil }: Reminder): LocalTime {
   if (snoozedUntil === null) return dueAt;
-  if (reminder.source !== 'custom') return snoozedUntil > dueAt ? snoozedUntil : dueAt;
-  const following = occurrenceAfter(reminder, dueAt);
-  return following !== null && following < snoozedUntil ? following : snoozedUntil;
+  return source === 'custom' || snoozedUntil > dueAt ? snoozedUntil : dueAt;
 }
 
 /** Where a reminder stands in the list. */

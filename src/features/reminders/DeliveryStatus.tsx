@@ -80,11 +80,12 @@ function PremiumBanner(): ReactElement | null {
 }
 
 function reach(
-  { lastArmed, firstUnarmed }: NotificationStatus,
+  { lastArmed, firstUnarmed, isEndless }: NotificationStatus,
   today: Day,
   formats: TimeFormats,
 ): string {
   if (firstUnarmed === null) {
+    if (isEndless) return copy.setForGood;
     return lastArmed ? copy.setThrough(formats.day(dayOf(lastArmed))) : copy.nothingToSend;
   }
   const extent =
@@ -94,14 +95,24 @@ function reach(
   return `${extent} ${copy.laterOnes}`;
 }
 
+function reachAgain(
+  { firstUnarmed, firstUnarmedAgain }: NotificationStatus,
+  formats: TimeFormats,
+): string | null {
+  if (!firstUnarmedAgain || (firstUnarmed && firstUnarmed <= firstUnarmedAgain)) return null;
+  return copy.noRoomAgain(formats.day(dayOf(firstUnarmedAgain)));
+}
+
 function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
   const app = useApp();
   const { run } = useAction();
   const [showsPages, setShowsPages] = useState(false);
   const { onlyWhileOpen, systemPages } = app.notifier;
   const pages = ANDROID_PAGES.filter((page) => systemPages[page]);
+  const formats = useTimeFormats();
   const sentences = [
-    reach(status, useOwnerSetup().scope.today, useTimeFormats()),
+    reach(status, useOwnerSetup().scope.today, formats),
+    reachAgain(status, formats),
     status.failed && copy.someFailed,
     onlyWhileOpen && copy.onlyWhileOpen,
   ];

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { DeadlineKind } from '@/core/model';
-import { deadlineAlerts } from '@/core/reminders/deadlines';
+import { deadlineAlerts, type AlertSettings } from '@/core/reminders/deadlineAlerts';
 import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
@@ -38,12 +38,12 @@ function deadlineFacts(
   deadline: Reminder & { source: DeadlineKind },
   now: LocalTime,
   formats: TimeFormats,
-  alertTime: string,
+  settings: AlertSettings,
 ): Facts {
   const { dueAt, done } = deadline;
   const day = dayOf(dueAt);
   const hasEnded = day < dayOf(now);
-  const alerts = deadlineAlerts(day, alertTime).map((time) =>
+  const alerts = deadlineAlerts(deadline, settings).map((time) =>
     time > now ? formats.shortDay(time) : copy.pastAlert(formats.shortDay(time)),
   );
   return {
@@ -60,13 +60,13 @@ export function ReminderFacts({
   reminder: Reminder;
   now: LocalTime;
 }): ReactElement {
-  const { alertTime } = useOwnerSetup().settings;
+  const { settings } = useOwnerSetup();
   const formats = useTimeFormats();
   const { source, done, snoozedUntil } = reminder;
   const { when, notes } =
     source === 'custom'
       ? customFacts(reminder, now, formats)
-      : deadlineFacts({ ...reminder, source }, now, formats, alertTime);
+      : deadlineFacts({ ...reminder, source }, now, formats, settings);
   const note = notes.filter(Boolean).join(' · ');
   const isOverdue = !done && waitsUntil(reminder) <= now;
   return (

@@ -1,8 +1,10 @@
+import { addDays } from '@/core/days';
 import type { Day, DeadlineKind } from '@/core/model';
+import type { AlertLead } from '@/core/reminders/deadlineAlerts';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
-import { dayOf } from '@/core/reminders/localTime';
 import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
-import type { Reader } from '@/db/types';
+import { fragment, joinFragments, trusted } from '@/db/statements';
+import type { Fragment, Reader } from '@/db/types';
 
 import { selectReminders, SELF_TIMED } from './rows';
 
@@ -15,12 +17,28 @@ export function readSelfTimed(sql: Reader): Promise<NamedReminder[]> {
   return selectReminders(sql, `${SELF_TIMED} ORDER BY r.id`);
 }
 
-export async function readDeadlineDays(sql: Reader, from: Day, limit: number): Promise<Day[]> {
-  const rows = await sql.all<{ dueAt: LocalTime }>(
-    `SELECT DISTINCT dueAt FROM ${OPEN_DEADLINES} AND dueAt >= ? ORDER BY dueAt LIMIT ?`,
-    [from, limit],
+function openOfKinds({ kinds }: AlertLead): Fragment {
+  const list = joinFragments(
+    kinds.map((kind) => fragment`${kind}`),
+    ',',
   );
-  return rows.map(({ dueAt }) => dayOf(dueAt));
+  return fragment`${trusted(OPEN_DEADLINES)} AND source IN (${list})`;
+}
+
+/** The first days, from one on, on which an open deadline has an alert. */
+export async function readAlertDates(
+  sql: Reader,
+  leads: readonly AlertLead[],
+  from: Day,
+  limit: number,
+): Promise<Day[]> {
+  const ofEachLead = leads.map(
+    (lead) => fragment`SELECT date(dueAt, ${`-${lead.days} days`}) AS day FROM (
+      SELECT DISTINCT dueAt FROM ${openOfKinds(lead)} AND dueAt >= ${addDays(from, lead.days)}
+      ORDER BY dueAt LIMIT ${limit})`,
+  );
+  const query = fragment`${joinFragments(ofEachLead, ' UNION ')} ORDER BY day LIMIT ${limit}`;
+  return (await sql.all<{ day: Day }>(query.sql, query.params)).map(({ day }) => day);
 }
 
 /** The open deadlines in any of some spans of days, first and last included. */
@@ -46,36 +64,37 @@ export function readDeadlinesSnoozedBetween(
   return selectReminders(sql, `${SELF_TIMED} AND ${ended}`, [after, until]);
 }
 
-export type DeadlineBrief = Pick<Reminder, 'id' | 'title' | 'dueAt' | 'snoozedUntil'> & {
-  source: DeadlineKind;
-};
+export type DeadlineBrief = Pick<
+  Reminder,
+  'id' | 'title' | 'dueAt' | 'snoozedUntil' | 'term' | 'noticePeriod'
+> & { source: DeadlineKind };
 
-export interface DeadlinesOfDay {
+/** Deadlines that have an alert on a day: how many, and the first few. */
+export interface AlertedDeadlines {
+  day: Day;
   count: number;
   first: DeadlineBrief[];
 }
 
-/** How many open deadlines each of the days has, and the first few of them. */
-export async function readDeadlinesOn(
+/** One entry for each of the days and leads for which any open deadline has an alert. */
+export async function readAlertedDeadlines(
   sql: Reader,
+  leads: readonly AlertLead[],
   days: readonly Day[],
   named: number,
-): Promise<Map<Day, DeadlinesOfDay>> {
-  if (days.length === 0) return new Map();
-  const rows = await sql.all<{ dueAt: LocalTime; count: number; first: string }>(
-    `SELECT day.value AS dueAt,
-       (SELECT count(*) FROM ${OPEN_DEADLINES} AND dueAt = day.value) AS count,
-       (SELECT json_group_array(
-           json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt,
-             'snoozedUntil', snoozedUntil))
-        FROM (SELECT * FROM ${OPEN_DEADLINES} AND dueAt = day.value LIMIT ?)) AS first
-     FROM json_each(?) day`,
-    [named, JSON.stringify([...new Set(days)].map(deadlineDueAt))],
-  );
-  return new Map(
-    rows.map(({ dueAt, count, first }) => [
-      dayOf(dueAt),
-      { count, first: JSON.parse(first) as DeadlineBrief[] },
-    ]),
-  );
+): Promise<AlertedDeadlines[]> {
+  if (days.length === 0) return [];
+  const ofEachLead = leads.map((lead) => {
+    const alerted = fragment`${openOfKinds(lead)}
+      AND dueAt = strftime(${deadlineDueAt('%Y-%m-%d')}, alert.value, ${`+${lead.days} days`})`;
+    return fragment`SELECT alert.value AS day, (SELECT count(*) FROM ${alerted}) AS count,
+        (SELECT json_group_array(
+            json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt,
+              'snoozedUntil', snoozedUntil, 'term', json(term), 'noticePeriod', json(noticePeriod)))
+         FROM (SELECT * FROM ${alerted} LIMIT ${named})) AS first
+      FROM json_each(${JSON.stringify(days)}) alert WHERE EXISTS (SELECT 1 FROM ${alerted})`;
+  });
+  const query = joinFragments(ofEachLead, ' UNION ALL ');
+  const rows = await sql.all<{ day: Day; count: number; first: string }>(query.sql, query.params);
+  return rows.map((row) => ({ ...row, first: JSON.parse(row.first) as DeadlineBrief[] }));
 }

@@ -18,6 +18,7 @@ const PLAIN_COLUMNS = [
   'times',
   'endsOn',
   'unseenAlert',
+  'alertedOn',
 ] as const;
 const FLAG_COLUMNS = ['done', 'fromCompletion', 'untilDone', 'pastWhenEntered'] as const;
 const JSON_COLUMNS = [

@@ -1,6 +1,8 @@
+import { DAY } from '@/core/reminders/localTime';
 import type { Notice } from '@/core/reminders/notice';
 
 import type { Notifier, NotifierListener, Permission } from './types';
+import { takeDue } from './waitingList';
 
 /** Timers stand still while a computer sleeps, so none is trusted for longer than this. */
 const LONGEST_WAIT = 30_000;
@@ -17,12 +19,14 @@ const isSupported = (): boolean => 'Notification' in window && !/Android/.test(n
 /** A page cannot leave alarms behind, so these last only while it is open. */
 export function createNotifier(): Notifier {
   const waiting = new Map<string, Notice>();
+  const delivered = new Map<string, Notice>();
   const listeners = new Set<NotifierListener>();
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const tellOfChange = (): void => listeners.forEach(({ onChange }) => onChange());
 
   function show(notice: Notice): void {
+    delivered.set(notice.id, notice);
     const shown = new Notification(notice.title, { body: notice.body });
     shown.onclick = () => {
       window.focus();
@@ -41,8 +45,7 @@ export function createNotifier(): Notifier {
   }
 
   function showDue(): void {
-    const due = [...waiting.values()].filter(({ at }) => at <= Date.now());
-    due.forEach(({ id }) => waiting.delete(id));
+    const due = takeDue(waiting, Date.now());
     waitForNext();
     due.forEach(show);
   }
@@ -55,6 +58,7 @@ export function createNotifier(): Notifier {
 
   return {
     capacity: 250,
+    lateness: DAY,
     onlyWhileOpen: true,
     systemPages: {},
     permission: async () => (isSupported() ? PERMISSIONS[Notification.permission] : 'unsupported'),
@@ -66,6 +70,7 @@ export function createNotifier(): Notifier {
     },
     cancel: async (id) => void waiting.delete(id),
     pending: async () => [...waiting.values()],
+    shown: async () => [...delivered.values()],
     listen(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

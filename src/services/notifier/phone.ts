@@ -1,7 +1,9 @@
 import type * as Expo from 'expo-notifications';
 
 import type { Clock } from '@/core/model';
+import { HOUR, toWall } from '@/core/reminders/localTime';
 import type { NoticeResponse, Notice } from '@/core/reminders/notice';
+import { asDelivered } from '@/core/reminders/repeating';
 import { noticeCopy } from '@/i18n/remindersDelivery';
 
 import type { Notifier, Permission } from './types';
@@ -21,6 +23,7 @@ export type NotificationsApi = Pick<
   | 'getLastNotificationResponse'
   | 'getNotificationChannelAsync'
   | 'getPermissionsAsync'
+  | 'getPresentedNotificationsAsync'
   | 'requestPermissionsAsync'
   | 'scheduleNotificationAsync'
   | 'setNotificationCategoryAsync'
@@ -32,6 +35,10 @@ export type Phone = 'ios' | 'android';
 
 // Android throws beyond 500 alarms; half of that keeps the re-arming at each launch short.
 const CAPACITY: Record<Phone, number> = { ios: 64, android: 250 };
+// An inexact alarm is up to an hour late. One that Doze holds back goes off before the app can run.
+const LATENESS: Record<Phone, number> = { ios: 0, android: 2 * HOUR };
+/** A notification's `date` is in seconds on iOS. */
+const DATE_UNIT: Record<Phone, number> = { ios: 1000, android: 1 };
 const CHANNEL = 'reminders';
 const WITH_ACTIONS = 'reminder';
 const ACTIONS = ['done', 'snooze'] as const;
@@ -43,6 +50,26 @@ function noticeOf({ identifier, content }: Expo.NotificationRequest): Notice {
   const stored = content.data?.notice;
   if (typeof stored === 'string') return JSON.parse(stored) as Notice;
   return { id: identifier, at: 0, moment: '', title: '', body: '', subject: null };
+}
+
+function triggerOf(
+  { at, moment, repeats }: Notice,
+  types: NotificationsApi['SchedulableTriggerInputTypes'],
+  now: number,
+): Expo.SchedulableNotificationTriggerInput {
+  if (!repeats) return { type: types.DATE, date: Math.max(at, now + SOONEST) };
+  const date = new Date(toWall(moment));
+  const time = { hour: date.getUTCHours(), minute: date.getUTCMinutes() };
+  switch (repeats) {
+    case 'daily':
+      return { type: types.DAILY, ...time };
+    case 'weekly':
+      return { type: types.WEEKLY, weekday: date.getUTCDay() + 1, ...time };
+    case 'monthly':
+      return { type: types.MONTHLY, day: date.getUTCDate(), ...time };
+    case 'yearly':
+      return { type: types.YEARLY, month: date.getUTCMonth(), day: date.getUTCDate(), ...time };
+  }
 }
 
 export function createPhoneNotifier(
@@ -92,12 +119,23 @@ export function createPhoneNotifier(
     return channel?.importance === api.AndroidImportance.NONE ? 'denied' : 'granted';
   }
 
+  const deliveredNotice = ({ request, date }: Expo.Notification): Notice =>
+    asDelivered(noticeOf(request), date * DATE_UNIT[phone]);
+
+  /** Those that this process was told of: the tray no longer has one that was answered. */
+  const reported = new Map<string, Notice>();
+  function take(notification: Expo.Notification): Notice {
+    const notice = deliveredNotice(notification);
+    reported.set(notice.id, notice);
+    return notice;
+  }
+
   const answered = new Set<string>();
   function answerOf({
     notification,
     actionIdentifier,
   }: Expo.NotificationResponse): NoticeResponse | null {
-    const notice = noticeOf(notification.request);
+    const notice = take(notification);
     const action = ACTIONS.find((each) => each === actionIdentifier) ?? 'open';
     // A cold start can report one answer both as the last response and to the listener.
     const key = `${notice.id} ${notice.at} ${action}`;
@@ -111,6 +149,7 @@ export function createPhoneNotifier(
 
   return {
     capacity: CAPACITY[phone],
+    lateness: LATENESS[phone],
     onlyWhileOpen: false,
     systemPages,
     permission: async () => permissionFrom(await api.getPermissionsAsync()),
@@ -131,23 +170,28 @@ export function createPhoneNotifier(
           ...(notice.subject && { categoryIdentifier: WITH_ACTIONS }),
         },
         trigger: {
-          type: api.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(notice.at, clock.now() + SOONEST),
+          ...triggerOf(notice, api.SchedulableTriggerInputTypes, clock.now()),
           channelId: CHANNEL,
         },
       });
     },
     cancel: (id) => api.cancelScheduledNotificationAsync(id),
     pending: async () => (await api.getAllScheduledNotificationsAsync()).map(noticeOf),
+    async shown() {
+      const inTray = await api.getPresentedNotificationsAsync();
+      return [...inTray.map(deliveredNotice), ...reported.values()];
+    },
     listen({ onAnswer, onSeen, onChange }) {
       function report(response: Expo.NotificationResponse | null): void {
         const answer = response && answerOf(response);
-        if (answer) onAnswer(answer);
+        if (!answer) return;
+        onAnswer(answer);
+        onChange();
       }
       const subscriptions = [
         api.addNotificationResponseReceivedListener(report),
-        api.addNotificationReceivedListener(({ request }) => {
-          onSeen(noticeOf(request));
+        api.addNotificationReceivedListener((notification) => {
+          onSeen(take(notification));
           onChange();
         }),
       ];

@@ -16,14 +16,18 @@ export interface NotifierListener {
 export interface Notifier {
   /** The most notifications that may be waiting at once. */
   capacity: number;
+  /** For how long after its time a repeating notification may still be on its way. */
+  lateness: number;
   onlyWhileOpen: boolean;
   permission: () => Promise<Permission>;
   askPermission: () => Promise<Permission>;
-  /** A notice whose time has come is delivered at once. */
+  /** A one-off notice whose time has come is delivered at once. */
   schedule: (notice: Notice) => Promise<void>;
   cancel: (id: string) => Promise<void>;
-  /** What has not been delivered. Android also lists alarms that it has forgotten. */
+  /** What is yet to come, or repeats. Android also lists alarms that it has forgotten. */
   pending: () => Promise<Notice[]>;
+  /** Those known to have been delivered, each as its occurrence. One swiped away may be missing. */
+  shown: () => Promise<Notice[]>;
   /** Also reports the answer that started the app. Returns the way to stop. */
   listen: (listener: NotifierListener) => () => void;
   /** The system settings that bear on delivery, and the way to open each. */

@@ -1,9 +1,12 @@
+import type { NotificationStatus } from '@/actions/reminders/pass';
 import { DAY, HOUR } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
-import { REFILL_ID } from '@/core/reminders/notice';
+import { REFILL_ID, type Notice } from '@/core/reminders/notice';
 
-import type { Delivery } from './expoDouble';
-import { alertsBetween, asUtc, type OwedAlert } from './owed';
+import type { Delivery } from './alarms';
+import { asUtc } from './calendar';
+import { createClockChanges, type Slip } from './clockChanges';
+import { alertsBetween, type OwedAlert } from './owed';
 import { createTimekeeper } from './timekeeper';
 import type { Wishes } from './wishes';
 
@@ -11,11 +14,15 @@ export const EMPTY_TALLY = {
   delivered: 0,
   missedAfterNotice: 0,
   lostToSystem: 0,
+  againWithoutPlace: 0,
+  shiftedByClock: 0,
+  extraByClock: 0,
   missedSilently: 0,
   mistimed: 0,
   duplicated: 0,
   unwanted: 0,
   lostButNotShown: 0,
+  misread: 0,
   placesUnused: 0,
   misuses: 0,
 };
@@ -26,8 +33,8 @@ export function unarmedShare({ delivered, missedAfterNotice, lostToSystem }: Tal
   return missedAfterNotice / (delivered + missedAfterNotice + lostToSystem);
 }
 
-type Excuse = 'missedAfterNotice' | 'lostToSystem';
-type Debt = OwedAlert & { instant: number; excuse?: Excuse; wasLookedFor?: boolean };
+type Excuse = 'missedAfterNotice' | 'lostToSystem' | 'againWithoutPlace';
+type Debt = OwedAlert & { instant: number; excuse?: Excuse };
 
 /** By then a clock time has passed in every zone, and the latest alarm has gone off. */
 const SURELY_DUE = 16 * HOUR;
@@ -36,20 +43,33 @@ const SURELY_DUE = 16 * HOUR;
 const keyOf = (id: string, { id: reminderId, source, dueAt }: Reminder): string =>
   `${id} ${reminderId} ${source === 'custom' ? '' : dueAt}`;
 
+/** The alert that a delivery is. A repeating trigger gives another on each of its days. */
+function alertOf({ notice, meantFor }: Delivery): Pick<Notice, 'id' | 'moment'> {
+  if (!notice.repeats) return notice;
+  const moment = meantFor.slice(0, 10) + notice.moment.slice(10);
+  return { id: `${notice.subject?.reminderId}@${moment}`, moment };
+}
+
 /** `places` is how many alerts the phone should hold, and `lateness` how late it may be with one. */
 export function createAuditor({ places, lateness }: { places: number; lateness: number }) {
   const timekeeper = createTimekeeper(lateness);
+  const clockChanges = createClockChanges();
   const tally = { ...EMPTY_TALLY };
   const faults: string[] = [];
   const delivered = new Set<string>();
   const lost = new Set<string>();
-  const sent = new Set<string>();
+  const lookedFor = new Set<string>();
+  /** The notice that each alert first came as. */
+  const sent = new Map<string, Notice>();
   /** Entered when their day's notification had come. A later journey west does not revive them. */
   const enteredLate = new Set<string>();
   let debts = new Map<string, Debt>();
   let allowed = new Map<string, string[]>();
   /** The refill notice that has come due since the last pass that dealt with it. */
   let notice: { moment: LocalTime; at: number; excuse: Excuse } | null = null;
+
+  /** From when on the tab has said that nothing is set to remind again. */
+  let firstUnarmedAgain: LocalTime | null = null;
 
   function fault(kind: keyof Tally, detail: string): void {
     tally[kind] += 1;
@@ -71,6 +91,26 @@ export function createAuditor({ places, lateness }: { places: number; lateness: 
     if (!notice || moment < notice.moment) notice = { moment, at, excuse };
   }
 
+  function noteAlert(delivery: Delivery): void {
+    const { notice: armed, at } = delivery;
+    const { id, moment } = alertOf(delivery);
+    const first = sent.get(id) ?? armed;
+    function slipped(slip: Slip, otherwise: keyof Tally, trigger = armed): void {
+      if (trigger.repeats && clockChanges.excuses(slip, trigger, moment, at)) tally[slip] += 1;
+      else fault(otherwise, `${id} "${armed.title}"`);
+    }
+    const spokenOf = armed.subject ? 1 : Number.parseInt(armed.title, 10);
+    const keys = allowed.get(id) ?? [];
+    const isOnTime = (): boolean =>
+      armed.repeats ? timekeeper.isOnTheClock(moment, at) : timekeeper.isOnTime(id, at);
+    if (keys.length !== spokenOf) slipped('extraByClock', 'unwanted');
+    else if (keys.every((key) => delivered.has(key))) {
+      slipped('extraByClock', 'duplicated', armed.repeats ? armed : first);
+    } else if (!isOnTime()) slipped('shiftedByClock', 'mistimed');
+    sent.set(id, first);
+    keys.forEach((key) => delivered.add(key));
+  }
+
   return {
     tally,
     faults,
@@ -90,34 +130,36 @@ export function createAuditor({ places, lateness }: { places: number; lateness: 
         allowed.set(id, [...(allowed.get(id) ?? []), key]);
         if (instant <= now && !known && sent.has(id)) enteredLate.add(key);
         if (enteredLate.has(key)) continue;
-        if (instant > now) debts.set(key, { ...alert, instant });
+        const hasNoPlace = id.endsWith('+again') && alert.moment >= (firstUnarmedAgain ?? 'never');
+        const excuse = hasNoPlace ? 'againWithoutPlace' : undefined;
+        if (instant > now) debts.set(key, { ...alert, instant, excuse });
         else if (known?.moment === alert.moment) debts.set(key, { ...known, ...alert });
       }
     },
     observe(shown: readonly Delivery[], dropped: readonly Delivery[]): void {
       for (const delivery of shown) {
-        const { id, title, subject } = delivery.notice;
-        if (id === REFILL_ID) {
-          noteRefill(delivery, 'missedAfterNotice');
-          continue;
-        }
-        const spokenOf = subject ? 1 : Number.parseInt(title, 10);
-        const keys = allowed.get(id) ?? [];
-        if (keys.length !== spokenOf) fault('unwanted', `${id} "${title}"`);
-        else if (keys.every((key) => delivered.has(key))) fault('duplicated', id);
-        else if (!timekeeper.isOnTime(id, delivery.at)) fault('mistimed', id);
-        sent.add(id);
-        keys.forEach((key) => delivered.add(key));
+        if (delivery.notice.id === REFILL_ID) noteRefill(delivery, 'missedAfterNotice');
+        else noteAlert(delivery);
       }
       for (const delivery of dropped) {
         if (delivery.notice.id === REFILL_ID) noteRefill(delivery, 'lostToSystem');
-        else lost.add(delivery.notice.id);
+        else lost.add(alertOf(delivery).id);
       }
     },
+    journey: clockChanges.journey,
+    /** A button was pressed on a delivery, and the app took it for this notice. */
+    checkReading(delivery: Delivery, taken: Notice): void {
+      const { id, moment } = alertOf(delivery);
+      if (taken.moment !== moment) fault('misread', `${id} as ${taken.moment}`);
+    },
     /** A pass has ended well, so an earlier notice excuses nothing that is still ahead. */
-    passEnded(firstUnarmed: LocalTime | null, alarms: number, now: number): void {
+    passEnded(status: NotificationStatus, alarms: number, now: number): void {
+      const { firstUnarmed, isInDoubt } = status;
+      ({ firstUnarmedAgain } = status);
+      clockChanges.passEnded(now);
       timekeeper.passEnded(now);
-      if (firstUnarmed && alarms < places) fault('placesUnused', `${alarms} of ${places} armed`);
+      if ((firstUnarmedAgain ?? (firstUnarmed && !isInDoubt)) && alarms < places)
+        fault('placesUnused', `${alarms} of ${places} armed`);
       if (notice?.moment === firstUnarmed) return;
       for (const debt of debts.values()) debt.excuse = excuseFor(debt);
       notice = null;
@@ -126,8 +168,8 @@ export function createAuditor({ places, lateness }: { places: number; lateness: 
     lookAt(overdue: ReadonlySet<string>, now: number): void {
       for (const [key, debt] of debts) {
         const isLost = excuseFor(debt) === 'lostToSystem' && !wasDelivered(debt);
-        if (!isLost || debt.wasLookedFor || new Date(debt.moment).getTime() > now) continue;
-        debt.wasLookedFor = true;
+        if (!isLost || lookedFor.has(key) || new Date(debt.moment).getTime() > now) continue;
+        lookedFor.add(key);
         if (!overdue.has(debt.reminder.id)) fault('lostButNotShown', key);
       }
     },

@@ -1,47 +1,39 @@
 import type * as Expo from 'expo-notifications';
 
 import type { Clock } from '@/core/model';
-import type { Notice } from '@/core/reminders/notice';
 import type { NotificationsApi, Phone } from '@/services/notifier/phone';
 
-type Request = Expo.NotificationRequestInput & { identifier: string };
+import { createAlarms, deliveryOf, repeatOf, type Delivery, type Request } from './alarms';
+import { isAlwaysADay, NEXT_REPEAT } from './systemRepeats';
+
 type Grant = 'unasked' | 'granted' | 'denied' | 'provisional' | 'switchedOff';
 /** What happens to a call that changes the schedule. After `crash` it never returns. */
 type Fault = 'refuse' | 'crash' | null;
 
-interface Alarm {
-  request: Request;
-  date: number;
-  firesAt: number;
-  /** Android's alarm can be gone while the library's own store still lists it. */
-  state: 'set' | 'forgotten' | 'missed';
-}
-
-export interface Delivery {
-  request: Request;
-  notice: Notice;
-  at: number;
-}
-
 const CAP = { ios: 64, android: 500 };
+const TRIGGER_TYPES = {
+  DATE: 'date',
+  DAILY: 'daily',
+  WEEKLY: 'weekly',
+  MONTHLY: 'monthly',
+  YEARLY: 'yearly',
+};
 const IOS_STATUS = { unasked: 0, denied: 1, switchedOff: 1, granted: 2, provisional: 3 };
-
-const deliveryOf = (request: Request, at: number): Delivery => ({
-  request,
-  notice: JSON.parse(request.content.data?.notice as string) as Notice,
-  at,
-});
 
 /**
  * expo-notifications and the system beneath it. Where a phone would silently do the wrong thing,
  * this does so too and notes a misuse.
  */
 export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): number => 0) {
-  const alarms = new Map<string, Alarm>();
+  const alarms = createAlarms(
+    phone,
+    (): number => system.lateness(),
+    (lost): void => void system.lost.push(lost),
+  );
   const channels = new Map<string, number>();
   const categories = new Map<string, Expo.NotificationAction[]>();
   const responders = new Set<(response: Expo.NotificationResponse) => void>();
-  const receivers = new Set<(notification: { request: Request }) => void>();
+  const receivers = new Set<(notification: Expo.Notification) => void>();
   let handler: Expo.NotificationHandler | null = null;
   let lastResponse: Expo.NotificationResponse | null = null;
 
@@ -56,33 +48,28 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
     lost: [] as Delivery[],
     dismissed: [] as string[],
     channels,
-    alarmCount: (): number => alarms.size,
+    alarmCount: (): number => alarms.byId.size,
+    /** What is still in the notification shade, by id. */
+    tray: new Map<string, Delivery>(),
 
     /** Lets the alarms up to an instant go off. */
     async runUntil(instant: number): Promise<void> {
-      const due = [...alarms.values()].filter((a) => a.firesAt <= instant && a.state !== 'missed');
-      for (const alarm of due.sort((a, b) => a.firesAt - b.firesAt)) {
-        const { request, firesAt, state } = alarm;
-        if (state === 'set') alarms.delete(request.identifier);
-        else alarm.state = 'missed';
-        const isShown = state === 'set' && (await wouldShow(request));
-        (isShown ? system.delivered : system.lost).push(deliveryOf(request, firesAt));
-        if (isShown && system.isInForeground)
-          receivers.forEach((receiver) => receiver({ request }));
+      for (const alarm of alarms.takeDue(instant)) {
+        const delivery = deliveryOf(alarm, alarm.firesAt);
+        const isShown = alarm.state === 'set' && (await wouldShow(alarm.request));
+        (isShown ? system.delivered : system.lost).push(delivery);
+        if (!isShown) continue;
+        system.tray.set(alarm.request.identifier, delivery);
+        if (system.isInForeground)
+          receivers.forEach((receiver) => receiver(notificationOf(delivery)));
       }
     },
-    /** The phone is off until an instant. Android drops what came due; iOS is taken to as well. */
-    reboot(onAt: number): void {
-      for (const [id, alarm] of alarms) {
-        if (alarm.date > onAt) continue;
-        alarms.delete(id);
-        if (alarm.state !== 'missed') system.lost.push(deliveryOf(alarm.request, alarm.date));
-      }
-    },
+    followZone: (): void => alarms.followZone(clock.now()),
+    reboot: (onAt: number): void => alarms.restartAt(onAt),
     forceStop(): void {
       system.endProcess();
       if (phone === 'ios') return;
-      for (const alarm of alarms.values()) {
+      for (const alarm of alarms.byId.values()) {
         if (alarm.state === 'set')
           Object.assign(alarm, { state: 'forgotten', firesAt: alarm.date });
       }
@@ -97,14 +84,14 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
       receivers.clear();
     },
     /** Taps a notification or one of its buttons. */
-    respond({ request }: Delivery, action = 'expo.modules.notifications.actions.DEFAULT'): void {
-      const buttons = categories.get(request.content.categoryIdentifier ?? '') ?? [];
+    respond(delivery: Delivery, action = 'expo.modules.notifications.actions.DEFAULT'): void {
+      const buttons = categories.get(delivery.request.content.categoryIdentifier ?? '') ?? [];
       const button = buttons.find(({ identifier }) => identifier === action);
       if (!button && !action.endsWith('DEFAULT')) throw new Error(`There is no button ${action}.`);
       if (button && !button.options?.opensAppToForeground && responders.size === 0) return;
-      const response = { actionIdentifier: action, notification: { date: 0, request } };
-      lastResponse = response as Expo.NotificationResponse;
-      responders.forEach((responder) => responder(response as Expo.NotificationResponse));
+      const response = { actionIdentifier: action, notification: notificationOf(delivery) };
+      lastResponse = response;
+      responders.forEach((responder) => responder(response));
     },
   };
 
@@ -121,14 +108,20 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
     if (fault === 'crash') await new Promise(() => undefined);
   }
 
-  function dateOf({ trigger, content }: Request): number {
-    const { type, date, channelId = '' } = trigger as Expo.DateTriggerInput;
-    if (type !== 'date') system.misuses.push(`trigger type ${type}`);
+  function dateOf(request: Request): number {
+    const { type, date, channelId = '' } = request.trigger as Expo.DateTriggerInput;
+    const repeat = repeatOf(request);
+    if (!Object.values(TRIGGER_TYPES).includes(type)) system.misuses.push(`trigger type ${type}`);
+    if (repeat && !isAlwaysADay(repeat)) system.misuses.push(`${type} on day ${repeat.day}`);
     if (phone === 'android' && !channels.has(channelId)) system.misuses.push('unknown channel');
-    const category = content.categoryIdentifier;
+    const category = request.content.categoryIdentifier;
     if (category && !categories.has(category)) system.misuses.push('unknown category');
+    if (repeat) return NEXT_REPEAT[phone](repeat, clock.now());
     return phone === 'ios' ? Math.floor(Number(date) / 1000) * 1000 : Number(date);
   }
+
+  const notificationOf = ({ request, at }: Delivery): Expo.Notification =>
+    ({ request, date: phone === 'ios' ? at / 1000 : at }) as Expo.Notification;
 
   function permissions(): object {
     const { grant } = system;
@@ -150,7 +143,7 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
   const api = {
     AndroidImportance: { NONE: 2, HIGH: 6 },
     IosAuthorizationStatus: { PROVISIONAL: IOS_STATUS.provisional },
-    SchedulableTriggerInputTypes: { DATE: 'date' },
+    SchedulableTriggerInputTypes: TRIGGER_TYPES,
     async scheduleNotificationAsync(request: Request) {
       await suffer();
       const id = request.identifier;
@@ -158,29 +151,32 @@ export function createExpoDouble(phone: Phone, clock: Clock, lateness = (): numb
       if (date <= clock.now() && phone === 'ios') {
         throw new Error('ERR_NOTIFICATIONS_FAILED_TO_SCHEDULE');
       }
-      const isReplacing = alarms.delete(id);
+      const isReplacing = alarms.byId.delete(id);
       if (date <= clock.now()) return id;
-      if (!isReplacing && alarms.size >= CAP[phone]) {
+      if (!isReplacing && alarms.byId.size >= CAP[phone]) {
         system.misuses.push('over the cap');
         if (phone === 'android') throw new Error('Maximum limit of concurrent alarms 500 reached');
-        alarms.delete([...alarms.keys()][0] ?? '');
+        alarms.byId.delete([...alarms.byId.keys()][0] ?? '');
       }
-      const firesAt = date + system.lateness();
-      alarms.set(id, { request, date, firesAt, state: 'set' });
+      alarms.set(request, date);
       return id;
     },
     async cancelScheduledNotificationAsync(id: string) {
       await suffer();
-      const alarm = alarms.get(id);
-      alarms.delete(id);
+      const alarm = alarms.byId.get(id);
+      alarms.byId.delete(id);
       if (alarm?.state !== 'forgotten' || system.grant !== 'unasked') return;
       // Hibernation took the permission too, so one that a journey jumped over cannot be sent.
-      const dropped = deliveryOf(alarm.request, clock.now());
-      if (new Date(dropped.notice.moment).getTime() <= clock.now()) system.lost.push(dropped);
+      const dropped = deliveryOf(alarm, clock.now());
+      if (new Date(alarm.meantFor).getTime() <= clock.now()) system.lost.push(dropped);
     },
     getAllScheduledNotificationsAsync: async () =>
-      [...alarms.values()].map(({ request }) => ({ ...request, trigger: null })),
-    dismissNotificationAsync: async (id: string) => void system.dismissed.push(id),
+      [...alarms.byId.values()].map(({ request }) => ({ ...request, trigger: null })),
+    getPresentedNotificationsAsync: async () => [...system.tray.values()].map(notificationOf),
+    async dismissNotificationAsync(id: string) {
+      system.tray.delete(id);
+      system.dismissed.push(id);
+    },
     getPermissionsAsync: async () => permissions(),
     async requestPermissionsAsync() {
       const isPrompted = phone === 'ios' || channels.size > 0;

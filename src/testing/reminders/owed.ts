@@ -1,6 +1,7 @@
 import { DAY } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
 
+import { asUtc, lastDayToCancel, occurrencesBetween, textOf } from './calendar';
 import type { Wishes } from './wishes';
 
 // What is owed is worked out here a second time, without the planner or its date arithmetic.
@@ -9,58 +10,72 @@ export interface OwedAlert {
   /** A snooze that ends together with an ordinary alert may come as that one. */
   ids: string[];
   moment: LocalTime;
+  /** For a contract, `dueAt` is that of the term in question. */
   reminder: Reminder;
 }
 
-export const asUtc = (time: LocalTime): number => Date.parse(`${time}Z`);
-const textOf = (utc: number): LocalTime => new Date(utc).toISOString().slice(0, 16);
+const WEEK = 7 * DAY;
 
-function nth({ anchor, repeat, every }: Reminder, n: number): number {
-  const start = new Date(asUtc(anchor));
-  if (repeat === 'daily' || repeat === 'weekly') {
-    return start.getTime() + n * every * (repeat === 'daily' ? 1 : 7) * DAY;
-  }
-  const year = start.getUTCFullYear();
-  const month = start.getUTCMonth() + n * every * (repeat === 'yearly' ? 12 : 1);
-  const lastDay = new Date(Date.UTC(year, month + 1, 0)).getUTCDate();
-  return Date.UTC(year, month, Math.min(start.getUTCDate(), lastDay)) + (start.getTime() % DAY);
-}
-
-function ordinaryMoments(
-  reminder: Reminder,
-  alertTime: string,
-  from: number,
-  to: number,
-): number[] {
-  const due = asUtc(reminder.dueAt);
-  if (reminder.source !== 'custom') {
-    return [30, 1].map((days) => asUtc(`${reminder.dueAt.slice(0, 11)}${alertTime}`) - days * DAY);
-  }
-  const moments = reminder.snoozedUntil ? [] : [due];
-  if (reminder.repeat === 'none' || reminder.fromCompletion) return moments;
-  const last = Math.min(to, reminder.endsOn ? asUtc(`${reminder.endsOn}T23:59`) : Infinity);
-  for (let n = 0, moment; (moment = nth(reminder, n)) <= last; n += 1) {
-    if (moment > due && moment >= from) moments.push(moment);
-  }
-  return moments;
-}
-
-export function alertsBetween(
-  { open, alertTime, isNotified }: Wishes,
-  from: number,
+function deadlineAlerts(
+  deadline: Reminder,
+  { alertTime, leadsOf }: Wishes,
   to: number,
 ): OwedAlert[] {
-  return (isNotified ? open : []).flatMap((reminder) => {
-    const idAt = (moment: LocalTime): string =>
-      reminder.source === 'custom'
-        ? `${reminder.id}@${moment}`
-        : `deadlines@${moment.slice(0, 10)}`;
-    const isInRange = (utc: number): boolean => utc >= from && utc <= to;
-    const moments = ordinaryMoments(reminder, alertTime, from, to).filter(isInRange).map(textOf);
-    const alerts = moments.map((moment) => ({ ids: [idAt(moment)], moment, reminder }));
-    const moment = reminder.snoozedUntil;
-    if (!moment || !isInRange(asUtc(moment))) return alerts;
-    const twin = moments.includes(moment) ? [idAt(moment)] : [];
-    return [...alerts, { ids: [`${reminder.id}@${moment}+snooze`, ...twin], moment, reminder }];
+  const leads = leadsOf(deadline);
+  const alerts: OwedAlert[] = [];
+  for (let term = 0; term === 0 || deadline.term; term += 1) {
+    const dueAt = textOf(lastDayToCancel(deadline, term));
+    if (asUtc(dueAt) > to + (Math.max(...leads) + 1) * DAY) break;
+    if (dueAt <= (deadline.term?.doneThrough ?? '')) continue;
+    for (const days of leads) {
+      const day = textOf(asUtc(dueAt) - days * DAY).slice(0, 10);
+      const reminder = { ...deadline, dueAt };
+      alerts.push({ ids: [`deadlines@${day}`], moment: `${day}T${alertTime}`, reminder });
+    }
+  }
+  return alerts;
+}
+
+function customAlerts(reminder: Reminder, from: number, to: number): OwedAlert[] {
+  const { id, dueAt, snoozedUntil, repeat, fromCompletion, untilDone } = reminder;
+  const due = asUtc(dueAt);
+  const quietUntil = snoozedUntil ? asUtc(snoozedUntil) : -Infinity;
+  const since = snoozedUntil ? due + 1 : Math.max(due + 1, from - WEEK);
+  const later = repeat === 'none' || fromCompletion ? [] : occurrencesBetween(reminder, since, to);
+  const alertAt = (utc: number, suffix = ''): OwedAlert => ({
+    ids: [`${id}@${textOf(utc)}${suffix}`],
+    moment: textOf(utc),
+    reminder,
   });
+  return [due, ...later].flatMap((occurrence, index) => {
+    const isQuiet = occurrence < quietUntil || (snoozedUntil && index === 0);
+    const alerts = isQuiet ? [] : [alertAt(occurrence)];
+    const last = Math.min(Math.max(occurrence, quietUntil) + WEEK, (later[index] ?? Infinity) - 1);
+    for (let again = occurrence + DAY; untilDone && again <= last; again += DAY) {
+      if (again > quietUntil) alerts.push(alertAt(again, '+again'));
+    }
+    return alerts;
+  });
+}
+
+function withSnooze(reminder: Reminder, alerts: OwedAlert[]): OwedAlert[] {
+  const moment = reminder.snoozedUntil;
+  if (!moment) return alerts;
+  const twin = alerts.find((alert) => alert.moment === moment);
+  const ids = [`${reminder.id}@${moment}+snooze`, ...(twin?.ids ?? [])];
+  return [...alerts, { ids, moment, reminder: twin?.reminder ?? reminder }];
+}
+
+export function alertsBetween(wishes: Wishes, from: number, to: number): OwedAlert[] {
+  const [first, last] = [textOf(from), textOf(to)];
+  return (wishes.isNotified ? wishes.open : [])
+    .flatMap((reminder) =>
+      withSnooze(
+        reminder,
+        reminder.source === 'custom'
+          ? customAlerts(reminder, from, to)
+          : deadlineAlerts(reminder, wishes, to),
+      ),
+    )
+    .filter(({ moment }) => moment >= first && moment <= last);
 }

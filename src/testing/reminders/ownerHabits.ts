@@ -1,6 +1,7 @@
 import { deleteItems } from '@/actions/deleting/deleteItems';
 import { addItems, duplicateItem, editItem } from '@/actions/items';
 import { buyPremium, checkEntitlement } from '@/actions/premium';
+import { cancelContract } from '@/actions/reminders/cancelling';
 import { deleteReminder, saveReminder } from '@/actions/reminders/editing';
 import {
   completeReminder,
@@ -12,27 +13,33 @@ import {
 import { changeSettings } from '@/actions/settings';
 import { addDays, dayAt } from '@/core/days';
 import { BLANK_ITEM } from '@/core/item';
-import { DEADLINE_FIELDS, type ItemInput } from '@/core/model';
+import { DEADLINE_FIELDS, DEADLINE_KINDS, type ItemInput } from '@/core/model';
 import { Refusal } from '@/core/refusal';
 import { blankReminderInput, inputOf, type ReminderInput } from '@/core/reminders/input';
 import { REPEATS, type Reminder } from '@/core/reminders/model';
 import { snoozeChoices } from '@/core/reminders/progress';
 
 import type { Random } from '../random';
+import { furtherItemRules, furtherReminderRules, someAlertDays } from './furtherRules';
 import type { TestPhone } from './testPhone';
 
 /** Among them the ends of the day, and times that daylight saving skips or doubles. */
 const CLOCKS = ['09:00', '09:00', '07:30', '18:00', '23:59', '00:00', '01:30', '02:30'];
 const KINDS = ['warranty', 'expiry', 'contract'] as const;
 
+/** `plain` owners keep to simple repeats and dates, so that their figures stay comparable. */
+export type Habits = 'plain' | 'everyRule';
+
 /** What an owner does in the app, chosen at random. */
-export function createHabits(phone: TestPhone, random: Random) {
+export function createHabits(phone: TestPhone, random: Random, habits: Habits) {
+  const usesEveryRule = habits === 'everyRule';
   const someDay = (from: number, span: number): string =>
     addDays(dayAt(phone.clock.now()), from + random.below(span));
   const someItem = (): ItemInput => ({
     ...BLANK_ITEM,
     name: `Item ${random.below(1000)}`,
     [DEADLINE_FIELDS[random.pick(KINDS)]]: someDay(-20, random.pick([60, 400, 1100])),
+    ...(usesEveryRule && furtherItemRules(random, someDay(0, 30))),
   });
   const someReminder = (): ReminderInput => ({
     ...blankReminderInput(phone.clock.now()),
@@ -43,6 +50,7 @@ export function createHabits(phone: TestPhone, random: Random) {
     every: random.pick(['1', '1', '2', '6']),
     endsOn: random.chance(0.3) ? someDay(30, 400) : '',
     fromCompletion: random.chance(0.2),
+    ...(usesEveryRule && furtherReminderRules(random)),
   });
 
   const anytime = [
@@ -85,8 +93,13 @@ export function createHabits(phone: TestPhone, random: Random) {
       phone.billing.lapse();
       return checkEntitlement(phone.app);
     }
+    if (usesEveryRule && random.chance(0.04)) {
+      const alertDays = { [random.pick(DEADLINE_KINDS)]: someAlertDays(random) };
+      return changeSettings(phone.app, { alertDays });
+    }
     if (open.length === 0 || random.chance(0.25)) return random.pick(anytime)();
     const reminder = random.pick(open);
+    if (reminder.term && random.chance(0.2)) return cancelContract(phone.app, reminder.id);
     return random.pick([...onAny, ...(reminder.source === 'custom' ? onCustom : onDeadline)])(
       reminder,
     );

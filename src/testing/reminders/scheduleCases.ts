@@ -1,8 +1,9 @@
 import { instantAt } from '@/core/days';
-import { ALERT_DAYS_BEFORE } from '@/core/reminders/deadlines';
-import { isLocalTime, onDay } from '@/core/reminders/localTime';
+import { deadlineAlerts } from '@/core/reminders/deadlineAlerts';
+import { dayOf, instantOfWall, isLocalTime, onDay, toWall } from '@/core/reminders/localTime';
 import { PLAIN_REMINDER, REPEATS, type NamedReminder, type Rule } from '@/core/reminders/model';
-import { planAlerts, type Agenda } from '@/core/reminders/planner';
+import { planAlerts, type Agenda, type PlannedAlert } from '@/core/reminders/planner';
+import { cyclesLater } from '@/core/reminders/repeating';
 
 import { setZone } from './zone';
 
@@ -23,24 +24,45 @@ export function customReminder(fields: Partial<NamedReminder> & { anchor: string
   };
 }
 
+/** These reminders, and warranties that end on these days, with the default lead times. */
+export function agendaWith(
+  reminders: readonly NamedReminder[],
+  warrantyEnds: readonly string[] = [],
+  alertTime = '09:00',
+): Agenda {
+  const settings = { alertTime, alertDays: {} };
+  const alerts = warrantyEnds.flatMap((dueAt) =>
+    deadlineAlerts({ source: 'warranty', dueAt }, settings),
+  );
+  return { reminders, alertDates: alerts.map(dayOf), renewing: [], settings };
+}
+
+/** The first instants at which planned alerts go off, with each trigger's repeats. */
+export function firstInstants(alerts: readonly PlannedAlert[], count: number): number[] {
+  const instants = alerts.flatMap(({ at, moment, repeats }) =>
+    repeats
+      ? Array.from({ length: count }, (_, n) =>
+          instantOfWall(cyclesLater(toWall(moment), repeats, n)),
+        )
+      : at,
+  );
+  return instants.sort((a, b) => a - b).slice(0, count);
+}
+
 function agendaOf(example: ScheduleCase): Agenda {
   const time = 'deadline' in example ? onDay(example.deadline, example.time) : example.start;
   if (!isLocalTime(time)) throw new Error(`"${time}" is not a local time like 2027-01-31T09:00.`);
   if ('deadline' in example) {
-    return { reminders: [], deadlineDays: [example.deadline], alertTime: example.time };
+    return agendaWith([], [example.deadline], example.time);
   }
   const { start: anchor, repeat = 'none', every = 1 } = example;
   const { weekdays = null, monthDay = null, months = null, times = null, endsOn = null } = example;
   if (!REPEATS.includes(repeat) || !Number.isInteger(every) || every < 1) {
     throw new Error(`"${repeat}" every ${every} is not a repeat.`);
   }
-  return {
-    reminders: [
-      customReminder({ anchor, repeat, every, weekdays, monthDay, months, times, endsOn }),
-    ],
-    deadlineDays: [],
-    alertTime: '',
-  };
+  return agendaWith([
+    customReminder({ anchor, repeat, every, weekdays, monthDay, months, times, endsOn }),
+  ]);
 }
 
 /** What the planner arms for one reminder or deadline. Leaves the process in the case's zone. */
@@ -49,6 +71,7 @@ export function plannedInstants(example: ScheduleCase): string[] {
   setZone(new Intl.DateTimeFormat('en', { timeZone: example.zone }).resolvedOptions().timeZone);
   const armed = { now: Date.parse(example.after), held: new Map(), records: new Map() };
   if (Number.isNaN(armed.now)) throw new Error(`"${example.after}" is not an instant.`);
-  const room = 'deadline' in example ? ALERT_DAYS_BEFORE.length : example.count;
-  return planAlerts(agendaOf(example), armed, room).alerts.map(({ at }) => instantAt(at));
+  const agenda = agendaOf(example);
+  const room = 'deadline' in example ? agenda.alertDates.length : example.count;
+  return firstInstants(planAlerts(agenda, armed, room).alerts, room).map((at) => instantAt(at));
 }

@@ -3,14 +3,14 @@ import type { NotificationStatus } from '@/actions/reminders/pass';
 import { answerNotification } from '@/actions/reminders/progress';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { DAY, HOUR, localTimeAt, MINUTE } from '@/core/reminders/localTime';
-import type { NoticeResponse } from '@/core/reminders/notice';
+import type { Notice, NoticeResponse } from '@/core/reminders/notice';
 import { ALL_REMINDERS, listDueGroups } from '@/repositories/reminders/listing';
 import type { Phone } from '@/services/notifier/phone';
 
 import { seededRandom, type Random } from '../random';
+import type { Delivery } from './alarms';
 import { createAuditor, EMPTY_TALLY, type Tally } from './audit';
-import type { Delivery } from './expoDouble';
-import { createHabits } from './ownerHabits';
+import { createHabits, type Habits } from './ownerHabits';
 import { createTestPhone, type TestPhone } from './testPhone';
 import { readWishes } from './wishes';
 import { setZone } from './zone';
@@ -34,6 +34,7 @@ export interface Outcome {
 
 export interface Play {
   days: number;
+  habits?: Habits;
   /** Breaks the app or its phone before the owner moves in, to show that the auditor notices. */
   sabotage?: (phone: TestPhone) => unknown;
 }
@@ -78,7 +79,11 @@ async function readOverdue({ app }: TestPhone): Promise<Set<string>> {
   return new Set(groups.flatMap(({ rows }) => rows.map(({ id }) => id)));
 }
 
-async function pressButton(phone: TestPhone, delivery: Delivery, random: Random): Promise<void> {
+async function pressButton(
+  phone: TestPhone,
+  delivery: Delivery,
+  random: Random,
+): Promise<Notice[]> {
   const answers: NoticeResponse[] = [];
   phone.system.respond(delivery, random.pick(['done', 'snooze']));
   phone.app.notifier.listen({
@@ -87,10 +92,16 @@ async function pressButton(phone: TestPhone, delivery: Delivery, random: Random)
     onChange() {},
   })();
   for (const answer of answers) await answerNotification(phone.app, answer);
+  return answers.map(({ notice }) => notice);
 }
 
 /** Lets time pass with the app closed. Tells whether the system has stopped the app for good. */
-async function stayAway(phone: TestPhone, until: number, random: Random): Promise<boolean> {
+async function stayAway(
+  phone: TestPhone,
+  until: number,
+  random: Random,
+  travel: () => void,
+): Promise<boolean> {
   const { clock, system } = phone;
   const span = until - clock.now();
   const isHibernating = span > 100 * DAY && random.chance(0.5);
@@ -100,22 +111,25 @@ async function stayAway(phone: TestPhone, until: number, random: Random): Promis
   else if (isStopped) system.forceStop();
   else if (random.chance(0.15))
     system.reboot(Math.min(until, clock.now() + random.below(9 * HOUR)));
-  if (random.chance(0.15)) setZone(random.pick(ZONES));
+  if (random.chance(0.15)) travel();
   await phone.waitUntil(until);
   return isStopped;
 }
 
 /** Plays one owner's years with the real actions, pass and phone driver, and audits the result. */
-async function simulateOwner(seed: number, { days, sabotage }: Play): Promise<Outcome> {
+async function simulateOwner(
+  seed: number,
+  { days, habits: kind = 'plain', sabotage }: Play,
+): Promise<Outcome> {
   const random = seededRandom(seed);
   setZone(random.pick(ZONES));
   const lateness = seed % 4 === 1 ? HOUR : 0;
   // Its own numbers, so that the owner lives the same life however many alarms are set.
-  const delays = seededRandom(-seed);
-  const phone = await createTestPhone(phoneOf(seed), { lateness: () => delays.below(lateness) });
+  const ownDice = seededRandom(-seed);
+  const phone = await createTestPhone(phoneOf(seed), { lateness: () => ownDice.below(lateness) });
   await sabotage?.(phone);
   const { clock, system } = phone;
-  const habits = createHabits(phone, random);
+  const habits = createHabits(phone, random, kind);
   const auditor = createAuditor({ places: PLACES[phoneOf(seed)], lateness });
 
   async function pass(mustSucceed: boolean): Promise<void> {
@@ -123,7 +137,24 @@ async function simulateOwner(seed: number, { days, sabotage }: Play): Promise<Ou
     // An owner who sees the app die while saving starts it again, and an open app retries.
     if (mustSucceed && (!status || status.failed)) status = await syncNotifications(phone.app);
     if (!status || status.failed) return;
-    auditor.passEnded(status.firstUnarmed, system.alarmCount(), clock.now());
+    auditor.passEnded(status, system.alarmCount(), clock.now());
+  }
+
+  /** The latest notification with buttons since the app was put away. */
+  let latest: Delivery | undefined;
+  function observe(): void {
+    latest = system.delivered.findLast(({ notice }) => notice.subject) ?? latest;
+    auditor.observe(system.delivered.splice(0), system.lost.splice(0));
+  }
+  function travel(): void {
+    observe();
+    setZone(random.pick(ZONES));
+    auditor.journey();
+  }
+  async function answerLatest(): Promise<void> {
+    if (!latest || !random.chance(0.4)) return;
+    for (const taken of await pressButton(phone, latest, random))
+      auditor.checkReading(latest, taken);
   }
 
   await habits.moveIn();
@@ -132,9 +163,10 @@ async function simulateOwner(seed: number, { days, sabotage }: Play): Promise<Ou
     const until = clock.now() + timeAway(random);
     const wishes = await readWishes(phone);
     auditor.expect(wishes, clock.now(), until);
-    const wasStopped = await stayAway(phone, until, random);
-    const latest = system.delivered.findLast(({ notice }) => notice.subject);
-    auditor.observe(system.delivered.splice(0), system.lost.splice(0));
+    latest = undefined;
+    const wasStopped = await stayAway(phone, until, random, travel);
+    observe();
+    if (ownDice.chance(0.5)) system.tray.clear();
 
     if (wasStopped || random.chance(0.4)) phone.relaunch();
     await pass(false);
@@ -142,7 +174,7 @@ async function simulateOwner(seed: number, { days, sabotage }: Play): Promise<Ou
     auditor.settle(until);
     if (!wasStopped && random.chance(0.35)) continue; // A glance, or the background task.
     if (system.grant === 'unasked') await allowNotifications(phone.app);
-    if (latest && random.chance(0.4)) await pressButton(phone, latest, random);
+    await answerLatest();
     for (let steps = random.below(3); steps > 0; steps -= 1) {
       await habits.act(wishes.listed, wishes.isPremium);
     }

@@ -38,6 +38,7 @@ export async function createTestPhone(
       testPhone.app = launch();
     },
     async waitUntil(time) {
+      system.followZone();
       clock.set(time);
       await system.runUntil(clock.now());
     },

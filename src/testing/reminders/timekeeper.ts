@@ -31,6 +31,8 @@ export function createTimekeeper(lateness: number) {
     passEnded(now: number): void {
       zones.forEach((until, zone) => zones.set(zone, Math.min(until, now)));
     },
+    isOnTheClock: (moment: LocalTime, at: number): boolean => isAt(new Date(moment).getTime(), at),
+    /** A one-off may also come at once, or by the zone that it was armed in. */
     isOnTime(id: string, at: number): boolean {
       const { moment = '', instants = [] } = expected.get(id) ?? {};
       if (instants.some((instant) => isAt(instant, at))) return true;

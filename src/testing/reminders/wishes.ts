@@ -1,4 +1,11 @@
-import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day } from '@/core/model';
+import {
+  DEADLINE_FIELDS,
+  DEADLINE_KINDS,
+  type Day,
+  type DeadlineKind,
+  type Item,
+} from '@/core/model';
+import { leadDaysOf } from '@/core/reminders/deadlineAlerts';
 import type { Reminder } from '@/core/reminders/model';
 import type { Reader } from '@/db/types';
 import { hasPremium } from '@/repositories/entitlement';
@@ -15,26 +22,42 @@ export interface Wishes {
   /** Open custom reminders, and the deadlines that the items' own dates call for. */
   open: Reminder[];
   alertTime: string;
+  leadsOf: (deadline: Reminder) => readonly number[];
   isPremium: boolean;
   isNotified: boolean;
 }
 
-/** A deadline's row is asked only whether the owner has finished or snoozed it. */
+type DatedItem = Pick<Item, 'id' | 'renewalMonths' | 'noticeAmount' | 'noticeUnit'> & { day: Day };
+
+/** The row is asked only what the item cannot say: what the owner did, and when it was entered. */
+function deadlineOf(item: DatedItem, source: DeadlineKind, row: Reminder | undefined): Reminder {
+  const { day, renewalMonths, noticeAmount, noticeUnit } = item;
+  const anchor = `${day}T23:59`;
+  const end = customReminder({ id: `${item.id}:${source}`, itemId: item.id, source, anchor });
+  const isContract = source === 'contract';
+  const noticePeriod =
+    isContract && noticeAmount ? { amount: noticeAmount, unit: noticeUnit } : null;
+  if (isContract && renewalMonths) {
+    const term = { end: day, doneThrough: null };
+    const known = row?.term?.end === day ? row : { ...end, term };
+    return { ...known, dueAt: known.anchor, every: renewalMonths, noticePeriod };
+  }
+  const wasTooLateToCancel = row?.dueAt === anchor;
+  const { done = false, snoozedUntil = null } = row?.anchor === anchor ? row : {};
+  return { ...end, done, snoozedUntil, noticePeriod: wasTooLateToCancel ? null : noticePeriod };
+}
+
 async function readDeadlines(sql: Reader, rows: readonly Reminder[]): Promise<Reminder[]> {
   const byId = new Map(rows.map((row) => [row.id, row]));
   const deadlines: Reminder[] = [];
-  for (const source of DEADLINE_KINDS) {
-    const dates = await sql.all<{ itemId: string; day: Day }>(
-      `SELECT id AS itemId, ${DEADLINE_FIELDS[source]} AS day FROM items WHERE day IS NOT NULL`,
+  for (const kind of DEADLINE_KINDS) {
+    const items = await sql.all<DatedItem>(
+      `SELECT id, renewalMonths, noticeAmount, noticeUnit, ${DEADLINE_FIELDS[kind]} AS day
+       FROM items WHERE day IS NOT NULL`,
     );
-    for (const { itemId, day } of dates) {
-      const [id, anchor] = [`${itemId}:${source}`, `${day}T23:59`];
-      const row = byId.get(id);
-      const { done = false, snoozedUntil = null } = row?.dueAt === anchor ? row : {};
-      if (!done) deadlines.push(customReminder({ id, itemId, source, anchor, snoozedUntil }));
-    }
+    deadlines.push(...items.map((item) => deadlineOf(item, kind, byId.get(`${item.id}:${kind}`))));
   }
-  return deadlines;
+  return deadlines.filter(({ done }) => !done);
 }
 
 export function readWishes({ app, system }: TestPhone): Promise<Wishes> {
@@ -43,10 +66,12 @@ export function readWishes({ app, system }: TestPhone): Promise<Wishes> {
     const rows = await selectReminders(sql, 'ORDER BY r.rowid');
     const listed = rows.filter(({ done }) => !done);
     const custom = listed.filter(({ source }) => source === 'custom');
+    const settings = await readSettings(sql);
     return {
       listed,
       open: [...custom, ...(await readDeadlines(sql, rows))],
-      alertTime: (await readSettings(sql)).alertTime,
+      alertTime: settings.alertTime,
+      leadsOf: (deadline) => leadDaysOf(deadline, settings),
       isPremium,
       isNotified: isPremium && system.grant === 'granted',
     };

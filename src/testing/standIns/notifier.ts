@@ -1,5 +1,6 @@
 import type { Notice } from '@/core/reminders/notice';
 import type { Notifier } from '@/services/notifier/types';
+import { takeDue } from '@/services/notifier/waitingList';
 
 interface NotifierStandIn extends Notifier {
   /** Every `schedule` and `cancel` so far, as "schedule ID" and "cancel ID". */
@@ -16,6 +17,7 @@ export function createNotifierStandIn(capacity = 64): NotifierStandIn {
 
   return {
     capacity,
+    lateness: 0,
     onlyWhileOpen: false,
     systemPages: {},
     calls,
@@ -30,10 +32,13 @@ export function createNotifierStandIn(capacity = 64): NotifierStandIn {
       waiting.delete(id);
     },
     pending: async () => inOrder(),
+    shown: async () => [],
     listen: () => () => undefined,
     deliverUntil(instant) {
-      const due = inOrder().filter(({ at }) => at <= instant);
-      due.forEach(({ id }) => waiting.delete(id));
+      const due: Notice[] = [];
+      for (let first; (first = inOrder()[0]) && first.at <= instant;) {
+        due.push(...takeDue(waiting, first.at));
+      }
       return due;
     },
   };
