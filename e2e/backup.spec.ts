@@ -1,3 +1,5 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import AxeBuilder from '@axe-core/playwright';
 
 import { PHONE } from '@/testing/browser/chromium';
@@ -78,6 +80,30 @@ test('acceptance 10: a backup brings items, photos and categories back in a fres
   await field(fresh, 'Search').fill('drill');
   await expect(cards(fresh)).toHaveCount(1);
   await profile.close();
+});
+
+test('a backup with a damaged photo names its item, and restores the rest', async ({
+  page,
+}, testInfo) => {
+  const file = testInfo.outputPath('backup.zip');
+  await openApp(page, '/backup');
+  await page.evaluate(() => testTools.capture.fillWithPhotos(2));
+  await createBackup(page, file);
+  const bytes = readFileSync(file);
+  bytes[bytes.indexOf('JFIF')] ^= 1;
+  writeFileSync(file, bytes);
+
+  await pickBackup(page, file);
+  await button(page, 'Replace my data').click();
+  await expect(page.getByRole('dialog', { name: 'Restore the rest?' })).toContainText(
+    /1 item would.*Photographed 1Loses 1 photo/,
+  );
+  await button(page, 'Restore the rest').click();
+  await expect(text(page, '2 items restored')).toBeVisible();
+  await visit(page);
+  await expect(cards(page)).toHaveCount(2);
+  await expect(cards(page).filter({ has: page.locator('img') })).toHaveText([/Photographed 2/]);
+  expect(await storedHashes(page)).toHaveLength(2);
 });
 
 test('a wrong file, a Cancel and a reload in mid-restore each keep the data', async ({

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 import { showToCamera, WITH_FAKE_CAMERA } from '@/testing/browser/fakeCamera';
 import { jpeg } from '@/testing/browser/photos';
@@ -51,6 +51,26 @@ test('acceptance 6: a scan prefills name and brand online, and only the barcode 
   await expect(field(page, 'Brand')).toHaveValue('');
   expect(asked).toEqual([`/api/v2/product/${CODE}.json`]);
 });
+
+for (const save of ['Save', 'Save and add another']) {
+  test(`a product’s picture that arrives after “${save}” goes to the saved item`, async ({
+    page,
+  }) => {
+    await openApp(page);
+    const { buffer } = await jpeg(page, 300, 400);
+    const asked = new Promise<Route>((resolve) => void page.route(PICTURE, resolve));
+    await page.route(PRODUCTS, (route) =>
+      route.fulfill({ json: { ...HIT, product: { ...HIT.product, image_url: PICTURE } } }),
+    );
+    await scanToAdd(page);
+    await expect(text(page, 'Fetching the picture')).toBeVisible();
+    await button(page, save).click();
+    await expect(text(page, 'Fetching the picture')).toBeHidden();
+    await (await asked).fulfill({ body: buffer });
+    await button(page, 'Back').click();
+    await expect(cards(page).locator('img')).toHaveJSProperty('naturalWidth', 240);
+  });
+}
 
 test('a refused lookup can be retried, and its late answer never overwrites typing', async ({
   page,

@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
@@ -88,6 +88,32 @@ test('an item takes ten photos, and any can be removed or made the cover', async
   await expect.poll(() => stored(page)).toHaveLength(18);
   await visit(page);
   await expect.poll(() => shownWidth(page)).toBe(103);
+});
+
+test('a HEIC among picked photos is named, and the others are kept', async ({ page }, testInfo) => {
+  await openApp(page, '/item/new');
+  const heic = Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic');
+  const files = {
+    'IMG_1.HEIC': heic,
+    'good.jpg': (await jpeg(page, 200, 100)).buffer,
+    IMG_2: heic,
+  };
+  const paths = Object.entries(files).map(([name, content]) => {
+    writeFileSync(testInfo.outputPath(name), content);
+    return testInfo.outputPath(name);
+  });
+  await upload(page, GALLERY, paths);
+  await expect(text(page, /“IMG_1\.HEIC”, “IMG_2”\. HEIC .* as JPEG/)).toBeVisible();
+  await expect(button(page, 'Photo 1 of 1')).toBeVisible();
+});
+
+test('a JPEG of 33 MB is taken as an invoice, under its whole name', async ({ page }, testInfo) => {
+  await openApp(page, '/item/new');
+  const path = testInfo.outputPath('Invoice 2024.03.Shop');
+  writeFileSync(path, Buffer.concat([(await jpeg(page, 200, 100)).buffer], 33 * 2 ** 20));
+  await button(page, 'More details').click();
+  await upload(page, 'Attach a file', [path]);
+  await expect(button(page, 'Invoice 2024.03.Shop.jpg')).toBeVisible();
 });
 
 test('a cancelled edit keeps the old files and none of the new; a duplicate outlives its original', async ({

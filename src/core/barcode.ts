@@ -79,15 +79,3 @@ export function barcodeSpellings(code: string): string[] {
   }
   return [...new Set(spellings)];
 }
-
-const OUT_OF_SIGHT_MS = 2000;
-
-/** A camera reports a code on every frame. The result is true once for each time it comes into view. */
-export function watchSightings(): (code: string, now: number) => boolean {
-  const lastSeen = new Map<string, number>();
-  return (code, now) => {
-    const isNew = now - (lastSeen.get(code) ?? -Infinity) > OUT_OF_SIGHT_MS;
-    lastSeen.set(code, now);
-    return isNew;
-  };
-}

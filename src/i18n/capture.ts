@@ -1,4 +1,4 @@
-import type { BarcodeProblem } from '@/core/barcode';
+import { LIMITS } from '@/core/limits';
 
 import { commonCopy, count, counted } from './common';
 
@@ -12,6 +12,8 @@ export const captureCopy = {
   tooLarge: (size: number, limit: number): string =>
     `This file is too large: it has ${megabytes(size)}, and the limit is ${megabytes(limit)}.`,
   about: (name: string, problem: string): string => `“${name}” was not added. ${problem}`,
+  unreadHeics: (names: readonly string[]): string =>
+    `Not added: ${names.map((name) => `“${name}”`).join(', ')}. HEIC photos can’t be read here. Export ${names.length === 1 ? 'it' : 'them'} as JPEG from your photo app first.`,
   noRoom: (room: number): string =>
     `There was room for ${counted(room, 'more file')}, so the rest were left out.`,
   shotName: 'Photo',
@@ -56,7 +58,8 @@ export const captureCopy = {
   kinds: { invoice: 'Invoice', document: 'Document' },
   attachments: {
     title: 'Invoices and documents',
-    hint: (limit: number): string => `A PDF or a photo, up to ${megabytes(limit)} each.`,
+    hint: (pdfLimit: number, imageLimit: number): string =>
+      `A PDF of up to ${megabytes(pdfLimit)}, or a photo of up to ${megabytes(imageLimit)}.`,
     file: 'File',
     addFile: 'Attach a file',
     addPhoto: 'Attach a photo',
@@ -67,14 +70,17 @@ export const captureCopy = {
   barcode: {
     screenTitle: 'Barcode',
     findTitle: 'Find by barcode',
-    aim: 'Point the camera at an EAN or UPC barcode.',
+    aim: 'Point the camera at a barcode, a QR code or a serial plate.',
+    scan: 'Scan a code',
+    several: 'Several codes are in view. Which one?',
     typed: 'Or type the number',
     submit: 'Look up',
     problems: {
-      notDigits: 'A barcode number has digits only.',
+      empty: 'Type the code that is printed beside the symbol.',
+      tooLong: `This code is too long to keep: the limit is ${counted(LIMITS.barcodeLength, 'character')}.`,
       length: 'Enter all 8, 12 or 13 digits, also the small ones at each end.',
       checkDigit: 'These digits don’t add up to a barcode. One may be mistyped.',
-    } satisfies Record<BarcodeProblem, string>,
+    },
     owned: (code: string): string => `${code} is already in your inventory.`,
     addAnyway: 'Add as another item',
     notOwned: (code: string): string => `No item has the barcode ${code}.`,

@@ -1,19 +1,27 @@
-import { barcodeSpellings } from '@/core/barcode';
+import { barcodeSpellings, parseBarcode } from '@/core/barcode';
 import type { ItemSummary } from '@/core/model';
-import { JSON_LIST } from '@/db/statements';
 import type { Reader } from '@/db/types';
 
 import { readSummaries } from './summaries';
 
 const MOST_SHOWN = 50;
 
-/** The newest items with this parsed code, also where it was typed in groups as it is printed. */
+// A code is often typed in groups, as it is printed.
+const compact = (column: string): string => `upper(replace(replace(${column}, ' ', ''), '-', ''))`;
+
+/** The newest items that have this code as their barcode, or as the value of a text property. */
 export async function itemsWithBarcode(sql: Reader, code: string): Promise<ItemSummary[]> {
+  const product = parseBarcode(code);
   const rows = await sql.all<{ seq: number }>(
-    `SELECT seq FROM items INDEXED BY items_by_barcode
-     WHERE barcode IS NOT NULL AND replace(replace(barcode, ' ', ''), '-', '') IN ${JSON_LIST}
+    `WITH wanted AS (SELECT ${compact('value')} FROM json_each(?))
+     SELECT seq FROM (
+       SELECT seq FROM items INDEXED BY items_by_barcode
+       WHERE barcode IS NOT NULL AND ${compact('barcode')} IN wanted
+       UNION
+       SELECT v.itemSeq FROM property_defs p CROSS JOIN property_values v ON v.propertyId = p.id
+       WHERE p.type = 'text' AND ${compact('v.value')} IN wanted)
      ORDER BY seq DESC LIMIT ${MOST_SHOWN}`,
-    [JSON.stringify(barcodeSpellings(code))],
+    [JSON.stringify(product.ok ? [code, ...barcodeSpellings(product.code)] : [code])],
   );
   return readSummaries(
     sql,

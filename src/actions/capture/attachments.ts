@@ -3,40 +3,34 @@ import type { AttachmentFile } from '@/core/model';
 import { Refusal } from '@/core/refusal';
 import { clipLine } from '@/core/text';
 import { captureCopy } from '@/i18n/capture';
-import type { FileHold, PickedFile } from '@/services/files/types';
+import type { FileHold } from '@/services/files/types';
 
 import type { AppContext } from '../context';
 import { requireUri, storeDocumentPhoto } from '../files/images';
 import { takeIn, type Intake, type Source } from './intake';
+import { LARGEST_IMAGE_BYTES, requireAtMostBytes, type Original } from './originals';
 
 const PDF = 'application/pdf';
 export const FROM_FILES: Source = { from: 'files', types: [PDF, 'image/*'] };
 const MOST_AT_ONCE = 20;
-// PDF readers accept the header anywhere in the first kilobyte.
-const PDF_HEADER_BYTES = 1024;
-
-async function isPdf({ files }: AppContext, path: string): Promise<boolean> {
-  const file = await files.open(path);
-  const head = await file.read(0, PDF_HEADER_BYTES).finally(file.close);
-  return String.fromCharCode(...head).includes('%PDF-');
-}
+// Any other ending is part of the name, as in "Invoice 2024.03.Shop".
+const KNOWN_EXTENSION = /\.(pdf|jpe?g|jpe|jfif|png|gif|webp|avif|hei[cf]|bmp|tiff?|dng)$/i;
 
 function withExtension(name: string, extension: string): string {
-  const stem = name.replace(/\.[a-z][a-z\d]{2,3}$/i, '');
+  const stem = name.replace(KNOWN_EXTENSION, '');
   return `${clipLine(stem, LIMITS.nameLength - 4) || captureCopy.kinds.document}.${extension}`;
 }
 
-/** Stores a PDF as it is and an image as a JPEG. The content decides which, not the name. */
+/** Stores a PDF as it is and an image as a JPEG. */
 async function storeAttachment(
   context: AppContext,
   hold: FileHold,
-  { path, name, size }: PickedFile,
+  original: Original,
 ): Promise<AttachmentFile> {
-  if (size > LIMITS.attachmentBytes) {
-    throw new Refusal(captureCopy.tooLarge(size, LIMITS.attachmentBytes));
-  }
+  const { path, name, format } = original;
+  requireAtMostBytes(original, format === 'pdf' ? LIMITS.attachmentBytes : LARGEST_IMAGE_BYTES);
   const invoice = { kind: 'invoice', extracted: null } as const;
-  if (await isPdf(context, path)) {
+  if (format === 'pdf') {
     const filePath = await hold.adopt('stored', 'pdf', await requireUri(context, path));
     return { ...invoice, name: withExtension(name, 'pdf'), filePath, mime: PDF };
   }

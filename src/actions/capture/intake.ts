@@ -7,9 +7,7 @@ import type { FileHold, PickedFile } from '@/services/files/types';
 import type { AppContext } from '../context';
 import { storePhoto } from '../files/images';
 import { withFiles } from '../files/release';
-
-// Above any phone's JPEG or HEIC. What is larger could take all memory to decode.
-const LARGEST_ORIGINAL_BYTES = 100 * 1024 * 1024;
+import { examine, LARGEST_IMAGE_BYTES, requireAtMostBytes, type Original } from './originals';
 
 export type Source =
   | { from: 'camera'; uri: string }
@@ -42,20 +40,32 @@ export async function takeIn<T>(
   context: AppContext,
   source: Source,
   room: number,
-  store: (original: PickedFile) => Promise<T>,
+  store: (original: Original) => Promise<T>,
 ): Promise<Intake<T>> {
   const intake: Intake<T> = { added: [], problems: [] };
+  const unreadHeics: string[] = [];
+  async function add(original: Original): Promise<void> {
+    try {
+      intake.added.push(await store(original));
+    } catch (error) {
+      // Phones and Safari read HEIC, so it is named as the cause only once decoding has failed.
+      const isUnread = error instanceof Refusal && original.size <= LARGEST_IMAGE_BYTES;
+      if (original.format !== 'heic' || !isUnread) throw error;
+      unreadHeics.push(original.name);
+    }
+  }
   await withFiles(context, async (originals) => {
     // One at a time, since a decoded photo takes about 50 MB.
-    for (const original of await gather(context, originals, source, room)) {
+    for (const picked of await gather(context, originals, source, room)) {
       if (intake.added.length === room) return void intake.problems.push(captureCopy.noRoom(room));
       try {
-        intake.added.push(await store(original));
+        await add(await examine(context, picked));
       } catch (error) {
-        intake.problems.push(captureCopy.about(original.name, describeError(error)));
+        intake.problems.push(captureCopy.about(picked.name, describeError(error)));
       }
     }
   }).catch((error: unknown) => intake.problems.push(describeError(error)));
+  if (unreadHeics.length > 0) intake.problems.unshift(captureCopy.unreadHeics(unreadHeics));
   return intake;
 }
 
@@ -65,9 +75,8 @@ export function takeInPhotos(
   source: Source,
   room: number,
 ): Promise<Intake<PhotoFile>> {
-  return takeIn(context, source, room, async ({ path, size }) => {
-    if (size > LARGEST_ORIGINAL_BYTES)
-      throw new Refusal(captureCopy.tooLarge(size, LARGEST_ORIGINAL_BYTES));
-    return storePhoto(context, hold, path);
+  return takeIn(context, source, room, async (original) => {
+    requireAtMostBytes(original, LARGEST_IMAGE_BYTES);
+    return storePhoto(context, hold, original.path);
   });
 }

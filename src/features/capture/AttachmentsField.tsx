@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { FROM_FILES, takeInAttachments } from '@/actions/capture/attachments';
 import type { Source } from '@/actions/capture/intake';
+import { LARGEST_IMAGE_BYTES } from '@/actions/capture/originals';
 import { LIMITS } from '@/core/limits';
 import type { AttachmentFile } from '@/core/model';
 import { useApp } from '@/hooks/useApp';
@@ -86,7 +87,7 @@ export function AttachmentsField({
           onPress={() => void add(FROM_FILES)}
         />
       </Inline>
-      <FieldNote hint={copy.hint(LIMITS.attachmentBytes)} />
+      <FieldNote hint={copy.hint(LIMITS.attachmentBytes, LARGEST_IMAGE_BYTES)} />
       {shooting && (
         <CameraSheet title={copy.cameraTitle} add={add} onClose={() => setShooting(false)} />
       )}

@@ -5,23 +5,35 @@ import { captureCopy } from '@/i18n/capture';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
+import { newItemWith } from './codeLinks';
 import { OwnedItems, type Scan } from './OwnedItems';
 import { Scanner } from './Scanner';
 
 const copy = captureCopy.barcode;
 
-const addWith = (barcode: string): void =>
-  router.replace({ pathname: '/item/new', params: { barcode } });
+const addWith = ({ code }: Scan): void => router.replace(newItemWith(code));
 
 export function BarcodeScreen(): ReactElement {
   const [scan, setScan] = useState<Scan | null>(null);
+
+  function onScan(next: Scan): void {
+    // A link on a package is mostly an advertisement that the camera met on its way to the barcode.
+    if (next.items.length > 0 || next.code.text.includes('://')) setScan(next);
+    else addWith(next);
+  }
+
   return (
     <Screen title={copy.screenTitle}>
-      <Scanner onScan={(next) => (next.items.length > 0 ? setScan(next) : addWith(next.code))}>
+      <Scanner onScan={onScan}>
         {scan && (
           <OwnedItems
             scan={scan}
-            actions={[{ label: copy.addAnyway, onPress: () => addWith(scan.code) }]}
+            actions={[
+              {
+                label: scan.items.length > 0 ? copy.addAnyway : copy.add,
+                onPress: () => addWith(scan),
+              },
+            ]}
             onOpen={(id) => router.replace({ pathname: '/item/[id]', params: { id } })}
           />
         )}

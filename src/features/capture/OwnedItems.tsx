@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ItemSummary } from '@/core/model';
+import type { ScannedCode } from '@/core/scanning';
 import { captureCopy } from '@/i18n/capture';
 import { Banner, type LabelledAction } from '@/ui/Banner';
 import { Column } from '@/ui/layout';
@@ -8,7 +9,7 @@ import { Column } from '@/ui/layout';
 import { ItemCard } from '../items/ItemCard';
 
 export interface Scan {
-  code: string;
+  code: ScannedCode;
   items: ItemSummary[];
 }
 
@@ -27,7 +28,7 @@ export function OwnedItems({
   const { owned, notOwned } = captureCopy.barcode;
   return (
     <Column gap="sm">
-      <Banner actions={actions}>{items.length > 0 ? owned(code) : notOwned(code)}</Banner>
+      <Banner actions={actions}>{items.length > 0 ? owned(code.text) : notOwned(code.text)}</Banner>
       {items.map((item) => (
         <ItemCard key={item.id} item={item} onPress={onOpen} />
       ))}

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactElement } from 'react';
 
+import type { ScannedCode } from '@/core/scanning';
 import { captureCopy } from '@/i18n/capture';
 import { IconButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 
 import { openItem } from '../items/links';
 import { useItemAllowance } from '../premium/useItemAllowance';
+import { newItemWith } from './codeLinks';
 import { OwnedItems, type Scan } from './OwnedItems';
 import { Scanner } from './Scanner';
 
@@ -29,9 +31,9 @@ function ScanSheet({
     openItem(id);
   }
 
-  function add(barcode: string): void {
+  function add(code: ScannedCode): void {
     onClose();
-    router.push(isFull ? '/premium' : { pathname: '/item/new', params: { barcode } });
+    router.push(isFull ? '/premium' : newItemWith(code));
   }
 
   function search(code: string): void {
@@ -54,7 +56,7 @@ function ScanSheet({
             onOpen={open}
             actions={[
               { label: copy.add, onPress: () => add(scan.code) },
-              { label: copy.searchText, onPress: () => search(scan.code) },
+              { label: copy.searchText, onPress: () => search(scan.code.text) },
             ]}
           />
         )}

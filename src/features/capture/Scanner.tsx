@@ -1,23 +1,19 @@
-import type { BarcodeScanningResult, BarcodeSettings } from 'expo-camera';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { parseBarcode, watchSightings } from '@/core/barcode';
-import { useAction } from '@/hooks/useAction';
+import { identifyCode, type ScannedCode } from '@/core/scanning';
 import { useApp } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
 import { itemsWithBarcode } from '@/repositories/barcodes';
-import { prepareScanner } from '@/services/camera';
-import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/TextField';
 import { showError } from '@/ui/toast';
 
+import { CodeCamera } from './CodeCamera';
 import type { Scan } from './OwnedItems';
-import { Viewfinder } from './Viewfinder';
 
 const copy = captureCopy.barcode;
-const SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 
 interface ScannerProps {
   onScan: (scan: Scan) => void;
@@ -25,56 +21,39 @@ interface ScannerProps {
   children: ReactNode;
 }
 
-/** Gives a barcode and its items, once for each time that it is seen or typed. */
+/** Gives a code and its items, once for each time that it is seen or typed. */
 export function Scanner({ onScan, children }: ScannerProps): ReactElement {
-  const { clock, db } = useApp();
-  const { run } = useAction();
-  const latest = useRef<typeof onScan | null>(null);
-  const [isNewSighting] = useState(watchSightings);
-  const [prepared, setPrepared] = useState(false);
+  const { db } = useApp();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
-  useEffect(() => void prepareScanner().then(() => setPrepared(true), showError), []);
-
-  // A browser's camera keeps its first listener, and may report once more after the screen closed.
-  useEffect(() => {
-    latest.current = onScan;
-    return () => {
-      latest.current = null;
-    };
+  // A mutation reports only its latest call, and nothing once the screen has closed.
+  const { mutate: findItems } = useMutation({
+    mutationFn: (text: string) => db.read((sql) => itemsWithBarcode(sql, text)),
+    networkMode: 'always',
+    onError: (failure) => showError(failure),
   });
 
-  function onCode(code: string): void {
-    void run(async () => {
-      const items = await db.read((sql) => itemsWithBarcode(sql, code));
-      latest.current?.({ code, items });
+  function onCode(code: ScannedCode): void {
+    findItems(code.text, {
+      onSuccess(items) {
+        // Digits that no item has are more likely a mistyped barcode than a serial number.
+        if (code.doubt && items.length === 0) return setError(copy.problems[code.doubt]);
+        setError(null);
+        Keyboard.dismiss();
+        onScan({ code, items });
+      },
     });
   }
 
-  function onScanned({ data }: BarcodeScanningResult): void {
-    const parsed = parseBarcode(data);
-    if (parsed.ok && isNewSighting(parsed.code, clock.now())) onCode(parsed.code);
-  }
-
   function submit(): void {
-    const parsed = parseBarcode(typed);
-    setError(parsed.ok ? null : copy.problems[parsed.problem]);
-    if (!parsed.ok) return;
-    Keyboard.dismiss();
-    onCode(parsed.code);
+    const code = identifyCode(typed);
+    if (code.kind === 'unusable') setError(copy.problems[code.problem]);
+    else onCode(code);
   }
 
   return (
     <>
-      <Viewfinder
-        purpose="barcode"
-        barcodeScannerSettings={SETTINGS}
-        onBarcodeScanned={prepared ? onScanned : undefined}
-      >
-        <AppText variant="small" tone="muted" centered>
-          {copy.aim}
-        </AppText>
-      </Viewfinder>
+      <CodeCamera onCode={onCode} />
       {children}
       <TextField
         label={copy.typed}
@@ -82,7 +61,8 @@ export function Scanner({ onScan, children }: ScannerProps): ReactElement {
         error={error}
         onChangeText={setTyped}
         onSubmitEditing={submit}
-        inputMode="numeric"
+        autoCorrect={false}
+        autoCapitalize="characters"
         returnKeyType="search"
       />
       <Button variant="secondary" label={copy.submit} onPress={submit} />

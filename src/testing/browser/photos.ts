@@ -15,8 +15,8 @@ export async function jpeg(page: Page, width: number, height: number, hue = 200)
   return { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(base64, 'base64') };
 }
 
-/** Taps a button and answers the file dialog that it opens. */
-export async function upload(page: Page, label: string, files: Upload[]): Promise<void> {
+/** Taps a button and answers the file dialog that it opens, with files or their paths. */
+export async function upload(page: Page, label: string, files: Upload[] | string[]): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: label, exact: true }).last().click();
   await (await chooser).setFiles(files);

@@ -1,6 +1,9 @@
 import type { AppContext } from '@/actions/context';
 import { instantAt } from '@/core/days';
+import { Refusal } from '@/core/refusal';
+import { driveCopy } from '@/i18n/backup';
 import { writeDriveState } from '@/repositories/backup/driveState';
+import { AccessEnded } from '@/services/drive/types';
 
 import { folderDrive, type Folder } from '../backup/folderDrive';
 import { fillWithPhotos } from '../backup/photos';
@@ -26,8 +29,23 @@ const browserFolder: Folder = {
 /** Also puts the stand-in in Drive's place, before any screen is drawn. */
 export function backupTools(context: AppContext) {
   const realDrive = context.drive;
-  context.drive = folderDrive(browserFolder, context.clock);
+  const standIn = folderDrive(browserFolder, context.clock);
+  let beforeUpload = async (): Promise<void> => undefined;
+  let release: (() => void) | undefined;
+  context.drive = {
+    ...standIn,
+    upload: (...request) => beforeUpload().then(() => standIn.upload(...request)),
+  };
   return {
+    /** What becomes of uploads from now on. One that was stalled goes on. */
+    makeUploads(outcome: 'work' | 'stall' | 'fail' | 'loseAccess') {
+      release?.();
+      beforeUpload = async () => {
+        if (outcome === 'fail') throw new Refusal(driveCopy.refusals.busy);
+        if (outcome === 'loseAccess') throw new AccessEnded(driveCopy.refusals.reconnect);
+        if (outcome === 'stall') await new Promise<void>((resolve) => (release = resolve));
+      };
+    },
     withoutStandIn: () => void (context.drive = realDrive),
     fillWithPhotos: (count: number, seed: number) => fillWithPhotos(context, count, seed),
     backdateDriveBackup(days: number) {

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { LIMITS } from '@/core/limits';
 import { itemsWithBarcode } from '@/repositories/barcodes';
+import { readItem } from '@/repositories/items';
 import { createTestContext, type TestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 import { scratchFile } from '@/testing/standIns/files';
@@ -10,10 +11,12 @@ import { fakeImage } from '@/testing/standIns/images';
 import { endHold } from '../../files/release';
 import { FROM_FILES, openAttachment, takeInAttachments } from '../attachments';
 import { takeInPhotos } from '../intake';
-import { lookUpBarcode } from '../products';
+import { LARGEST_IMAGE_BYTES } from '../originals';
+import { attachLatePicture, lookUpBarcode, requestProduct } from '../products';
 
 const { signal } = new AbortController();
 const image = (width: number, height: number) => fakeImage({ width, height });
+const HEIC = '\0\0\0\x18ftypmif1\0\0\0\0mif1heic';
 let context: TestContext;
 const content = async (path = '') => String(await context.files.bytes(path));
 
@@ -41,6 +44,20 @@ describe('photos', () => {
       expect.stringMatching(/room for 2/),
     ]);
     expect(await context.files.list('temporary')).toEqual([]);
+  });
+
+  test('name every HEIC that cannot be read, whatever it is called, and keep the others', async () => {
+    context.files.nextImages = [
+      scratchFile('a.HEIC', HEIC),
+      scratchFile('good.heic', image(30, 40)),
+      scratchFile('b.jpg', HEIC),
+    ];
+    expect(
+      await takeInPhotos(context, context.files.hold(), { from: 'gallery' }, 10),
+    ).toMatchObject({
+      added: [{ width: 30 }],
+      problems: [expect.stringMatching(/“a\.HEIC”, “b\.jpg”\. HEIC .* as JPEG/)],
+    });
   });
 
   test.each([0, 20, 40])(
@@ -82,7 +99,24 @@ describe('attachments', () => {
     expect(await content(added?.filePath)).toBe(stored);
   });
 
-  test('take 25 MB and no more, and only a PDF or an image', async () => {
+  test.each([
+    ['Invoice 2024.03.Shop', 'Invoice 2024.03.Shop.jpg'],
+    ['shop.com', 'shop.com.jpg'],
+    ['Scan.final.JPEG', 'Scan.final.jpg'],
+  ])('name %s %s', async (name, stored) => {
+    expect((await attach(name, image(30, 40))).added).toMatchObject([{ name: stored }]);
+  });
+
+  test('take an image of 100 MB and no more', async () => {
+    const padded = (size: number) => Buffer.alloc(size, `${image(8000, 6000)}\n`);
+    expect((await attach('a.jpg', padded(LARGEST_IMAGE_BYTES))).added).toHaveLength(1);
+    expect((await attach('b.jpg', padded(LARGEST_IMAGE_BYTES + 1))).problems).toEqual([
+      expect.stringMatching(/b\.jpg.*limit is 100 MB/),
+    ]);
+    expect((await attach('c.heic', HEIC)).problems).toEqual([expect.stringContaining('as JPEG')]);
+  });
+
+  test('take a PDF of 25 MB and no more, and only a PDF or an image', async () => {
     const pdf = (size: number) => Buffer.alloc(size, '%PDF-');
     expect((await attach('a.pdf', pdf(LIMITS.attachmentBytes))).added).toHaveLength(1);
     expect((await attach('b.pdf', pdf(LIMITS.attachmentBytes + 1))).problems).toEqual([
@@ -114,12 +148,59 @@ describe('barcodes', () => {
   });
 
   test('an item is found however its code was saved', async () => {
-    const same = ['04252614', '042100005264', '0042100005264', '0 42100-00526 4'];
+    const same = ['04252614', '042100005264', '0042100005264', '0 42100-00526 4', '00042100005264'];
     await fill(
       context,
       [...same, '4006381333931'].map((barcode) => ({ name: barcode, barcode })),
     );
     const found = await context.db.read((sql) => itemsWithBarcode(sql, '0042100005264'));
     expect(found.map(({ name }) => name).reverse()).toEqual(same);
+  });
+});
+
+describe('a scanned code finds', () => {
+  const namesFor = async (code: string) =>
+    (await context.db.read((sql) => itemsWithBarcode(sql, code))).map(({ name }) => name).sort();
+  const books = [
+    { name: 'New', barcode: '9783161484100' },
+    { name: 'Noted', values: { ISBN: '316148410X' } },
+    { name: 'Old', barcode: '3-16-148410-x' },
+  ];
+
+  test('a book by either of its numbers', async () => {
+    await fill(context, books);
+    expect(await namesFor('9783161484100')).toEqual(['New', 'Noted', 'Old']);
+  });
+
+  test('items by their whole barcode or text property, and by nothing else', async () => {
+    await fill(context, [
+      { name: 'Tagged', barcode: 'SN-42' },
+      { name: 'Plate', values: { 'Serial number': 'sn 42' } },
+      { name: 'Longer', values: { 'Serial number': 'SN-421' } },
+      { name: 'SN-42', notes: 'SN-42' },
+    ]);
+    expect(await namesFor('SN42')).toEqual(['Plate', 'Tagged']);
+    expect(await namesFor("SN%' OR 1 --")).toEqual([]);
+  });
+});
+
+describe('a product’s picture that arrives after the save', () => {
+  const barcode = '4006381333931';
+  const own = { filePath: 'own.jpg', thumbPath: 'own.jpg', width: 4, height: 3 };
+
+  test.each([
+    ['is attached', { barcode }, [300], 2],
+    ['gives way to the owner’s photo', { barcode, photos: [own] }, [4], 0],
+    ['is not put on an item whose code was changed', { barcode: '96385074' }, [], 0],
+  ])('%s', async (_, fields, widths, storedFiles) => {
+    const url = 'https://images.openfoodfacts.org/front.jpg';
+    context.productLookup.replies[barcode] = { status: 1, product: { image_url: url } };
+    context.productLookup.images[url] = Buffer.from(image(300, 400));
+    const [id = ''] = await fill(context, [{ name: 'Pen', ...fields }]);
+    await attachLatePicture(context, id, requestProduct(context, barcode, signal));
+    const item = await context.db.read((sql) => readItem(sql, id));
+    expect(item?.photos.map(({ width }) => width)).toEqual(widths);
+    expect(await context.files.list('stored')).toHaveLength(storedFiles);
+    expect(await context.files.list('temporary')).toEqual([]);
   });
 });
