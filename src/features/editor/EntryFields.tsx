@@ -10,6 +10,7 @@ import { Column, Section } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 
 import { AttachmentsField } from '../capture/AttachmentsField';
+import { BarcodeField } from '../capture/BarcodeField';
 import { GroupPickerField } from '../organize/GroupPicker';
 import { bind } from './bind';
 import { RenewalFields, ReturnChoices } from './DeadlineExtras';
@@ -70,9 +71,7 @@ export function MoreFields(form: EntryFieldsProps): ReactElement {
         hint={itemCopy.editor.perPiece(money.currency)}
       />
     ),
-    barcode: (
-      <TextField {...bind(form, 'barcode')} autoCorrect={false} autoCapitalize="characters" />
-    ),
+    barcode: <BarcodeField {...bind(form, 'barcode')} />,
     notes: <TextField {...bind(form, 'notes')} multiline />,
   };
   return (
