@@ -63,6 +63,14 @@ export const ALL_ITEMS: ItemQuery = {
 };
 export const NEWEST_FIRST: Sort = { by: 'added', descending: true };
 
+// People who sort by these want the greatest or the latest first.
+const DESCENDING_AT_FIRST: Sort['by'][] = ['value', 'purchasePrice', 'added', 'purchaseDate'];
+
+export const firstSortBy = (by: Sort['by']): Sort => ({
+  by,
+  descending: DESCENDING_AT_FIRST.includes(by),
+});
+
 export const queryOf = (parts: Partial<ItemQuery>): ItemQuery => ({ ...ALL_ITEMS, ...parts });
 
 export const propertySubject = (id: string): PropertySubject => `property:${id}`;

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { BUILT_IN_SORTS, propertySubject, type ItemQuery, type Sort } from '@/core/query/query';
+import {
+  BUILT_IN_SORTS,
+  firstSortBy,
+  propertySubject,
+  type ItemQuery,
+  type Sort,
+} from '@/core/query/query';
 import { filterCopy } from '@/i18n/filters';
 import { directionNames, sortName, sortWords } from '@/i18n/queryWords';
 import { Choices } from '@/ui/ChoiceField';
 import { Segments } from '@/ui/Segments';
 
 import { useVocabulary } from '../useVocabulary';
-
-// People who sort by these want the greatest or the latest first.
-const DESCENDING_AT_FIRST: Sort['by'][] = ['value', 'purchasePrice', 'added', 'purchaseDate'];
 
 export function SortEditor({
   query,
@@ -34,7 +37,7 @@ export function SortEditor({
         label={filterCopy.sort.by}
         options={options}
         value={sort?.by ?? null}
-        onChange={(by) => onChange(by && { by, descending: DESCENDING_AT_FIRST.includes(by) })}
+        onChange={(by) => onChange(by && firstSortBy(by))}
       />
       {sort && (
         <Segments
