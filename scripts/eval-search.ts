@@ -5,8 +5,8 @@ import { resolve } from 'node:path';
 import { z } from 'zod';
 
 import { queryOf } from '@/core/query/query';
-import { findPage } from '@/repositories/query/finding';
 import { readScope } from '@/repositories/query/scope';
+import { findTyped } from '@/repositories/query/typed';
 import { createTestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 import { seedsFromCsv } from '@/testing/productsCsv';
@@ -40,7 +40,11 @@ async function evaluate(paths: readonly string[]): Promise<void> {
   for (const { query: text } of entries) {
     const start = performance.now();
     const { rows, related, guess } = await context.db.read((sql) =>
-      findPage(sql, queryOf({ text }), scope),
+      findTyped(
+        sql,
+        { query: queryOf({ text }), readAs: 'question', marks: context.locale },
+        scope,
+      ),
     );
     const ms = performance.now() - start;
     results.push({ rows: rows.map(rowOf), related: related.map(rowOf), close: guess !== null, ms });

@@ -3,6 +3,7 @@ import { LIMITS } from '@/core/limits';
 import type { Settings } from '@/core/model';
 import { minorDigits } from '@/core/money';
 import { Refusal } from '@/core/refusal';
+import { sortInLanguage } from '@/core/sortKey';
 import type { Writer } from '@/db/types';
 import { settingsCopy } from '@/i18n/settings';
 import { countRoundedAmounts, largestAmount, shiftAmounts } from '@/repositories/amounts';
@@ -15,6 +16,7 @@ import { requireStorable } from './validation';
 
 /** Gives a new database its currency and device id. Later launches change nothing. */
 export function prepareSettings({ db, locale, newId }: AppContext): Promise<void> {
+  sortInLanguage(locale.tag);
   return db.write((sql) => createSettings(sql, { currency: locale.currency, deviceId: newId() }));
 }
 

@@ -3,6 +3,7 @@ import { BACKUP_TABLES } from './schema/backup';
 import { COUNTED_ALERTS } from './schema/countedAlerts';
 import { DEADLINE_TERMS } from './schema/deadlineTerms';
 import { INVENTORY_TABLES } from './schema/inventory';
+import { PRICE_AND_BRAND_INDEXES } from './schema/questions';
 import { RECOVERY_TABLES } from './schema/recovery';
 import { REMINDER_RULES } from './schema/reminderRules';
 import { REMINDER_TABLES } from './schema/reminders';
@@ -25,6 +26,7 @@ export const MIGRATIONS: readonly string[] = [
   RECOVERY_TABLES,
   DEADLINE_TERMS,
   COUNTED_ALERTS,
+  PRICE_AND_BRAND_INDEXES,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -1,7 +1,11 @@
 import type { ItemFields, PropertyType } from '@/core/model';
 import { fold, foldings } from '@/core/search/fold';
 import { spellingsOf } from '@/core/search/forms';
-import { sortKey } from '@/core/sortKey';
+import { INDEX_VERSION } from '@/core/search/terms';
+import { alphabetNumber, sortKey } from '@/core/sortKey';
+
+/** Names the rules that keys and the index are made by. The thousands are the device's alphabet. */
+export const rulesVersion = (): number => alphabetNumber() * 1000 + INDEX_VERSION;
 
 /** Stored beside an item, so that SQL can sort and compare in ways that only our code knows. */
 export function itemKeys({ name, brand }: Pick<ItemFields, 'name' | 'brand'>): {

@@ -1,7 +1,15 @@
 import { conditionOn, isSearching, withCondition, type ItemQuery } from './query';
 
-/** How the typed text is taken: as whatever it turns out to be, as words, or as the owner settled. */
-export type ReadAs = 'question' | 'words' | ItemQuery;
+/** How the text in the field is taken. */
+export type ReadAs =
+  /** Just typed: as a question, where it is one. */
+  | 'question'
+  /** As words, by the owner's choice. The reading stays on offer. */
+  | 'declined'
+  /** As words and nothing else: the text of a view or a link. */
+  | 'words'
+  /** As this reading, which the owner chose or changed. */
+  | ItemQuery;
 
 /** What the owner has set, with the text as it stands in the field. */
 export interface TypedQuery {

@@ -51,6 +51,7 @@ async function readTyped(
   { query: { text }, readAs, marks }: TypedQuery & { marks: NumberMarks },
   scope: QueryScope,
 ): Promise<Reading | null> {
+  if (readAs === 'words') return null;
   if (typeof readAs === 'object') return { query: readAs, isApplied: true };
   let question = readQuestion(text, { ...scope, marks });
   if (question && isSearching(question.query)) {

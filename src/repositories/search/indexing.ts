@@ -2,12 +2,12 @@ import { partsByWeight } from '@/core/parts';
 import { YES } from '@/core/properties';
 import { patchFor, type TextChange } from '@/core/search/patches';
 import { blockOf, FIELDS, type Field } from '@/core/search/postings';
-import { INDEX_VERSION } from '@/core/search/terms';
 import { fragment, JSON_LIST, listOf } from '@/db/statements';
 import type { Reader, Writer } from '@/db/types';
 import { yieldToScreen } from '@/services/pacing';
 
 import { seqsWhere } from '../items';
+import { rulesVersion } from '../keys';
 import { countItems } from '../totals';
 import { applyPatch } from './termRows';
 
@@ -97,7 +97,7 @@ export async function indexItems(
   seqs: readonly number[],
   fields: readonly Field[] = FIELDS,
 ): Promise<void> {
-  await sql.run('INSERT OR IGNORE INTO search_state (id, version) VALUES (1, ?)', [INDEX_VERSION]);
+  await sql.run('INSERT OR IGNORE INTO search_state (id, version) VALUES (1, ?)', [rulesVersion()]);
   await changeTerms(
     sql,
     seqs,

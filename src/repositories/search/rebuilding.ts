@@ -1,8 +1,7 @@
 import type { PropertyType } from '@/core/model';
-import { INDEX_VERSION } from '@/core/search/terms';
 import type { Reader, Writer } from '@/db/types';
 
-import { itemKeys, propertyKeys } from '../keys';
+import { itemKeys, propertyKeys, rulesVersion } from '../keys';
 import { refreshReminderKeys } from '../reminders/rows';
 import { clearIndex, indexItems } from './indexing';
 
@@ -12,7 +11,7 @@ const ITEMS_PER_STEP = 1024;
 export async function isIndexStale(sql: Reader): Promise<boolean> {
   const stale = await sql.first(
     'SELECT 1 FROM search_state WHERE version <> ? OR rebuiltTo IS NOT NULL',
-    [INDEX_VERSION],
+    [rulesVersion()],
   );
   return stale !== null;
 }
@@ -22,7 +21,7 @@ async function resumePoint(sql: Writer): Promise<number | null> {
   const state = await sql.first<{ version: number; rebuiltTo: number | null }>(
     'SELECT version, rebuiltTo FROM search_state',
   );
-  if (!state || state.version === INDEX_VERSION) return state?.rebuiltTo ?? null;
+  if (!state || state.version === rulesVersion()) return state?.rebuiltTo ?? null;
   await clearIndex(sql);
   await refreshReminderKeys(sql);
   return 0;
