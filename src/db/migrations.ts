@@ -1,3 +1,4 @@
+import { CONNECTION_SETTINGS } from './connectionSettings';
 import { ASSISTANT_TABLES } from './schema/assistant';
 import { BACKUP_TABLES } from './schema/backup';
 import { COUNTED_ALERTS } from './schema/countedAlerts';
@@ -42,12 +43,7 @@ export async function migrate(driver: Driver, migrations: readonly string[]): Pr
   if (version > migrations.length) {
     throw new NewerDatabaseError(`Database version ${version} is newer than ${migrations.length}.`);
   }
-  await driver.exec(`
-    PRAGMA journal_mode = WAL;
-    PRAGMA foreign_keys = ON;
-    PRAGMA temp_store = MEMORY;
-    PRAGMA cache_size = -32768;
-  `);
+  await driver.exec(CONNECTION_SETTINGS);
   for (const [index, script] of migrations.entries()) {
     if (index < version) continue;
     await inTransaction(driver, () =>

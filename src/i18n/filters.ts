@@ -126,6 +126,5 @@ export const selectionCopy = {
   change: 'Change',
   changed: (n: number): string => `Changed ${commonCopy.items(n)}`,
   deleteTitle: (n: number): string => `Delete ${commonCopy.items(n)}?`,
-  deleteMessage: 'Photos, attachments and reminders are deleted too. This can’t be undone.',
   deleted: (n: number): string => `Deleted ${commonCopy.items(n)}`,
 };

@@ -68,7 +68,6 @@ export const itemCopy = {
     duplicate: 'Duplicate',
     duplicated: 'This is the copy.',
     deleteTitle: (name: string): string => `Delete “${name}”?`,
-    deleteMessage: 'Its photos, attachments and reminders go with it. This can’t be undone.',
     deleted: (name: string): string => `Deleted “${name}”`,
   },
   gone: { title: 'Item not found', body: 'This item has been deleted.', action: 'Go to items' },

@@ -1,9 +1,14 @@
 import type { AppContext } from '@/actions/context';
 
-export function searchTools({ db }: AppContext) {
+import { fill } from '../fill';
+import { seedsWithLongNotes } from '../longNotes';
+import { LONG_WRITES, outdateIndex } from '../longWrites';
+
+export function searchTools(context: AppContext) {
   return {
-    /** Leaves the index as an earlier release would have: of another version, and of no use. */
-    outdateIndex: () =>
-      db.write((sql) => sql.exec('UPDATE search_state SET version = 0; DELETE FROM search_terms')),
+    outdateIndex: () => outdateIndex(context),
+    fillWithLongNotes: async (count: number, seed: number) =>
+      (await fill(context, seedsWithLongNotes(count, seed))).length,
+    longWrite: (name: keyof typeof LONG_WRITES) => LONG_WRITES[name](context),
   };
 }
