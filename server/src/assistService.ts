@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import {
   suggestionSchema,
   type Answer,
@@ -10,6 +12,7 @@ import {
 } from '@/core/assist/wire';
 
 import type { Account, Ledger } from './ledger/ledger';
+import type { Ticket } from './ledger/repeats';
 import { logFault } from './log';
 import type { Model } from './models/types';
 import type { PurchaseVerifier } from './purchases';
@@ -33,6 +36,14 @@ const blankAsNull = ([key, value]: [string, unknown]): [string, unknown] => [
   key,
   typeof value === 'string' && value.trim() === '' ? null : value,
 ];
+
+/** Without the purchase, which may change between two tries. */
+function ticketOf({ deviceId, requestId, task, currency, text, file }: AssistRequest): Ticket {
+  const hash = createHash('sha256')
+    .update(JSON.stringify([deviceId, requestId, task, currency, text, file?.mime]))
+    .update(file?.data ?? '', 'latin1');
+  return { requestId, contentHash: hash.digest('hex') };
+}
 
 export function createAssistService({
   ledger,
@@ -77,7 +88,8 @@ export function createAssistService({
         balance: await ledger.balance(account),
       });
 
-      const hold = await ledger.hold(account, request.requestId);
+      const hold = await ledger.hold(account, ticketOf(request));
+      if (hold === 'under_way') return { ...(await fail('already_charged')), underWay: true };
       if (typeof hold === 'string') return fail(hold);
       const outcome = await consult(request, hungUp);
       if (typeof outcome !== 'string' && (await hold.settle())) {

@@ -7,6 +7,7 @@ import { ERROR_STATUS, type Failure } from '@/core/assist/wire';
 import type { Clock } from '@/core/model';
 
 const MINUTE_MS = 60_000;
+const BUSY_SECONDS = 5;
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 export function refuse(c: Context, failure: Failure): Response {
@@ -53,7 +54,8 @@ export function rateLimit(
     const now = clock.now();
     // A map keeps the order of insertion, so the windows that have ended come first.
     for (const [address, { endsAt }] of windows) {
-      if (endsAt > now) break;
+      // One that ends more than a minute ahead was opened by a clock that was wrong.
+      if (endsAt > now && endsAt <= now + MINUTE_MS) break;
       windows.delete(address);
     }
     const caller = callerOf(c, trustedProxies);
@@ -63,5 +65,33 @@ export function rateLimit(
     if (current.requests <= perMinute) return next();
     c.header('Retry-After', String(Math.ceil((current.endsAt - now) / 1000)));
     return refuse(c, { error: 'too_many_requests' });
+  };
+}
+
+/** Phones read no reply before they have sent everything, and would take a closed socket for no internet. */
+async function discardBody({ body }: Request, mostBytes: number): Promise<void> {
+  const reader = body?.getReader();
+  for (let bytes = 0; reader && bytes <= mostBytes;) {
+    const chunk = await reader.read().catch(() => null);
+    if (!chunk?.value) return;
+    bytes += chunk.value.length;
+  }
+}
+
+/**
+ * Bounds the bodies that are in memory together. One may take half of what is free, so large ones
+ * leave room for small ones. One that does not state its length counts as the largest.
+ */
+export function bytesInFlight(budget: number, largest: number): MiddlewareHandler {
+  let free = budget;
+  return async (c, next) => {
+    const bytes = Math.min(Number(c.req.header('content-length') ?? largest), largest);
+    if (!(bytes <= free / 2)) {
+      await discardBody(c.req.raw, largest);
+      c.header('Retry-After', String(BUSY_SECONDS));
+      return refuse(c, { error: 'too_many_requests' });
+    }
+    free -= bytes;
+    return next().finally(() => (free += bytes));
   };
 }

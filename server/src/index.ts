@@ -4,6 +4,7 @@ import { isIPv6, type AddressInfo } from 'node:net';
 import { createAdaptorServer } from '@hono/node-server';
 import type { Hono } from 'hono';
 
+import { ASSIST_LIMITS } from '@/core/assist/wire';
 import type { Clock } from '@/core/model';
 
 import { createAssistService } from './assistService';
@@ -16,6 +17,11 @@ import { createRoutes } from './routes';
 import { readServerSettings, type Environment } from './settings';
 
 const MONTHLY_CREDITS = { free: 10, premium: 200 };
+// A stalled upload would keep its share of the bytes in flight for Node's default of five minutes.
+const UPLOAD_DEADLINE = {
+  requestTimeout: 2 * ASSIST_LIMITS.waitMs,
+  connectionsCheckingInterval: 5000,
+};
 
 interface CreditServer {
   /** Answers under `/v1` only, so other routes can share it. */
@@ -53,7 +59,7 @@ export async function startCreditServer(
 ): Promise<Omit<CreditServer, 'app'> & { url: string }> {
   const { HOST, PORT } = readServerSettings(environment);
   const { app, isStandIn, close } = await openCreditServer(environment);
-  const listener = createAdaptorServer({ fetch: app.fetch });
+  const listener = createAdaptorServer({ fetch: app.fetch, serverOptions: UPLOAD_DEADLINE });
   await once(listener.listen(PORT, HOST), 'listening').catch(async (error: unknown) => {
     await close();
     throw error;

@@ -13,7 +13,7 @@ import {
 import type { Clock } from '@/core/model';
 
 import type { AssistService } from './assistService';
-import { onlyOrigins, rateLimit, refuse } from './guards';
+import { bytesInFlight, onlyOrigins, rateLimit, refuse } from './guards';
 import { logFault } from './log';
 import type { ServerSettings } from './settings';
 
@@ -22,6 +22,7 @@ z.config(z.locales.en());
 
 /** Room for everything in a request but its file. */
 const ENVELOPE_BYTES = 64 * 1024;
+const LARGEST_BODY_BYTES = ENVELOPE_BYTES + MAX_BASE64_LENGTH;
 
 const atMost = (maxSize: number): MiddlewareHandler =>
   bodyLimit({ maxSize, onError: (c) => refuse(c, { error: 'too_large' }) });
@@ -41,6 +42,7 @@ async function readBody<T>(c: Context, schema: z.ZodMiniType<T>): Promise<T> {
 export function createRoutes(service: AssistService, settings: ServerSettings, clock: Clock): Hono {
   const { ALLOWED_ORIGINS: origins, REQUESTS_PER_MINUTE, TRUSTED_PROXIES } = settings;
   const limited = rateLimit(REQUESTS_PER_MINUTE, TRUSTED_PROXIES, clock);
+  const budgeted = bytesInFlight(settings.MEGABYTES_IN_FLIGHT * 1e6, LARGEST_BODY_BYTES);
   const crossOrigin = cors({ origin: origins, allowMethods: ['POST'], maxAge: 600 });
 
   return new Hono()
@@ -51,7 +53,7 @@ export function createRoutes(service: AssistService, settings: ServerSettings, c
     .post(ASSIST_ROUTES.credits, limited, atMost(ENVELOPE_BYTES), async (c) =>
       c.json(await service.credits(await readBody(c, creditsRequest))),
     )
-    .post(ASSIST_ROUTES.assist, limited, atMost(ENVELOPE_BYTES + MAX_BASE64_LENGTH), async (c) => {
+    .post(ASSIST_ROUTES.assist, limited, budgeted, atMost(LARGEST_BODY_BYTES), async (c) => {
       const reply = await service.assist(await readBody(c, assistRequest), c.req.raw.signal);
       return 'error' in reply ? refuse(c, reply) : c.json(reply);
     })

@@ -29,6 +29,8 @@ const schema = z
     STAND_IN: z.enum(['answer', 'refuse', 'malformed']).default('answer'),
     ACCEPT_TEST_PURCHASES: z.stringbool().optional(),
     REQUESTS_PER_MINUTE: whole(1).default(120),
+    // At least twice the largest request.
+    MEGABYTES_IN_FLIGHT: whole(15).default(24),
     MODEL_CALLS_PER_DAY: whole(0, 2 ** 31 - 1).default(2000),
     TRUSTED_PROXIES: whole(0).default(0),
   })

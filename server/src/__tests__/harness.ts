@@ -58,11 +58,9 @@ type Send = (path: string, init: RequestInit) => Response | Promise<Response>;
 
 function clientOf(send: Send) {
   async function post(path: string, body: unknown, init: RequestInit = {}) {
-    const response = await send(path, {
-      method: 'POST',
-      body: typeof body === 'string' ? body : JSON.stringify(body),
-      ...init,
-    });
+    const text = typeof body === 'string' ? body : JSON.stringify(body);
+    const headers = { 'content-length': String(Buffer.byteLength(text)) };
+    const response = await send(path, { method: 'POST', body: text, headers, ...init });
     return { status: response.status, headers: response.headers, body: await response.json() };
   }
   return {
@@ -90,13 +88,14 @@ export async function listen(environment: Environment = {}) {
 export type ModelReply = { content: string | null } | { status: number; body: string } | 'hang';
 
 /** A loopback endpoint that speaks the chat completions protocol. */
-export async function modelEndpoint(reply: ModelReply) {
+export async function modelEndpoint(reply: ModelReply, mayAnswer?: Promise<unknown>) {
   const calls: { path?: string; authorization?: string; body: Record<string, unknown> }[] = [];
   const server = createServer(async (request, response) => {
     const body = (await json(request)) as Record<string, unknown>;
     calls.push({ path: request.url, authorization: request.headers.authorization, body });
     server.emit('asked');
     if (reply === 'hang') return;
+    await mayAnswer;
     response.writeHead('status' in reply ? reply.status : 200, {
       'content-type': 'application/json',
     });
@@ -119,5 +118,20 @@ export async function modelEndpoint(reply: ModelReply) {
 export const ESTIMATE = {
   content: '{"value": 12.5, "currency": "EUR", "sourceNote": "Typical used price."}',
 };
+
+/** A model that answers once `release` is called. */
+export async function slowModel() {
+  let release = (): void => undefined;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  return { ...(await modelEndpoint(ESTIMATE, released)), release };
+}
+
+/** Declares the tests for SQLite, and for PostgreSQL where one is at hand. */
+export function onEachLedger(tests: (newStorage: () => Promise<Environment>) => void) {
+  describe('on SQLite', () => tests(newSqlite));
+  withPostgres('on PostgreSQL', () => tests(newPostgres));
+}
+
+export const withPostgres = process.env.TEST_DATABASE_URL ? describe : describe.skip;
 
 export const silenceLog = () => jest.spyOn(console, 'error').mockImplementation(() => undefined);

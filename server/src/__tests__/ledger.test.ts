@@ -3,9 +3,18 @@ import fc from 'fast-check';
 import { openLedgerDatabase } from '../ledger/database';
 import { createLedger } from '../ledger/ledger';
 import { readServerSettings, type Environment } from '../settings';
-import { clockAt, ESTIMATE, listen, modelEndpoint, newPostgres, newSqlite, open } from './harness';
+import {
+  clockAt,
+  ESTIMATE,
+  listen,
+  modelEndpoint,
+  newPostgres,
+  newSqlite,
+  open,
+  slowModel,
+  withPostgres,
+} from './harness';
 
-const withPostgres = process.env.TEST_DATABASE_URL ? describe : describe.skip;
 const deviceId = crypto.randomUUID();
 const purchase = { paymentRef: 'test-1' };
 
@@ -26,7 +35,10 @@ async function fiftyAtOnce(storage: Environment, instances: number) {
 /** Holds a credit and then goes away, as a crash in mid-call does. */
 async function crashInMidCall(storage: Environment, requestId: string) {
   const db = await openLedgerDatabase(readServerSettings(storage));
-  const hold = await createLedger(db, clockAt(), 100).hold({ deviceId, allowance: 10 }, requestId);
+  const hold = await createLedger(db, clockAt(), 100).hold(
+    { deviceId, allowance: 10 },
+    { requestId, contentHash: '' },
+  );
   expect(hold).toMatchObject({ balance: { remaining: 9 } });
   await db.destroy();
 }
@@ -59,12 +71,16 @@ function ledgerRules(newStorage: () => Promise<Environment>) {
     expect(await server.remaining({ deviceId })).toBe(0);
   });
 
-  it('charges a requestId once, and asks the model once', async () => {
-    const model = await modelEndpoint(ESTIMATE);
+  it('charges a requestId once, and asks the model once while it is under way', async () => {
+    const model = await slowModel();
     const server = await open({ ...(await newStorage()), ...model.settings });
     const request = { deviceId, requestId: crypto.randomUUID() };
+    const first = server.assist(request);
+    await model.asked();
     const replies = await Promise.all([1, 2, 3].map(() => server.assist(request)));
-    replies.push(await server.assist(request));
+    expect(replies[0]?.body).toMatchObject({ error: 'already_charged', underWay: true });
+    model.release();
+    replies.push(await first);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
     expect(model.calls).toHaveLength(1);
     expect(await server.remaining({ deviceId })).toBe(9);
@@ -101,6 +117,17 @@ function ledgerRules(newStorage: () => Promise<Environment>) {
     expect((await server.assist()).status).toBe(200);
   });
 
+  it('starts the cap afresh after a clock that was far ahead, but not after one a day ahead', async () => {
+    const clock = clockAt('2028-01-06T12:00:00Z');
+    const limits = { MODEL_CALLS_PER_DAY: '1', REQUESTS_PER_MINUTE: '1' };
+    const server = await open({ ...(await newStorage()), ...limits }, clock);
+    expect((await server.assist()).status).toBe(200);
+    clock.set('2027-01-07T00:00:01Z');
+    expect((await server.assist()).status).toBe(200);
+    clock.set('2027-01-06T23:59:00Z');
+    expect((await server.assist()).status).toBe(503);
+  });
+
   it('counts exactly the settled charges, however the calls end', async () => {
     const db = await openLedgerDatabase(readServerSettings(await newStorage()));
     const clock = clockAt();
@@ -110,7 +137,10 @@ function ledgerRules(newStorage: () => Promise<Environment>) {
       const account = { deviceId: crypto.randomUUID(), allowance: 3 };
       let remaining = 3;
       for (const end of ends) {
-        const hold = await ledger.hold(account, crypto.randomUUID());
+        const hold = await ledger.hold(account, {
+          requestId: crypto.randomUUID(),
+          contentHash: '',
+        });
         expect(hold === 'no_credits').toBe(remaining === 0);
         if (typeof hold === 'string') continue;
         if (end === 'lapse') clock.advance(20_000);

@@ -1,5 +1,5 @@
 import { readServerSettings } from '../settings';
-import { clockAt, JPEG, listen, open } from './harness';
+import { clockAt, JPEG, listen, open, slowModel } from './harness';
 
 const deviceId = crypto.randomUUID();
 
@@ -34,6 +34,22 @@ it('refuses a body that is not JSON or is too large', async () => {
   expect((await server.post('/v1/assist', '{')).body.detail).toBe('The body is not JSON');
   expect((await server.assist({ text: 'x'.repeat(7_100_000) })).status).toBe(413);
   expect((await server.post('/v1/credits', ' '.repeat(70_000))).status).toBe(413);
+});
+
+it('refuses large requests past the bytes in flight uncharged, and still takes small ones', async () => {
+  const model = await slowModel();
+  const server = await listen({ ...model.settings, MEGABYTES_IN_FLIGHT: '15' });
+  const large = { deviceId, file: { ...JPEG, data: '/9j/'.padEnd(6_900_000, 'A') } };
+  const first = server.assist(large);
+  await model.asked();
+  const refused = await server.assist(large);
+  expect(refused).toMatchObject({ status: 429, body: { error: 'too_many_requests' } });
+  expect(refused.headers.get('retry-after')).toBe('5');
+  const small = server.assist({ deviceId, file: JPEG });
+  await model.asked();
+  model.release();
+  expect([(await first).status, (await small).status]).toEqual([200, 200]);
+  expect((await server.assist(large)).body.balance.remaining).toBe(7);
 });
 
 it('admits listed origins and its own loopback origin only', async () => {

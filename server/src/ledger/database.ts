@@ -6,50 +6,32 @@ import {
   Kysely,
   Migrator,
   PostgresDialect,
+  SqliteAdapter,
   SqliteDialect,
   type Dialect,
-  type Migration,
 } from 'kysely';
 import { Pool } from 'pg';
 
 import { logFault } from '../log';
 import type { ServerSettings } from '../settings';
+import { MIGRATIONS, type Tables } from './migrations';
 
-interface Tables {
-  /** One row a credit. `held_until` is set while the model works, and null once it has answered. */
-  charges: { request_id: string; device_id: string; month: string; held_until: number | null };
-  /** A single row: the model calls of the latest day. */
-  model_calls: { day: string; calls: number };
-}
 export type LedgerDatabase = Kysely<Tables>;
 
 const STALL_MS = 5000;
 
-/** Applied in the order of their names. Released entries never change. */
-const MIGRATIONS: Record<string, Migration> = {
-  '001-ledger': {
-    async up(db: LedgerDatabase): Promise<void> {
-      await db.schema
-        .createTable('charges')
-        .addColumn('request_id', 'text', (column) => column.primaryKey())
-        .addColumn('device_id', 'text', (column) => column.notNull())
-        .addColumn('month', 'text', (column) => column.notNull())
-        .addColumn('held_until', 'bigint')
-        .execute();
-      await db.schema
-        .createIndex('charges_by_device')
-        .on('charges')
-        .columns(['device_id', 'month', 'held_until'])
-        .execute();
-      await db.schema
-        .createTable('model_calls')
-        .addColumn('day', 'text', (column) => column.notNull())
-        .addColumn('calls', 'integer', (column) => column.notNull())
-        .execute();
-      await db.insertInto('model_calls').values({ day: '', calls: 0 }).execute();
-    },
-  },
-};
+/** Kysely would migrate SQLite outside a transaction, where a crash leaves half a migration. */
+class AtomicSqliteAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class AtomicSqliteDialect extends SqliteDialect {
+  override createAdapter(): SqliteAdapter {
+    return new AtomicSqliteAdapter();
+  }
+}
 
 function postgres(connectionString: string): Dialect {
   const pool = new Pool({
@@ -70,7 +52,7 @@ function sqlite(folder: string): Dialect {
   const database = new Sqlite(join(folder, 'credits.sqlite'));
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = NORMAL');
-  return new SqliteDialect({ database });
+  return new AtomicSqliteDialect({ database });
 }
 
 export async function openLedgerDatabase({

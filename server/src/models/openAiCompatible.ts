@@ -14,9 +14,8 @@ import type { Model, Question } from './types';
 
 function evidence({ text, file }: Question): UserContent {
   const parts: UserContent = [{ type: 'text', text: JSON.stringify({ item: text || null }) }];
-  if (file) {
-    parts.push({ type: 'file', mediaType: file.mime, data: Buffer.from(file.data, 'base64') });
-  }
+  // The SDK would encode bytes at many times their size. Base64 has no colon, so it is never a URL.
+  if (file) parts.push({ type: 'file', mediaType: file.mime, data: file.data });
   return parts;
 }
 

@@ -14,6 +14,9 @@ export const ASSIST_ROUTES = {
 export const ASSIST_LIMITS = {
   /** How long the app waits. The server gives up on the model sooner. */
   waitMs: 15_000,
+  /** How often, and for how long, a charged request may be sent again uncharged. */
+  repeats: 2,
+  repeatWithinMs: 10 * 60_000,
   imageEdge: 1024,
   fileBytes: 5 * 1024 * 1024,
   textLength: 2000,
@@ -128,5 +131,7 @@ export const failureSchema = z.object({
   error: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]),
   detail: z.optional(z.string()),
   balance: z.optional(balanceSchema),
+  /** With `already_charged`: the first call has not ended, so a later repeat may succeed. */
+  underWay: z.optional(z.boolean()),
 });
 export type Failure = z.infer<typeof failureSchema>;
