@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { finished } from 'node:stream/promises';
 
 import type { HttpBindings } from '@hono/node-server';
 import type { Context, MiddlewareHandler } from 'hono';
@@ -9,6 +10,9 @@ import type { Clock } from '@/core/model';
 const MINUTE_MS = 60_000;
 const BUSY_SECONDS = 5;
 const LOOPBACK_HOST = /^(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
+
+const incomingOf = (c: Context): HttpBindings['incoming'] | undefined =>
+  (c.env as HttpBindings | undefined)?.incoming;
 
 export function refuse(c: Context, failure: Failure): Response {
   return c.json(failure, ERROR_STATUS[failure.error]);
@@ -39,7 +43,7 @@ function subscriberOf(address: string): string {
 
 /** Each proxy appends the address that it saw; entries before ours are the caller's own claim. */
 function callerOf(c: Context, trustedProxies: number): string {
-  const peer = (c.env as HttpBindings | undefined)?.incoming.socket.remoteAddress ?? '';
+  const peer = incomingOf(c)?.socket.remoteAddress ?? '';
   const hops = [...(c.req.header('x-forwarded-for')?.split(',') ?? []), peer];
   return subscriberOf(hops.at(-1 - trustedProxies)?.trim() ?? peer);
 }
@@ -69,13 +73,9 @@ export function rateLimit(
 }
 
 /** Phones read no reply before they have sent everything, and would take a closed socket for no internet. */
-async function discardBody({ body }: Request, mostBytes: number): Promise<void> {
-  const reader = body?.getReader();
-  for (let bytes = 0; reader && bytes <= mostBytes;) {
-    const chunk = await reader.read().catch(() => null);
-    if (!chunk?.value) return;
-    bytes += chunk.value.length;
-  }
+async function discardBody(c: Context): Promise<void> {
+  const incoming = incomingOf(c);
+  if (incoming) await finished(incoming.resume()).catch(() => undefined);
 }
 
 /**
@@ -85,9 +85,10 @@ async function discardBody({ body }: Request, mostBytes: number): Promise<void> 
 export function bytesInFlight(budget: number, largest: number): MiddlewareHandler {
   let free = budget;
   return async (c, next) => {
-    const bytes = Math.min(Number(c.req.header('content-length') ?? largest), largest);
-    if (!(bytes <= free / 2)) {
-      await discardBody(c.req.raw, largest);
+    const stated = Number(c.req.header('content-length') ?? Infinity);
+    const bytes = Math.min(stated, largest);
+    if (bytes > free / 2) {
+      if (stated <= largest) await discardBody(c);
       c.header('Retry-After', String(BUSY_SECONDS));
       return refuse(c, { error: 'too_many_requests' });
     }

@@ -28,7 +28,8 @@ const atMost = (maxSize: number): MiddlewareHandler =>
   bodyLimit({ maxSize, onError: (c) => refuse(c, { error: 'too_large' }) });
 
 async function readBody<T>(c: Context, schema: z.ZodMiniType<T>): Promise<T> {
-  const body: unknown = await c.req.json().catch(() => {
+  // Hono's own `json` would keep the body's text for as long as the model works.
+  const body: unknown = await c.req.raw.json().catch(() => {
     throw new HTTPException(400, { message: 'The body is not JSON' });
   });
   const parsed = schema.safeParse(body);
