@@ -34,6 +34,7 @@ const FEATURES = [
   'capture',
   'premium',
   'entry',
+  'drafts',
   'items',
 ];
 const WITHOUT_REACT = ['actions', 'formats', 'repositories', 'db', 'i18n', 'core'];

@@ -26,6 +26,7 @@ export async function unnamedPaths(sql: Reader, paths: readonly string[]): Promi
   const rows = await sql.all<{ value: string }>(
     `SELECT value FROM json_each(?)
      EXCEPT SELECT path FROM set_aside_files
+     EXCEPT SELECT value FROM drafts, json_each(paths)
      EXCEPT SELECT filePath FROM photos WHERE filePath IN ${JSON_LIST}
      EXCEPT SELECT thumbPath FROM photos WHERE thumbPath IN ${JSON_LIST}
      EXCEPT SELECT filePath FROM attachments WHERE filePath IN ${JSON_LIST}`,

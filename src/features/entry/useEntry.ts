@@ -6,6 +6,7 @@ import type { ItemInput } from '@/core/model';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { describeProblem } from '@/i18n/problems';
 
+import { useDraftedState } from '../drafts/useDraftedState';
 import { useDraftFiles } from './useDraftFiles';
 import type { EntryChange, EntryFieldsProps } from './types';
 
@@ -16,14 +17,32 @@ export interface EntryState extends EntryFieldsProps {
   restart: (item: ItemInput) => void;
 }
 
-export function useEntry(item: ItemInput): EntryState {
+const ifAmong = (groups: readonly { id: string }[], id: string | null): string | null =>
+  groups.some((group) => group.id === id) ? id : null;
+
+export function useEntry(item: ItemInput & { id?: string }): EntryState {
   const { locale } = useApp();
   const { money, scope } = useOwnerSetup();
   const rules = { money, locale, properties: scope.catalog.properties };
   const [start, setStart] = useState(() => toEntry(item, rules));
-  const [entry, setEntry] = useState<ItemEntry>(start);
+  const {
+    state: entry,
+    setState: setEntry,
+    unsaved,
+  } = useDraftedState<ItemEntry>({
+    form: 'item',
+    recordId: item.id ?? null,
+    start,
+    nameOf: ({ name }) => name,
+    pathsOf,
+    mend: (resumed) => ({
+      ...resumed,
+      categoryId: ifAmong(scope.catalog.category, resumed.categoryId),
+      locationId: ifAmong(scope.catalog.location, resumed.locationId),
+    }),
+  });
   const [checked, setChecked] = useState(false);
-  const draft = useDraftFiles(pathsOf(item));
+  const draft = useDraftFiles([...pathsOf(item), ...pathsOf(entry)]);
   const parsed = checked ? parseEntry(entry, rules) : null;
 
   const onChange = useCallback((change: EntryChange) => {
@@ -37,7 +56,7 @@ export function useEntry(item: ItemInput): EntryState {
     entry,
     onChange,
     draft,
-    unsaved: JSON.stringify(entry) !== JSON.stringify(start),
+    unsaved,
     errorOf(key) {
       const problem = parsed?.ok === false ? parsed.problems[key] : undefined;
       return problem && describeProblem(problem);

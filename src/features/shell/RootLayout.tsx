@@ -13,6 +13,7 @@ import { LayerHost } from '@/ui/layers/LayerHost';
 import { BackupRuntime } from '../backup/BackupRuntime';
 import { FileSweep } from '../capture/FileSweep';
 import { ListStateContext } from '../finding/listState';
+import { DraftOffers } from '../drafts/DraftOffers';
 import { ListStateProvider } from '../finding/ListStateProvider';
 import { EntitlementCheck } from '../premium/EntitlementCheck';
 import { EvictionWarning } from '../recovery/EvictionWarning';
@@ -41,6 +42,7 @@ function App(): ReactElement {
             <ReminderRuntime />
             <BackupRuntime />
             <FileSweep />
+            <DraftOffers />
             <SetAsideFiles />
             <EvictionWarning />
           </SearchIndexGate>

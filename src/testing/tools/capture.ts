@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 import { takeInPhotos } from '@/actions/capture/intake';
 import type { AppContext } from '@/actions/context';
-import { withFiles } from '@/actions/files/release';
+import { sweepFiles, withFiles } from '@/actions/files/release';
 import type { PhotoFile } from '@/core/model';
 
 import { fill } from '../fill';
@@ -61,6 +61,7 @@ export function captureTools(context: AppContext) {
     fillWithPhotos,
     resizeWithManipulator,
     blobAt,
+    sweep: () => sweepFiles(context),
     storedFiles: () => context.files.list('stored'),
     async photoBase64(width: number, height: number, hue?: number): Promise<string> {
       const bytes = new Uint8Array(await (await drawPhoto(width, height, hue)).arrayBuffer());

@@ -30,6 +30,7 @@ import { goBack, Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
 import { showError, showToast } from '@/ui/toast';
 
+import { useDraftedState } from '../../drafts/useDraftedState';
 import { useLocalTime, useTimeFormats } from '../hooks';
 import { WithReminder } from '../WithReminder';
 import { ItemField } from './ItemField';
@@ -76,10 +77,19 @@ function ReminderEditor({
   const [initial] = useState(() =>
     before ? inputOf(before) : { ...blankReminderInput(app.clock.now()), itemId },
   );
-  const [input, setInput] = useState(initial);
+  const {
+    state: input,
+    setState: setInput,
+    unsaved,
+  } = useDraftedState({
+    form: 'reminder',
+    recordId: before?.id ?? null,
+    start: initial,
+    nameOf: ({ title }) => title,
+  });
   const [attempts, setAttempts] = useState(0);
   const scroller = useRef<ScrollView>(null);
-  const release = useLeaveGuard(JSON.stringify(input) !== JSON.stringify(initial));
+  const release = useLeaveGuard(unsaved);
   const item = useLiveRead(readDatedItem, [input.itemId ?? '']).data ?? null;
   // Draws again each minute, so that a time that has just passed is marked.
   useLocalTime();
