@@ -1,5 +1,5 @@
 /** Enough to keep a browser's file process busy, and too few to matter to memory. */
-const AT_ONCE = 6;
+const AT_ONCE = 16;
 
 /**
  * Runs `job` on each value, a few at a time. After a failure it starts no more, and throws only

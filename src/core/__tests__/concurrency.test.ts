@@ -5,7 +5,7 @@ import { aFewAtOnce } from '../concurrency';
 test('jobs overlap, a few at most, and none is under way when a failure is reported', async () => {
   const property = fc.asyncProperty(
     fc.scheduler(),
-    fc.nat(30),
+    fc.nat(40),
     fc.nat(60),
     async (order, count, failing) => {
       const values = Array.from({ length: count }, (_, at) => at);
@@ -21,7 +21,7 @@ test('jobs overlap, a few at most, and none is under way when a failure is repor
       const outcome = await order.waitFor(all);
       expect(outcome).toBe(failing < count ? 'failed with 0 running' : undefined);
       expect(started).toEqual(failing < count ? values.slice(0, started.length) : values);
-      expect(most).toBe(Math.min(count, 6));
+      expect(most).toBe(Math.min(count, 16));
     },
   );
   await fc.assert(property, { numRuns: 30 });
