@@ -26,8 +26,11 @@ export const backupCopy = {
     create: 'Create local backup',
     restore: 'Restore from file',
   },
-  made: (items: number): string =>
-    `Backup of ${commonCopy.items(items)} made. Check that the file was saved.`,
+  made: {
+    file: (items: number): string =>
+      `Backup of ${commonCopy.items(items)} made. Check that the file was saved.`,
+    drive: (items: number): string => `${commonCopy.items(items)} backed up to Google Drive`,
+  },
   missingFiles: (n: number): string =>
     `The backup lacks ${counted(n, 'file')} that the device had already lost.`,
   restored: (items: number): string => `${commonCopy.items(items)} restored`,

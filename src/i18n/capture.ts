@@ -70,7 +70,7 @@ export const captureCopy = {
   barcode: {
     screenTitle: 'Barcode',
     findTitle: 'Find by barcode',
-    aim: 'Point the camera at a barcode, a QR code or a serial plate.',
+    aim: 'Point the camera at a barcode or QR code.',
     scan: 'Scan a code',
     several: 'Several codes are in view. Which one?',
     typed: 'Or type the number',

@@ -33,7 +33,7 @@ export function BackupScreen(): ReactElement {
       icon={Download}
       label={local.create}
       disabled={job.busy}
-      onPress={() => job.backUp((controls) => createLocalBackup(app, controls))}
+      onPress={() => job.backUp('file', (controls) => createLocalBackup(app, controls))}
     />
   );
   return (

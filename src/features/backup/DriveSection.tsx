@@ -75,7 +75,7 @@ function Connected({ job, state }: { job: BackupJob; state: DriveState }): React
           icon={CloudUpload}
           label={driveCopy.backUpNow}
           disabled={job.busy || isWeeklyRunning}
-          onPress={() => job.backUp((controls) => backUpToDrive(app, controls))}
+          onPress={() => job.backUp('drive', (controls) => backUpToDrive(app, controls))}
         />
         <ToggleRow
           bare

@@ -14,7 +14,7 @@ import { useFollowedJob, type FollowedJob } from './useFollowedJob';
 type Job = (controls: RestoreControls) => Promise<Manifest | null>;
 
 export interface BackupJob extends FollowedJob {
-  backUp: (job: Job) => void;
+  backUp: (into: keyof typeof backupCopy.made, job: Job) => void;
   restore: (job: Job) => void;
 }
 
@@ -36,10 +36,10 @@ export function useBackupJob(): BackupJob {
 
   return {
     ...followed,
-    backUp: (job) =>
+    backUp: (into, job) =>
       follow(job, ({ counts, missingFiles }) => {
         if (missingFiles.length > 0) showFailure(backupCopy.missingFiles(missingFiles.length));
-        else showToast(backupCopy.made(counts.items));
+        else showToast(backupCopy.made[into](counts.items));
       }),
     restore: (job) =>
       follow(job, ({ counts }) => {
