@@ -11,6 +11,7 @@ import {
 
 import type { AppContext } from '@/actions/context';
 import { FONT_FILES } from '@/ui/theme/fonts';
+import { showToast } from '@/ui/toast';
 
 import { OwnerSetupProvider } from './OwnerSetupProvider';
 import { OpenAppContext } from './contexts';
@@ -21,12 +22,18 @@ type Readiness = { app: AppContext; client: QueryClient } | { error: unknown } |
 
 export interface FailureProps {
   error: unknown;
-  reopen: () => void;
+  /** The outcome is told once the app is back. */
+  reopen: (outcome?: string) => void;
 }
 
 interface ReadinessGateProps {
   failure: ComponentType<FailureProps>;
   children: ReactNode;
+}
+
+function Told({ message }: { message: string }): null {
+  useEffect(() => showToast(message), [message]);
+  return null;
 }
 
 /** Holds the app back until its database is open, and again if that turns out to be damaged. */
@@ -37,7 +44,9 @@ export function ReadinessGate({
   const [readiness, setReadiness] = useState<Readiness>(null);
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const damaged = damage.useValue();
-  const reopen = useCallback(() => {
+  const [outcome, setOutcome] = useState<string>();
+  const reopen = useCallback((message?: string) => {
+    setOutcome(message);
     damage.set(null);
     setReadiness(null);
   }, []);
@@ -57,7 +66,10 @@ export function ReadinessGate({
   return (
     <OpenAppContext value={readiness.app}>
       <QueryClientProvider client={readiness.client}>
-        <OwnerSetupProvider>{children}</OwnerSetupProvider>
+        <OwnerSetupProvider>
+          {children}
+          {outcome && <Told message={outcome} />}
+        </OwnerSetupProvider>
       </QueryClientProvider>
     </OpenAppContext>
   );

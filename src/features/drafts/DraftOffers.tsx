@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import { collectDrafts } from '@/actions/drafts';
 import type { Draft } from '@/core/drafts';
@@ -9,41 +9,50 @@ import { draftCopy } from '@/i18n/drafts';
 import { showError, showToast } from '@/ui/toast';
 
 import { Advisory } from '../items/Advisories';
-import { resuming } from './resuming';
+import { onOffer } from './onOffer';
 
 const pathOf = ({ form, recordId }: Draft) =>
   recordId === null ? (`/${form}/new` as const) : (`/${form}/${recordId}/edit` as const);
 
 const titleOf = ({ form, name }: Draft): string => draftCopy.offer(form, name.trim());
 
+function resume(draft: Draft, from: string): void {
+  const path = pathOf(draft);
+  router[path === from ? 'replace' : 'push'](`${path}?draft=${draft.id}`);
+}
+
 /** Offers what was left in a form when the app was ended. */
 export function DraftOffers(): ReactElement[] {
   const app = useApp();
   const pathname = usePathname();
-  const [drafts, setDrafts] = useState<Draft[]>([]);
+  const here = useRef(pathname);
+  useEffect(() => {
+    here.current = pathname;
+  }, [pathname]);
 
-  function resume(draft: Draft, way: 'push' | 'replace'): void {
-    setDrafts((all) => all.filter((other) => other !== draft));
-    resuming.set(draft);
-    router[way](pathOf(draft));
-  }
+  useEffect(() => {
+    collectDrafts(app).then((found) => {
+      onOffer.set(found);
+      // A browser comes back to the form's own address, from where the list is out of sight.
+      const draft = found.find((each) => pathOf(each) === here.current);
+      if (!draft) return;
+      showToast(titleOf(draft), {
+        label: draftCopy.resume,
+        onPress: () => resume(draft, here.current),
+      });
+    }, showError);
+    return () => onOffer.set([]);
+  }, [app]);
 
-  const offer = useEffectEvent((found: Draft[]) => {
-    setDrafts(found);
-    // A browser comes back to the form's own address, from where the list is out of sight.
-    const here = found.find((draft) => pathOf(draft) === pathname);
-    if (here)
-      showToast(titleOf(here), { label: draftCopy.resume, onPress: () => resume(here, 'replace') });
-  });
-  useEffect(() => void collectDrafts(app).then((found) => offer(found), showError), [app]);
-
-  return drafts.map((draft) => (
-    <Advisory
-      key={draft.id}
-      kind="draft"
-      icon={PencilLine}
-      title={titleOf(draft)}
-      onPress={() => resume(draft, 'push')}
-    />
-  ));
+  return onOffer
+    .useValue()
+    .map((draft) => (
+      <Advisory
+        key={draft.id}
+        kind="draft"
+        icon={PencilLine}
+        title={titleOf(draft)}
+        onPress={() => resume(draft, pathname)}
+      />
+    ));
 }

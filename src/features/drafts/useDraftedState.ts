@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useRoute } from 'expo-router/react-navigation';
 import {
   useEffect,
@@ -15,7 +15,7 @@ import { changedFields, withFields, type Draft } from '@/core/drafts';
 import { isInForeground } from '@/core/foreground';
 import { useApp } from '@/hooks/useApp';
 
-import { resuming } from './resuming';
+import { onOffer } from './onOffer';
 
 interface DraftedForm<State> extends Pick<Draft, 'form' | 'recordId'> {
   /** The state with nothing to save. It must survive JSON. */
@@ -46,15 +46,13 @@ export function useDraftedState<State extends object>({
   const app = useApp();
   const navigation = useNavigation();
   const route = useRoute();
-  const [resumed] = useState(() => {
-    const draft = resuming.get();
-    return draft?.form === form && draft.recordId === recordId ? draft : null;
-  });
+  const { draft: resumedId } = useLocalSearchParams<{ draft?: string }>();
+  const [resumed] = useState(() => onOffer.get().find(({ id }) => id === resumedId));
   const [id] = useState(() => resumed?.id ?? app.newId());
   const [state, setState] = useState(() =>
     resumed ? mend(withFields(start, resumed.fields)) : start,
   );
-  const isStored = useRef(resumed !== null);
+  const isStored = useRef(resumed !== undefined);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const changes = changedFields(start, state);
   const unsaved = Object.keys(changes).length > 0;
@@ -77,12 +75,13 @@ export function useDraftedState<State extends object>({
     else store();
   }, [state, unsaved]);
 
+  useEffect(() => onOffer.set(onOffer.get().filter((draft) => draft !== resumed)), [resumed]);
+
   // A form that closes while its route is still there was not left: the app around it has failed.
   const close = useEffectEvent(() =>
     store(!navigation.getState()?.routes.some(({ key }) => key === route.key)),
   );
   useEffect(() => {
-    resuming.set(null);
     const subscription = AppState.addEventListener('change', () => store());
     return () => {
       subscription.remove();

@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { restoreToNewFile, startEmpty } from '@/actions/recovery/replacing';
 import { Refusal } from '@/core/refusal';
+import { isStorageFull } from '@/core/storageFull';
 import { DamagedDatabaseError } from '@/db/damage';
 import { NewerDatabaseError } from '@/db/migrations';
 import { backupCopy } from '@/i18n/backup';
@@ -24,7 +25,6 @@ import { LayerHost } from '@/ui/layers/LayerHost';
 import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
 import { useTheme } from '@/ui/theme';
-import { showToast } from '@/ui/toast';
 
 import { JobProgress } from '../backup/JobProgress';
 import { RestoreReview } from '../backup/RestoreReview';
@@ -51,9 +51,7 @@ function Remedies({ error, reopen }: FailureProps): ReactElement {
   const restore = (): void =>
     job.run(async (controls) => {
       const manifest = await whileClosed((app) => restoreToNewFile(app, controls));
-      if (!manifest) return;
-      showToast(backupCopy.restored(manifest.counts.items));
-      reopen();
+      if (manifest) reopen(backupCopy.restored(manifest.counts.items));
     });
   const giveUp = (): void =>
     job.run(async () => {
@@ -62,12 +60,11 @@ function Remedies({ error, reopen }: FailureProps): ReactElement {
       reopen();
     });
 
-  const cause = describeError(failure.cause);
   // With more room the repair may yet save everything.
-  const isBeyondRepair = isDamaged && cause !== commonCopy.diskFull;
+  const isBeyondRepair = isDamaged && !isStorageFull(failure.cause);
   const { title, body } = isBeyondRepair
     ? copy.damaged
-    : { title: shellCopy.gate.failed, body: cause };
+    : { title: shellCopy.gate.failed, body: describeError(failure.cause) };
   return (
     <Screen footer={job.progress && <JobProgress job={job} />}>
       <Placeholder emoji="⚠️" title={title} body={body}>

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { repairInventory } from '@/actions/recovery/replacing';
 import { recoveryCopy } from '@/i18n/recovery';
 import { whileClosed } from '@/providers/openApp';
-import { showToast } from '@/ui/toast';
+import type { FailureProps } from '@/providers/ReadinessGate';
 
 // Storage that damages each new file would otherwise be filled with copies.
 const REPAIRS_PER_LAUNCH = 2;
@@ -13,7 +13,7 @@ let repairs = 0;
 export function useRepair(
   error: unknown,
   isDamaged: boolean,
-  reopen: () => void,
+  reopen: FailureProps['reopen'],
 ): { cause: unknown } | null {
   const [failure, setFailure] = useState(isDamaged ? null : { cause: error });
   useEffect(() => {
@@ -23,8 +23,7 @@ export function useRepair(
     ).then(
       () => {
         repairs += 1;
-        showToast(recoveryCopy.repaired);
-        reopen();
+        reopen(recoveryCopy.repaired);
       },
       (cause: unknown) => setFailure({ cause }),
     );
