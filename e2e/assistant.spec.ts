@@ -50,6 +50,14 @@ async function editLamp(page: Page, { aiEnabled = true, invoices = ['Receipt.pdf
   await expect(field(page, 'Name')).toHaveValue('My lamp');
 }
 
+async function spendAllButOne(page: Page, server: { url: string; sent: AssistRequest[] }) {
+  await expect(text(page, 'Balance: 10 credits')).toBeVisible();
+  for (let spent = 0; spent < 9; spent += 1) {
+    const data = { task: 'value', currency: 'USD', text: 'Chair', requestId: crypto.randomUUID() };
+    await page.request.post(`${server.url}/v1/assist`, { data: { ...server.sent[0], ...data } });
+  }
+}
+
 test('acceptance 4: with AI off the buttons are hidden, and a whole visit sends nothing', async ({
   page,
   server,
@@ -74,14 +82,9 @@ test('acceptance 4: with AI off the buttons are hidden, and a whole visit sends 
 test('acceptance 5: the last credit gives an estimate, then the buttons are disabled', async ({
   page,
   server,
-  request,
 }) => {
   await editLamp(page);
-  await expect(text(page, 'Balance: 10 credits')).toBeVisible();
-  for (let spent = 0; spent < 9; spent += 1) {
-    const data = { task: 'value', currency: 'USD', text: 'Chair', requestId: crypto.randomUUID() };
-    await request.post(`${server.url}/v1/assist`, { data: { ...server.sent[0], ...data } });
-  }
+  await spendAllButOne(page, server);
   await page.reload();
   await expect(text(page, 'Balance: 1 credit.')).toBeVisible();
 
@@ -93,7 +96,7 @@ test('acceptance 5: the last credit gives an estimate, then the buttons are disa
   await expect(field(page, 'Current value')).toHaveValue('35.00');
   await button(page, 'Done').click();
   await expect(text(page, 'Balance: 0 credits')).toBeVisible();
-  await expect(text(page, /^No credits left until \w+ \d+, \d{4}$/)).toBeVisible();
+  await expect(text(page, /^No credits left until \w+ \d+, \d{4}, \d+:\d\d\s[AP]M$/)).toBeVisible();
   for (const name of BUTTONS) await expect(button(page, name)).toBeDisabled();
 
   await page.evaluate(() => testTools.buyPremium());
@@ -141,6 +144,86 @@ test('the chosen invoice is sent as it is, and its facts are saved', async ({ pa
   expect(atob(server.sent.find(({ task }) => task)!.file!.data)).toBe('%PDF-1.4 Lamp.pdf');
   await expect(text(page, /From the invoice[^]*Sample Store/)).toBeVisible();
   await expect(text(page, 'Mar 15, 2024')).toBeVisible();
+});
+
+test('the answer scrolls into view, and Accept all creates its category only on Save', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 700 });
+  await editLamp(page);
+  const editor = new URL(page.url()).pathname;
+  async function acceptAll() {
+    await button(page, 'Recognize').click();
+    await expect(button(page, 'Accept Notes')).toBeInViewport();
+    await button(page, 'Accept all').click();
+    await expect(field(page, 'Name')).toHaveValue('Sample desk lamp');
+    await expect(button(page, 'Category: Lighting')).toBeVisible();
+  }
+  await acceptAll();
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await openTab(page, 'Organize');
+  await expect(text(page, 'No categories yet')).toBeVisible();
+
+  await visit(page, editor);
+  await acceptAll();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit')).toBeVisible();
+  await visit(page, '/organize');
+  await expect(button(page, /Lighting.*1 item/)).toBeVisible();
+});
+
+test('leaving asks first while a call is under way, or its answer is not reviewed', async ({
+  page,
+}) => {
+  await editLamp(page);
+  let release = () => {};
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route('**/v1/assist', (route) => released.then(() => route.fallback()));
+  await button(page, 'Estimate value').click();
+  await button(page, 'Back').click();
+  await expect(text(page, 'The assistant is still working')).toBeVisible();
+  await button(page, 'Keep editing').click();
+
+  release();
+  await expect(suggestions(page)).toBeVisible();
+  for (const way of ['Back', 'Save']) {
+    await button(page, way).click();
+    await expect(text(page, 'Skip the suggestions?')).toBeVisible();
+    await button(page, 'Keep editing').click();
+  }
+  await button(page, 'Done').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Estimate value')).toHaveCount(0);
+});
+
+test.describe('over a poor connection', () => {
+  test.use({ expectedErrors: /Failed to load resource/ });
+
+  test('a lost answer is fetched again uncharged, also after the last credit', async ({
+    page,
+    server,
+    site,
+  }) => {
+    await editLamp(page);
+    await spendAllButOne(page, server);
+    await page.route(
+      '**/v1/assist',
+      async (route) => {
+        await route.fetch({ url: route.request().url().replace(site, server.url) });
+        await route.abort('connectionreset');
+      },
+      { times: 1 },
+    );
+    await button(page, 'Estimate value').click();
+    await expect(text(page, 'Balance: 0 credits')).toBeVisible();
+    await expect(button(page, 'Estimate value')).toBeDisabled();
+
+    await button(page, 'Get the answer again').click();
+    await expect(suggestions(page)).toContainText('$35.00');
+    await button(page, 'Done').click();
+    await expect(button(page, 'Get the answer again')).toHaveCount(0);
+  });
 });
 
 test.describe('without a usable answer', () => {

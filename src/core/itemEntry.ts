@@ -24,7 +24,10 @@ export const typedFieldOf = (name: string): TypedField => name.replace(/Minor$/,
 
 /** An item while it is being edited: everything typed is still the text that was typed. */
 export type ItemEntry = Record<TypedField, string> &
-  Pick<ItemInput, StoredField | 'properties' | 'photos' | 'attachments'>;
+  Pick<ItemInput, StoredField | 'properties' | 'photos' | 'attachments'> & {
+    /** The name of an accepted category that does not exist until the item is saved. */
+    newCategory?: string;
+  };
 
 export interface EntryRules {
   money: Money;

@@ -7,12 +7,12 @@ import { confirmDiscard } from '@/ui/confirm';
 import { useUnloadGuard } from './useUnloadGuard';
 
 /** Asks before a screen with unsaved changes is left. Call the result once they are saved. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, confirmLeave = confirmDiscard): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
   useUnloadGuard(unsaved);
   usePreventRemove(unsaved, async ({ data }) => {
-    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (released.current || (await confirmLeave())) navigation.dispatch(data.action);
   });
   return () => {
     released.current = true;

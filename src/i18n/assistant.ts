@@ -14,10 +14,10 @@ export const assistantCopy = {
   evaluateNamed: (name: string): string => `Evaluate invoice “${name}”`,
   consent:
     'Sends a photo, an invoice or an item’s details to the assistant’s server and its AI model, only when you ask.',
-  balance: (n: number, day: string): string =>
-    `Balance: ${counted(n, 'credit')}. Each answer costs 1.\nRenews on ${day}.`,
+  balance: (n: number, time: string): string =>
+    `Balance: ${counted(n, 'credit')}. Each answer costs 1.\nRenews on ${time}.`,
   balanceUnknown: 'Your credits show once the server can be reached.',
-  noCredits: (day: string): string => `No credits left until ${day}`,
+  noCredits: (time: string): string => `No credits left until ${time}`,
   noServer: 'No assistant server is set up in this version of the app.',
   turnedOff: 'The AI assistant is turned off in Settings.',
   needs: {
@@ -31,13 +31,31 @@ export const assistantCopy = {
   unreadable: "Couldn't read this, try again",
   busy: 'The assistant is busy. Wait a minute and try again.',
   dailyCap: 'The assistant has reached its limit for today. Try again tomorrow.',
+  lost: {
+    offer: (task: string): string =>
+      `The answer to “${task}” didn’t arrive. Getting it again costs no second credit.`,
+    again: 'Get the answer again',
+    underWay: 'The assistant is still working on this. Try again in a few seconds.',
+    closed: 'This answer can’t be fetched any more. Asking anew costs a credit.',
+  },
+  leaving: {
+    calling: {
+      title: 'The assistant is still working',
+      message: 'Its answer would be lost, and may still cost a credit.',
+    },
+    unreviewed: {
+      title: 'Skip the suggestions?',
+      message: 'They cost a credit, and you haven’t accepted any. They are not kept.',
+    },
+    saveAnyway: 'Save anyway',
+  },
   review: {
     title: 'Suggestions',
     sample: 'This is a sample answer. No AI model is connected, so it is not about your item.',
     invoiceDetails: 'Invoice details',
     beside: (current: string, remark?: string): string =>
       [`Now: ${shortened(current) || 'empty'}`, remark].filter(Boolean).join('\n'),
-    newCategory: 'Creates this category.',
+    newCategory: 'A new category, created when you save.',
     addedToNotes: 'Added below your notes.',
     keptWithInvoice: 'Kept with the invoice.',
     noCurrency: (currency: string): string =>
@@ -45,6 +63,7 @@ export const assistantCopy = {
     otherCurrency: (theirs: string, ours: string): string =>
       `This is in ${theirs}, so it can’t be saved as ${ours}.`,
     accept: 'Accept',
+    acceptAll: 'Accept all',
     accepted: 'Accepted',
   },
 };

@@ -6,10 +6,6 @@ import { moneyFor, toMinor, type Money } from '@/core/money';
 import { isSameName } from '@/core/text';
 import { assistantCopy } from '@/i18n/assistant';
 import { itemCopy } from '@/i18n/items';
-import { tileColorAt } from '@/ui/theme/palettes';
-
-import type { AppContext } from '../context';
-import { saveGroup, type GroupInput } from '../groups';
 
 /** One field of a suggestion, beside what the item has now. */
 export interface Proposal {
@@ -19,7 +15,6 @@ export interface Proposal {
   remark?: string;
   /** Null where it can only be shown. */
   change: Partial<ItemEntry> | null;
-  newCategory?: GroupInput;
 }
 
 export interface Situation {
@@ -70,12 +65,12 @@ function proposeAmount(
 }
 
 function proposeCategory(name: string, { entry, categories }: Situation): Proposal {
-  const current = categories.find(({ id }) => id === entry.categoryId)?.name ?? '';
+  const current =
+    entry.newCategory ?? categories.find(({ id }) => id === entry.categoryId)?.name ?? '';
   const known = categories.find((category) => isSameName(category.name, name));
   const shown = { label: fields.category, current, suggested: known?.name ?? name };
-  if (known) return { ...shown, change: { categoryId: known.id } };
-  const newCategory = { name, color: tileColorAt(categories.length) };
-  return { ...shown, remark: review.newCategory, change: {}, newCategory };
+  if (known) return { ...shown, change: { categoryId: known.id, newCategory: undefined } };
+  return { ...shown, remark: review.newCategory, change: { categoryId: null, newCategory: name } };
 }
 
 function proposeNotes(description: string, { entry }: Situation): Proposal {
@@ -142,13 +137,4 @@ export function proposalsFor(suggestion: Suggestion, situation: Situation): Prop
       ];
     }
   }
-}
-
-/** Gives the change for the editor. A new category is created only now. */
-export async function acceptProposal(
-  context: AppContext,
-  { change, newCategory }: Proposal,
-): Promise<Partial<ItemEntry>> {
-  if (!newCategory) return change ?? {};
-  return { categoryId: await saveGroup(context, 'category', newCategory) };
 }

@@ -1,21 +1,21 @@
 import Coins from 'lucide-react-native/icons/coins';
 import Receipt from 'lucide-react-native/icons/receipt';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
 
-import { askAssistant } from '@/actions/assistant/ask';
 import type { Errand } from '@/actions/assistant/evidence';
-import type { Answer } from '@/core/assist/wire';
 import type { AttachmentFile } from '@/core/model';
-import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { assistantCopy } from '@/i18n/assistant';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Inline, Section } from '@/ui/layout';
 
 import type { EntryProps } from '../entry/types';
 import { CreditStatus } from './CreditStatus';
 import { SuggestionReview } from './SuggestionReview';
+import type { Consultation } from './useConsultation';
 import { useCredits } from './useCredits';
 
 const ICONS = { recognize: Sparkles, value: Coins, invoice: Receipt };
@@ -34,48 +34,70 @@ function errandsFor(attachments: readonly AttachmentFile[]): (Errand & { label: 
   ];
 }
 
-function Errands({ entry, onChange }: EntryProps): ReactElement {
-  const app = useApp();
-  const credits = useCredits();
-  const { run, busy } = useAction();
-  const [tapped, setTapped] = useState<number>();
-  const [reply, setReply] = useState<{ answer: Answer; invoice?: AttachmentFile }>();
+const isSameErrand = (a: Errand, b?: Errand): boolean =>
+  a.task === b?.task && a.invoice?.filePath === b.invoice?.filePath;
 
-  async function ask(errand: Errand, index: number): Promise<void> {
-    setTapped(index);
-    setReply({ answer: await askAssistant(app, errand, entry), invoice: errand.invoice });
+interface PanelProps extends EntryProps {
+  consultation: Consultation;
+  /** Scrolls the form, whose direct child the panel is. */
+  scrollTo: (y: number) => void;
+}
+
+function Errands({ entry, onChange, consultation, scrollTo }: PanelProps): ReactElement {
+  const { hasServer } = useApp().assistant;
+  const credits = useCredits();
+  const { calling, lost, review } = consultation;
+  const revealed = useRef<object>(null);
+
+  function revealOutcome({ nativeEvent }: LayoutChangeEvent): void {
+    const outcome = review?.answer ?? lost;
+    if (!outcome || outcome === revealed.current) return;
+    revealed.current = outcome;
+    scrollTo(nativeEvent.layout.y);
   }
 
   return (
-    <Section title={assistantCopy.title}>
-      {reply ? (
-        <SuggestionReview
-          {...reply}
-          entry={entry}
-          onChange={onChange}
-          onDone={() => setReply(undefined)}
-        />
-      ) : (
-        <Inline wrap>
-          {errandsFor(entry.attachments).map((errand, index) => (
-            <Button
-              key={index}
-              grow
-              variant="secondary"
-              icon={ICONS[errand.task]}
-              label={errand.label}
-              busy={busy && tapped === index}
-              disabled={busy || !app.assistant.hasServer || credits?.remaining === 0}
-              onPress={() => void run(() => ask(errand, index))}
-            />
-          ))}
-        </Inline>
-      )}
-      <CreditStatus credits={credits} />
-    </Section>
+    <View onLayout={revealOutcome}>
+      <Section title={assistantCopy.title}>
+        {review ? (
+          <SuggestionReview
+            {...review}
+            entry={entry}
+            onChange={onChange}
+            onAccepted={consultation.noteAccepted}
+            onDone={consultation.endReview}
+          />
+        ) : (
+          <Inline wrap>
+            {errandsFor(entry.attachments).map((errand, index) => (
+              <Button
+                key={index}
+                grow
+                variant="secondary"
+                icon={ICONS[errand.task]}
+                label={errand.label}
+                busy={isSameErrand(errand, calling)}
+                disabled={calling !== undefined || !hasServer || credits?.remaining === 0}
+                onPress={() => consultation.ask(errand, entry)}
+              />
+            ))}
+          </Inline>
+        )}
+        {lost && !review && !calling && (
+          <Banner
+            actions={[
+              { label: assistantCopy.lost.again, onPress: () => consultation.askAgain(lost) },
+            ]}
+          >
+            {assistantCopy.lost.offer(assistantCopy.tasks[lost.errand.task])}
+          </Banner>
+        )}
+        <CreditStatus credits={credits} />
+      </Section>
+    </View>
   );
 }
 
-export function AssistantPanel(props: EntryProps): ReactElement | null {
+export function AssistantPanel(props: PanelProps): ReactElement | null {
   return useOwnerSetup().settings.aiEnabled ? <Errands {...props} /> : null;
 }

@@ -1,9 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { acceptProposal, proposalsFor, type Proposal } from '@/actions/assistant/proposals';
-import type { Answer } from '@/core/assist/wire';
-import type { AttachmentFile } from '@/core/model';
-import { useAction } from '@/hooks/useAction';
+import { proposalsFor, type Proposal } from '@/actions/assistant/proposals';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { assistantCopy } from '@/i18n/assistant';
 import { commonCopy } from '@/i18n/common';
@@ -11,34 +8,26 @@ import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Card, Column, Inline } from '@/ui/layout';
+import { LiveText } from '@/ui/LiveText';
 
 import type { EntryProps } from '../entry/types';
+import type { Review } from './useConsultation';
 
-interface ReviewProps extends EntryProps {
-  answer: Answer;
-  invoice?: AttachmentFile;
+interface ReviewProps extends EntryProps, Review {
+  onAccepted: (labels: readonly string[]) => void;
   onDone: () => void;
+}
+
+interface ProposalRowProps {
+  proposal: Proposal;
+  accepted: boolean;
+  onAccept: () => void;
 }
 
 const { review } = assistantCopy;
 
-function ProposalRow({
-  proposal,
-  onChange,
-}: {
-  proposal: Proposal;
-  onChange: EntryProps['onChange'];
-}): ReactElement {
-  const app = useApp();
-  const { run } = useAction();
-  const [accepted, setAccepted] = useState(false);
+function ProposalRow({ proposal, accepted, onAccept }: ProposalRowProps): ReactElement {
   const { label, suggested, current, remark, change } = proposal;
-
-  async function accept(): Promise<void> {
-    onChange(await acceptProposal(app, proposal));
-    setAccepted(true);
-  }
-
   return (
     <Inline>
       <Column gap="none" grow>
@@ -55,7 +44,7 @@ function ProposalRow({
           variant="secondary"
           label={review.accept}
           spokenLabel={`${review.accept} ${label}`}
-          onPress={() => void run(accept)}
+          onPress={onAccept}
         />
       )}
     </Inline>
@@ -65,7 +54,9 @@ function ProposalRow({
 /** In the form rather than over it, since the owner may be typing when the answer comes. */
 export function SuggestionReview({
   answer,
-  invoice,
+  errand: { invoice },
+  accepted,
+  onAccepted,
   entry,
   onChange,
   onDone,
@@ -80,13 +71,32 @@ export function SuggestionReview({
     locale,
     formatDay,
   };
+  const proposals = proposalsFor(answer.suggestion, situation);
+  const open = proposals.filter(({ label, change }) => change && !accepted.includes(label));
+
+  function accept(chosen: readonly Proposal[]): void {
+    for (const { change } of chosen) if (change) onChange(change);
+    onAccepted(chosen.map(({ label }) => label));
+  }
+
   return (
-    <Card role="group" aria-label={review.title} aria-live="polite">
+    <Card role="group" aria-label={review.title}>
+      <LiveText variant="strong">{review.title}</LiveText>
       {answer.sample && <Banner tone="warning">{review.sample}</Banner>}
-      {proposalsFor(answer.suggestion, situation).map((proposal) => (
-        <ProposalRow key={proposal.label} proposal={proposal} onChange={onChange} />
+      {proposals.map((proposal) => (
+        <ProposalRow
+          key={proposal.label}
+          proposal={proposal}
+          accepted={accepted.includes(proposal.label)}
+          onAccept={() => accept([proposal])}
+        />
       ))}
-      <Button variant="plain" label={commonCopy.done} onPress={onDone} />
+      <Inline wrap>
+        <Button grow variant="plain" label={commonCopy.done} onPress={onDone} />
+        {open.length > 1 && (
+          <Button grow variant="secondary" label={review.acceptAll} onPress={() => accept(open)} />
+        )}
+      </Inline>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { refreshCredits, renewalDay } from '@/actions/assistant/ask';
+import { refreshCredits, renewalTime } from '@/actions/assistant/ask';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { useLiveRead } from '@/hooks/useLiveRead';
@@ -21,5 +21,5 @@ export function useCredits(): { remaining: number; renewsOn: string } | null {
   useOnForeground(refresh);
 
   if (!balance || isPast) return null;
-  return { remaining: balance.remaining, renewsOn: renewalDay(app, balance) };
+  return { remaining: balance.remaining, renewsOn: renewalTime(app, balance) };
 }

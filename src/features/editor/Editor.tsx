@@ -1,9 +1,10 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { saveWithNewCategory } from '@/actions/assistant/newCategory';
 import type { ItemInput } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
-import { useOwnerSetup } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
@@ -14,6 +15,7 @@ import { Screen } from '@/ui/Screen';
 import { showFailure } from '@/ui/toast';
 
 import { AssistantPanel } from '../assistant/AssistantPanel';
+import { useConsultation } from '../assistant/useConsultation';
 import { PhotosField } from '../capture/PhotosField';
 import { isMainField, MainFields, MoreFields } from './EntryFields';
 import type { EntryState } from '../entry/useEntry';
@@ -39,13 +41,17 @@ export function Editor({
   onSaved,
   onAnother,
 }: EditorProps): ReactElement {
+  const app = useApp();
   const { entry, onChange } = form;
   const { properties } = useOwnerSetup().scope.catalog;
   const [expanded, setExpanded] = useState(startExpanded);
   const [round, setRound] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const leaving = useRef(false);
-  const releaseGuard = useLeaveGuard(form.unsaved);
+  const consultation = useConsultation();
+  const releaseGuard = useLeaveGuard(form.unsaved || consultation.isAtStake, () =>
+    consultation.confirmLeave(form.unsaved),
+  );
   const { run, busy } = useAction();
   const waiting = busy || form.draft.busy;
 
@@ -66,9 +72,11 @@ export function Editor({
       );
       return;
     }
-    const id = await save(parsed.item);
+    if (consultation.isAtStake && !(await consultation.confirmSave())) return;
+    const { id, item } = await saveWithNewCategory(app, entry.newCategory, parsed.item, save);
+    consultation.reset();
     if (another) {
-      onAnother?.(parsed.item);
+      onAnother?.(item);
       setRound(round + 1);
       scroller.current?.scrollTo({ y: 0 });
     } else {
@@ -101,7 +109,12 @@ export function Editor({
       {banner}
       <PhotosField {...form} />
       <MainFields key={`fields ${round}`} {...form} autoFocus={round > 0} />
-      <AssistantPanel key={`assistant ${round}`} entry={entry} onChange={onChange} />
+      <AssistantPanel
+        entry={entry}
+        onChange={onChange}
+        consultation={consultation}
+        scrollTo={(y) => scroller.current?.scrollTo({ y })}
+      />
       <Disclosure title={itemCopy.editor.moreDetails} open={expanded} onToggle={setExpanded}>
         <MoreFields {...form} />
       </Disclosure>

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
 import type { TypedField } from '@/core/itemEntry';
-import { DEADLINE_FIELDS, GROUP_KINDS } from '@/core/model';
+import { DEADLINE_FIELDS } from '@/core/model';
 import type { DatedItem } from '@/core/reminders/renewal';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
@@ -36,14 +36,17 @@ export function MainFields({
   return (
     <>
       <TextField {...bind(form, 'name')} autoFocus={autoFocus} />
-      {GROUP_KINDS.map((kind) => (
-        <GroupPickerField
-          key={kind}
-          kind={kind}
-          value={entry[`${kind}Id`]}
-          onChange={(id) => onChange({ [`${kind}Id`]: id })}
-        />
-      ))}
+      <GroupPickerField
+        kind="category"
+        value={entry.categoryId}
+        newName={entry.newCategory}
+        onChange={(categoryId) => onChange({ categoryId, newCategory: undefined })}
+      />
+      <GroupPickerField
+        kind="location"
+        value={entry.locationId}
+        onChange={(locationId) => onChange({ locationId })}
+      />
       <TextField
         {...bind(form, 'currentValue')}
         onChangeText={(currentValue) =>

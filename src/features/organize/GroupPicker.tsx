@@ -32,9 +32,27 @@ export function useGroupPicker(kind: GroupKind): {
 interface GroupPickerFieldProps {
   kind: GroupKind;
   value: string | null;
+  /** A group that is yet to be created, which shows as the choice until another is made. */
+  newName?: string;
   onChange: (id: string | null) => void;
 }
 
-export function GroupPickerField({ kind, ...field }: GroupPickerFieldProps): ReactElement {
-  return <PickerField label={itemCopy.fields[kind]} {...useGroupPicker(kind)} {...field} />;
+const NEW_GROUP = 'new';
+
+export function GroupPickerField({
+  kind,
+  value,
+  newName,
+  onChange,
+}: GroupPickerFieldProps): ReactElement {
+  const { options, ...picker } = useGroupPicker(kind);
+  return (
+    <PickerField
+      {...picker}
+      label={itemCopy.fields[kind]}
+      options={newName ? [{ value: NEW_GROUP, label: newName }, ...options] : options}
+      value={newName ? NEW_GROUP : value}
+      onChange={(id) => id !== NEW_GROUP && onChange(id)}
+    />
+  );
 }

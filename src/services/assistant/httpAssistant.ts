@@ -18,17 +18,25 @@ export function createHttpAssistant(
 ): Assistant {
   const baseURL = address.trim();
 
-  async function post<T>(url: string, body: object, schema: ZodMiniType<T>): Promise<T | NoAnswer> {
+  async function post<T>(
+    url: string,
+    body: object,
+    schema: ZodMiniType<T>,
+    signal?: AbortSignal,
+  ): Promise<T | NoAnswer> {
     // One deadline for the whole exchange, which a trickle of bytes cannot extend.
     const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), waitMs);
+    const hangUp = (): void => deadline.abort();
+    const timer = setTimeout(hangUp, waitMs);
+    if (signal?.aborted) hangUp();
+    signal?.addEventListener('abort', hangUp);
     try {
       const options = { baseURL, signal: deadline.signal, validateStatus: null };
       const { status, data } = await axios.post<unknown>(url, body, options);
       const parsed = status === 200 ? schema.safeParse(data) : failureSchema.safeParse(data);
-      return parsed.data ?? { error: 'malformed_answer' };
+      return parsed.data ?? { error: 'malformed_answer', isLost: true };
     } catch {
-      return { error: deadline.signal.aborted ? 'model_timeout' : 'unreachable' };
+      return { error: deadline.signal.aborted ? 'model_timeout' : 'unreachable', isLost: true };
     } finally {
       clearTimeout(timer);
     }
@@ -37,6 +45,6 @@ export function createHttpAssistant(
   return {
     hasServer: baseURL !== '',
     credits: (request) => post(ASSIST_ROUTES.credits, request, balanceSchema),
-    assist: (request) => post(ASSIST_ROUTES.assist, request, answerSchema),
+    assist: (request, signal) => post(ASSIST_ROUTES.assist, request, answerSchema, signal),
   };
 }

@@ -4,11 +4,13 @@ import type {
   CreditBalance,
   CreditsRequest,
   ErrorCode,
+  Failure,
 } from '@/core/assist/wire';
 
-export interface NoAnswer {
+export interface NoAnswer extends Omit<Failure, 'error'> {
   error: ErrorCode | 'unreachable';
-  balance?: CreditBalance;
+  /** The server's own reply never came, so the request may have been charged. */
+  isLost?: boolean;
 }
 
 /** The credit server. Failures are values, so these never throw. */
@@ -16,5 +18,5 @@ export interface Assistant {
   /** False in a build without a server address. */
   hasServer: boolean;
   credits: (request: CreditsRequest) => Promise<CreditBalance | NoAnswer>;
-  assist: (request: AssistRequest) => Promise<Answer | NoAnswer>;
+  assist: (request: AssistRequest, signal?: AbortSignal) => Promise<Answer | NoAnswer>;
 }

@@ -5,9 +5,10 @@ import { toEntry, type ItemEntry } from '@/core/itemEntry';
 import { moneyFor } from '@/core/money';
 import { readCredits } from '@/repositories/credits';
 import { createTestContext } from '@/testing/context';
+import { setZone } from '@/testing/reminders/zone';
 import { fakeImage } from '@/testing/standIns/images';
 
-import { askAssistant, refreshCredits } from '../ask';
+import { AnswerLost, askAssistant, InquiryClosed, refreshCredits, sendInquiry } from '../ask';
 
 const balance = { remaining: 9, periodEnd: '2027-02-01T12:00:00.000Z' };
 const suggestion = { task: 'value', value: 5, currency: 'USD', sourceNote: 'A guess' } as const;
@@ -107,4 +108,62 @@ it.each([
   app.assistant.reply = { error, balance };
   await expect(askAssistant(app, VALUE, entry)).rejects.toThrow(message);
   expect(await app.db.read(readCredits)).toEqual(balance);
+});
+
+it('gives the local time at which credits return', async () => {
+  const { app, entry } = await setUp();
+  const periodEnd = '2027-02-01T00:00:00.000Z';
+  app.assistant.reply = { error: 'no_credits', balance: { remaining: 0, periodEnd } };
+  setZone('America/Los_Angeles');
+  await expect(askAssistant(app, VALUE, entry).finally(setZone)).rejects.toThrow(
+    /^No credits left until Jan 31, 2027, 4:00\sPM$/,
+  );
+});
+
+it('cuts a long receipt into parts, and sends no barcode but a product’s', async () => {
+  const { app, entry, invoiceOf } = await setUp({ barcode: 'SN-4711' });
+  await askAssistant(app, VALUE, entry);
+  await askAssistant(app, VALUE, { ...entry, barcode: '4006381333931' });
+  const receipt = await invoiceOf('image/jpeg', fakeImage({ width: 1000, height: 6000 }));
+  await askAssistant(app, receipt, entry).catch(() => undefined);
+  expect(app.assistant.sent).toMatchObject([
+    { text: 'name: Lamp' },
+    { text: 'name: Lamp\nbarcode: 4006381333931' },
+    { file: { data: btoa(fakeImage({ width: 670, height: 1024 })) } },
+  ]);
+});
+
+describe('after a lost answer', () => {
+  async function lose() {
+    const { app, entry } = await setUp();
+    const { reply } = app.assistant;
+    app.assistant.reply = { error: 'unreachable', isLost: true };
+    const failure = await askAssistant(app, VALUE, entry).catch((error) => error);
+    expect(failure).toBeInstanceOf(AnswerLost);
+    app.assistant.reply = reply;
+    const requestIds = () =>
+      new Set(app.assistant.sent.flatMap(({ requestId }) => requestId ?? []));
+    return { app, entry, lost: failure.inquiry, requestIds };
+  }
+
+  it('repeats the requestId for the same question within 10 minutes, and only then', async () => {
+    const { app, entry, lost, requestIds } = await lose();
+    await sendInquiry(app, lost);
+    await askAssistant(app, VALUE, entry, { lost });
+    expect(requestIds().size).toBe(1);
+    await askAssistant(app, VALUE, { ...entry, name: 'Chair' }, { lost });
+    app.clock.advance(10 * 60_000);
+    await askAssistant(app, VALUE, entry, { lost });
+    expect(requestIds().size).toBe(3);
+  });
+
+  it('tells a call that is still under way from one that is over, and needs consent', async () => {
+    const { app, lost } = await lose();
+    app.assistant.reply = { error: 'already_charged', underWay: true };
+    await expect(sendInquiry(app, lost)).rejects.toThrow('still working');
+    app.assistant.reply = { error: 'already_charged' };
+    await expect(sendInquiry(app, lost)).rejects.toBeInstanceOf(InquiryClosed);
+    await changeSettings(app, { aiEnabled: false });
+    await expect(sendInquiry(app, lost)).rejects.toThrow('turned off');
+  });
 });

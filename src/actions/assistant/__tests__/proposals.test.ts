@@ -11,7 +11,8 @@ import { readItem } from '@/repositories/items';
 import { createTestContext } from '@/testing/context';
 import { LOCALES } from '@/testing/locales';
 
-import { acceptProposal, proposalsFor } from '../proposals';
+import { saveWithNewCategory } from '../newCategory';
+import { proposalsFor } from '../proposals';
 
 const invoice = {
   kind: 'invoice',
@@ -31,7 +32,7 @@ async function acceptAllAndSave(suggestion: Suggestion) {
   const app = await createTestContext();
   const situation = situationWith();
   for (const proposal of proposalsFor(suggestion, situation)) {
-    Object.assign(situation.entry, await acceptProposal(app, proposal));
+    Object.assign(situation.entry, proposal.change);
   }
   const parsed = parseEntry(situation.entry, situation);
   if (!parsed.ok) throw new Error('The accepted entry does not parse.');
@@ -39,7 +40,7 @@ async function acceptAllAndSave(suggestion: Suggestion) {
   return app.db.read((sql) => readItem(sql, id));
 }
 
-it('creates a category only on acceptance, reuses it, and adds to the notes', async () => {
+it('creates a category only with its item, reuses it, and adds to the notes', async () => {
   const app = await createTestContext();
   const readCategories = () => app.db.read((sql) => listGroups(sql, 'category'));
   const seen = {
@@ -51,12 +52,18 @@ it('creates a category only on acceptance, reuses it, and adds to the notes', as
   const [name, category, notes] = proposalsFor(seen, situationWith({ notes: 'A gift.' }));
 
   expect(name).toMatchObject({ current: 'Lamp', suggested: 'Arc' });
-  expect(await acceptProposal(app, notes!)).toEqual({ notes: 'A gift.\n\nBrass.' });
+  expect(notes!.change).toEqual({ notes: 'A gift.\n\nBrass.' });
+  const save = (name: string) =>
+    saveWithNewCategory(app, category!.change!.newCategory, { ...BLANK_ITEM, name }, (item) =>
+      addItem(app, item),
+    );
+  await expect(save('x'.repeat(500))).rejects.toThrow();
   expect(await readCategories()).toEqual([]);
-  const accepted = await acceptProposal(app, category!);
+  const accepted = { categoryId: (await save('Arc')).item.categoryId };
+  expect((await save('Second arc')).item).toMatchObject(accepted);
   const situation = { ...situationWith(), categories: await readCategories() };
   const [, again] = proposalsFor({ ...seen, category: 'LIGHTS' }, situation);
-  expect(await acceptProposal(app, again!)).toEqual(accepted);
+  expect(again!.change).toEqual(accepted);
   expect(await readCategories()).toMatchObject([{ id: accepted.categoryId, name: 'Lights' }]);
 });
 

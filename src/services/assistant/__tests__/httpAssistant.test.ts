@@ -18,9 +18,9 @@ async function creditsFrom(listener: RequestListener, waitMs?: number) {
 it.each([
   [200, JSON.stringify(balance), balance],
   [402, JSON.stringify({ error: 'no_credits', balance }), { error: 'no_credits', balance }],
-  [200, JSON.stringify({ ...balance, remaining: -1 }), { error: 'malformed_answer' }],
-  [200, '<html>Sign in to this Wi-Fi', { error: 'malformed_answer' }],
-  [502, 'Bad Gateway', { error: 'malformed_answer' }],
+  [200, JSON.stringify({ ...balance, remaining: -1 }), { error: 'malformed_answer', isLost: true }],
+  [200, '<html>Sign in to this Wi-Fi', { error: 'malformed_answer', isLost: true }],
+  [502, 'Bad Gateway', { error: 'malformed_answer', isLost: true }],
 ])('reads HTTP %i with %s', async (status, body, expected) => {
   const reply = await creditsFrom((request, response) =>
     response.writeHead(request.url === '/v1/credits' ? status : 404).end(body),
@@ -31,9 +31,11 @@ it.each([
 it('tells a slow server from one that cannot be reached', async () => {
   expect(await creditsFrom((_, response) => response.write('{'), 100)).toEqual({
     error: 'model_timeout',
+    isLost: true,
   });
   expect(await creditsFrom((request) => request.socket.destroy())).toEqual({
     error: 'unreachable',
+    isLost: true,
   });
 });
 

@@ -1,0 +1,109 @@
+import { useEffect, useRef, useState } from 'react';
+
+import {
+  AnswerLost,
+  askAssistant,
+  InquiryClosed,
+  sendInquiry,
+  type Inquiry,
+} from '@/actions/assistant/ask';
+import type { Errand } from '@/actions/assistant/evidence';
+import type { Answer } from '@/core/assist/wire';
+import type { ItemEntry } from '@/core/itemEntry';
+import { useApp } from '@/hooks/useApp';
+import { useClock } from '@/hooks/useClock';
+import { assistantCopy } from '@/i18n/assistant';
+import { commonCopy } from '@/i18n/common';
+import { confirm, confirmDiscard } from '@/ui/confirm';
+import { showError } from '@/ui/toast';
+
+export interface Review {
+  errand: Errand;
+  answer: Answer;
+  /** The labels of the proposals that were accepted. */
+  accepted: readonly string[];
+}
+
+/** An editor's dealings with the assistant, from the tap to the end of the review. */
+export interface Consultation {
+  /** The errand whose call is under way. */
+  calling?: Errand;
+  review?: Review;
+  /** An inquiry whose answer never came, while it can be sent again. */
+  lost?: Inquiry;
+  ask: (errand: Errand, entry: ItemEntry) => void;
+  askAgain: (inquiry: Inquiry) => void;
+  noteAccepted: (labels: readonly string[]) => void;
+  endReview: () => void;
+  /** For the next item. */
+  reset: () => void;
+  /** True while leaving would waste a credit. */
+  isAtStake: boolean;
+  confirmLeave: (unsaved: boolean) => Promise<boolean>;
+  confirmSave: () => Promise<boolean>;
+}
+
+export function useConsultation(): Consultation {
+  const app = useApp();
+  const running = useRef<AbortController>(null);
+  const [calling, setCalling] = useState<Errand>();
+  const [review, setReview] = useState<Review>();
+  const [lost, setLost] = useState<Inquiry>();
+  const canRepeat = useClock((now) => lost !== undefined && now < lost.lapsesAt);
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function call(
+    errand: Errand,
+    send: (signal: AbortSignal) => Promise<Answer>,
+  ): Promise<void> {
+    if (running.current) return;
+    const { signal } = (running.current = new AbortController());
+    setCalling(errand);
+    try {
+      const answer = await send(signal);
+      if (signal.aborted) return;
+      setReview({ errand, answer, accepted: [] });
+      if (lost?.errand.task === errand.task) setLost(undefined);
+    } catch (error) {
+      if (signal.aborted) return;
+      if (error instanceof AnswerLost) setLost(error.inquiry);
+      if (error instanceof InquiryClosed) setLost(undefined);
+      showError(error);
+    } finally {
+      running.current = null;
+      setCalling(undefined);
+    }
+  }
+
+  const isAtStake = calling !== undefined || review?.accepted.length === 0;
+  const { leaving } = assistantCopy;
+  const { title, message } = calling ? leaving.calling : leaving.unreviewed;
+  const question = { title, message, cancel: commonCopy.discard.cancel };
+  return {
+    calling,
+    review,
+    lost: canRepeat ? lost : undefined,
+    ask: (errand, entry) =>
+      void call(errand, (signal) => askAssistant(app, errand, entry, { lost, signal })),
+    askAgain: (inquiry) => void call(inquiry.errand, (signal) => sendInquiry(app, inquiry, signal)),
+    noteAccepted: (labels) =>
+      setReview((open) => open && { ...open, accepted: [...open.accepted, ...labels] }),
+    endReview: () => setReview(undefined),
+    reset() {
+      running.current?.abort();
+      setReview(undefined);
+      setLost(undefined);
+    },
+    isAtStake,
+    confirmLeave: (unsaved) =>
+      !isAtStake
+        ? confirmDiscard()
+        : confirm({
+            ...question,
+            message: unsaved ? `${message} ${commonCopy.discard.message}` : message,
+            confirm: commonCopy.discard.confirm,
+            destructive: true,
+          }),
+    confirmSave: () => confirm({ ...question, confirm: leaving.saveAnyway }),
+  };
+}
