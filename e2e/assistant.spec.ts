@@ -1,3 +1,4 @@
+import { createCanvas, loadImage } from '@napi-rs/canvas';
 import type { Page } from '@playwright/test';
 
 import type { AssistRequest } from '@/core/assist/wire';
@@ -146,6 +147,20 @@ test('the chosen invoice is sent as it is, and its facts are saved', async ({ pa
   await expect(text(page, 'Mar 15, 2024')).toBeVisible();
 });
 
+test('a long receipt is sent in parts that lie side by side', async ({ page, server }) => {
+  await editLamp(page, { invoices: ['Till roll.jpg'] });
+  await button(page, 'Evaluate invoice').click();
+  await expect(suggestions(page)).toBeVisible();
+  const sent = await loadImage(
+    Buffer.from(server.sent.find(({ task }) => task)!.file!.data, 'base64'),
+  );
+  expect([sent.width, sent.height]).toEqual([670, 1024]);
+  const pen = createCanvas(670, 1024).getContext('2d');
+  pen.drawImage(sent, 0, 0);
+  const isDark = (x: number) => pen.getImageData(x, 500, 1, 1).data[0]! < 128;
+  expect([isDark(170), isDark(500)]).toEqual([true, false]);
+});
+
 test('the answer scrolls into view, and Accept all creates its category only on Save', async ({
   page,
 }) => {
@@ -221,6 +236,7 @@ test.describe('over a poor connection', () => {
 
     await button(page, 'Get the answer again').click();
     await expect(suggestions(page)).toContainText('$35.00');
+    await expect(text(page, 'Needs internet')).toHaveCount(0);
     await button(page, 'Done').click();
     await expect(button(page, 'Get the answer again')).toHaveCount(0);
   });

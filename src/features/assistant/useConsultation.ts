@@ -10,12 +10,12 @@ import {
 import type { Errand } from '@/actions/assistant/evidence';
 import type { Answer } from '@/core/assist/wire';
 import type { ItemEntry } from '@/core/itemEntry';
+import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { useClock } from '@/hooks/useClock';
 import { assistantCopy } from '@/i18n/assistant';
 import { commonCopy } from '@/i18n/common';
 import { confirm, confirmDiscard } from '@/ui/confirm';
-import { showError } from '@/ui/toast';
 
 export interface Review {
   errand: Errand;
@@ -45,6 +45,7 @@ export interface Consultation {
 
 export function useConsultation(): Consultation {
   const app = useApp();
+  const { run } = useAction();
   const running = useRef<AbortController>(null);
   const [calling, setCalling] = useState<Errand>();
   const [review, setReview] = useState<Review>();
@@ -56,7 +57,6 @@ export function useConsultation(): Consultation {
     errand: Errand,
     send: (signal: AbortSignal) => Promise<Answer>,
   ): Promise<void> {
-    if (running.current) return;
     const { signal } = (running.current = new AbortController());
     setCalling(errand);
     try {
@@ -68,9 +68,8 @@ export function useConsultation(): Consultation {
       if (signal.aborted) return;
       if (error instanceof AnswerLost) setLost(error.inquiry);
       if (error instanceof InquiryClosed) setLost(undefined);
-      showError(error);
+      throw error;
     } finally {
-      running.current = null;
       setCalling(undefined);
     }
   }
@@ -84,8 +83,9 @@ export function useConsultation(): Consultation {
     review,
     lost: canRepeat ? lost : undefined,
     ask: (errand, entry) =>
-      void call(errand, (signal) => askAssistant(app, errand, entry, { lost, signal })),
-    askAgain: (inquiry) => void call(inquiry.errand, (signal) => sendInquiry(app, inquiry, signal)),
+      void run(() => call(errand, (signal) => askAssistant(app, errand, entry, { lost, signal }))),
+    askAgain: (inquiry) =>
+      void run(() => call(inquiry.errand, (signal) => sendInquiry(app, inquiry, signal))),
     noteAccepted: (labels) =>
       setReview((open) => open && { ...open, accepted: [...open.accepted, ...labels] }),
     endReview: () => setReview(undefined),
