@@ -1,12 +1,10 @@
-/** Enough to keep a browser's file process busy, and too few to matter to memory. */
-const AT_ONCE = 16;
-
 /**
  * Runs `job` on each value, a few at a time. After a failure it starts no more, and throws only
  * once those under way have ended, so that the caller can clear up after them.
  */
 export async function aFewAtOnce<T>(
   values: readonly T[],
+  most: number,
   job: (value: T) => Promise<unknown>,
 ): Promise<void> {
   const failures: unknown[] = [];
@@ -18,6 +16,6 @@ export async function aFewAtOnce<T>(
       failures.push(error);
     }
   }
-  await Promise.all(Array.from({ length: AT_ONCE }, work));
+  await Promise.all(Array.from({ length: most }, work));
   if (failures.length > 0) throw failures[0];
 }

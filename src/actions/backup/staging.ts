@@ -8,6 +8,7 @@ import { requireFileFits } from '@/formats/backupRefusals';
 import type { ZipEntry } from '@/formats/zip/directory';
 import { readEntry } from '@/formats/zip/reader';
 import type { FileHold, FileWriter, Lifetime } from '@/services/files/types';
+import { FILES_AT_ONCE } from '@/services/pacing';
 
 import type { AppContext } from '../context';
 import { checkData, type CheckedData, type CheckedPart } from './checking';
@@ -58,7 +59,7 @@ async function unpackFiles(
   }
   const total = wanted.reduce((sum, { packed }) => sum + packed.size, 0);
   const advance = startStep(controls, 'unpacking', total);
-  await aFewAtOnce(wanted, async ({ name, packed }) => {
+  await aFewAtOnce(wanted, FILES_AT_ONCE, async ({ name, packed }) => {
     const extension = name.slice(name.lastIndexOf('.') + 1);
     const { path, result: isIntact } = await writeNewFile(hold, 'stored', extension, ({ write }) =>
       readEntry(file, packed, (chunk) => write(chunk).then(() => advance(chunk.length))),

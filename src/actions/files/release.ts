@@ -2,6 +2,7 @@ import { aFewAtOnce } from '@/core/concurrency';
 import { unnamedPaths } from '@/repositories/filePaths';
 import { isTemporary } from '@/services/files/paths';
 import type { FileHold } from '@/services/files/types';
+import { FILES_AT_ONCE } from '@/services/pacing';
 
 import type { AppContext } from '../context';
 
@@ -18,7 +19,7 @@ export async function releaseFiles(
   const unused = free.every(isTemporary)
     ? free
     : await db.read((sql) => unnamedPaths(sql, free), { background: true }).catch(() => []);
-  await aFewAtOnce(unused, (path) => files.remove(path).catch(ignore));
+  await aFewAtOnce(unused, FILES_AT_ONCE, (path) => files.remove(path).catch(ignore));
 }
 
 /** Removes the hold's temporary files, and its stored files that no row names. */

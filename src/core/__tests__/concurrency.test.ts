@@ -11,7 +11,7 @@ test('jobs overlap, a few at most, and none is under way when a failure is repor
       const values = Array.from({ length: count }, (_, at) => at);
       const started = [];
       let [running, most] = [0, 0];
-      const all = aFewAtOnce(values, async (value) => {
+      const all = aFewAtOnce(values, 4, async (value) => {
         started.push(value);
         most = Math.max(most, (running += 1));
         await order.schedule(Promise.resolve());
@@ -21,7 +21,7 @@ test('jobs overlap, a few at most, and none is under way when a failure is repor
       const outcome = await order.waitFor(all);
       expect(outcome).toBe(failing < count ? 'failed with 0 running' : undefined);
       expect(started).toEqual(failing < count ? values.slice(0, started.length) : values);
-      expect(most).toBe(Math.min(count, 16));
+      expect(most).toBe(Math.min(count, 4));
     },
   );
   await fc.assert(property, { numRuns: 30 });

@@ -10,6 +10,9 @@ import { scratchPath } from '@/testing/standIns/files';
 import { sweepFiles } from '../../files/release';
 import { createLocalBackup } from '../local';
 
+// A browser unpacks several files at once, so one may fail while others are under way.
+jest.mock('@/services/pacing', () => jest.requireActual('@/services/pacing/index.web'));
+
 let oldBackup;
 let newBackup;
 let oldData;
