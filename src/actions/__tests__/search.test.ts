@@ -148,7 +148,7 @@ test('whole words rank before starts and insides, and names before other fields'
     { name: 'Cord', category: 'Lamp' },
     { name: 'Fuse', notes: 'For the lamp' },
     { name: 'Lampshade' },
-    { name: 'Clamp' },
+    { name: 'Headlamp' },
   ];
   const { names } = await search(await inventory(seeds), 'lamp');
   expect(names).toEqual(seeds.map(({ name }) => name));

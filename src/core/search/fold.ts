@@ -11,7 +11,7 @@ const IGNORED =
 const PLAIN_LETTERS = new Map(
   (
     "ßss æae œoe øo łl đd ðd þth ıi ħh ŧt ŋn ĸk əe ɛe ɔo ɓb ɗd ƙk ʼ' ʻ' ’' ‘' " +
-    'ςσ ґг ךכ םמ ןנ ףפ ץצ ةه ىي یي کك ٱا ँं'
+    'ςσ ґг ךכ םמ ןנ ףפ ץצ ةه ىي یي کك ٱا ँं ⁄/ ٫.'
   )
     .split(' ')
     .map((entry) => [entry.charAt(0), entry.slice(1)]),
@@ -21,11 +21,12 @@ const KATAKANA = /[\u30a1-\u30f6]/g;
 const KATAKANA_TO_HIRAGANA = -0x60;
 // Decomposed, these would add letters to the word before them, or cut it in two.
 const SIGNS = /[™℠´]/g;
+const MIXED_FRACTION = /(\d)(?=[¼-¾⅐-⅞])/g;
 
 /** The one form in which text is compared, for stored text and for what is typed. */
 export function fold(text: string): string {
   if (!NOT_ASCII.test(text)) return text.toLowerCase();
-  return toAsciiDigits(text.replace(SIGNS, "'"))
+  return toAsciiDigits(text.replace(SIGNS, "'").replace(MIXED_FRACTION, '$1 '))
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED, '')

@@ -1,5 +1,6 @@
 import { fold, NOT_ASCII } from './fold';
 import { inflectionsOf } from './forms';
+import { keyOf } from './lexicon/source';
 import type { MarkedText, Span } from './results';
 import { runsOf, type TypedWord } from './typed';
 import { blankSeparators, hasDigit, isUnspaced } from './words';
@@ -35,8 +36,10 @@ const anyOf = (forms: readonly string[]): string =>
 function plainPattern({ text, spellings, reach }: TypedWord): RegExp {
   const { singulars, plurals } = inflectionsOf(text);
   const others = hasDigit(text) ? [] : [...singulars, ...plurals];
-  const whole = `${anyOf([...spellings, ...others])}(?![^ ])`;
-  const word = reach === 'whole' ? whole : `${whole}|${anyOf(spellings)}`;
+  const written = spellings.map((spelling) => spelling.replaceAll('.', '\\.'));
+  const whole = `${anyOf([...written, ...others])}(?![^ ])`;
+  const unfinished = anyOf(written) + (reach === 'unit' ? '(?![\\d./])' : '');
+  const word = reach === 'whole' ? whole : `${whole}|${unfinished}`;
   return new RegExp(`(${reach === 'inside' ? '' : '^| '})(?:${word})`, 'g');
 }
 
@@ -48,8 +51,8 @@ function loosePattern(words: readonly TypedWord[], index: number): RegExp {
     .flatMap((form) => [form, ...inflectionsOf(form).singulars])
     .map((form) => {
       const pattern = [...form.replace(/([aou])e|(a)a/g, '$1$2')]
-        .map((letter) => letter.replace(/[aou]/, '$&[ae]?'))
-        .join(' *')
+        .map((letter) => letter.replace(/[aou]/, '$&[ae]?').replace('.', '\\.'))
+        .join('[ ./]*')
         // The last Hangul syllable may still be under composition.
         .replace(/\*[\u1100-\u11ff\uac00-\ud7a3]$/, '*[가-힣]');
       return hasDigit(form) || isUnspaced(form) || own.includes(form)
@@ -85,6 +88,20 @@ export function wordFinder(words: readonly TypedWord[]): WordFinder {
     const pattern = loosely ? (loose[index] ??= loosePattern(words, index)) : plain[index];
     return pattern ? spansIn(folded, pattern) : [];
   };
+}
+
+const namePatterns = new Map<string, RegExp>();
+
+/** Finds a name of the lexicon, however it is spaced, and in the plural too. */
+export function spansOfName(text: string, name: string): Span[] {
+  let pattern = namePatterns.get(name);
+  if (!pattern) {
+    const key = keyOf(name);
+    const forms = [key, `${key}s`, ...inflectionsOf(key).plurals];
+    pattern = new RegExp(`(^| )${anyOf(forms.map((form) => [...form].join(' *')))}(?![^ ])`, 'g');
+    namePatterns.set(name, pattern);
+  }
+  return spansIn(foldInPlace(text), pattern);
 }
 
 /** In order, with neighbours made one. */

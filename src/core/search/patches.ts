@@ -24,8 +24,7 @@ function invert(changes: readonly TextChange[], side: 'before' | 'after'): Map<s
   for (const { field, seqs, [side]: text } of changes) {
     if (text === '') continue;
     const postings = postingsOf(field, text, seqs);
-    for (const piece of new Set(piecesOf(text, field === 'codes')))
-      append(byPiece, piece, postings);
+    for (const piece of new Set(piecesOf(text, field))) append(byPiece, piece, postings);
   }
   const byTerm = new Map<string, string>();
   const merged = new Set<string>();

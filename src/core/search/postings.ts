@@ -17,7 +17,15 @@ export type Field = (typeof FIELDS)[number];
 const NAME_SIZES = [1, 2, 3, 4, 5, 7, 9, 12, Infinity];
 
 // What a match costs; the lowest sum over the words ranks first. Each step outweighs all below it.
-export const COST = { otherForm: 256, field: 512, wordStart: 2048, inside: 4096 } as const;
+export const COST = {
+  /** A whole word, where it is not the head noun of a name. */
+  word: 32,
+  otherForm: 128,
+  otherName: 256,
+  field: 512,
+  wordStart: 2048,
+  inside: 4096,
+} as const;
 
 const SLOT_COSTS = Uint16Array.from([
   0,
@@ -45,6 +53,7 @@ export interface FoundPostings {
   block: number;
   postings: string;
   cost: number;
+  isHead?: boolean;
 }
 
 export const countPostings = (lists: readonly FoundPostings[]): number =>

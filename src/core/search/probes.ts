@@ -1,30 +1,20 @@
 import { inflectionsOf, spellingsOf } from './forms';
+import { isEverydayWord } from './lexicon/lookup';
+import { nameProbes } from './meaningProbes';
 import { COST } from './postings';
-import { AMPERSAND, INITIAL, INSIDE, PAIR, SHORTEST_INSIDE, toLetters } from './terms';
-import { runsOf, type Run, type TypedWord } from './typed';
-import { hasDigit, isUnspaced } from './words';
-
-/** A range of terms whose items hold the typed words from `first` to `last`. */
-export interface Probe extends Omit<Run, 'text'> {
-  low: string;
-  high: string;
-  cost: number;
-}
-
-type TermRange = Pick<Probe, 'low' | 'high' | 'cost'>;
-
-const LAST_CHARACTER = '\u{10ffff}';
-
-const exactly = (term: string, cost: number): TermRange => ({ low: term, high: term, cost });
-const startingWith = (term: string, cost: number): TermRange => ({
-  low: term,
-  high: term + LAST_CHARACTER,
-  cost,
-});
-const longerThan = (term: string, cost: number): TermRange => ({
-  ...startingWith(term, cost),
-  low: `${term} `,
-});
+import { exactly, longerThan, probesOf, startingWith, type Probe, type TermRange } from './ranges';
+import {
+  AMPERSAND,
+  CODE_END,
+  INITIAL,
+  INSIDE,
+  PAIR,
+  PART,
+  SHORTEST_INSIDE,
+  toLetters,
+} from './terms';
+import { mentionsOf, runsOf, type Run, type TypedWord } from './typed';
+import { hasDigit, hasMark, isUnspaced } from './words';
 
 // Too little of a second word to be evidence: "pens" is not a pen set, nor "dryer" dry erase.
 const ENDING = /^(.|e[dnrs]|ers|ing)$/;
@@ -43,34 +33,33 @@ function pairRanges(text: string, mayGoOn: boolean): TermRange[] {
 }
 
 function spacedRanges({ text, spellings, reach }: TypedWord, isLast: boolean): TermRange[] {
-  const ranges = pairRanges(text, isLast && reach !== 'whole');
-  if (text === 'and') ranges.push(exactly(AMPERSAND, 0));
-  // A short number that another word follows is finished: 50 may be 50gb, but is not 500.
-  if (!isLast && reach === 'start' && !/\D/.test(text)) {
-    return [
-      ...ranges,
-      exactly(text, 0),
-      { ...startingWith(text, COST.wordStart), low: `${text}a` },
-    ];
-  }
+  const ranges = (hasMark(text) ? spellings : [text]).flatMap((spelling) =>
+    pairRanges(spelling, isLast && reach !== 'whole'),
+  );
+  if (text === 'and') ranges.push(exactly(AMPERSAND, COST.word));
+  const mayBePart = reach === 'part' || reach === 'inside';
+  const mayEndAnyWord = reach === 'inside' || (mayBePart && !isEverydayWord(text));
   for (const spelling of spellings) {
-    ranges.push(exactly(spelling, 0));
+    ranges.push(exactly(spelling, COST.word));
     // Little is left of 0000042 without its zeros, and that little starts many codes.
     if (reach === 'whole' || spelling.length < Math.min(text.length, 5)) continue;
-    ranges.push(
-      text.length === 1
-        ? exactly(INITIAL + spelling, COST.wordStart)
-        : longerThan(spelling, COST.wordStart),
-    );
-    if (reach === 'inside' && (spelling === text || !hasDigit(text))) {
-      ranges.push(startingWith(INSIDE + spelling, COST.inside));
+    if (reach === 'unit') ranges.push(startingWith(spelling, COST.wordStart, `${spelling}a`));
+    else if (text.length === 1) ranges.push(exactly(INITIAL + spelling, COST.wordStart));
+    else ranges.push(longerThan(spelling, COST.wordStart));
+    if (!mayBePart || (spelling !== text && hasDigit(text))) continue;
+    const isShort = text.length <= CODE_END;
+    ranges.push((isShort ? exactly : startingWith)(PART + spelling, COST.inside));
+    if (mayEndAnyWord || isShort) {
+      ranges.push((reach === 'inside' ? startingWith : exactly)(INSIDE + spelling, COST.inside));
     }
   }
   if (hasDigit(text)) return ranges;
   const { singulars, plurals } = inflectionsOf(text);
   for (const form of [...singulars, ...plurals]) {
     ranges.push(exactly(form, COST.otherForm));
-    if (reach === 'inside') ranges.push(exactly(INSIDE + form, COST.inside + COST.otherForm));
+    if (!mayBePart) continue;
+    const sign = mayEndAnyWord && text.length > CODE_END && !isEverydayWord(form) ? INSIDE : PART;
+    ranges.push(exactly(sign + form, COST.inside + COST.otherForm));
   }
   return ranges.concat(singulars.flatMap((form) => pairRanges(form, false)));
 }
@@ -81,7 +70,7 @@ const HANGUL_INITIALS = 'ᄀᄁᄂᄃᄅᄆᄇᄉᄊᄋᄌᄎᄏᄐᄑᄒ';
 function unspacedRanges(text: string, isLast: boolean): TermRange[] {
   const term = toLetters(text);
   const ranges = [
-    exactly(term, 0),
+    exactly(term, COST.word),
     longerThan(term, COST.wordStart),
     startingWith(INSIDE + term, COST.inside),
   ];
@@ -103,24 +92,21 @@ function runRanges({ text }: Run): TermRange[] {
   ];
 }
 
-/** All that the index is asked for the words, each by itself and joined with its neighbours. */
+/** All that the index is asked for the words: each alone, joined with others, and as a name. */
 export function probesFor(words: readonly TypedWord[]): Probe[] {
-  const probes: Probe[] = [];
-  function add(ranges: readonly TermRange[], first: number, last: number): void {
-    for (const { low, high, cost } of ranges) probes.push({ low, high, cost, first, last });
-  }
-  words.forEach((word, index) => {
-    const isLast = index === words.length - 1;
-    const ranges = isUnspaced(word.text)
+  const last = words.length - 1;
+  const rangesOf = (word: TypedWord, isLast: boolean): TermRange[] =>
+    isUnspaced(word.text)
       ? word.spellings.flatMap((text) => unspacedRanges(text, isLast))
       : spacedRanges(word, isLast);
-    add(ranges, index, index);
-  });
-  for (const run of runsOf(words)) add(runRanges(run), run.first, run.last);
-  return probes;
+  return ([] as Probe[]).concat(
+    ...words.map((word, index) => probesOf(rangesOf(word, index === last), index)),
+    ...runsOf(words).map((run) => probesOf(runRanges(run), run.first, run.last)),
+    ...mentionsOf(words).map((mention) => nameProbes(mention, mention.last === last)),
+  );
 }
 
-/** One probe for each of some stored words. */
+/** One probe for each of some stored terms. */
 export function probesForTerms(terms: readonly string[]): Probe[] {
-  return terms.map((term, index) => ({ ...exactly(term, 0), first: index, last: index }));
+  return terms.flatMap((term, index) => probesOf([exactly(term, 0)], index));
 }

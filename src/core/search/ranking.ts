@@ -13,6 +13,8 @@ import type { TypedWord } from './typed';
 /** All that the index holds for one typed word. */
 export type Holders = readonly FoundPostings[];
 
+export const headsAmong = (lists: Holders): Holders => lists.filter(({ isHead }) => isHead);
+
 interface Demand {
   lists: Holders;
   /** What holding the word adds towards `needed`. */
@@ -32,20 +34,54 @@ export function holdingAll(holders: readonly Holders[]): Rule {
   return { demands, needed: demands.length };
 }
 
+/** The items that hold all of `required`. Those that hold more of the others come first. */
+export function holdingFirst(required: readonly Holders[], others: readonly Holders[]): Rule {
+  const share = others.length + 1;
+  const demands = required.map((lists) => ({ lists, share, weight: 1 }));
+  return { demands: [...demands, ...holdingAll(others).demands], needed: share * required.length };
+}
+
 const MODEL_NUMBER = /^(?=.{5})(?=.*[a-z]).*\d{3}/;
 const ROUNDING = 1e-3;
 
-/** The items that hold half of the words, or a typed model number. Rare words count for most. */
-export function holdingHalf(words: readonly TypedWord[], holders: readonly Holders[]): Rule {
-  const half = words.reduce((sum, { share }) => sum + share, 0) / 2;
+/** What the words of a typed phrase do, by their indexes. */
+export interface Phrase {
+  /** The last words of the things that it names. */
+  nouns: readonly number[];
+  /** Words such as "for", which tell nothing. */
+  links: readonly number[];
+  /** The noun that leads, and the words that count for less than it even together. */
+  head?: { index: number; modifiers: readonly number[] };
+}
+
+/**
+ * The items that hold half of the words, a model number or the head noun, or that are a thing
+ * which the phrase names. Rare words count for most.
+ */
+export function holdingHalf(
+  words: readonly TypedWord[],
+  holders: readonly Holders[],
+  { nouns, links, head }: Phrase = { nouns: [], links: [] },
+): Rule {
+  const half = words.reduce((sum, { share }, at) => sum + (links.includes(at) ? 0 : share), 0) / 2;
   const size = holders.flat().reduce((top, { block }) => Math.max(top, block + 1), 1) * BLOCK_SIZE;
-  const demands = words.map(({ text, share }, index) => {
-    const lists = holders[index] ?? [];
+  const demands = words.map(({ text, share }, index): Demand => {
+    const lists = links.includes(index) ? [] : (holders[index] ?? []);
+    const heads = countPostings(headsAmong(lists));
+    const count = Math.max(heads, countPostings(lists) - heads);
     return {
       lists,
-      share: MODEL_NUMBER.test(text) ? Math.max(share, half) : share,
-      weight: Math.ceil(10 * Math.log(1 + size / (countPostings(lists) + 1))),
+      share: MODEL_NUMBER.test(text) || index === head?.index ? Math.max(share, half) : share,
+      weight: lists.length > 0 ? Math.ceil(10 * Math.log(1 + size / (count + 1))) : 1,
     };
+  });
+  demands.slice().forEach((demand, index) => {
+    const leads = index === head?.index;
+    const lists = nouns.includes(index) ? headsAmong(demand.lists) : [];
+    if (lists.length > 0) {
+      demands.push({ lists, share: half, weight: leads ? Math.ceil(demand.weight / 2) : 1 });
+    }
+    if (leads) for (const at of head.modifiers) demand.weight += demands[at]?.weight ?? 0;
   });
   return { demands, needed: half - ROUNDING };
 }

@@ -11,12 +11,20 @@ export interface MarkedText {
   spans: readonly Span[];
 }
 
+export interface Reason {
+  relation: 'otherName' | 'kind' | 'neighbour';
+  /** The typed name, as the lexicon has it. */
+  name: string;
+}
+
 export interface MatchMarks {
   name: readonly Span[];
   categoryName: readonly Span[];
   locationPath: readonly Span[];
   /** Matches in fields that a card does not show. `label` is set for custom properties. */
   others: (MarkedText & { field: 'brand' | 'barcode' | 'notes' | 'property'; label?: string })[];
+  /** Why it is listed, where it does not hold the typed name. */
+  reasons?: readonly Reason[];
 }
 
 export interface FoundItem extends ItemSummary {
@@ -26,7 +34,7 @@ export interface FoundItem extends ItemSummary {
 export interface FoundPage {
   rows: FoundItem[];
   guess: Guess | null;
-  /** Things of the typed kind and near neighbours, on the last page. They are never counted. */
+  /** Things of the typed kind and near neighbours, which follow all rows and are never counted. */
   related: FoundItem[];
   hasMore: boolean;
 }

@@ -1,4 +1,5 @@
 import { fold, foldings } from './fold';
+import { isEverydayWord } from './lexicon/lookup';
 import { LONGEST_TERM } from './terms';
 import type { TypedWord } from './typed';
 import { isUnspaced, SPACED_WORD } from './words';
@@ -24,6 +25,9 @@ const TWO_SLIPS = 2 * RARE_SLIP;
 export function allowedSlips(words: readonly TypedWord[], index: number): number {
   const word = words[index];
   if (!word || word.isCode || !isDictionaryWord(word.text)) return 0;
+  // Whoever types tent and owns none did not mean test.
+  if (isEverydayWord(word.text)) return 0;
+  if (word.share < 1 && isEverydayWord(word.text + (words[index + 1]?.text ?? ''))) return 0;
   const startsCode = word.text.length <= 4 && /^\d{4}/.test(words[index + 1]?.text ?? '');
   const length = word.text.length + (words.length > 1 ? 1 : 0);
   if (startsCode || length < 4) return 0;
@@ -65,9 +69,10 @@ export function respell(
   example: string,
 ): string {
   const written = example.match(SPACED_WORD) ?? [];
-  return typed.trim().replace(SPACED_WORD, (word) => {
+  const respelled = typed.replace(SPACED_WORD, (word) => {
     const better = replacements.get(fold(word));
     if (better === undefined) return word;
     return written.find((each) => foldings(each).includes(better))?.toLowerCase() ?? better;
   });
+  return respelled.replace(/ +/g, ' ').trim();
 }

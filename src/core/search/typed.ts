@@ -1,7 +1,9 @@
 import { foldings } from './fold';
 import { spellingsOf } from './forms';
-import { LONGEST_TERM, LONGEST_UNSPACED_TERM, SHORTEST_INSIDE } from './terms';
-import { chunksOf, hasDigit, isUnspaced, wordsOf } from './words';
+import { isEverydayWord } from './lexicon/lookup';
+import { mentionsIn, type Mention } from './lexicon/mentions';
+import { CODE_END, LONGEST_TERM, LONGEST_UNSPACED_TERM, SHORTEST_INSIDE } from './terms';
+import { chunksOf, hasDigit, hasMark, holdsCode, isUnspaced, replaceMarks, wordsOf } from './words';
 
 // More than any name holds. What is pasted beyond them is not read.
 const MOST_CHARACTERS = 400;
@@ -12,20 +14,31 @@ export interface TypedWord {
   text: string;
   /** With the text itself first. */
   spellings: string[];
-  /** How far from a whole word a match may be. */
-  reach: 'whole' | 'start' | 'inside';
+  /**
+   * How far from a whole word a match may be. Each takes in those before it: a number with any
+   * unit, a word's start, the last part of a compound or a code, and anywhere inside one.
+   */
+  reach: 'whole' | 'unit' | 'start' | 'part' | 'inside';
   /** Part of something with a digit, which is never corrected. */
   isCode: boolean;
   /** Its part of what stood between two spaces. */
   share: number;
 }
 
+const isNumber = (text: string): boolean => /^[\d./]+$/.test(text);
+
+function reachOf(text: string): TypedWord['reach'] {
+  if (isUnspaced(text)) return 'inside';
+  if (text.length < CODE_END) return 'start';
+  if (hasDigit(text)) return /^\d{3}$/.test(text) ? 'part' : 'inside';
+  return text.length <= SHORTEST_INSIDE || isEverydayWord(text) ? 'part' : 'inside';
+}
+
 export function typedWord(text: string): TypedWord {
-  const shortest = /^(?!\d+$).*\d/.test(text) ? SHORTEST_INSIDE - 1 : SHORTEST_INSIDE;
   return {
     text,
     spellings: spellingsOf(text),
-    reach: isUnspaced(text) || text.length >= shortest ? 'inside' : 'start',
+    reach: reachOf(text),
     isCode: hasDigit(text),
     share: 1,
   };
@@ -65,18 +78,27 @@ function pairsOf(word: TypedWord): TypedWord[] {
 
 function readWords(folded: string): TypedWord[] {
   return chunksOf(folded).flatMap((chunk) => {
-    // The halves of 2.0 mean nothing apart.
-    const whole = chunk.replace(/^(\d+)[.,](\d+)$/, '$1$2');
+    // The halves of 2,000 mean nothing apart.
+    const whole = chunk.replace(/^([1-9]\d{0,2})[.,](\d{3})$/, '$1$2');
     // Japanese loanwords are written with and without a last long vowel.
     const words = wordsOf(whole.replace(/([ぁ-ゖー]{3})ー$/, '$1'));
     const isCode = hasDigit(chunk);
     return words.map((text) => {
       const word = { ...typedWord(text), isCode, share: 1 / words.length };
+      if (hasMark(text) && holdsCode(chunk)) word.spellings.push(replaceMarks(text, ''));
       // The c of usb-c must not find a USB cable. Typed in part, the joined form matches.
       const isBound = words.length > 1 && (isCode || text.length < 3);
       return isBound ? { ...word, reach: 'whole' as const } : word;
     });
   });
+}
+
+/** A short word or number that another follows is complete: AA is not AAA, nor 50 500. */
+function complete(word: TypedWord): TypedWord {
+  const { text, reach } = word;
+  if (reach === 'whole' || isUnspaced(text)) return word;
+  if (isNumber(text)) return text.length <= 3 || hasMark(text) ? { ...word, reach: 'unit' } : word;
+  return text.length <= 2 ? { ...word, reach: 'whole' } : word;
 }
 
 /** The words that an item must hold, in the order typed. */
@@ -89,8 +111,12 @@ export function parseTyped(typed: string): TypedWord[] {
       const longest = isUnspaced(word.text) ? LONGEST_UNSPACED_TERM : LONGEST_TERM;
       return stretchesOf({ ...word, spellings: [...spellings] }, longest);
     })
-    .slice(0, MOST_WORDS);
+    .slice(0, MOST_WORDS)
+    .map((word, index, all) => (index < all.length - 1 ? complete(word) : word));
 }
+
+export const mentionsOf = (words: readonly TypedWord[]): Mention[] =>
+  mentionsIn(words.map(({ text }) => text));
 
 const LONGEST_RUN = 6;
 
@@ -104,11 +130,14 @@ export interface Run {
 export function runsOf(words: readonly TypedWord[]): Run[] {
   const runs: Run[] = [];
   words.forEach((_, first) => {
-    let text = '';
+    let [text, unmarked] = ['', ''];
     for (const [step, word] of words.slice(first, first + LONGEST_RUN).entries()) {
       text += word.text;
+      unmarked += word.spellings.find((spelling) => !hasMark(spelling)) ?? word.text;
       if (isUnspaced(word.text) || text.length > LONGEST_TERM) break;
-      if (step > 0) runs.push({ text, first, last: first + step });
+      if (step === 0) continue;
+      runs.push({ text, first, last: first + step });
+      if (unmarked !== text) runs.push({ text: unmarked, first, last: first + step });
     }
   });
   return runs;

@@ -22,14 +22,39 @@ export function chunksOf(folded: string): string[] {
   return spaced.match(/\S+/g) ?? [];
 }
 
-/** Folded text with a space in place of each character that is no part of a word. */
-export function blankSeparators(folded: string): string {
+function blankAll(folded: string): string {
   return NOT_ASCII.test(folded)
     ? folded.replace(SEPARATOR, (separator) => ' '.repeat(separator.length))
     : folded.replace(/[^a-z0-9 ]/g, ' ');
 }
 
+// Neither takes in thousands (1,000), a date or version (1.2.3), or two sizes (42/43).
+const DECIMAL = /(?<!\d[.,]?)(?![1-9]\d{0,2}[.,]\d{3}(?!\d))\d+[.,]\d+(?![.,]?\d)/;
+const FRACTION = /(?<!\d[.,/]?)(?:\d\/\d\d?|\d\d\/(?:16|32|64))(?![.,/]?\d)/;
+const MARKED_NUMBER = new RegExp(`(${DECIMAL.source}|${FRACTION.source})`);
+
+/**
+ * Folded text with a space in place of each character that is no part of a word. The mark of a
+ * decimal or a fraction is a part of its word, and a decimal comma becomes a point.
+ */
+export function blankSeparators(folded: string): string {
+  if (!/\d[.,/]\d/.test(folded)) return blankAll(folded);
+  return folded
+    .split(MARKED_NUMBER)
+    .map((part, index) => (index % 2 ? part.replace(',', '.') : blankAll(part)))
+    .join('');
+}
+
 /** The words of a chunk: "usb-c" has two. */
 export function wordsOf(chunk: string): string[] {
-  return blankSeparators(chunk).match(/\S+/g) ?? [];
+  const whole = chunk.startsWith('.') ? chunk.replace(/^(?=\.\d)/, '0') : chunk;
+  return blankSeparators(whole).match(/\S+/g) ?? [];
 }
+
+export const hasMark = (word: string): boolean => word.includes('.') || word.includes('/');
+
+export const replaceMarks = (word: string, by: string): string => word.replace(/[./]/g, by);
+
+/** Whether the numbers of a chunk belong to a code (v2.0, 802.11n), where marks are optional. */
+export const holdsCode = (chunk: string): boolean =>
+  /[a-wyz]-?\d|(?<!\d)x-?\d|\d[\d.,]{5}/.test(chunk);

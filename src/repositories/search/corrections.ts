@@ -1,62 +1,16 @@
 import { COST, countPostings } from '@/core/search/postings';
 import { probesForTerms } from '@/core/search/probes';
 import { hasMatch, holdingAll, type Holders } from '@/core/search/ranking';
-import { allowedSlips, letterBits, ONE_SLIP, slipsBetween } from '@/core/search/spelling';
+import { allowedSlips, isDictionaryWord, ONE_SLIP } from '@/core/search/spelling';
 import type { TypedWord } from '@/core/search/typed';
-import { fragment, trusted } from '@/db/statements';
-import type { Fragment, Reader } from '@/db/types';
+import type { Reader } from '@/db/types';
 
+import { nearNames, nearPairs, nearWords, type Candidate } from './candidates';
 import { lookUp } from './lookup';
 
 const MOST_SUSPECTS = 3;
-const MOST_CANDIDATES = 16;
 
-interface Candidate {
-  word: string;
-  slips: number;
-}
-
-/** Clearing the lowest bit once or twice leaves nothing. */
-function hasAtMost(count: number, bits: string): Fragment {
-  const once = `((${bits}) & ((${bits}) - 1))`;
-  return trusted(count < 2 ? `${once} = 0` : `${once} & (${once} - 1) = 0`);
-}
-
-/**
- * Stored words near the typed one, nearest first. SQL shortlists them by length and letters;
- * a word with another first letter must be all but the same otherwise.
- */
-async function nearWords(
-  sql: Reader,
-  typed: string,
-  most: number,
-  mayGoOn: boolean,
-): Promise<Candidate[]> {
-  const { length } = typed;
-  const shortlist = fragment`
-    SELECT group_concat(word, ' ') AS words
-    FROM (SELECT ${letterBits(typed)} AS typed), search_words
-    WHERE ${hasAtMost(most, 'typed & ~letters')} AND (
-      ${hasAtMost(most, 'letters & ~typed')} AND abs(length(word) - ${length}) <= ${most}
-        AND (substr(word, 1, 1) = ${typed.charAt(0)} OR ${hasAtMost(1, '(typed | letters) - (typed & letters)')}
-          OR substr(word, 2) = ${typed.slice(1)})
-      OR ${Number(mayGoOn)} AND ${hasAtMost(1, 'typed & ~letters')}
-        AND substr(word, 1, 1) = ${typed.charAt(0)} AND length(word) > ${length})`;
-  const row = await sql.first<{ words: string | null }>(shortlist.sql, shortlist.params);
-  const slipsTo = (word: string): number =>
-    Math.min(
-      slipsBetween(typed, word, most, false),
-      mayGoOn ? slipsBetween(typed, word, ONE_SLIP, true) : Infinity,
-    );
-  return (row?.words?.split(' ') ?? [])
-    .map((word) => ({ word, slips: slipsTo(word) }))
-    .filter(({ slips }) => slips >= 1 && slips < Infinity)
-    .sort(
-      (a, b) =>
-        a.slips - b.slips || Number(b.word[0] === typed[0]) - Number(a.word[0] === typed[0]),
-    )
-    .slice(0, MOST_CANDIDATES);
-}
+type Option = Candidate & { lists: Holders };
 
 /** The words that nothing holds or else the rarest, since a typo may be a word or part of one. */
 function suspectsAmong(words: readonly TypedWord[], holders: readonly Holders[]): number[] {
@@ -74,7 +28,51 @@ function suspectsAmong(words: readonly TypedWord[], holders: readonly Holders[])
     .slice(0, 1);
 }
 
-/** Better words for typed ones: the nearest and commonest that go with the other words. */
+/** The candidates that some item holds: the nearest first, and then the commonest. */
+async function optionsAmong(sql: Reader, candidates: readonly Candidate[]): Promise<Option[]> {
+  if (candidates.length === 0) return [];
+  const probes = probesForTerms(candidates.map(({ term }) => term));
+  return (await lookUp(sql, probes, candidates.length))
+    .map((lists, at) => ({ ...(candidates[at] as Candidate), lists }))
+    .filter(({ lists }) => lists.length > 0)
+    .sort((a, b) => a.slips - b.slips || countPostings(b.lists) - countPostings(a.lists));
+}
+
+const firstFitting = (
+  options: readonly Option[],
+  context: readonly Holders[],
+): Option | undefined => options.find(({ lists }) => hasMatch(holdingAll([lists, ...context])));
+
+/** Corrections for a word that has a slip and is also spaced otherwise than the item's. */
+async function respace(
+  sql: Reader,
+  words: readonly TypedWord[],
+  holders: readonly Holders[],
+  index: number,
+): Promise<Map<string, string> | null> {
+  const typed = words[index]?.text ?? '';
+  const fitting = async (near: readonly Candidate[], beside: number): Promise<Option | undefined> =>
+    firstFitting(
+      await optionsAmong(sql, near),
+      holders.filter((_, at) => at !== index && at !== beside),
+    );
+  const pair = await fitting(await nearPairs(sql, typed), index);
+  if (pair) return new Map([[typed, pair.text]]);
+  for (const beside of [index - 1, index + 1]) {
+    const other = words[beside]?.text ?? '';
+    const isPartOfWord = holders[beside]?.some(({ cost }) => cost >= COST.wordStart);
+    if (!isDictionaryWord(other) || !isPartOfWord) continue;
+    const joined = beside < index ? other + typed : typed + other;
+    const word = await fitting(await nearWords(sql, joined, ONE_SLIP, false), beside);
+    if (word) return new Map([[other, '']]).set(typed, word.text);
+  }
+  return null;
+}
+
+/**
+ * Better text for typed words: the nearest and commonest that go with the other words. It is two
+ * words for one that is split, and empty for one that is joined to its neighbour.
+ */
 export async function findCorrections(
   sql: Reader,
   words: readonly TypedWord[],
@@ -87,19 +85,16 @@ export async function findCorrections(
     const typed = words[index]?.text ?? '';
     const isUnknown = holders[index]?.length === 0;
     const mayGoOn = index === words.length - 1 && typed.length >= 4;
-    const near = await nearWords(
-      sql,
-      typed,
-      isUnknown ? allowedSlips(words, index) : ONE_SLIP,
-      mayGoOn,
-    );
-    if (near.length === 0) continue;
-    const options = (await lookUp(sql, probesForTerms(near.map(({ word }) => word)), near.length))
-      .map((lists, at) => ({ ...(near[at] as Candidate), lists }))
-      .sort((a, b) => a.slips - b.slips || countPostings(b.lists) - countPostings(a.lists));
-    const fitting = options.find(({ lists }) => hasMatch(holdingAll([lists, ...context])));
+    const options = await optionsAmong(sql, [
+      ...(await nearWords(sql, typed, isUnknown ? allowedSlips(words, index) : ONE_SLIP, mayGoOn)),
+      ...(isUnknown && typed.length >= 4 ? nearNames(typed, mayGoOn) : []),
+    ]);
+    const fitting = firstFitting(options, context);
+    const isDoubtful = suspects.length === 1 && (fitting?.slips ?? Infinity) > ONE_SLIP;
+    const respaced = isDoubtful && (await respace(sql, words, holders, index));
+    if (respaced) return respaced;
     const choice = fitting ?? (isUnknown ? options[0] : undefined);
-    if (choice) corrections.set(typed, choice.word);
+    if (choice) corrections.set(typed, choice.text);
     if (fitting) context.push(fitting.lists);
   }
   return corrections;

@@ -1,6 +1,8 @@
 import type { FoundPostings } from '@/core/search/postings';
-import type { Probe } from '@/core/search/probes';
+import { probesFor } from '@/core/search/probes';
+import type { Probe } from '@/core/search/ranges';
 import type { Holders } from '@/core/search/ranking';
+import type { TypedWord } from '@/core/search/typed';
 import type { Reader } from '@/db/types';
 
 /** Asks the index everything in one statement. Gives the holders of each of `count` words. */
@@ -14,12 +16,16 @@ export async function lookUp(
      FROM json_each(?) probe
      CROSS JOIN search_terms ON term BETWEEN probe.value ->> 0 AND probe.value ->> 1
      GROUP BY probe.key, block`,
-    [JSON.stringify(probes.map(({ low, high }) => [low, high]))],
+    [JSON.stringify(probes.map(({ range }) => [range.low, range.high]))],
   );
   const holders = Array.from({ length: count }, (): FoundPostings[] => []);
   for (const { probe, block, postings } of rows) {
-    const { first, last, cost } = probes[probe] as Probe;
-    for (let word = first; word <= last; word += 1) holders[word]?.push({ block, postings, cost });
+    const { first, last, range } = probes[probe] as Probe;
+    const list = { block, postings, cost: range.cost, isHead: range.isHead };
+    for (let word = first; word <= last; word += 1) holders[word]?.push(list);
   }
   return holders;
 }
+
+export const holdersOf = (sql: Reader, words: readonly TypedWord[]): Promise<Holders[]> =>
+  lookUp(sql, probesFor(words), words.length);

@@ -1,6 +1,8 @@
-import { excerpt, mergeSpans, wordFinder, type WordFinder } from '@/core/search/marks';
-import type { FoundItem, MatchMarks, Span } from '@/core/search/results';
-import type { TypedWord } from '@/core/search/typed';
+import type { Mention } from '@/core/search/lexicon/mentions';
+import { excerpt, spansOfName, mergeSpans, wordFinder, type WordFinder } from '@/core/search/marks';
+import { nameIn, relationTo } from '@/core/search/reasons';
+import type { FoundItem, MatchMarks, Reason, Span } from '@/core/search/results';
+import { mentionsOf, type TypedWord } from '@/core/search/typed';
 import { JSON_LIST } from '@/db/statements';
 import type { Reader } from '@/db/types';
 
@@ -56,31 +58,68 @@ function mark(find: WordFinder, marking: Marking, word: number, loosely: boolean
   return spans.length > 0;
 }
 
-/** List rows, in the order of `seqs`. Hidden fields are read only for words that no card shows. */
+const covers = ({ first, last }: Mention, word: number): boolean => first <= word && word <= last;
+
+/** Marks other names for the typed ones that hold an unseen word, and gives those typed ones. */
+function markOtherNames(
+  typed: readonly Mention[],
+  shown: readonly Marking[],
+  unseen: readonly number[],
+): Mention[] {
+  const renamed: Mention[] = [];
+  for (const mention of typed) {
+    const isWanted = (word: number): boolean =>
+      covers(mention, word) && !renamed.some((done) => covers(done, word));
+    if (!unseen.some(isWanted)) continue;
+    for (const marking of shown) {
+      const name = nameIn(marking.text, mention);
+      if (!name) continue;
+      if (name === mention.name) break;
+      marking.spans.push(...spansOfName(marking.text, name.text));
+      renamed.push(mention);
+      break;
+    }
+  }
+  return renamed;
+}
+
+/**
+ * List rows, in the order of `seqs`, of which those from `firstRelated` on are related items. Hidden
+ * fields are read only for words that no card shows.
+ */
 export async function readRowsMarking(
   sql: Reader,
   words: readonly TypedWord[],
   seqs: readonly number[],
+  firstRelated: number,
 ): Promise<FoundItem[]> {
   if (seqs.length === 0) return [];
   const find = wordFinder(words);
   const markAll = (texts: readonly Marking[], word: number, loosely: boolean): boolean =>
     texts.filter((text) => mark(find, text, word, loosely)).length > 0;
   const indexes = words.map((_, index) => index);
+  const typed = mentionsOf(words).sort((a, b) => Number(a.isInner) - Number(b.isInner));
 
-  const cards = (await readSummaries(sql, seqs)).map((row) => {
+  const cards = (await readSummaries(sql, seqs)).map((row, index) => {
     const shown = [row.name, row.categoryName, row.locationPath].map((text): Marking => ({
       text: text ?? '',
       spans: [],
     }));
-    return { row, shown, unseen: indexes.filter((word) => !markAll(shown, word, false)) };
+    const unmarked = indexes.filter((word) => !markAll(shown, word, false));
+    const renamed = unmarked.length > 0 ? markOtherNames(typed, shown, unmarked) : [];
+    const reasons =
+      index < firstRelated
+        ? renamed.map(({ name }): Reason => ({ relation: 'otherName', name: name.text }))
+        : relationTo(typed, row.name);
+    const unseen = unmarked.filter((word) => !renamed.some((mention) => covers(mention, word)));
+    return { row, shown, unseen, reasons };
   });
   const hiddenTexts = await readHiddenTexts(
     sql,
     cards.filter(({ unseen }) => unseen.length > 0).map(({ row }) => row.seq),
   );
 
-  return cards.map(({ row, shown, unseen }) => {
+  return cards.map(({ row, shown, unseen, reasons }) => {
     const hidden = hiddenTexts.get(row.seq) ?? [];
     for (const word of unseen) {
       if (hidden.some((text) => mark(find, text, word, false))) continue;
@@ -92,6 +131,6 @@ export async function readRowsMarking(
     const others = hidden
       .filter(({ spans }) => spans.length > 0)
       .map((each) => ({ ...each, ...excerpt({ text: each.text, spans: mergeSpans(each.spans) }) }));
-    return { ...row, marks: { name, categoryName, locationPath, others } };
+    return { ...row, marks: { name, categoryName, locationPath, others, reasons } };
   });
 }

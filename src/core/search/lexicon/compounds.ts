@@ -1,0 +1,24 @@
+import { fallsUnder, isEverydayWord, LANGUAGE, nameByKey, nameOfWord } from './lookup';
+
+export const SHORTEST_PART = 3;
+
+function isCompound(front: string, end: string): boolean {
+  const word = front + end;
+  const [whole, part] = [nameOfWord(word), nameOfWord(end)];
+  if (whole && part && fallsUnder(whole, part)) return true;
+  // Two short words meet by chance: car-pet.
+  if (word.length < (word.endsWith('s') ? 8 : 7)) return false;
+  if (LANGUAGE.suffix.test(word)) return nameByKey(front) !== undefined;
+  if (isEverydayWord(front)) return true;
+  // The front may be a word of another language: Gummi-hammer.
+  return !isEverydayWord(word) && word.length > 8 && Math.min(front.length, end.length) > 3;
+}
+
+/** The everyday word that a real compound ends in: the saw of chainsaw, but no oven in woven. */
+export function lastPartOf(word: string): string | null {
+  for (let cut = SHORTEST_PART; cut <= word.length - SHORTEST_PART; cut += 1) {
+    const end = word.slice(cut);
+    if (isEverydayWord(end) && isCompound(word.slice(0, cut), end)) return end;
+  }
+  return null;
+}
