@@ -16,6 +16,8 @@ import { useApp, useOwnerSetup } from './useApp';
 
 interface Page {
   rows: readonly unknown[];
+  /** Listed after the last row, and paged with them. */
+  related?: readonly unknown[];
   hasMore: boolean;
 }
 
@@ -36,7 +38,8 @@ export function useLivePages<Asked, P extends Page>(
     queryFn: ({ queryKey, signal, pageParam }) =>
       db.read((sql) => readPage(watchedReader(sql, queryKey), asked, scope, pageParam), { signal }),
     initialPageParam: 0,
-    getNextPageParam: (last, _, offset) => (last.hasMore ? offset + last.rows.length : undefined),
+    getNextPageParam: (last, _, offset) =>
+      last.hasMore ? offset + last.rows.length + (last.related?.length ?? 0) : undefined,
     placeholderData: keepPreviousData,
     // Coming back to a key starts from its first page, not from all that were once scrolled through.
     gcTime: 0,

@@ -21,6 +21,14 @@ export const GROUP_PRESETS: Record<GroupKind, { name: string; icon: string }[]> 
   ],
 };
 
+/** What the editor may offer for a name that fits none of the owner's categories. */
+export const OFFERED_CATEGORIES = [
+  ...GROUP_PRESETS.category.map(({ name }) => name),
+  ...['Kitchen', 'Garden', 'Camping', 'Music', 'Toys', 'Vehicles', 'Decor', 'Lighting', 'Linens'],
+  ...['Food', 'Health', 'Toiletries', 'Cleaning', 'Office', 'Baby', 'Pets', 'Travel', 'Crafts'],
+  ...['Documents', 'Safety', 'Collectibles'],
+];
+
 export const PROPERTY_PRESETS: Omit<PropertyDef, 'id'>[] = [
   { name: 'Serial number', type: 'text', choices: [] },
   { name: 'Model', type: 'text', choices: [] },

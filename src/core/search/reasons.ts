@@ -1,7 +1,14 @@
+import { isVague } from './lexicon/areas';
 import { fallsUnder } from './lexicon/lookup';
 import { headOf, mentionsInName, type Mention } from './lexicon/mentions';
 import { mainSenseOf, type Name } from './lexicon/source';
-import type { Reason } from './results';
+import type { Reason, Relation } from './results';
+
+export const reasonOf = (field: Relation, { name }: Mention): Reason => ({
+  field,
+  text: name.text,
+  spans: [],
+});
 
 /** The name by which a text calls what was typed: the same one, or else another. */
 export function nameIn(text: string, { name: typed }: Mention): Name | undefined {
@@ -17,7 +24,8 @@ export function relationTo(typed: readonly Mention[], itemName: string): Reason[
   const kind = typed.findLast(
     ({ name, isInner }) => !isInner && heads.some((head) => fallsUnder(head.name, name)),
   );
-  const name = (kind ?? headOf(typed))?.name.text;
-  if (heads.some((head) => head.name.text === name)) return [];
-  return name ? [{ relation: kind ? 'kind' : 'neighbour', name }] : [];
+  const nearest = kind ?? headOf(typed);
+  if (!nearest || heads.some(({ name }) => name === nearest.name)) return [];
+  if (kind) return [reasonOf('kind', kind)];
+  return isVague(nearest.name.text) ? [] : [reasonOf('neighbour', nearest)];
 }

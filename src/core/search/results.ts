@@ -11,20 +11,22 @@ export interface MarkedText {
   spans: readonly Span[];
 }
 
-export interface Reason {
-  relation: 'otherName' | 'kind' | 'neighbour';
-  /** The typed name, as the lexicon has it. */
-  name: string;
+/** How an item that does not hold a typed name stands to it. */
+export type Relation = 'otherName' | 'kind' | 'neighbour';
+
+/** A line in which a card says why it is listed. A relation's text is the typed name. */
+export interface Reason extends MarkedText {
+  field: 'brand' | 'barcode' | 'notes' | 'property' | Relation;
+  /** Set for custom properties. */
+  label?: string;
 }
 
 export interface MatchMarks {
   name: readonly Span[];
   categoryName: readonly Span[];
   locationPath: readonly Span[];
-  /** Matches in fields that a card does not show. `label` is set for custom properties. */
-  others: (MarkedText & { field: 'brand' | 'barcode' | 'notes' | 'property'; label?: string })[];
-  /** Why it is listed, where it does not hold the typed name. */
-  reasons?: readonly Reason[];
+  /** What the card would not show by itself. */
+  others: Reason[];
 }
 
 export interface FoundItem extends ItemSummary {

@@ -13,6 +13,7 @@ import { AttachmentsField } from '../capture/AttachmentsField';
 import { BarcodeField } from '../capture/BarcodeField';
 import { GroupPickerField } from '../organize/GroupPicker';
 import { bind } from './bind';
+import { CategoryOffer } from './CategoryOffer';
 import { RenewalFields, ReturnChoices } from './DeadlineExtras';
 import { PropertyField } from './PropertyField';
 import type { EntryFieldsProps } from '../entry/types';
@@ -36,12 +37,17 @@ export function MainFields({
   return (
     <>
       <TextField {...bind(form, 'name')} autoFocus={autoFocus} />
-      <GroupPickerField
-        kind="category"
-        value={entry.categoryId}
-        newName={entry.newCategory}
-        onChange={(categoryId) => onChange({ categoryId, newCategory: undefined })}
-      />
+      <Column gap="none">
+        <GroupPickerField
+          kind="category"
+          value={entry.categoryId}
+          newName={entry.newCategory}
+          onChange={(categoryId) => onChange({ categoryId, newCategory: undefined })}
+        />
+        {entry.name !== '' && !entry.categoryId && !entry.newCategory && (
+          <CategoryOffer {...form} />
+        )}
+      </Column>
       <GroupPickerField
         kind="location"
         value={entry.locationId}

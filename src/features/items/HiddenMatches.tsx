@@ -8,13 +8,10 @@ import { Highlighted } from './Highlighted';
 
 /** Why an item was found, where its card would not show it. */
 export function HiddenMatches({ matches }: { matches: MatchMarks['others'] }): ReactNode {
-  return matches.map(({ field, label, text, spans }, index) => {
-    const name = field === 'property' ? label : searchCopy.fields[field];
-    return (
-      <AppText key={index} variant="small" tone="muted">
-        {name && `${name}: `}
-        <Highlighted text={text} spans={spans} />
-      </AppText>
-    );
-  });
+  return matches.map(({ field, label, text, spans }, index) => (
+    <AppText key={index} variant="small" tone="muted">
+      {label ? `${label}: ` : searchCopy.reasons[field]}
+      <Highlighted text={text} spans={spans} />
+    </AppText>
+  ));
 }

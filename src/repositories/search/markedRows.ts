@@ -1,7 +1,7 @@
 import type { Mention } from '@/core/search/lexicon/mentions';
 import { excerpt, spansOfName, mergeSpans, wordFinder, type WordFinder } from '@/core/search/marks';
-import { nameIn, relationTo } from '@/core/search/reasons';
-import type { FoundItem, MatchMarks, Reason, Span } from '@/core/search/results';
+import { nameIn, reasonOf, relationTo } from '@/core/search/reasons';
+import type { FoundItem, Reason, Span } from '@/core/search/results';
 import { mentionsOf, type TypedWord } from '@/core/search/typed';
 import { JSON_LIST } from '@/db/statements';
 import type { Reader } from '@/db/types';
@@ -10,7 +10,7 @@ import { readSummaries } from '../summaries';
 import { PROPERTY_TEXT } from './indexing';
 
 type Marking = { text: string; spans: Span[] };
-type HiddenText = Marking & Pick<MatchMarks['others'][number], 'field' | 'label'>;
+type HiddenText = Marking & Pick<Reason, 'field' | 'label'>;
 
 interface HiddenRow {
   seq: number;
@@ -109,7 +109,7 @@ export async function readRowsMarking(
     const renamed = unmarked.length > 0 ? markOtherNames(typed, shown, unmarked) : [];
     const reasons =
       index < firstRelated
-        ? renamed.map(({ name }): Reason => ({ relation: 'otherName', name: name.text }))
+        ? renamed.map((mention) => reasonOf('otherName', mention))
         : relationTo(typed, row.name);
     const unseen = unmarked.filter((word) => !renamed.some((mention) => covers(mention, word)));
     return { row, shown, unseen, reasons };
@@ -131,6 +131,6 @@ export async function readRowsMarking(
     const others = hidden
       .filter(({ spans }) => spans.length > 0)
       .map((each) => ({ ...each, ...excerpt({ text: each.text, spans: mergeSpans(each.spans) }) }));
-    return { ...row, marks: { name, categoryName, locationPath, others, reasons } };
+    return { ...row, marks: { name, categoryName, locationPath, others: [...reasons, ...others] } };
   });
 }

@@ -4,6 +4,7 @@ import { parseTyped } from '@/core/search/typed';
 import { fragment, listOf } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
+import { countWhere } from '../totals';
 import { holdersOf } from './lookup';
 import { readRowsMarking } from './markedRows';
 import { outcomeOf, type Outcome } from './outcome';
@@ -19,18 +20,32 @@ export interface SearchRequest {
   limit: number;
 }
 
-function conditionOf(rule: Rule): Fragment {
-  return fragment`i.seq IN ${listOf(([] as number[]).concat(...matchesByBlock(rule)))}`;
-}
+const allMatches = (rule: Rule): number[] => ([] as number[]).concat(...matchesByBlock(rule));
+
+const among = (seqs: readonly number[], where?: Fragment | null): Fragment =>
+  where ? fragment`i.seq IN ${listOf(seqs)} AND (${where})` : fragment`i.seq IN ${listOf(seqs)}`;
+
+const ruleOf = async (sql: Reader, text: string): Promise<Rule> =>
+  holdingAll(await holdersOf(sql, parseTyped(text)));
 
 /** The condition, over items aliased `i`, that true matches meet. Guesses never do. */
 export async function matchCondition(sql: Reader, text: string): Promise<Fragment> {
-  return conditionOf(holdingAll(await holdersOf(sql, parseTyped(text))));
+  return among(allMatches(await ruleOf(sql, text)));
+}
+
+/** How many true matches the filter hides. */
+export async function countMatchesOutside(
+  sql: Reader,
+  text: string,
+  where: Fragment,
+): Promise<number> {
+  const seqs = allMatches(await ruleOf(sql, text));
+  return seqs.length - (await countWhere(sql, among(seqs, where)));
 }
 
 /** Whether any item in the whole inventory is a true match for the text. */
 export async function hasTextMatch(sql: Reader, text: string): Promise<boolean> {
-  return hasMatch(holdingAll(await holdersOf(sql, parseTyped(text))));
+  return hasMatch(await ruleOf(sql, text));
 }
 
 // How many matches are ranked for each that is wanted under a filter, and again when too few pass.
@@ -94,10 +109,9 @@ export async function searchPage(sql: Reader, request: SearchRequest): Promise<F
   const ranked = await sift(sql, found, where, end);
   const related = ranked.length < end ? await relatedAfter(sql, found, ranked, where, end) : [];
 
-  const matching = (): Fragment => conditionOf(found.rule);
   const rowSeqs =
     inOrder && ranked.length > offset && found.guess?.kind !== 'close'
-      ? await inOrder(where ? fragment`${matching()} AND (${where})` : matching())
+      ? await inOrder(among(allMatches(found.rule), where))
       : ranked.slice(offset);
   const seqs = [...rowSeqs, ...related.slice(Math.max(0, offset - ranked.length))];
   const items = await readRowsMarking(sql, found.words, seqs.slice(0, limit), rowSeqs.length);
