@@ -1,6 +1,7 @@
 import { viewRecord } from '@/core/backup/records';
 import { LIMITS } from '@/core/limits';
-import type { ItemQuery, SavedView } from '@/core/query/query';
+import type { ItemQuery, SavedView, Sort } from '@/core/query/query';
+import { withoutSortBy } from '@/core/query/rewrite';
 import { Refusal } from '@/core/refusal';
 import { viewCopy } from '@/i18n/views';
 import { listViews, writeViews } from '@/repositories/views';
@@ -53,6 +54,11 @@ export async function addView(
 
 export function updateView(context: AppContext, id: string, query: ItemQuery): Promise<void> {
   return changeView(context, id, (view) => [{ ...view, query }]);
+}
+
+/** For a sort by a property that is gone. */
+export function unsortView(context: AppContext, id: string, by: Sort['by']): Promise<void> {
+  return changeView(context, id, (view) => [{ ...view, query: withoutSortBy(view.query, by) }]);
 }
 
 export function renameView(context: AppContext, id: string, name: string): Promise<void> {

@@ -63,7 +63,10 @@ export const filterCopy = {
   valueFallback: 'Without a current value, the purchase price counts.',
   findIn: (subject: string): string => `Find in ${subject}`,
   showMore: (n: number): string => `${count(n)} more`,
+  inside: (room: string): string => `Inside ${room}`,
   fixFirst: 'Fix the marked field',
+  notApplied: (subjects: string[]): string =>
+    `What you entered for ${subjects.join(' and ')} was not valid, so it was not applied.`,
   sort: {
     title: 'Sort',
     by: 'Sort by',
@@ -90,7 +93,13 @@ export const filterCopy = {
   },
   suggestion: (subject: string, path: string): string =>
     `Filter by ${subject.toLowerCase()} ${path}`,
-  totals: (n: number, total: string): string => `${commonCopy.items(n)} · ${total}`,
+  reading: {
+    offer: (words: string): string => `Read as ${words}`,
+    decline: 'Plain words',
+    declineSpoken: 'Search for the plain words',
+  },
+  totals: (n: number, total: string, sought = ''): string =>
+    `${commonCopy.items(n)}${sought && ` for “${sought}”`} · ${total}`,
   badLink: 'That link’s filter could not be read, so all items are shown.',
   empty: {
     title: 'No matching items',
@@ -110,6 +119,12 @@ export const selectionCopy = {
   title: (n: number): string => `${count(n)} selected`,
   all: 'Select all',
   none: 'Select none',
+  worth: (total: string): string => `Worth ${total}`,
+  unlisted: (n: number): string => `${count(n)} not listed here`,
+  unlistedWarning: (n: number): string =>
+    `${counted(n, 'selected item is', 'selected items are')} not listed by the current search and filters.`,
+  showSelected: 'Show selected',
+  showResults: 'Back to results',
   location: 'Move',
   category: 'Category',
   export: 'Export',

@@ -168,6 +168,15 @@ export function sortWords(query: ItemQuery, words: Vocabulary): string {
   return `${sortName(sort.by, words)}: ${directionNames(sort.by, words.catalog)[Number(sort.descending)]}`;
 }
 
+/** A whole query on one line. */
+export function queryWords(query: ItemQuery, words: Vocabulary): string {
+  return [
+    ...(isSearching(query) ? [`“${query.text.trim()}”`] : []),
+    ...query.conditions.map((condition) => conditionWords(condition, words)),
+    ...(query.sort ? [sortWords(query, words)] : []),
+  ].join(' · ');
+}
+
 /** One of an item's dates, prices or property values, as a card shows it. */
 export function factWords(
   subject: Subject,

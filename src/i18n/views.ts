@@ -10,6 +10,7 @@ export const viewCopy = {
   update: 'Update',
   saveAsNew: 'Save as new',
   revert: 'Revert',
+  edit: 'Edit views',
   rename: 'Rename view',
   actions: {
     rename: (name: string): string => `Rename ${name}`,

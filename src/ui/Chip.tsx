@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { commonCopy } from '@/i18n/common';
@@ -8,19 +8,20 @@ import { AppText } from './AppText';
 import type { Icon } from './Button';
 import { layout } from './layout';
 import { Tappable } from './Tappable';
-import { space, useTheme } from './theme';
+import { ROUND, space, useTheme } from './theme';
 
 interface ChipProps {
   label: string;
   spokenLabel?: string;
   onPress: () => void;
   icon?: Icon;
-  /** A quieter ending, such as a count. */
+  /** A count, set apart so that it is not read as the end of the name. */
   detail?: string;
   selected?: boolean;
   warning?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
   onRemove?: () => void;
+  removeLabel?: string;
 }
 
 export function Chip({
@@ -33,6 +34,7 @@ export function Chip({
   warning,
   role = 'button',
   onRemove,
+  removeLabel = commonCopy.remove(label),
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const signal = warning ? 'warning' : selected ? 'accent' : null;
@@ -59,13 +61,15 @@ export function Chip({
           {label}
         </AppText>
         {detail !== undefined && (
-          <AppText variant="small" tone={signal ?? 'muted'}>
-            {detail}
-          </AppText>
+          <View style={[styles.detail, { backgroundColor: colors[signal ? 'card' : 'quiet'] }]}>
+            <AppText variant="pill" tone={signal ?? 'muted'}>
+              {detail}
+            </AppText>
+          </View>
         )}
       </Tappable>
       {onRemove && (
-        <Tappable label={commonCopy.remove(label)} onPress={onRemove} style={layout.centered}>
+        <Tappable label={removeLabel} onPress={onRemove} style={layout.centered}>
           <X size={16} color={ink} />
         </Tappable>
       )}
@@ -74,9 +78,21 @@ export function Chip({
 }
 
 /** One line of chips that scrolls sideways, from edge to edge of the screen. */
-export function ChipScroller({ children }: { children: ReactNode }): ReactElement {
+export function ChipScroller({
+  page,
+  children,
+}: {
+  /** Scrolls back to the start when this changes. */
+  page?: string;
+  children: ReactNode;
+}): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: 0, animated: false });
+  }, [page]);
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -122,6 +138,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.md,
   },
+  detail: { paddingHorizontal: 6, paddingVertical: 2, borderRadius: ROUND },
   beforeRemove: { paddingRight: 0 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   line: { gap: space.sm, paddingHorizontal: space.lg, alignItems: 'center' },

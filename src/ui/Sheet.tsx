@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -32,6 +32,7 @@ interface SheetProps {
   tall?: boolean;
   /** Scrolls back to the top when this changes. */
   page?: string;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -50,6 +51,7 @@ export function Sheet({
   footer,
   tall,
   page,
+  scrollRef,
   children,
 }: SheetProps): ReactElement {
   const { colors, radius } = useTheme();
@@ -92,6 +94,7 @@ export function Sheet({
         {header && <View style={styles.header}>{header}</View>}
         <ScrollView
           key={page}
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >

@@ -1,5 +1,5 @@
 import type { GroupKind } from '../model';
-import { conditionOn, propertySubject, type ItemQuery, type Subject } from './query';
+import { conditionOn, propertySubject, type ItemQuery, type Sort, type Subject } from './query';
 
 function mapValues(
   query: ItemQuery,
@@ -41,6 +41,10 @@ export function replaceProperty(query: ItemQuery, id: string, successorId: strin
     : query.conditions.map((each) => (each.subject === from ? { ...each, subject: to } : each));
   const sort = query.sort?.by === from ? { ...query.sort, by: to } : query.sort;
   return { ...query, conditions, sort };
+}
+
+export function withoutSortBy(query: ItemQuery, by: Sort['by']): ItemQuery {
+  return query.sort?.by === by ? { ...query, sort: null } : query;
 }
 
 /** Whether the query needs the category, location or property with this id. */

@@ -7,7 +7,7 @@ import {
   type PropertyType,
 } from '../model';
 import { NO, YES } from '../properties';
-import { propertyIdOf, type Condition, type Operator, type Subject } from './query';
+import { propertyIdOf, type Condition, type Operator, type Sort, type Subject } from './query';
 
 export type SubjectType =
   PropertyType | 'group' | 'amount' | 'deadline' | 'itemDate' | 'stamp' | 'file';
@@ -67,6 +67,11 @@ export function propertyOf(subject: string, catalog: Catalog): PropertyDef | und
 /** Undefined for a property that is gone. */
 export function typeOf(subject: Subject, catalog: Catalog): SubjectType | undefined {
   return isBuiltIn(subject) ? BUILT_IN_SUBJECTS[subject] : propertyOf(subject, catalog)?.type;
+}
+
+/** Whether it goes by a property that is gone. */
+export function isSortLost(sort: Sort | null, catalog: Catalog): boolean {
+  return sort !== null && sort.by !== 'name' && !typeOf(sort.by, catalog);
 }
 
 /** The values that "any of" can name: group ids, choices, or yes and no. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { LIMITS } from '@/core/limits';
 import { isChanged } from '@/core/query/query';
@@ -20,34 +20,34 @@ import { FilterSheet, type SheetFocus } from './filters/FilterSheet';
 import { useListState } from './listState';
 import { QueryBar } from './QueryBar';
 import { Results } from './results/Results';
-import { SelectionActions } from './selection/SelectionActions';
+import { SelectionBar } from './selection/SelectionBar';
 import { useSelection } from './selection/useSelection';
 import { useFoundItems } from './useFoundItems';
 import { useQueryLink } from './useQueryLink';
+import { useLostSort } from './views/useLostSort';
 
 const copy = itemCopy.list;
 
 export function ItemListScreen(): ReactElement {
   useQueryLink();
-  const { query, view, change } = useListState();
-  const found = useFoundItems(query);
-  const selection = useSelection(found.data?.query);
+  useLostSort();
+  const { query, typed, view, type, change } = useListState();
+  const selection = useSelection(typed);
+  const found = useFoundItems(selection.reviewed);
   const { count, isFull } = useItemAllowance();
-  // With the keyboard up, a small phone has room for the results or for these, not both.
+  // With the keyboard up, a small phone has room for the results or for the buttons, not both.
   const typing = useKeyboardOpen();
   const [choosing, setChoosing] = useState(false);
   const [focus, setFocus] = useState<SheetFocus | null>(null);
-  const setText = useCallback(
-    (text: string) => change((current) => ({ ...current, text })),
-    [change],
-  );
   const openPremium = (): void => router.push('/premium');
 
   const frame = selection.ids
     ? {
         title: selectionCopy.title(selection.ids.size),
         actions: <IconButton icon={X} label={selectionCopy.stop} onPress={selection.stop} />,
-        footer: <SelectionActions ids={selection.ids} onDone={selection.stop} />,
+        footer: found.data && (
+          <SelectionBar selection={selection} found={found.data} withActions={!typing} />
+        ),
       }
     : {
         title: view
@@ -74,16 +74,15 @@ export function ItemListScreen(): ReactElement {
 
   return (
     <Screen tab scroll={false} {...frame}>
-      <SearchField text={query.text} onChange={setText} />
-      <QueryBar withViews={!typing} onFilter={setFocus} />
+      <SearchField text={typed.query.text} onChange={type} />
+      <QueryBar onFilter={setFocus} />
       <Loaded read={found}>
         {(data) => (
           <Results
             found={data}
             selection={selection}
             onEndReached={found.loadMore}
-            onEdit={setFocus}
-            onText={setText}
+            onChange={change}
           />
         )}
       </Loaded>

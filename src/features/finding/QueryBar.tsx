@@ -3,9 +3,10 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
 
-import { isChanged } from '@/core/query/query';
+import { ALL_ITEMS, isChanged, withCondition, type SavedView } from '@/core/query/query';
+import { flawOf } from '@/core/query/subjects';
 import { filterCopy } from '@/i18n/filters';
-import { sortWords } from '@/i18n/queryWords';
+import { conditionWords, sortWords } from '@/i18n/queryWords';
 import { viewCopy } from '@/i18n/views';
 import { Chip, ChipScroller } from '@/ui/Chip';
 
@@ -13,59 +14,65 @@ import type { SheetFocus } from './filters/FilterSheet';
 import { useListState } from './listState';
 import { useVocabulary } from './useVocabulary';
 import { ViewChip } from './views/ViewChip';
-import { SaveViewButton } from './views/ViewControls';
 import { ViewsSheet } from './views/ViewsSheet';
 
-/** Stays above the list, so that the number of conditions shows however far it is scrolled. */
-export function QueryBar({
-  withViews,
-  onFilter,
-}: {
-  withViews: boolean;
-  onFilter: (focus: SheetFocus) => void;
-}): ReactElement {
-  const { query, views, view: open, openView, show } = useListState();
+/** The one row of chips above the list. What is in force comes first, and then what could be. */
+export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }): ReactElement {
+  const { query, views, view: open, openView, show, change } = useListState();
   const words = useVocabulary(query);
-  const [managing, setManaging] = useState(false);
-  const active = query.conditions.length;
-  const manage = <Chip icon={Bookmark} label={viewCopy.title} onPress={() => setManaging(true)} />;
+  const [choosing, setChoosing] = useState(false);
+  const { conditions, sort } = query;
+  const active = conditions.length;
+  const chipOf = (view: SavedView): ReactElement => (
+    <ViewChip
+      key={view.id}
+      view={view}
+      open={view === open}
+      changed={view === open && isChanged(view, query)}
+      onOpen={openView}
+      onLeave={show}
+    />
+  );
+  // One keyed list, so that a view's chip keeps the focus when it moves to the front.
+  const chips = [
+    ...(open ? [chipOf(open)] : []),
+    ...conditions.map((condition) => (
+      <Chip
+        key={condition.subject}
+        selected
+        warning={flawOf(condition, words.catalog) !== null}
+        label={conditionWords(condition, words)}
+        onPress={() => onFilter(condition.subject)}
+        onRemove={() => change((current) => withCondition(current, condition.subject, null))}
+      />
+    )),
+    <Chip
+      key="sort"
+      icon={ArrowDownUp}
+      label={sort ? sortWords(query, words) : filterCopy.sort.title}
+      spokenLabel={filterCopy.sort.spoken(sortWords(query, words))}
+      selected={sort !== null}
+      onPress={() => onFilter('sort')}
+      onRemove={sort ? () => change((current) => ({ ...current, sort: null })) : undefined}
+    />,
+    <Chip key="views" icon={Bookmark} label={viewCopy.title} onPress={() => setChoosing(true)} />,
+    ...views.filter((view) => view !== open).map(chipOf),
+  ];
   return (
     <>
-      <ChipScroller>
+      <ChipScroller page={`${open?.id} ${active}`}>
         <Chip
           icon={SlidersHorizontal}
-          label={filterCopy.title}
+          label={active > 0 ? String(active) : filterCopy.title}
           spokenLabel={active > 0 ? filterCopy.active(active) : undefined}
-          detail={active > 0 ? String(active) : undefined}
           selected={active > 0}
           onPress={() => onFilter('all')}
+          removeLabel={filterCopy.clearAll}
+          onRemove={active > 0 || sort ? () => show(ALL_ITEMS) : undefined}
         />
-        <Chip
-          icon={ArrowDownUp}
-          label={filterCopy.sort.title}
-          spokenLabel={filterCopy.sort.spoken(sortWords(query, words))}
-          selected={query.sort !== null}
-          onPress={() => onFilter('sort')}
-        />
-        <SaveViewButton />
-        {views.length === 0 && manage}
+        {chips}
       </ChipScroller>
-      {withViews && views.length > 0 && (
-        <ChipScroller>
-          {manage}
-          {views.map((view) => (
-            <ViewChip
-              key={view.id}
-              view={view}
-              open={view === open}
-              changed={view === open && isChanged(view, query)}
-              onOpen={openView}
-              onLeave={show}
-            />
-          ))}
-        </ChipScroller>
-      )}
-      {managing && <ViewsSheet onClose={() => setManaging(false)} />}
+      {choosing && <ViewsSheet onClose={() => setChoosing(false)} />}
     </>
   );
 }

@@ -1,22 +1,26 @@
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
 
-import type { ItemQuery } from '@/core/query/query';
-import type { FoundItem, FoundPage, Guess } from '@/core/search/results';
+import type { NumberMarks } from '@/core/numbers';
+import { ALL_ITEMS } from '@/core/query/query';
+import type { TypedQuery } from '@/core/query/reading';
+import type { FoundItem } from '@/core/search/results';
 import type { Reader } from '@/db/types';
 import { useLivePages } from '@/hooks/useLivePages';
 import { factWords, type Vocabulary } from '@/i18n/queryWords';
 import { readFacts, type Fact } from '@/repositories/query/facts';
-import { findPage } from '@/repositories/query/finding';
 import type { QueryScope } from '@/repositories/query/scope';
+import { pageOfIds } from '@/repositories/query/selection';
+import { findTyped, type TypedPage } from '@/repositories/query/typed';
 import type { Loadable } from '@/ui/Loaded';
 
+import { useListState } from './listState';
 import { useVocabulary } from './useVocabulary';
 
-export interface Found {
-  /** The query that the rows answer, which trails the typed one by a moment. */
-  query: ItemQuery;
-  rows: FoundItem[];
-  guess: Guess | null;
+/** All the rows read so far, and what they answer, which trails the field by a moment. */
+export interface Found extends Omit<TypedPage, 'hasMore'> {
+  typedText: string;
+  /** The rows are the selected items, whatever is asked. */
+  isSelection: boolean;
 }
 
 const NO_MARKS = { name: [], categoryName: [], locationPath: [], others: [] };
@@ -39,27 +43,47 @@ function withFacts(
   return { ...row, marks: { ...marks, others: [...marks.others, ...lines] } };
 }
 
-async function readPageWithFacts(
-  sql: Reader,
-  query: ItemQuery,
-  scope: QueryScope,
-  offset: number,
-): Promise<FoundPage & { query: ItemQuery; facts: Record<string, Fact[]> }> {
-  const page = await findPage(sql, query, scope, offset);
-  const ids = page.rows.map(({ id }) => id);
-  return { ...page, query, facts: await readFacts(sql, ids, query) };
+interface Asked extends TypedQuery {
+  marks: NumberMarks;
+  onlyIds: readonly string[] | null;
 }
 
-export function useFoundItems(query: ItemQuery): Loadable<Found> & { loadMore: () => void } {
-  const words = useVocabulary(query);
-  const { data, error, refetch, loadMore } = useLivePages(readPageWithFacts, query);
+async function readPageWithFacts(
+  sql: Reader,
+  asked: Asked,
+  scope: QueryScope,
+  offset: number,
+): Promise<TypedPage & { asked: Asked; facts: Record<string, Fact[]> }> {
+  const page = asked.onlyIds
+    ? { ...(await pageOfIds(sql, asked.onlyIds, offset)), query: ALL_ITEMS, reading: null }
+    : await findTyped(sql, asked, scope, offset);
+  const ids = page.rows.map(({ id }) => id);
+  return { ...page, asked, facts: await readFacts(sql, ids, page.query) };
+}
+
+/** The rows for what the list asks, or else `onlyIds`. */
+export function useFoundItems(
+  onlyIds: Asked['onlyIds'],
+): Loadable<Found> & { loadMore: () => void } {
+  const { typed, noteReading } = useListState();
+  const words = useVocabulary(typed.query);
+  const { marks } = words;
+  const asked = useMemo(() => ({ ...typed, marks, onlyIds }), [typed, marks, onlyIds]);
+  const { data, error, refetch, loadMore } = useLivePages(readPageWithFacts, asked);
   const found = useMemo(() => {
     const first = data?.pages[0];
     if (!first) return undefined;
     const rows = data.pages.flatMap((page) =>
       page.rows.map((row) => withFacts(row, page.facts[row.id], words)),
     );
-    return { query: first.query, guess: first.guess, rows };
+    return {
+      ...first,
+      rows,
+      typedText: first.asked.query.text,
+      isSelection: first.asked.onlyIds !== null,
+    };
   }, [data, words]);
+  const applied = found?.reading?.isApplied ? found.reading.query : null;
+  useLayoutEffect(() => noteReading(applied), [applied, noteReading]);
   return { data: found, error, refetch, loadMore };
 }

@@ -1,26 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import type { Span } from '@/core/search/results';
 import { useTheme } from '@/ui/theme';
+import { inkOn } from '@/ui/theme/color';
 
 interface HighlightedProps {
   text: string;
   spans?: readonly Span[];
-  /** On a solid colour, where a tint would clash. */
-  onFill?: boolean;
 }
 
-/** Text with its matches marked, to go inside an `AppText`. */
-export function Highlighted({ text, spans, onFill }: HighlightedProps): ReactNode {
+/** Text with its matches marked as by a highlighter, which shows on any ground. To go inside an `AppText`. */
+export function Highlighted({ text, spans }: HighlightedProps): ReactNode {
   const { colors } = useTheme();
   if (!spans?.length) return text;
-  const tint = {
-    backgroundColor: colors.accentSoft,
-    color: colors.text,
-    textDecorationColor: colors.accent,
-  };
-  const style = [styles.underlined, !onFill && tint];
+  const style = { backgroundColor: colors.match, color: inkOn(colors.match) };
   return [
     ...spans.flatMap(([start, end], index) => [
       text.slice(spans[index - 1]?.[1] ?? 0, start),
@@ -31,5 +25,3 @@ export function Highlighted({ text, spans, onFill }: HighlightedProps): ReactNod
     text.slice(spans.at(-1)?.[1]),
   ];
 }
-
-const styles = StyleSheet.create({ underlined: { textDecorationLine: 'underline' } });

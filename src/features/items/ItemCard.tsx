@@ -54,7 +54,7 @@ export const ItemCard = memo(function ItemCard({
       style={[
         useCardStyle(),
         styles.card,
-        grid ? styles.tile : layout.inline,
+        grid ? styles.tile : [layout.inline, styles.row],
         selected && { borderColor: colors.accent },
       ]}
     >
@@ -73,7 +73,7 @@ export const ItemCard = memo(function ItemCard({
               )}
               {item.categoryName && (
                 <Pill color={item.categoryColor}>
-                  <Highlighted text={item.categoryName} spans={item.marks?.categoryName} onFill />
+                  <Highlighted text={item.categoryName} spans={item.marks?.categoryName} />
                 </Pill>
               )}
               {item.locationPath && (
@@ -112,6 +112,7 @@ export const ItemCard = memo(function ItemCard({
 
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.md },
+  row: { paddingVertical: space.sm, paddingLeft: space.sm },
   tile: { flexGrow: 1, gap: space.sm },
   places: { rowGap: 2 },
   value: { alignItems: 'flex-end', marginLeft: 'auto' },

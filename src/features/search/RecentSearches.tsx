@@ -12,8 +12,11 @@ import { showError } from '@/ui/toast';
 
 export function RecentSearches({
   onPick,
+  onForget,
 }: {
   onPick: (text: string) => void;
+  /** The chip that goes may hold the focus. */
+  onForget: () => void;
 }): ReactElement | null {
   const app = useApp();
   const { data: texts = [] } = useLiveRead(listRecentSearches, []);
@@ -27,7 +30,10 @@ export function RecentSearches({
             icon={Clock}
             label={text}
             onPress={() => onPick(text)}
-            onRemove={() => void forgetSearch(app, text).catch(showError)}
+            onRemove={() => {
+              onForget();
+              forgetSearch(app, text).catch(showError);
+            }}
           />
         ))}
       </ChipScroller>

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
 import { useApp } from '@/hooks/useApp';
@@ -10,6 +10,7 @@ import { showError } from '@/ui/toast';
 
 import { ScanToFind } from '../capture/ScanToFind';
 import { RecentSearches } from './RecentSearches';
+import { useFocusWithin } from './useFocusWithin';
 
 interface SearchFieldProps {
   text: string;
@@ -18,20 +19,25 @@ interface SearchFieldProps {
 
 export function SearchField({ text, onChange }: SearchFieldProps): ReactElement {
   const app = useApp();
-  const [touched, setTouched] = useState(false);
+  const frame = useRef<View>(null);
+  const input = useRef<TextInput>(null);
+  const { hasFocus, handlers } = useFocusWithin(frame);
   return (
-    <>
+    <View ref={frame}>
       <View style={layout.gutters}>
         <SearchBox
           label={searchCopy.field}
           value={text}
           onChangeText={onChange}
-          onFocus={() => setTouched(true)}
+          ref={input}
+          {...handlers}
           onSubmitEditing={() => void rememberSearch(app, text).catch(showError)}
           accessory={<ScanToFind onScanned={onChange} />}
         />
       </View>
-      {touched && text === '' && <RecentSearches onPick={onChange} />}
-    </>
+      {hasFocus && text === '' && (
+        <RecentSearches onPick={onChange} onForget={() => input.current?.focus()} />
+      )}
+    </View>
   );
 }

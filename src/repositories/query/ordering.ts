@@ -2,12 +2,11 @@ import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day, type PropertyDef } from '@/c
 import {
   nameAskedFor,
   NEWEST_FIRST,
-  propertyIdOf,
   type BuiltInSort,
   type ItemQuery,
   type Sort,
 } from '@/core/query/query';
-import { propertyOf } from '@/core/query/subjects';
+import { isSortLost, propertyOf } from '@/core/query/subjects';
 import { fragment, joinFragments, trusted } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
@@ -88,8 +87,7 @@ export async function orderedSeqs(
   { offset, limit }: Window,
 ): Promise<number[]> {
   const { sort } = asked;
-  const isGone = sort && propertyIdOf(sort.by) !== null && !propertyOf(sort.by, scope.catalog);
-  const { by, descending } = sort && !isGone ? sort : NEWEST_FIRST;
+  const { by, descending } = sort && !isSortLost(sort, scope.catalog) ? sort : NEWEST_FIRST;
   const direction = trusted(descending ? 'DESC' : 'ASC');
   const { keys, indexed } = orderingBy(by, direction, scope);
   const named = sort ? undefined : nameAskedFor(asked);

@@ -9,6 +9,8 @@ export interface Theme {
   colors: Grounds &
     Record<Signal | `${Signal}Soft`, string> & {
       onAccent: string;
+      /** Behind the text that a search matched. */
+      match: string;
       scrim: string;
     };
 }
@@ -35,6 +37,7 @@ export function buildTheme(scheme: Scheme, designName = '', accentName = ''): Th
       dangerSoft: soft(danger),
       warningSoft: soft(warning),
       onAccent: inkOn(accent),
+      match: scheme === 'dark' ? '#F2CF5B' : '#FFE27A',
       scrim: 'rgba(0, 0, 0, 0.55)',
     },
   };

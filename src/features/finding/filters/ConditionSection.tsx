@@ -20,9 +20,9 @@ interface ConditionSectionProps {
   alone: boolean;
   invalid: boolean;
   onInvalid: (invalid: boolean) => void;
+  onOpened: (top: number) => void;
 }
 
-const OPEN_AT_FIRST: Subject[] = ['category', 'location'];
 const DEADLINE_OPTIONS = [
   { value: 'deadline' as const, label: filterCopy.anyKind },
   ...DEADLINE_KINDS.map((kind) => ({ value: kind, label: filterCopy.subjects[kind] })),
@@ -33,6 +33,7 @@ export function ConditionSection({
   alone,
   invalid,
   onInvalid,
+  onOpened,
 }: ConditionSectionProps): ReactElement {
   const { query, change } = useListState();
   const words = useVocabulary(query);
@@ -69,7 +70,8 @@ export function ConditionSection({
       title={name}
       summary={condition ? conditionWords(condition, words) : filterCopy.any}
       active={condition !== undefined}
-      startOpen={alone || condition !== undefined || OPEN_AT_FIRST.includes(subject)}
+      startOpen={alone}
+      onOpened={onOpened}
       held={invalid}
       onClear={condition || invalid ? clear : undefined}
     >

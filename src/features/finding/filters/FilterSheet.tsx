@@ -1,14 +1,16 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, type ScrollView } from 'react-native';
 
 import type { Catalog } from '@/core/model';
 import { ALL_ITEMS, propertySubject, type ItemQuery, type Subject } from '@/core/query/query';
 import { BUILT_IN_SUBJECTS, optionsOf, typeOf } from '@/core/query/subjects';
 import { filterCopy } from '@/i18n/filters';
-import { sortWords } from '@/i18n/queryWords';
+import { sortWords, subjectName } from '@/i18n/queryWords';
 import { countMatches } from '@/repositories/query/counts';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
+import { showFailure } from '@/ui/toast';
 
 import { useListState } from '../listState';
 import { useQueryRead } from '../useQueryRead';
@@ -32,7 +34,7 @@ function subjectsToOffer({ conditions }: ItemQuery, catalog: Catalog): Subject[]
   return [...new Set([...builtIn, ...properties, ...used])];
 }
 
-/** Changes apply as they are made, so closing the sheet in any way loses nothing. */
+/** Changes apply as they are made. An entry that could not be is named on closing. */
 export function FilterSheet({
   focus,
   onClose,
@@ -48,7 +50,21 @@ export function FilterSheet({
   );
   const [invalid, setInvalid] = useState<Partial<Record<Subject, boolean>>>({});
   const [round, setRound] = useState(0);
-  const stuck = Object.values(invalid).includes(true);
+  const unapplied = subjects.filter((subject) => invalid[subject]);
+  const stuck = unapplied.length > 0;
+  const scroller = useRef<ScrollView>(null);
+
+  function close(): void {
+    onClose();
+    if (stuck)
+      showFailure(filterCopy.notApplied(unapplied.map((subject) => subjectName(subject, words))));
+  }
+
+  function reveal(y: number): void {
+    void AccessibilityInfo.isReduceMotionEnabled().then((isStill) =>
+      scroller.current?.scrollTo({ y, animated: !isStill }),
+    );
+  }
 
   function clearAll(): void {
     change(({ text }) => ({ ...ALL_ITEMS, text }));
@@ -63,7 +79,8 @@ export function FilterSheet({
     <Sheet
       title={focus === 'sort' ? filterCopy.sort.title : filterCopy.title}
       tall={focus === 'all'}
-      onClose={onClose}
+      scrollRef={scroller}
+      onClose={close}
       actions={
         focus === 'all' && <Button variant="plain" label={filterCopy.clearAll} onPress={clearAll} />
       }
@@ -81,6 +98,7 @@ export function FilterSheet({
             key={subject}
             initialSubject={subject}
             alone={focus !== 'all'}
+            onOpened={reveal}
             invalid={invalid[subject] ?? false}
             onInvalid={(isInvalid) =>
               setInvalid((current) => ({ ...current, [subject]: isInvalid }))
@@ -93,6 +111,7 @@ export function FilterSheet({
             title={filterCopy.sort.title}
             summary={sortWords(query, words)}
             active={query.sort !== null}
+            onOpened={reveal}
           >
             {sortEditor}
           </Fold>

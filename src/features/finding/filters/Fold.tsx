@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { commonCopy } from '@/i18n/common';
@@ -19,6 +19,8 @@ interface FoldProps {
   /** Keeps it open, so that a message inside stays in view. */
   held?: boolean;
   onClear?: () => void;
+  /** Called once a tap has opened it, with its place among its siblings. */
+  onOpened: (top: number) => void;
   children: ReactNode;
 }
 
@@ -30,24 +32,33 @@ export function Fold({
   startOpen = false,
   held,
   onClear,
+  onOpened,
   children,
 }: FoldProps): ReactElement {
   const { colors } = useTheme();
   const [wanted, setWanted] = useState(startOpen);
   const open = wanted || Boolean(held);
+  const isOpening = useRef(false);
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <Card
       flush
       role="group"
       aria-label={filterCopy.form(title)}
+      onLayout={({ nativeEvent }) => {
+        if (isOpening.current) onOpened(nativeEvent.layout.y);
+        isOpening.current = false;
+      }}
       style={active && { borderColor: colors.accent }}
     >
       <Inline gap="none">
         <Tappable
           label={commonCopy.fieldValue(title, summary)}
           aria-expanded={open}
-          onPress={() => setWanted(!open)}
+          onPress={() => {
+            isOpening.current = !open;
+            setWanted(!open);
+          }}
           style={styles.header}
         >
           <Chevron size={20} color={colors.muted} />

@@ -1,27 +1,26 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
-import { OPERATORS, optionsOf } from '@/core/query/subjects';
 import { withCondition } from '@/core/query/query';
+import { OPERATORS } from '@/core/query/subjects';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
-import { commonCopy, count } from '@/i18n/common';
+import { commonCopy } from '@/i18n/common';
 import { filterCopy } from '@/i18n/filters';
-import { optionName } from '@/i18n/queryWords';
 import { UNSET_OPTION } from '@/repositories/groups';
-import { countMatches, countOptions } from '@/repositories/query/counts';
+import { countOptions } from '@/repositories/query/counts';
 import { AppText } from '@/ui/AppText';
-import { Button } from '@/ui/Button';
-import { Chip, ChipCloud } from '@/ui/Chip';
 import { narrowOptions } from '@/ui/Picker';
 import { SearchBox } from '@/ui/SearchBox';
 import { Segments } from '@/ui/Segments';
 
-import { COUNTING, useQueryRead } from '../useQueryRead';
+import { COUNTING } from '../useQueryRead';
 import { useVocabulary } from '../useVocabulary';
+import { OptionChips } from './OptionChips';
+import { FIRST_SHOWN, optionsOnOffer, type Ticking } from './options';
+import { PlaceOptions } from './PlaceOptions';
 import type { EditorProps } from './types';
 
-const FIRST_SHOWN = 12;
-const MORE_SHOWN = 50;
+const NONE_CHOSEN: (string | null)[] = [];
 
 /** Categories, locations, choices, or yes and no, each with the number of items that it would give. */
 export function OptionsEditor({
@@ -33,41 +32,35 @@ export function OptionsEditor({
   onChange,
 }: EditorProps): ReactElement {
   const words = useVocabulary(query);
-  const chosen = comparison && 'values' in comparison ? comparison.values : [];
+  const chosen = comparison && 'values' in comparison ? comparison.values : NONE_CHOSEN;
   const [excluding, setExcluding] = useState(comparison?.op === 'noneOf');
   const [typed, setTyped] = useState('');
-  const [limit, setLimit] = useState(FIRST_SHOWN);
   const others = withCondition(query, subject, null);
   const { scope } = useOwnerSetup();
   const { data: counts } = useLiveRead(countOptions, [others, subject, scope], COUNTING);
-  const { data: total } = useQueryRead(countMatches, others);
-
-  // Values that were deleted stay on offer while they are chosen, so that they can be unticked.
-  const values = new Set([
-    ...optionsOf(subject, words.catalog),
-    ...chosen.filter((value) => value !== null),
-    null,
-  ]);
-  const options = [...values].map((value) => ({ value, label: optionName(subject, value, words) }));
-  const isLong = options.length > FIRST_SHOWN + 1;
-  const isEmpty = (value: string | null): boolean => isLong && !counts?.[value ?? UNSET_OPTION];
-  const matching = [...narrowOptions(options, typed)].sort(
-    (a, b) => Number(isEmpty(a.value)) - Number(isEmpty(b.value)),
-  );
-  const shown = matching.filter(
-    ({ value }, index) => index < limit || value === null || chosen.includes(value),
-  );
+  const options = useMemo(() => optionsOnOffer(subject, chosen, words), [subject, chosen, words]);
+  const matching = narrowOptions(options, typed);
 
   function emit(exclude: boolean, next: (string | null)[]): void {
     setExcluding(exclude);
     onChange(next.length > 0 ? { op: exclude ? 'noneOf' : 'anyOf', values: next } : null);
   }
 
-  function yieldOf(value: string | null): string | undefined {
-    if (!counts || total === undefined) return undefined;
-    const holders = counts[value ?? UNSET_OPTION] ?? 0;
-    return count(excluding ? Math.max(0, total - holders) : holders);
-  }
+  const holdersOf = (value: string | null): number => counts?.[value ?? UNSET_OPTION] ?? 0;
+  // A room's count holds its boxes' already.
+  const total = options.reduce(
+    (sum, { value, roomId }) => sum + (roomId ? 0 : holdersOf(value)),
+    0,
+  );
+  const ticking: Ticking = {
+    chosen,
+    toggle: (value) =>
+      emit(
+        excluding,
+        chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value],
+      ),
+    yieldOf: (value) => counts && (excluding ? total - holdersOf(value) : holdersOf(value)),
+  };
 
   return (
     <>
@@ -82,36 +75,14 @@ export function OptionsEditor({
           onChange={(exclude) => emit(exclude, chosen)}
         />
       )}
-      {isLong && (
+      {options.length > FIRST_SHOWN + 1 && (
         <SearchBox label={filterCopy.findIn(name)} value={typed} onChangeText={setTyped} />
       )}
-      <ChipCloud>
-        {shown.map(({ value, label }) => {
-          const isChosen = chosen.includes(value);
-          return (
-            <Chip
-              key={value ?? UNSET_OPTION}
-              role="checkbox"
-              label={label}
-              detail={yieldOf(value)}
-              selected={isChosen}
-              onPress={() =>
-                emit(
-                  excluding,
-                  isChosen ? chosen.filter((each) => each !== value) : [...chosen, value],
-                )
-              }
-            />
-          );
-        })}
-        {shown.length < matching.length && (
-          <Button
-            variant="plain"
-            label={filterCopy.showMore(matching.length - shown.length)}
-            onPress={() => setLimit(limit + MORE_SHOWN)}
-          />
-        )}
-      </ChipCloud>
+      {subject === 'location' ? (
+        <PlaceOptions options={matching} nested={typed.trim() === ''} ticking={ticking} />
+      ) : (
+        <OptionChips options={matching} holdersOf={holdersOf} ticking={ticking} />
+      )}
       {matching.length === 0 && <AppText tone="muted">{commonCopy.nothingFound}</AppText>}
     </>
   );

@@ -14,21 +14,19 @@ import { Advisories } from '../../items/Advisories';
 import { ItemCard } from '../../items/ItemCard';
 import { openItem } from '../../items/links';
 import { GuessBanner } from '../../search/GuessBanner';
-import type { SheetFocus } from '../filters/FilterSheet';
+import type { ListMoves } from '../listState';
 import type { Selection } from '../selection/useSelection';
 import type { Found } from '../useFoundItems';
-import { ChangedViewBar } from '../views/ViewControls';
-import { ActiveConditions } from './ActiveConditions';
-import { GroupSuggestions } from './GroupSuggestions';
+import { Losses } from './Losses';
 import { AddSearched, NoResults } from './NoResults';
-import { TotalsLine } from './TotalsLine';
+import { Suggestions } from './Suggestions';
+import { SummaryLine } from './SummaryLine';
 
 interface ResultsProps {
   found: Found;
   selection: Selection;
   onEndReached: () => void;
-  onEdit: (focus: SheetFocus) => void;
-  onText: (text: string) => void;
+  onChange: ListMoves['change'];
 }
 
 const NARROWEST_TILE = 170;
@@ -38,23 +36,22 @@ export const Results = memo(function Results({
   found,
   selection,
   onEndReached,
-  onEdit,
-  onText,
+  onChange,
 }: ResultsProps): ReactElement {
   const app = useApp();
-  const { query, rows, guess } = found;
+  const { query, rows, guess, typedText, isSelection } = found;
   const grid = useOwnerSetup().settings.layout === 'grid';
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
   const columns = grid ? Math.max(2, Math.floor(width / NARROWEST_TILE)) : 1;
 
   const list = useRef<ListHandle>(null);
-  const question = canonicalForm(query);
-  const searched = useRef(query.text);
+  const question = isSelection || canonicalForm(query);
+  const searched = useRef(typedText);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
   // In a ref, so that cards which stay the same are not drawn again at each key.
   useLayoutEffect(() => {
-    searched.current = query.text;
-  }, [query.text]);
+    searched.current = typedText;
+  }, [typedText]);
 
   const open = useCallback(
     (id: string) => {
@@ -90,14 +87,21 @@ export const Results = memo(function Results({
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
-        <>
-          {!isNarrowed(query) && <Advisories />}
-          <ActiveConditions onEdit={onEdit} />
-          <ChangedViewBar />
-          <GroupSuggestions query={query} />
-          {guess && <GuessBanner guess={guess} typed={query.text} onAccept={onText} />}
-          {!guess && rows.length > 0 && <TotalsLine query={query} selection={selection} />}
-        </>
+        isSelection ? null : (
+          <>
+            {!isNarrowed(query) && <Advisories />}
+            <Suggestions found={found} />
+            <SummaryLine found={found} selection={selection} />
+            <Losses query={query} />
+            {guess && (
+              <GuessBanner
+                guess={guess}
+                typed={query.text}
+                onAccept={(text) => onChange((current) => ({ ...current, text }))}
+              />
+            )}
+          </>
+        )
       }
       ListEmptyComponent={<NoResults query={query} />}
       ListFooterComponent={guess && rows.length > 0 ? <AddSearched text={query.text} /> : null}

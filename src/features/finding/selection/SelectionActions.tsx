@@ -45,9 +45,11 @@ function TargetSheet({ kind, count, ...sheet }: TargetSheetProps): ReactElement 
 
 export function SelectionActions({
   ids,
+  countUnlisted,
   onDone,
 }: {
-  ids: ReadonlySet<string>;
+  ids: readonly string[];
+  countUnlisted: () => Promise<number>;
   onDone: () => void;
 }): ReactElement {
   const app = useApp();
@@ -55,24 +57,30 @@ export function SelectionActions({
   const [moving, setMoving] = useState<GroupKind | null>(null);
   const { run, busy } = useAction();
 
+  async function withWarning(message: string): Promise<string> {
+    const unlisted = await countUnlisted();
+    return unlisted > 0 ? `${copy.unlistedWarning(unlisted)} ${message}` : message;
+  }
+
   async function move(kind: GroupKind, groupId: string | null): Promise<void> {
     const target = (await app.db.read((sql) => listGroups(sql, kind))).find(
       ({ id }) => id === groupId,
     );
     const question = {
-      title: copy.changeTitle(kind, ids.size, target?.path),
-      message: copy.changeMessage(kind),
+      title: copy.changeTitle(kind, ids.length, target?.path),
+      message: await withWarning(copy.changeMessage(kind)),
       confirm: copy.change,
     };
-    if (ids.size > 1 && !(await confirm(question))) return;
-    await moveItems(app, [...ids], kind, groupId);
-    showToast(copy.changed(ids.size));
+    if (ids.length > 1 && !(await confirm(question))) return;
+    await moveItems(app, ids, kind, groupId);
+    showToast(copy.changed(ids.length));
     onDone();
   }
 
   async function remove(): Promise<void> {
-    if (!(await confirmDelete(copy.deleteTitle(ids.size), deleteCopy.message(ids.size)))) return;
-    const deletion = await deleteWithUndo(app, [...ids]);
+    const message = await withWarning(deleteCopy.message(ids.length));
+    if (!(await confirmDelete(copy.deleteTitle(ids.length), message))) return;
+    const deletion = await deleteWithUndo(app, ids);
     announceDeletion(copy.deleted(deletion.count), deletion);
     onDone();
   }
@@ -94,7 +102,7 @@ export function SelectionActions({
       label: copy.export,
       Glyph: FileText,
       color: colors.accent,
-      onPress: () => openExport([...ids]),
+      onPress: () => openExport(ids),
     },
     {
       label: commonCopy.delete,
@@ -109,7 +117,7 @@ export function SelectionActions({
         <Tappable
           key={label}
           label={label}
-          disabled={busy || ids.size === 0}
+          disabled={busy || ids.length === 0}
           onPress={onPress}
           style={[layout.grow, layout.centered]}
         >
@@ -122,7 +130,7 @@ export function SelectionActions({
       {moving && (
         <TargetSheet
           kind={moving}
-          count={ids.size}
+          count={ids.length}
           onChange={(groupId) => void run(() => move(moving, groupId))}
           onClose={() => setMoving(null)}
         />

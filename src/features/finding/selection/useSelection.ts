@@ -2,28 +2,31 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-import type { ItemQuery } from '@/core/query/query';
+import type { TypedQuery } from '@/core/query/reading';
 
-export interface Selection {
-  /** Null while nothing is being selected. */
-  ids: ReadonlySet<string> | null;
-  choose: (ids: readonly string[]) => void;
+interface SelectionMoves {
+  add: (ids: readonly string[]) => void;
+  remove: (ids: readonly string[]) => void;
   toggle: (id: string) => void;
   stop: () => void;
 }
 
-/**
- * Empties when the shown query changes, and ends when the list is left, so that no action reaches
- * items that are no longer listed.
- */
-export function useSelection(shown: ItemQuery | undefined): Selection {
+export interface Selection extends SelectionMoves {
+  /** Null while nothing is being selected. */
+  ids: ReadonlySet<string> | null;
+  idList: readonly string[];
+  /** While just the selected are listed: those at the start, so that an unticked row stays. */
+  reviewed: readonly string[] | null;
+  review: (isOn: boolean) => void;
+}
+
+/** Outlasts searches and filters, so that things can be gathered. It ends when the list is left. */
+export function useSelection(asked: TypedQuery): Selection {
   const [ids, setIds] = useState<Selection['ids']>(null);
-  const question = JSON.stringify([shown?.text, shown?.conditions]);
-  const [pickedUnder, setPickedUnder] = useState(question);
-  if (pickedUnder !== question) {
-    setPickedUnder(question);
-    setIds(ids && new Set());
-  }
+  const [inReview, setInReview] = useState<{ ids: readonly string[]; under: TypedQuery } | null>(
+    null,
+  );
+  if (inReview && (!ids || inReview.under !== asked)) setInReview(null);
 
   const selecting = ids !== null;
   useFocusEffect(
@@ -42,9 +45,15 @@ export function useSelection(shown: ItemQuery | undefined): Selection {
     }, [selecting]),
   );
 
-  const moves = useMemo<Omit<Selection, 'ids'>>(
+  const moves = useMemo<SelectionMoves>(
     () => ({
-      choose: (chosen) => setIds(new Set(chosen)),
+      add: (more) => setIds((current) => new Set([...(current ?? []), ...more])),
+      remove: (fewer) =>
+        setIds((current) => {
+          const next = new Set(current);
+          for (const id of fewer) next.delete(id);
+          return next;
+        }),
       toggle: (id) =>
         setIds((current) => {
           const next = new Set(current);
@@ -55,5 +64,16 @@ export function useSelection(shown: ItemQuery | undefined): Selection {
     }),
     [],
   );
-  return useMemo(() => ({ ...moves, ids }), [moves, ids]);
+  const idList = useMemo(() => [...(ids ?? [])], [ids]);
+  const under = ids && asked;
+  return useMemo(
+    () => ({
+      ...moves,
+      ids,
+      idList,
+      reviewed: inReview?.ids ?? null,
+      review: (isOn) => setInReview(isOn && under ? { ids: idList, under } : null),
+    }),
+    [moves, ids, idList, inReview, under],
+  );
 }

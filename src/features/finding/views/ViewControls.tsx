@@ -1,71 +1,44 @@
-import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { addView, updateView } from '@/actions/views';
 import { isChanged, isNarrowed } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { viewCopy } from '@/i18n/views';
-import { Button } from '@/ui/Button';
-import { Chip } from '@/ui/Chip';
-import { Inline } from '@/ui/layout';
-import { useTheme } from '@/ui/theme';
 
+import { LineButton } from '../LineButton';
 import { useListState } from '../listState';
 import { ViewNameSheet } from './ViewNameSheet';
 
-function SaveViewSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const app = useApp();
-  const { query, openView } = useListState();
-  return (
-    <ViewNameSheet
-      title={viewCopy.save}
-      save={async (name) => openView(await addView(app, name, query), query)}
-      onClose={onClose}
-    />
-  );
-}
-
-export function SaveViewButton(): ReactElement {
-  const { query, view } = useListState();
-  const [naming, setNaming] = useState(false);
-  return (
-    <>
-      {!view && (isNarrowed(query) || query.sort) && (
-        <Chip icon={BookmarkPlus} label={viewCopy.save} onPress={() => setNaming(true)} />
-      )}
-      {naming && <SaveViewSheet onClose={() => setNaming(false)} />}
-    </>
-  );
-}
-
-export function ChangedViewBar(): ReactElement {
+/** Keeps what the list asks as a view. Of a question, that is the reading and not the wording. */
+export function ViewControls(): ReactElement {
   const app = useApp();
   const { query, view, openView } = useListState();
   const [naming, setNaming] = useState(false);
   const { run } = useAction();
-  const { colors, radius } = useTheme();
+  async function update(id: string): Promise<void> {
+    await updateView(app, id, query);
+    openView(id, query);
+  }
   return (
     <>
-      {view && isChanged(view, query) && (
-        <Inline
-          wrap
-          gap="xs"
-          style={[styles.bar, { backgroundColor: colors.accentSoft, borderRadius: radius.control }]}
-        >
-          <Button
-            variant="plain"
-            label={viewCopy.update}
-            onPress={() => void run(() => updateView(app, view.id, query))}
-          />
-          <Button variant="plain" label={viewCopy.saveAsNew} onPress={() => setNaming(true)} />
-          <Button variant="plain" label={viewCopy.revert} onPress={() => openView(view.id)} />
-        </Inline>
+      {!view && (isNarrowed(query) || query.sort) && (
+        <LineButton label={viewCopy.save} onPress={() => setNaming(true)} />
       )}
-      {naming && <SaveViewSheet onClose={() => setNaming(false)} />}
+      {view && isChanged(view, query) && (
+        <>
+          <LineButton label={viewCopy.update} onPress={() => void run(() => update(view.id))} />
+          <LineButton label={viewCopy.saveAsNew} onPress={() => setNaming(true)} />
+          <LineButton label={viewCopy.revert} onPress={() => openView(view.id)} />
+        </>
+      )}
+      {naming && (
+        <ViewNameSheet
+          title={viewCopy.save}
+          save={async (name) => openView(await addView(app, name, query), query)}
+          onClose={() => setNaming(false)}
+        />
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ bar: { justifyContent: 'space-evenly' } });

@@ -7,15 +7,15 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { addView, deleteView, duplicateView, moveView, renameView } from '@/actions/views';
-import { isSearching, type SavedView } from '@/core/query/query';
+import type { SavedView } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
-import { conditionWords, sortWords } from '@/i18n/queryWords';
+import { queryWords } from '@/i18n/queryWords';
 import { SUGGESTED_VIEWS, viewCopy } from '@/i18n/views';
 import { countMatches } from '@/repositories/query/counts';
 import { AppText } from '@/ui/AppText';
-import { IconButton } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { confirmDelete } from '@/ui/confirm';
 import { Card, Column, Inline } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
@@ -28,20 +28,13 @@ import { useQueryRead } from '../useQueryRead';
 import { useVocabulary } from '../useVocabulary';
 import { ViewNameSheet } from './ViewNameSheet';
 
-function ViewCard({ view, onOpen }: { view: SavedView; onOpen: () => void }): ReactElement {
+function ViewTools({ view }: { view: SavedView }): ReactElement {
   const app = useApp();
   const { views } = useListState();
-  const { id, name, query } = view;
-  const words = useVocabulary(query);
-  const { data: matches } = useQueryRead(countMatches, query);
+  const { id, name } = view;
   const [renaming, setRenaming] = useState(false);
   const { run } = useAction();
   const { actions } = viewCopy;
-  const summary = [
-    ...(isSearching(query) ? [`“${query.text.trim()}”`] : []),
-    ...query.conditions.map((condition) => conditionWords(condition, words)),
-    ...(query.sort ? [sortWords(query, words)] : []),
-  ];
 
   async function remove(): Promise<void> {
     if (await confirmDelete(viewCopy.deleteTitle(name), viewCopy.deleteMessage))
@@ -49,13 +42,7 @@ function ViewCard({ view, onOpen }: { view: SavedView; onOpen: () => void }): Re
   }
 
   return (
-    <Card flush>
-      <ListRow
-        title={name}
-        subtitle={summary.join(' · ')}
-        detail={matches === undefined ? undefined : commonCopy.items(matches)}
-        onPress={onOpen}
-      />
+    <>
       <Inline gap="none" style={styles.tools}>
         <IconButton
           icon={ArrowUp}
@@ -90,23 +77,58 @@ function ViewCard({ view, onOpen }: { view: SavedView; onOpen: () => void }): Re
           onClose={() => setRenaming(false)}
         />
       )}
-    </Card>
+    </>
+  );
+}
+
+function ViewRow({
+  view: { name, query },
+  onOpen,
+}: {
+  view: SavedView;
+  onOpen: () => void;
+}): ReactElement {
+  const { data: matches } = useQueryRead(countMatches, query);
+  return (
+    <ListRow
+      title={name}
+      subtitle={queryWords(query, useVocabulary(query))}
+      detail={matches === undefined ? undefined : commonCopy.items(matches)}
+      onPress={onOpen}
+    />
   );
 }
 
 export function ViewsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const app = useApp();
   const { views, openView } = useListState();
+  const [editing, setEditing] = useState(false);
   function open(id: string): void {
     openView(id);
     onClose();
   }
   return (
-    <Sheet title={viewCopy.title} onClose={onClose}>
+    <Sheet
+      title={viewCopy.title}
+      onClose={onClose}
+      actions={
+        views.length > 0 && (
+          <Button
+            variant="plain"
+            label={editing ? commonCopy.done : commonCopy.edit}
+            spokenLabel={editing ? undefined : viewCopy.edit}
+            onPress={() => setEditing(!editing)}
+          />
+        )
+      }
+    >
       <Column gap="sm">
         {views.length === 0 && <AppText tone="muted">{viewCopy.none}</AppText>}
         {views.map((view) => (
-          <ViewCard key={view.id} view={view} onOpen={() => open(view.id)} />
+          <Card key={view.id} flush>
+            <ViewRow view={view} onOpen={() => open(view.id)} />
+            {editing && <ViewTools view={view} />}
+          </Card>
         ))}
       </Column>
       <Presets

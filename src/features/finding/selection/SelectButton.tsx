@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import type { ItemQuery } from '@/core/query/query';
+import { useAction } from '@/hooks/useAction';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
+import { selectionCopy as copy } from '@/i18n/filters';
+import { findAllIds } from '@/repositories/query/finding';
+import { holdsEveryMatch } from '@/repositories/query/selection';
+
+import { LineButton } from '../LineButton';
+import type { Selection } from './useSelection';
+
+/** Starts selecting. After that it adds or takes out the matches, and leaves the rest selected. */
+export function SelectButton({
+  query,
+  selection,
+}: {
+  query: ItemQuery;
+  selection: Selection;
+}): ReactElement {
+  const { db } = useApp();
+  const { scope } = useOwnerSetup();
+  const { ids, idList, add, remove } = selection;
+  const { data: hasAll } = useLiveRead(holdsEveryMatch, [idList, query, scope], {
+    enabled: idList.length > 0,
+  });
+  const { run } = useAction();
+  if (!ids) return <LineButton label={copy.start} onPress={() => add([])} />;
+  const apply = async (): Promise<void> =>
+    (hasAll ? remove : add)(await db.read((sql) => findAllIds(sql, query, scope)));
+  return <LineButton label={hasAll ? copy.none : copy.all} onPress={() => void run(apply)} />;
+}
