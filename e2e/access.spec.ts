@@ -120,6 +120,7 @@ test('an item can be added, filtered for and opened by keyboard alone', async ({
   await expect(page.getByRole('heading', { name: 'Lamp' })).toBeVisible();
   await use(button(page, 'Back'));
   await use(button(page, 'Filters'));
+  await use(button(page, 'Category: Any'));
   await use(page.getByRole('checkbox', { name: 'Not set' }), 'Space');
   await page.keyboard.press('Escape');
   await expect(cards(page)).toHaveText(['Lamp']);

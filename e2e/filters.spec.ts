@@ -10,6 +10,7 @@ import {
   text,
   visit,
 } from './fixtures';
+import { choose, saveView, shows, tick, unfold } from './listSteps';
 
 const file = { filePath: 'none.jpg', thumbPath: 'none.jpg', width: 4, height: 3 };
 const invoice = {
@@ -54,27 +55,11 @@ const PROPERTIES = [
   { name: 'Condition', type: 'choice', choices: ['Mint', 'Worn'] },
 ];
 
-const tick = (page, name) => page.getByRole('dialog').getByRole('checkbox', { name }).click();
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).last().click();
-const unfold = (page, name) =>
-  page
-    .getByRole('dialog')
-    .getByRole('button', { name: new RegExp(`^${name}: `) })
-    .click();
-const shows = (page, ...names) =>
-  expect(cards(page)).toHaveText(names.map((name) => new RegExp(name)));
-
 async function filterByTools(page) {
   await button(page, 'Filters').click();
+  await unfold(page, 'Category');
   await tick(page, 'Tools 4');
   await button(page, 'Show 4 items').click();
-}
-
-async function saveView(page, name) {
-  await button(page, 'Save view').click();
-  await field(page, 'View name').fill(name);
-  await button(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test.beforeEach(async ({ page }) => {
@@ -88,9 +73,11 @@ test.beforeEach(async ({ page }) => {
 
 test('tools in the house or the cabin worth over 100', async ({ page }) => {
   await button(page, 'Filters').click();
+  await unfold(page, 'Category');
   await tick(page, 'Tools 4');
-  await tick(page, 'House 2');
-  await tick(page, 'Cabin 1');
+  await unfold(page, 'Location');
+  await tick(page, 'House, 2 items');
+  await tick(page, 'Cabin, 1 item');
   await unfold(page, 'Value');
   await field(page, 'Value from').fill('100');
   await field(page, 'Value to').fill('50');
@@ -136,6 +123,7 @@ test('valuables with neither photo nor invoice', async ({ page }) => {
 
 test('records from 1965 to 1975 in mint condition, by year, kept as a view', async ({ page }) => {
   await button(page, 'Filters').click();
+  await unfold(page, 'Category');
   await tick(page, 'Records');
   await unfold(page, 'Year');
   await field(page, 'Year from').fill('1965');
@@ -290,5 +278,71 @@ test('a bound that is left invalid does not filter by its first digits', async (
   await field(page, 'Value to').fill('50');
   await field(page, 'Value from').pressSequentially('100');
   await button(page, 'Close').click();
+  await expect(text(page, 'What you entered for Value was not valid')).toBeVisible();
   await expect(page.getByTestId('list-totals')).toHaveText(/^11 items/);
+});
+
+test('a selection outlasts searches, and says what is no longer listed', async ({ page }) => {
+  await field(page, 'Search').fill('drill');
+  await shows(page, 'Drill');
+  await button(page, 'Select').click();
+  await cards(page).first().click();
+  await field(page, 'Search').fill('album');
+  await expect(text(page, '1 not listed here')).toBeVisible();
+  await button(page, 'Select all').click();
+  await expect(text(page, '5 selected')).toBeVisible();
+  await button(page, 'Select none').click();
+  await expect(text(page, '1 selected')).toBeVisible();
+  await cards(page).filter({ hasText: 'Worn' }).click();
+
+  await button(page, 'Show selected').click();
+  await shows(page, 'Drill', 'Worn album');
+  await button(page, 'Back to results').click();
+  await expect(cards(page)).toHaveCount(4);
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog', { name: 'Delete 2 items?' })).toContainText(
+    '1 selected item is not listed',
+  );
+});
+
+test('a selected row that midnight takes off the list is not deleted unannounced', async ({
+  page,
+}) => {
+  await page.evaluate(() => testTools.fill([{ name: 'Cream', expiryDate: '2027-01-06' }]));
+  await field(page, 'Search').fill('expires within 0 days');
+  await shows(page, 'Cream');
+  await button(page, 'Select').click();
+  await cards(page).click();
+  await page.clock.fastForward('15:00');
+  await expect(text(page, '1 not listed here')).toBeVisible();
+  await button(page, 'Delete').click();
+  await expect(page.getByRole('dialog')).toContainText('1 selected item is not listed');
+});
+
+test('a sort by a deleted property leaves its view, with one notice', async ({ page }) => {
+  await button(page, 'Filters').click();
+  await unfold(page, 'Year');
+  await field(page, 'Year from').fill('1970');
+  await unfold(page, 'Sort');
+  await choose(page, 'Year');
+  await button(page, 'Show 3 items').click();
+  await saveView(page, 'Seventies');
+  await visit(page, '/organize');
+  await choose(page, 'Properties');
+  await button(page, /^Year/).click();
+  await button(page, 'Delete').click();
+  await button(page, 'Clear and delete').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  const notice = text(page, 'The newest items come first instead.');
+  await openTab(page, 'Items');
+  await button(page, 'Seventies 0').click();
+  await expect(notice).toBeVisible();
+  await expect(button(page, 'Seventies 0')).toBeVisible();
+  await expect(button(page, 'Update')).toBeHidden();
+  await visit(page);
+  await button(page, 'Seventies 0').click();
+  await expect(button(page, 'Year (deleted)')).toBeVisible();
+  await expect(button(page, 'Sort: Newest first')).toBeVisible();
+  expect(await notice.count()).toBe(0);
 });
