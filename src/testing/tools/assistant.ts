@@ -1,5 +1,5 @@
 import type { AppContext } from '@/actions/context';
-import { storePhoto } from '@/actions/files/images';
+import { storeDocumentPhoto, storePhoto } from '@/actions/files/images';
 import { withFiles } from '@/actions/files/release';
 
 import { fill, type Seed } from '../fill';
@@ -22,12 +22,13 @@ export function assistantTools(context: AppContext) {
         const attachments = await Promise.all(
           invoiceNames.map(async (name) => {
             if (!name.endsWith('.pdf')) {
-              const filePath = await hold.adopt('stored', 'png', await halfBlack(1000, 6000));
+              const roll = await hold.adopt('temporary', 'png', await halfBlack(1000, 6000));
+              const filePath = await storeDocumentPhoto(context, hold, roll);
               return {
                 kind: 'invoice',
                 name,
                 filePath,
-                mime: 'image/png',
+                mime: 'image/jpeg',
                 extracted: null,
               } as const;
             }
