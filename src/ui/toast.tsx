@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -32,15 +32,18 @@ function lapse(): void {
   ended?.action?.onLapse?.();
 }
 
-function show(content: ToastContent): void {
-  lapse();
-  showing = content;
+function draw(content: ToastContent): void {
   Toast.show({
-    type: 'app',
     props: content,
     visibilityTime: content.failed || content.action ? 7000 : 3000,
     onHide: () => showing === content && lapse(),
   });
+}
+
+function show(content: ToastContent): void {
+  lapse();
+  showing = content;
+  draw(content);
   AccessibilityInfo.announceForAccessibility(content.message);
 }
 
@@ -89,11 +92,21 @@ const CONFIG: ToastConfig = {
 
 export const ToastHost = memo(function ToastHost(): ReactElement {
   const marginBottom = useSafeAreaInsets().bottom + useToastFloor();
+  // A toast outlives its host when the app takes the recovery screen's place.
+  useEffect(() => {
+    if (showing) draw(showing);
+  }, []);
   // The library's own offset is fixed once a toast shows, and avoids only an iPhone's keyboard.
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, layout.passThrough]}>
       <View style={[layout.grow, layout.passThrough, layout.clipped, { marginBottom }]}>
-        <Toast config={CONFIG} position="bottom" bottomOffset={space.sm} avoidKeyboard={false} />
+        <Toast
+          type="app"
+          config={CONFIG}
+          position="bottom"
+          bottomOffset={space.sm}
+          avoidKeyboard={false}
+        />
       </View>
     </KeyboardAvoidingView>
   );
