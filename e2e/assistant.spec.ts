@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { AssistRequest } from '@/core/assist/wire';
 
 import { startCreditServer } from '../server/src';
+import { tapTwice } from './doubleTap';
 import { button, expect, field, openApp, openTab, test as base, text, visit } from './fixtures';
 
 const BUTTONS = ['Recognize', 'Evaluate invoice', 'Estimate value'];
@@ -268,5 +269,21 @@ test.describe('without a usable answer', () => {
     await expect(text(page, UNREADABLE)).toBeVisible();
     await expect(field(page, 'Current value')).toHaveValue('10.00');
     await expect(text(page, 'Balance: 10 credits')).toBeVisible();
+  });
+});
+
+test('a double tap on Done spends no second credit', async ({ page, server }) => {
+  await editLamp(page);
+  await tapTwice({
+    async before() {
+      await button(page, 'Estimate value').click();
+      await button(page, 'Done').evaluate((done) => done.scrollIntoView());
+    },
+    first: button(page, 'Done'),
+    second: button(page, 'Evaluate invoice'),
+    async expectOneTap(round) {
+      await expect(button(page, 'Evaluate invoice')).toBeEnabled();
+      expect(server.sent.filter((request) => request?.task)).toHaveLength(round + 1);
+    },
   });
 });
