@@ -1,10 +1,8 @@
-import { addDays } from '@/core/days';
 import type { Day, DeadlineKind } from '@/core/model';
 import type { AlertLead } from '@/core/reminders/deadlineAlerts';
 import { deadlineDueAt } from '@/core/reminders/deadlines';
 import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
-import { fragment, joinFragments, trusted } from '@/db/statements';
-import type { Fragment, Reader } from '@/db/types';
+import type { Reader } from '@/db/types';
 
 import { selectReminders, SELF_TIMED } from './rows';
 
@@ -17,13 +15,10 @@ export function readSelfTimed(sql: Reader): Promise<NamedReminder[]> {
   return selectReminders(sql, `${SELF_TIMED} ORDER BY r.id`);
 }
 
-function openOfKinds({ kinds }: AlertLead): Fragment {
-  const list = joinFragments(
-    kinds.map((kind) => fragment`${kind}`),
-    ',',
-  );
-  return fragment`${trusted(OPEN_DEADLINES)} AND source IN (${list})`;
-}
+/** Its one parameter is the leads as JSON. */
+const LEADS = `leads AS MATERIALIZED (
+  SELECT (value ->> 'days') || ' days' AS span, value -> 'kinds' AS kinds FROM json_each(?))`;
+const OPEN_OF_LEAD = `${OPEN_DEADLINES} AND instr(kinds, '"' || source || '"')`;
 
 /** The first days, from one on, on which an open deadline has an alert. */
 export async function readAlertDates(
@@ -32,13 +27,16 @@ export async function readAlertDates(
   from: Day,
   limit: number,
 ): Promise<Day[]> {
-  const ofEachLead = leads.map(
-    (lead) => fragment`SELECT date(dueAt, ${`-${lead.days} days`}) AS day FROM (
-      SELECT DISTINCT dueAt FROM ${openOfKinds(lead)} AND dueAt >= ${addDays(from, lead.days)}
-      ORDER BY dueAt LIMIT ${limit})`,
+  const rows = await sql.all<{ day: Day }>(
+    `WITH ${LEADS}
+     SELECT DISTINCT date(due.value, '-' || span) AS day
+     FROM leads, json_each((SELECT json_group_array(dueAt) FROM (
+       SELECT DISTINCT dueAt FROM ${OPEN_OF_LEAD} AND dueAt >= date(?, span)
+       ORDER BY dueAt LIMIT ${limit}))) due
+     ORDER BY day LIMIT ${limit}`,
+    [JSON.stringify(leads), from],
   );
-  const query = fragment`${joinFragments(ofEachLead, ' UNION ')} ORDER BY day LIMIT ${limit}`;
-  return (await sql.all<{ day: Day }>(query.sql, query.params)).map(({ day }) => day);
+  return rows.map(({ day }) => day);
 }
 
 /** The open deadlines in any of some spans of days, first and last included. */
@@ -84,17 +82,16 @@ export async function readAlertedDeadlines(
   named: number,
 ): Promise<AlertedDeadlines[]> {
   if (days.length === 0) return [];
-  const ofEachLead = leads.map((lead) => {
-    const alerted = fragment`${openOfKinds(lead)}
-      AND dueAt = strftime(${deadlineDueAt('%Y-%m-%d')}, alert.value, ${`+${lead.days} days`})`;
-    return fragment`SELECT alert.value AS day, (SELECT count(*) FROM ${alerted}) AS count,
-        (SELECT json_group_array(
-            json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt,
-              'snoozedUntil', snoozedUntil, 'term', json(term), 'noticePeriod', json(noticePeriod)))
-         FROM (SELECT * FROM ${alerted} LIMIT ${named})) AS first
-      FROM json_each(${JSON.stringify(days)}) alert WHERE EXISTS (SELECT 1 FROM ${alerted})`;
-  });
-  const query = joinFragments(ofEachLead, ' UNION ALL ');
-  const rows = await sql.all<{ day: Day; count: number; first: string }>(query.sql, query.params);
+  const rows = await sql.all<{ day: Day; count: number; first: string }>(
+    `WITH ${LEADS}, alerts AS MATERIALIZED (
+       SELECT value AS day, date(value, span) || ? AS due, kinds FROM json_each(?), leads)
+     SELECT day, (SELECT count(*) FROM ${OPEN_OF_LEAD} AND dueAt = due) AS count,
+       (SELECT json_group_array(
+           json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt,
+             'snoozedUntil', snoozedUntil, 'term', json(term), 'noticePeriod', json(noticePeriod)))
+        FROM (SELECT * FROM ${OPEN_OF_LEAD} AND dueAt = due LIMIT ${named})) AS first
+     FROM alerts WHERE EXISTS (SELECT 1 FROM ${OPEN_OF_LEAD} AND dueAt = due)`,
+    [JSON.stringify(leads), deadlineDueAt(''), JSON.stringify(days)],
+  );
   return rows.map((row) => ({ ...row, first: JSON.parse(row.first) as DeadlineBrief[] }));
 }

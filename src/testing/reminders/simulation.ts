@@ -1,9 +1,7 @@
 import { allowNotifications } from '@/actions/reminders/delivery';
 import type { NotificationStatus } from '@/actions/reminders/pass';
-import { answerNotification } from '@/actions/reminders/progress';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { DAY, HOUR, localTimeAt, MINUTE } from '@/core/reminders/localTime';
-import type { Notice, NoticeResponse } from '@/core/reminders/notice';
 import { ALL_REMINDERS, listDueGroups } from '@/repositories/reminders/listing';
 import type { Phone } from '@/services/notifier/phone';
 
@@ -11,6 +9,7 @@ import { seededRandom, type Random } from '../random';
 import type { Delivery } from './alarms';
 import { createAuditor, EMPTY_TALLY, type Tally } from './audit';
 import { createHabits, type Habits } from './ownerHabits';
+import { press } from './phoneSteps';
 import { createTestPhone, type TestPhone } from './testPhone';
 import { readWishes } from './wishes';
 import { setZone } from './zone';
@@ -79,22 +78,6 @@ async function readOverdue({ app }: TestPhone): Promise<Set<string>> {
   return new Set(groups.flatMap(({ rows }) => rows.map(({ id }) => id)));
 }
 
-async function pressButton(
-  phone: TestPhone,
-  delivery: Delivery,
-  random: Random,
-): Promise<Notice[]> {
-  const answers: NoticeResponse[] = [];
-  phone.system.respond(delivery, random.pick(['done', 'snooze']));
-  phone.app.notifier.listen({
-    onAnswer: (answer) => answers.push(answer),
-    onSeen() {},
-    onChange() {},
-  })();
-  for (const answer of answers) await answerNotification(phone.app, answer);
-  return answers.map(({ notice }) => notice);
-}
-
 /** Lets time pass with the app closed. Tells whether the system has stopped the app for good. */
 async function stayAway(
   phone: TestPhone,
@@ -153,8 +136,8 @@ async function simulateOwner(
   }
   async function answerLatest(): Promise<void> {
     if (!latest || !random.chance(0.4)) return;
-    for (const taken of await pressButton(phone, latest, random))
-      auditor.checkReading(latest, taken);
+    const answers = await press(phone, latest, random.pick(['done', 'snooze'] as const));
+    for (const { notice } of answers) auditor.checkReading(latest, notice);
   }
 
   await habits.moveIn();

@@ -1,5 +1,6 @@
 import type { AppContext } from '@/actions/context';
-import { createPhoneNotifier, type Phone } from '@/services/notifier/phone';
+import type { Driver } from '@/db/types';
+import { createPhoneNotifier, type NotificationsApi, type Phone } from '@/services/notifier/phone';
 
 import { createTestContext, type TestContext } from '../context';
 import { createExpoDouble, type PhoneSystem } from './expoDouble';
@@ -9,6 +10,7 @@ export interface TestPhone {
   app: AppContext;
   clock: TestContext['clock'];
   billing: TestContext['billing'];
+  api: NotificationsApi;
   system: PhoneSystem;
   /** Starts a new process, which keeps nothing but the database and the system's alarms. */
   relaunch: () => void;
@@ -18,9 +20,9 @@ export interface TestPhone {
 /** A Premium owner's app, with the real phone driver over a double of expo-notifications. */
 export async function createTestPhone(
   phone: Phone,
-  { now, lateness }: { now?: string; lateness?: () => number } = {},
+  { now, lateness, driver }: { now?: string; lateness?: () => number; driver?: Driver } = {},
 ): Promise<TestPhone> {
-  const context = await createTestContext({ now, premium: true });
+  const context = await createTestContext({ now, driver, premium: true });
   const { clock, billing } = context;
   const { api, system } = createExpoDouble(phone, clock, lateness);
   const launch = (): AppContext => ({
@@ -32,6 +34,7 @@ export async function createTestPhone(
     app: launch(),
     clock,
     billing,
+    api,
     system,
     relaunch() {
       system.endProcess();

@@ -7,6 +7,7 @@ import { FIRST_ROWS } from '@/core/reminders/dueGroups';
 import { ALL_REMINDERS, countDue, listDueGroups } from '@/repositories/reminders/listing';
 import { readReminder } from '@/repositories/reminders/rows';
 import { createTestPhone } from '@/testing/reminders/testPhone';
+import { setZone } from '@/testing/reminders/zone';
 
 import { answerNotification, dismissAlert, snoozeReminder } from '../progress';
 import { syncNotifications } from '../syncing';
@@ -35,7 +36,9 @@ async function overdue() {
   return rows.map(({ title }) => title).sort();
 }
 
+afterEach(() => setZone());
 beforeEach(async () => {
+  setZone('Europe/Berlin');
   phone = await createTestPhone('android', { now: '2027-01-06T12:00' });
   drill = await enter('Drill', '2027-02-08');
 });
@@ -77,6 +80,60 @@ test('a tap clears those that its notification spoke of, and no other', async ()
   const { notice } = phone.system.delivered[0];
   await answerNotification(phone.app, { action: 'open', notice });
   expect(await overdue()).toEqual(['Lamp']);
+});
+
+describe.each([
+  ['the alert time moves later', () => changeSettings(phone.app, { alertTime: '18:00' })],
+  ['the owner flies west', () => setZone('America/New_York')],
+])('when %s', (_, change) => {
+  const tap = () =>
+    answerNotification(phone.app, { action: 'open', notice: phone.system.delivered[0].notice });
+
+  test.each([
+    ['tapped', tap],
+    ['dismissed', () => dismissAlert(phone.app, drill)],
+  ])('an alert that was %s stays seen', async (_, see) => {
+    await launchAt('2027-01-09T09:05');
+    await see();
+    await change();
+    await sync();
+    await launchAt('2027-01-09T19:00');
+    expect([await overdue(), phone.system.delivered.length]).toEqual([[], 1]);
+    await launchAt('2027-02-07T19:00');
+    expect(await overdue()).toEqual(['Drill']);
+  });
+
+  test('a tap afterwards counts too', async () => {
+    await phone.waitUntil('2027-01-09T09:05');
+    await change();
+    await tap();
+    await launchAt('2027-01-09T19:00');
+    expect(await overdue()).toEqual([]);
+  });
+
+  test('the end of a snooze stays seen', async () => {
+    await snoozeReminder(phone.app, await get(drill), '2027-01-07T12:00');
+    await sync();
+    await launchAt('2027-01-07T12:05');
+    await tap();
+    await change();
+    await sync();
+    await launchAt('2027-01-07T19:00');
+    expect(await overdue()).toEqual([]);
+  });
+});
+
+test('a lost alert of a contract’s later term is overdue', async () => {
+  await addItem(phone.app, {
+    ...BLANK_ITEM,
+    name: 'Gym',
+    contractEnd: '2027-01-06',
+    renewalMonths: 1,
+  });
+  await sync();
+  phone.system.forceStop();
+  await launchAt('2027-01-08T08:00');
+  expect(await overdue()).toEqual(['Gym']);
 });
 
 test('one that came while the app was open is not overdue', async () => {
