@@ -2,7 +2,8 @@ import type { Day } from '../model';
 import { hasAlertOn, leadDaysOf, type AlertSettings } from './deadlineAlerts';
 import { clockOf, DAY, dayOf, fromWall, onDay, toWall, type Wall } from './localTime';
 import type { LocalTime, NamedReminder, Reminder } from './model';
-import { placeInCycle, triggersOf } from './repeating';
+import type { Cycle } from './notice';
+import { placeInCycle, triggersOf, type Triggers } from './repeating';
 import { isOccurrence, occurrenceFrom, passedSince, type Occurrence } from './series';
 
 const DAYS_REMINDED_AGAIN = 7;
@@ -12,17 +13,20 @@ const LONGEST_RUN = 366;
 /** `again` repeats an open occurrence's alert, and `deadlines` are the automatic alerts of a day. */
 export type AlertCause = 'occurrence' | 'snooze' | 'again' | 'deadlines';
 
+/** The places in a series' cycle that repeating triggers have taken over. */
+interface Coverage extends Triggers {
+  places: readonly number[];
+}
+
 /** Something that may need a notification. Most never do, so its details are worked out late. */
 export interface Candidate extends Occurrence {
   cause: AlertCause;
   /** False for a repeat that comes after its reminder's next occurrence. */
   isNext: boolean;
   reminder: NamedReminder | null;
-  /** The places in its series' cycle that repeating triggers have taken over. */
-  covered: readonly number[];
+  covered: Coverage | null;
 }
 
-const NONE_COVERED: readonly number[] = [];
 const nothingMore = (): null => null;
 
 const once = (wall: Wall): Occurrence => ({ wall, next: nothingMore });
@@ -32,23 +36,32 @@ function candidate(
   { wall, next }: Occurrence,
   reminder: NamedReminder | null,
   isNext = true,
-  covered = NONE_COVERED,
+  covered: Coverage | null = null,
 ): Candidate {
   return { cause, wall, next, reminder, isNext, covered };
 }
 
+/** The triggers that may give a candidate: one series keeps to one cycle, or they would overlap. */
+export function triggersFor({ cause, reminder, covered }: Candidate): Triggers[] {
+  if (covered) return [covered];
+  return reminder && cause === 'occurrence' ? triggersOf(reminder) : [];
+}
+
+function coverageWith(taken: Candidate, cycle: Cycle): Coverage {
+  const count = triggersFor(taken).find((each) => each.cycle === cycle)?.count ?? 1;
+  const places = [...(taken.covered?.places ?? []), placeInCycle(cycle, taken.wall)];
+  return { cycle, count, places };
+}
+
 /** What is left of a candidate's series once it has been armed, as a repeating trigger or not. */
-export function following(taken: Candidate, repeats: boolean, isNext: boolean): Candidate | null {
-  const { cause, reminder, wall } = taken;
-  let { covered } = taken;
-  const triggers = reminder && (repeats || covered.length > 0) ? triggersOf(reminder) : null;
-  if (triggers && repeats) covered = [...covered, placeInCycle(triggers.cycle, wall)];
-  if (covered.length === triggers?.count) return null;
+export function following(taken: Candidate, isNext: boolean, repeats?: Cycle): Candidate | null {
+  const covered = repeats ? coverageWith(taken, repeats) : taken.covered;
+  if (covered && covered.places.length === covered.count) return null;
   let next = taken.next();
-  while (triggers && next && covered.includes(placeInCycle(triggers.cycle, next.wall))) {
+  while (next && covered?.places.includes(placeInCycle(covered.cycle, next.wall))) {
     next = next.next();
   }
-  return next && candidate(cause, next, reminder, isNext, covered);
+  return next && candidate(taken.cause, next, taken.reminder, isNext, covered);
 }
 
 // A day's automatic alerts keep their id when the alert time changes, so they come once.
@@ -117,7 +130,7 @@ function againFrom(reminder: Reminder, from: Wall): Occurrence | null {
 /** The first repeated alert of each reminder that is to come again until it is done. */
 export function againCandidates(reminders: readonly NamedReminder[], from: Wall): Candidate[] {
   return reminders
-    .filter((reminder) => reminder.untilDone && triggersOf(reminder)?.cycle !== 'daily')
+    .filter((reminder) => reminder.untilDone && triggersOf(reminder)[0]?.cycle !== 'daily')
     .flatMap((reminder) => {
       const first = againFrom(reminder, from);
       return first ? candidate('again', first, reminder, false) : [];

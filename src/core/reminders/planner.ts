@@ -6,6 +6,7 @@ import {
   following,
   laterTermCandidates,
   reminderCandidates,
+  triggersFor,
   twinOfSnooze,
   type AlertCause,
   type Candidate,
@@ -22,8 +23,8 @@ import {
   type Wall,
 } from './localTime';
 import type { LocalTime, NamedReminder, Reminder } from './model';
-import { REFILL_ID, type Notice } from './notice';
-import { cycleAt, cyclesLater, triggerId } from './repeating';
+import { REFILL_ID, type Cycle, type Notice } from './notice';
+import { cyclesLater, isEndOfFebruary, triggerId } from './repeating';
 
 const NEAR_FUTURE = 14 * DAY;
 const YEAR = 366 * DAY;
@@ -81,11 +82,16 @@ function deliveryTime(armed: Armed, id: string, moment: LocalTime, instant: numb
   return standIn && standIn.at > now ? now : null;
 }
 
-/** The repeating trigger that gives this occurrence next, if there is one. */
-function asRepeating(alert: PlannedAlert, wall: Wall, { now, held }: Armed): PlannedAlert | null {
+/** The alert as a trigger of one cycle, if that gives this occurrence next. */
+function asRepeating(
+  alert: PlannedAlert,
+  wall: Wall,
+  repeats: Cycle,
+  { now, held }: Armed,
+): PlannedAlert | null {
   const { reminder, at, moment, cause } = alert;
-  const repeats = reminder && cause === 'occurrence' && cycleAt(reminder, wall);
-  if (!repeats || instantOfWall(cyclesLater(wall, repeats, -1)) > now) return null;
+  if (!reminder || isEndOfFebruary(reminder, wall, repeats)) return null;
+  if (instantOfWall(cyclesLater(wall, repeats, -1)) > now) return null;
   const id = triggerId(reminder.id, repeats, moment);
   if (at > now + TIME_TO_ARM) return { id, at, moment, repeats, cause, reminder };
 
@@ -114,9 +120,9 @@ function insertInOrder(queue: Candidate[], candidate: Candidate | null): void {
 
 /**
  * Chooses up to `room` alerts: the near future, then what is next of each, then the rest of the
- * year, and last whatever reminds again or lies further off.
+ * year, and last whatever reminds again or lies further off, up to `reach` ahead.
  */
-export function planAlerts(agenda: Agenda, armed: Armed, room: number): Plan {
+export function planAlerts(agenda: Agenda, armed: Armed, room: number, reach = 2 * YEAR): Plan {
   const { reminders, settings } = agenda;
   const start = planStart(armed);
   let queue = [
@@ -135,7 +141,11 @@ export function planAlerts(agenda: Agenda, armed: Armed, room: number): Plan {
     const at = alerts.has(id) ? null : deliveryTime(armed, id, moment, instantOfWall(wall));
     if (at === null) return null;
     const alert = { id, at, moment, cause, reminder };
-    return asRepeating(alert, wall, armed) ?? alert;
+    for (const { cycle } of triggersFor(candidate)) {
+      const trigger = asRepeating(alert, wall, cycle, armed);
+      if (trigger) return trigger;
+    }
+    return alert;
   }
 
   function takeFirst(isWanted: (candidate: Candidate) => boolean): PlannedAlert | null {
@@ -143,7 +153,7 @@ export function planAlerts(agenda: Agenda, armed: Armed, room: number): Plan {
       const [candidate] = queue.splice(index, 1) as [Candidate];
       const alert = alertFor(candidate);
       const isStillNext = candidate.isNext && !(alert && alert.at > armed.now);
-      insertInOrder(queue, following(candidate, Boolean(alert?.repeats), isStillNext));
+      insertInOrder(queue, following(candidate, isStillNext, alert?.repeats));
       if (alert) return alert;
     }
     return null;
@@ -160,10 +170,11 @@ export function planAlerts(agenda: Agenda, armed: Armed, room: number): Plan {
   fillWith(({ isNext }) => isNext);
   fillWith(({ wall }) => wall <= today + YEAR);
   queue = [...queue, ...againCandidates(reminders, start)].sort(inOrder);
-  fillWith(() => true);
+  fillWith(({ wall }) => wall <= today + reach);
   return {
     alerts: [...alerts.values()].sort((a, b) => a.at - b.at),
     firstUnarmed: takeFirst(({ cause }) => cause !== 'again')?.moment ?? null,
-    firstUnarmedAgain: takeFirst(({ cause }) => cause === 'again')?.moment ?? null,
+    firstUnarmedAgain:
+      takeFirst(({ cause, wall }) => cause === 'again' && wall <= today + reach)?.moment ?? null,
   };
 }

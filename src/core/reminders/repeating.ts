@@ -9,6 +9,8 @@ import type { Cycle, Notice } from './notice';
 
 const IN_EVERY_MONTH = 28;
 const FEBRUARY = 1;
+/** An hour's delay, and a clock change since the trigger was armed. */
+const USUAL_ERROR = 2 * HOUR;
 const CYCLE_DAYS = { daily: 1, weekly: 7 };
 const CYCLE_MONTHS = { monthly: 1, yearly: 12 };
 
@@ -23,28 +25,31 @@ function isInEveryMonth({ anchor, monthDay }: Series): boolean {
   return typeof day === 'number' && day <= IN_EVERY_MONTH;
 }
 
-/** The repeating triggers that together give a series, if any do. */
-export function triggersOf(series: Series): Triggers | null {
+// Where today's occurrence is closed, six of the weekly triggers are still exact.
+const EVERY_DAY: Triggers[] = [
+  { cycle: 'daily', count: 1 },
+  { cycle: 'weekly', count: CYCLE_DAYS.weekly },
+];
+
+/** The ways in which repeating triggers can give a series, the one with the fewest first. */
+export function triggersOf(series: Series): Triggers[] {
   const { repeat, every, weekdays, monthDay, months, times, endsOn, fromCompletion } = series;
-  if (repeat === 'none' || fromCompletion || months || times || endsOn) return null;
+  if (repeat === 'none' || fromCompletion || months || times || endsOn) return [];
   if (repeat === 'daily' || repeat === 'weekly') {
     const days = every * CYCLE_DAYS[repeat];
     const count = repeat === 'weekly' && weekdays ? weekdays.length : 1;
-    if (days === count) return { cycle: 'daily', count: 1 };
-    return days === CYCLE_DAYS.weekly ? { cycle: 'weekly', count } : null;
+    if (days === count) return EVERY_DAY;
+    return days === CYCLE_DAYS.weekly ? [{ cycle: 'weekly', count }] : [];
   }
-  if (monthDay && typeof monthDay === 'object') return null;
+  if (monthDay && typeof monthDay === 'object') return [];
   const count = 12 / (every * CYCLE_MONTHS[repeat]);
-  if (count === 12 && isInEveryMonth(series)) return { cycle: 'monthly', count: 1 };
-  return Number.isInteger(count) ? { cycle: 'yearly', count } : null;
+  if (count === 12 && isInEveryMonth(series)) return [{ cycle: 'monthly', count: 1 }];
+  return Number.isInteger(count) ? [{ cycle: 'yearly', count }] : [];
 }
 
-/** The cycle of the trigger that an occurrence belongs to. The end of February has none. */
-export function cycleAt(series: Series, wall: Wall): Cycle | null {
-  const cycle = triggersOf(series)?.cycle ?? null;
-  const movesInLeapYears =
-    cycle === 'yearly' && !isInEveryMonth(series) && monthNumber(wall) % 12 === FEBRUARY;
-  return movesInLeapYears ? null : cycle;
+/** The end of February moves in leap years, so no trigger gives it. */
+export function isEndOfFebruary(series: Series, wall: Wall, cycle: Cycle): boolean {
+  return cycle === 'yearly' && !isInEveryMonth(series) && monthNumber(wall) % 12 === FEBRUARY;
 }
 
 /** Tells the triggers of one series apart. */
@@ -106,9 +111,10 @@ export function asDelivered(notice: Notice, deliveredAt: number): Notice {
     const clock = deliveredAt + offset;
     // At a clock change Android may be an hour early.
     const wall = lastUpTo(moment, repeats, clock + HOUR);
-    return { wall, error: Math.abs(clock - wall) };
+    return { wall, error: Math.max(Math.abs(clock - wall), USUAL_ERROR) };
   };
-  // It went off by the clock of this zone, or by that of the zone in which it was armed.
+  // It went off by the clock of this zone, or by that of the zone in which it was armed. Across the
+  // date line both may fit, and the earlier cannot close an occurrence that has yet to come.
   const [here, there] = [readWith(offsetAt(deliveredAt)), readWith(toWall(moment) - at)];
   const isHere = here.error === there.error ? here.wall < there.wall : here.error < there.error;
   return movedTo(notice, isHere ? here.wall : there.wall);

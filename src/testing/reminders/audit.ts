@@ -38,6 +38,10 @@ type Debt = OwedAlert & { instant: number; excuse?: Excuse };
 
 /** By then a clock time has passed in every zone, and the latest alarm has gone off. */
 const SURELY_DUE = 16 * HOUR;
+/** No place may stay empty while an alert within this has none. */
+const LEAST_REACH = 700 * DAY;
+/** Zones this far apart show nearly the same time of day, on different dates. */
+const ACROSS_THE_DATE_LINE = 21 * HOUR;
 
 /** A shared notification tells only of the deadlines that were there when it came. */
 const keyOf = (id: string, { id: reminderId, source, dueAt }: Reminder): string =>
@@ -150,7 +154,10 @@ export function createAuditor({ places, lateness }: { places: number; lateness: 
     /** A button was pressed on a delivery, and the app took it for this notice. */
     checkReading(delivery: Delivery, taken: Notice): void {
       const { id, moment } = alertOf(delivery);
-      if (taken.moment !== moment) fault('misread', `${id} as ${taken.moment}`);
+      const { moment: first, at } = delivery.notice;
+      const mayBeEarlier = Math.abs(new Date(first).getTime() - at) >= ACROSS_THE_DATE_LINE;
+      const isRight = mayBeEarlier ? taken.moment <= moment : taken.moment === moment;
+      if (!isRight) fault('misread', `${id} as ${taken.moment}`);
     },
     /** A pass has ended well, so an earlier notice excuses nothing that is still ahead. */
     passEnded(status: NotificationStatus, alarms: number, now: number): void {
@@ -158,8 +165,10 @@ export function createAuditor({ places, lateness }: { places: number; lateness: 
       ({ firstUnarmedAgain } = status);
       clockChanges.passEnded(now);
       timekeeper.passEnded(now);
-      if ((firstUnarmedAgain ?? (firstUnarmed && !isInDoubt)) && alarms < places)
+      const gap = firstUnarmedAgain ?? (isInDoubt ? null : firstUnarmed);
+      if (gap && asUtc(gap) < now + LEAST_REACH && alarms < places) {
         fault('placesUnused', `${alarms} of ${places} armed`);
+      }
       if (notice?.moment === firstUnarmed) return;
       for (const debt of debts.values()) debt.excuse = excuseFor(debt);
       notice = null;

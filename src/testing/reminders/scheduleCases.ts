@@ -73,5 +73,7 @@ export function plannedInstants(example: ScheduleCase): string[] {
   if (Number.isNaN(armed.now)) throw new Error(`"${example.after}" is not an instant.`);
   const agenda = agendaOf(example);
   const room = 'deadline' in example ? agenda.alertDates.length : example.count;
-  return firstInstants(planAlerts(agenda, armed, room).alerts, room).map((at) => instantAt(at));
+  return firstInstants(planAlerts(agenda, armed, room, Infinity).alerts, room).map((at) =>
+    instantAt(at),
+  );
 }

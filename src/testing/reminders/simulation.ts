@@ -2,7 +2,9 @@ import { allowNotifications } from '@/actions/reminders/delivery';
 import type { NotificationStatus } from '@/actions/reminders/pass';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { DAY, HOUR, localTimeAt, MINUTE } from '@/core/reminders/localTime';
+import type { Reminder } from '@/core/reminders/model';
 import { ALL_REMINDERS, listDueGroups } from '@/repositories/reminders/listing';
+import { selectReminders } from '@/repositories/reminders/rows';
 import type { Phone } from '@/services/notifier/phone';
 
 import { seededRandom, type Random } from '../random';
@@ -70,12 +72,20 @@ function troubledPass(phone: TestPhone, random: Random): Promise<NotificationSta
   });
 }
 
-async function readOverdue({ app }: TestPhone): Promise<Set<string>> {
+async function readOverdue({ app }: TestPhone): Promise<string[]> {
   const limits = { overdue: 10_000, today: 0, week: 0, later: 0, done: 0 };
   const groups = await app.db.read((sql) =>
     listDueGroups(sql, ALL_REMINDERS, localTimeAt(app.clock.now()), limits),
   );
-  return new Set(groups.flatMap(({ rows }) => rows.map(({ id }) => id)));
+  return groups.flatMap(({ rows }) => rows.map(({ id }) => id));
+}
+
+/** Those set before a contract's end that have moved on with it, and so are no longer due. */
+async function readRolledOn({ app }: TestPhone, before: readonly Reminder[]): Promise<string[]> {
+  const rows = await app.db.read((sql) => selectReminders(sql, 'WHERE r.lead IS NOT NULL'));
+  return rows
+    .filter((row) => before.some(({ id, dueAt }) => id === row.id && dueAt < row.dueAt))
+    .map(({ id }) => id);
 }
 
 /** Lets time pass with the app closed. Tells whether the system has stopped the app for good. */
@@ -153,7 +163,8 @@ async function simulateOwner(
 
     if (wasStopped || random.chance(0.4)) phone.relaunch();
     await pass(false);
-    auditor.lookAt(await readOverdue(phone), until);
+    const rolledOn = await readRolledOn(phone, wishes.listed);
+    auditor.lookAt(new Set([...(await readOverdue(phone)), ...rolledOn]), until);
     auditor.settle(until);
     if (!wasStopped && random.chance(0.35)) continue; // A glance, or the background task.
     if (system.grant === 'unasked') await allowNotifications(phone.app);

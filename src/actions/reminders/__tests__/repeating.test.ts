@@ -109,6 +109,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     [{ months: [1, 2] }, []],
     [{ fromCompletion: true }, []],
     [{ day: '2027-02-01' }, []],
+    [{ day: '2027-01-08' }, Array(6).fill('weekly')],
   ])('%j takes the repeating triggers %j', async (fields, expected) => {
     await remind(fields);
     expect(await triggers()).toEqual(expected);

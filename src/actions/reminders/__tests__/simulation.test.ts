@@ -2,17 +2,20 @@ import { HOUR, MINUTE } from '@/core/reminders/localTime';
 import { unarmedShare } from '@/testing/reminders/audit';
 import { simulateOwners } from '@/testing/reminders/simulation';
 
-const MOST_UNARMED = 0.6;
+const MOST_UNARMED = 0.4;
 
 const first = Number(process.env.SEED ?? 0);
 const owners = (count) => Array.from({ length: count }, (_, index) => first + index);
 
-test('over a year of edits, journeys and crashes nothing is doubled or missed unannounced', async () => {
-  const { tally, faults } = await simulateOwners(owners(12), { days: 365 });
-  expect(faults).toEqual([]);
-  expect(tally.delivered).toBeGreaterThan(100);
-  expect(unarmedShare(tally)).toBeLessThan(MOST_UNARMED);
-});
+test.each(['plain', 'everyRule'])(
+  'over a year of edits, journeys and crashes nothing is doubled or missed unannounced (%s)',
+  async (habits) => {
+    const { tally, faults } = await simulateOwners(owners(12), { days: 365, habits });
+    expect(faults).toEqual([]);
+    expect(tally.delivered).toBeGreaterThan(100);
+    expect(unarmedShare(tally)).toBeLessThan(MOST_UNARMED);
+  },
+);
 
 describe('the auditor notices', () => {
   const tallyWith = async (sabotage) =>

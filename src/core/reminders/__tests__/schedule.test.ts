@@ -181,8 +181,10 @@ describe('when not everything fits', () => {
         const { alerts, firstUnarmed } = plan(reminders, []);
         const gaps = reminders.flatMap((reminder) => {
           const own = alerts.filter((alert) => alert.reminder === reminder);
-          const armed = new Set(firstInstants(own, 63));
-          return upcoming(reminder, now, 63).filter((time) => !armed.has(instantOf(time)));
+          // Beside six weekly triggers, each one-off is a week further on.
+          const count = 7 * (own.length + 9);
+          const armed = new Set(firstInstants(own, count));
+          return upcoming(reminder, now, count).filter((time) => !armed.has(instantOf(time)));
         });
         expect(alerts.length).toBeLessThanOrEqual(62);
         expect(firstUnarmed).toBe(gaps.sort()[0] ?? null);
