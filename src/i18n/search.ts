@@ -29,7 +29,7 @@ export const searchCopy = {
   fileUnder: (category: string): string => `File under ${category}`,
   rebuilding: {
     title: 'Updating search',
-    body: 'This happens once after an update. Your items are not changed.',
+    body: 'This happens once after an update or a repair. Your items are not changed.',
     failed: 'Search could not be updated',
     progress: 'Reading your items',
   },

@@ -10,12 +10,21 @@ import { isIndexTable, markIndexStale } from '@/repositories/search/outdating';
 import { restoreFromFile } from '../backup/local';
 import type { RestoreControls } from '../backup/restoring';
 import type { AppContext } from '../context';
-import { prepareSettings } from '../settings';
+import { changeSettings, prepareSettings } from '../settings';
 import { INVENTORY, removeDatabase, REPLACEMENT, withDriver, type ClosedApp } from './opening';
 import { setAsideUnknownFiles } from './setAside';
 
 /** What no backup would bring back. */
 const DEVICE_TABLES = ['settings', 'entitlement', 'credit_balance', 'drive_state'];
+/** What is not worth failing a repair for. */
+const DISPENSABLE_TABLES = [
+  'alert_watch',
+  'armed_alerts',
+  'credit_balance',
+  'drafts',
+  'recent_searches',
+  'set_aside_files',
+];
 
 export const isDamagedCopy = (path: string): boolean => /\.(db|wal)$/.test(path);
 
@@ -49,25 +58,35 @@ async function replaceInventory<T>(
   return result;
 }
 
+async function copyIfReadable(replacement: Driver, tables: readonly string[]): Promise<void> {
+  for (const table of tables) {
+    await copyTables(replacement, INVENTORY, (name) => name === table).catch(() => undefined);
+  }
+}
+
 async function beginEmpty(app: ClosedApp, replacement: Driver): Promise<AppContext> {
   const context = { ...app, db: await openDatabase(replacement) };
   // This makes SQLite read what is left of a file that is cut short.
   await replacement.exec('PRAGMA writable_schema = ON');
-  for (const table of DEVICE_TABLES) {
-    await copyTables(replacement, INVENTORY, (name) => name === table).catch(() => undefined);
-  }
+  await copyIfReadable(replacement, DEVICE_TABLES);
   await replacement.exec('PRAGMA writable_schema = OFF');
   await setAsideUnknownFiles(context);
   await prepareSettings(context);
+  await changeSettings(context, { onboarded: true });
   return context;
 }
 
-/** Copies every row to a new file, whose indexes are built anew. Fails if one cannot be read. */
+/** Copies the rows to a new file, whose indexes are built anew. Fails if any of the owner's is lost. */
 export async function repairInventory(app: ClosedApp): Promise<void> {
   const version = await withDriver(app, INVENTORY, readVersion);
   await replaceInventory(app, async (replacement) => {
     await migrate(replacement, MIGRATIONS.slice(0, version));
-    await copyTables(replacement, INVENTORY, (table) => !isIndexTable(table));
+    await copyTables(
+      replacement,
+      INVENTORY,
+      (table) => !isIndexTable(table) && !DISPENSABLE_TABLES.includes(table),
+    );
+    await copyIfReadable(replacement, DISPENSABLE_TABLES);
     await (await openDatabase(replacement)).write(markIndexStale);
   });
 }

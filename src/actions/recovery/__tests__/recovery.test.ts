@@ -184,6 +184,7 @@ describe('a repair', () => {
 
   test.each([
     ['the search index', 'search_*'],
+    ['the index and the recent searches', '*search*'],
     ['SQLite’s own indexes', '*_by_*'],
   ])('loses nothing to damage in %s', async (_, pattern) => {
     const { app, launch, onDamage, before, damage } = await installed();

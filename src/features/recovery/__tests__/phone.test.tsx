@@ -1,15 +1,25 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Text } from 'react-native';
 
 import { openExpoDriver } from '@/db/expoDriver';
 import { openApp } from '@/providers/openApp';
+import { ReadinessGate } from '@/providers/ReadinessGate';
 import { listSetAside } from '@/repositories/setAside';
 import { openNodeDriver } from '@/testing/nodeDriver';
 import { scratchFile, scratchPath } from '@/testing/standIns/files';
 
+import { RecoveryScreen } from '../RecoveryScreen';
+
 jest.mock('@/db/expoDriver', () => ({ openExpoDriver: jest.fn() }));
 
 const PATIENTLY = { timeout: 30_000 };
+
+const Root = () => (
+  <ReadinessGate failure={RecoveryScreen}>
+    <Text>Open</Text>
+  </ReadinessGate>
+);
 
 test('starting empty moves a damaged database and its log among the files set aside', async () => {
   const folder = new Directory(Paths.document, 'SQLite');
@@ -23,11 +33,11 @@ test('starting empty moves a damaged database and its log among the files set as
     openNodeDriver(new File(folder, name).exists ? scratchFile(name, noise) : `${twins}/${name}`),
   );
 
-  renderRouter('app');
+  renderRouter({ _layout: Root, index: () => null });
   fireEvent.press(await screen.findByRole('button', { name: 'Start empty' }, PATIENTLY));
   await screen.findByText('Start with an empty inventory?');
   fireEvent.press(screen.getByRole('button', { name: 'Start empty' }));
-  await screen.findByText('Your things, on your device', {}, PATIENTLY);
+  await screen.findByText('Open', {}, PATIENTLY);
 
   const { db, files } = await openApp();
   const kept = [];
