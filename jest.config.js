@@ -2,6 +2,8 @@ const shared = {
   roots: ['<rootDir>/src'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // Jest misreads this package's export patterns, and Node does not.
+    '^chrono-node/en$': require.resolve('chrono-node/en'),
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

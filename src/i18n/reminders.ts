@@ -1,33 +1,33 @@
 import { daysBetween } from '@/core/days';
-import type { Day, DeadlineKind } from '@/core/model';
+import type { DeadlineKind } from '@/core/model';
 import { perDeadlineKind } from '@/core/query/subjects';
-import type { TimeFormats } from '@/core/reminders/formats';
-import type { QuickChoice, ReminderProblem } from '@/core/reminders/input';
-import { dayOf } from '@/core/reminders/localTime';
-import type { Lead, LeadUnit, LocalTime, Repeat, Series, Source } from '@/core/reminders/model';
 import type { DueGroup } from '@/core/reminders/dueGroups';
-import { REPEAT_UNITS } from '@/core/reminders/series';
+import type { TimeFormats } from '@/core/reminders/formats';
+import { dayOf } from '@/core/reminders/localTime';
+import type { Lead, LocalTime, Reminder, Series, Source } from '@/core/reminders/model';
+import { isCancellable } from '@/core/reminders/renewal';
+import { timesFrom } from '@/core/reminders/series';
 
 import { count, counted } from './common';
-import { DEADLINE_COPY, deadlineCopy, describeDeadline, UNIT_NAMES } from './deadlines';
-import { describeProblem } from './problems';
+import { DEADLINE_COPY, deadlineCopy } from './deadlines';
+import { describeRepeat, inWords } from './repeats';
 
-const REPEATS: Record<Repeat, string> = {
-  none: 'None',
-  daily: 'Daily',
-  weekly: 'Weekly',
-  monthly: 'Monthly',
-  yearly: 'Yearly',
-};
-
-function describeRepeat({ repeat, every, fromCompletion }: Series): string | null {
-  if (repeat === 'none') return null;
-  const step = counted(every, UNIT_NAMES[REPEAT_UNITS[repeat]]);
-  if (fromCompletion) return `Repeats ${step} after it is done`;
-  return every === 1 ? REPEATS[repeat] : `Every ${step}`;
+function describeRule(
+  series: Series & Pick<Reminder, 'dueAt' | 'done'>,
+  formats: TimeFormats,
+): string {
+  const { endsOn, dueAt, done } = series;
+  const left = done ? null : timesFrom(series, dueAt);
+  return [
+    describeRepeat(series),
+    endsOn && `until ${formats.day(endsOn)}`,
+    left && `${counted(left, 'time')} to go`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
-const NEAR_DAYS = new Map([
+export const NEAR_DAYS = new Map([
   [-1, 'yesterday'],
   [0, 'today'],
   [1, 'tomorrow'],
@@ -37,13 +37,28 @@ const DAYS_COUNTED = 60;
 
 function describeTime(time: LocalTime, now: LocalTime, formats: TimeFormats): string {
   const near = NEAR_DAYS.get(daysBetween(dayOf(now), dayOf(time)));
-  return near ? `${near}, ${formats.clock(time)}` : formats.dayAndClock(time);
+  return near ? `${near}, ${formats.clock(time)}` : formats.weekdayAndClock(time);
 }
 
-function describeDeadlineDay(day: Day, today: Day, formats: TimeFormats): string {
-  const days = daysBetween(today, day);
+function describeDeadlineDay(time: LocalTime, now: LocalTime, formats: TimeFormats): string {
+  const days = daysBetween(dayOf(now), dayOf(time));
   const left = days > 0 && days <= DAYS_COUNTED ? `, in ${counted(days, 'day')}` : '';
-  return NEAR_DAYS.get(days) ?? formats.day(day) + left;
+  return NEAR_DAYS.get(days) ?? formats.weekday(time) + left;
+}
+
+function describeSnooze(reminder: Reminder, now: LocalTime, formats: TimeFormats): string {
+  const { source, dueAt } = reminder;
+  const until = reminder.snoozedUntil ?? dueAt;
+  const snoozed = `${reminderCopy.snoozedUntil} ${describeTime(until, now, formats)}`;
+  if (source === 'custom' || until <= dueAt || dueAt < now) return snoozed;
+  const event = isCancellable(reminder) ? 'the time to cancel ends' : DEADLINE_COPY[source].event;
+  return `${snoozed}, but ${event} first`;
+}
+
+function describeAlertDays(days: readonly number[]): string {
+  const before = inWords(days.filter(Boolean).map((each) => counted(each, 'day')));
+  if (!before) return 'On the day';
+  return `${before} before${days.includes(0) ? ', and on the day' : ''}`;
 }
 
 export const reminderCopy = {
@@ -70,7 +85,7 @@ export const reminderCopy = {
   showMoreOf: (group: string): string => `Show more of ${group}`,
   empty: {
     title: 'Nothing to remember yet',
-    body: 'Give an item a warranty end, an expiry date or a contract end, and it appears here.',
+    body: 'Give an item a warranty end, an expiry date, a contract end or a return date, and it appears here.',
   },
   noMatch: {
     title: 'No reminder matches',
@@ -79,20 +94,34 @@ export const reminderCopy = {
   },
   time: describeTime,
   deadlineDay: describeDeadlineDay,
-  repeat: describeRepeat,
-  until: (day: string): string => `until ${day}`,
+  rule: describeRule,
   lead: ({ kind, amount, unit }: Lead): string =>
     amount === 0
       ? `The day ${DEADLINE_COPY[kind].event}`
       : `${deadlineCopy.duration({ amount, unit })} before ${DEADLINE_COPY[kind].event}`,
-  alerts: (days: readonly string[]): string => `Alerts ${days.join(' and ')}`,
-  pastAlert: (day: string): string => `${day} (past)`,
+  alerts: (days: readonly string[]): string =>
+    `${days.length > 1 ? 'Alerts' : 'Alert'} ${inWords(days)}`,
+  alertsNeedPremium: 'Alerts need Premium',
+  renewsAfter: (day: string, months: number): string =>
+    `Renews after ${day} for ${counted(months, 'month')}`,
+  cancelled: 'Cancelled',
+  cancelledHint: 'Done silences this term. Cancelled means that you have given notice.',
+  endsForGood: (day: string): string => `Cancelled. The contract ends ${day}.`,
+  alertDays: {
+    title: (kind: DeadlineKind): string => `${DEADLINE_COPY[kind].name} alerts`,
+    label: (kind: DeadlineKind): string => `How long before ${DEADLINE_COPY[kind].event}`,
+    choose: (most: number): string => `Choose 1 to ${most} of these.`,
+    option: (days: number): string => (days === 0 ? 'On the day' : counted(days, 'day')),
+    summary: describeAlertDays,
+  },
   unseenAlert: (day: string): string => `You may have missed the alert of ${day}`,
   dismiss: 'Got it',
   dismissFor: (title: string): string => `Got it: ${title}`,
-  snoozedUntil: (when: string): string => `Snoozed until ${when}`,
+  snoozedUntil: 'Snoozed until',
+  snoozed: describeSnooze,
   missed: (times: number, since: string): string => `Missed ${count(times)} times since ${since}`,
   lastDone: (day: string): string => `Last done ${day}`,
+  notes: 'Notes',
   history: 'Done on',
   armed: (when: string): string => `A notification is set for ${when}.`,
   markDone: (title: string): string => `Done: ${title}`,
@@ -114,7 +143,6 @@ export const reminderCopy = {
   goneTitle: 'Nothing here',
   showAll: 'Show reminders',
   stale: 'That notification was out of date, so nothing has changed.',
-  deadline: (source: DeadlineKind, day: string): string => describeDeadline({ source }, day),
   moved: {
     overdue: (title: string, day: string): string =>
       `The reminder “${title}” moved to ${day}, which is past, so it is overdue.`,
@@ -131,6 +159,9 @@ export const reminderCopy = {
   tooMany: (limit: number): string =>
     `There are already ${count(limit)} open reminders. Complete or delete some first.`,
   doneOn: {
+    title: 'Done on an earlier day',
+    day: 'Day it was done',
+    confirm: 'Mark as done that day',
     ahead: 'Choose today or an earlier day.',
     beforeLast: 'It was last done after this day. Choose a later one.',
   },
@@ -144,51 +175,3 @@ export const reminderCopy = {
     beforeDue: 'A snooze ends after the reminder is due. To bring it forward, edit it.',
   },
 };
-
-export const reminderFormCopy = {
-  editTitle: 'Edit reminder',
-  title: 'Title',
-  titleExample: 'Descale the coffee machine',
-  date: 'Date',
-  time: 'Time',
-  item: 'Item',
-  findItem: 'Find an item',
-  quick: {
-    hour: 'In an hour',
-    tomorrow: 'Tomorrow morning',
-    week: 'In a week',
-    month: 'In a month',
-    halfYear: 'In 6 months',
-    year: 'In a year',
-  } satisfies Record<QuickChoice, string>,
-  when: 'When',
-  onADay: 'On a day',
-  before: (kind: DeadlineKind): string => `Before ${DEADLINE_COPY[kind].event}`,
-  leadAmount: 'How long before',
-  leadHint: (deadline: string): string => `${deadline}. The reminder moves if that date does.`,
-  leadUnit: 'Unit',
-  leadUnits: { days: 'Days', weeks: 'Weeks', months: 'Months' } satisfies Record<LeadUnit, string>,
-  repeat: 'Repeat',
-  repeats: REPEATS,
-  every: (repeat: keyof typeof REPEAT_UNITS): string =>
-    `Number of ${REPEAT_UNITS[repeat]} between repeats`,
-  endsOn: 'Ends on (optional)',
-  fromCompletion: 'Count from when I complete it',
-  fromCompletionHint: 'The next one is counted from the day you mark this one done.',
-  preview: 'Coming up',
-  previewIfOnTime: 'Coming up, if each is done on its day',
-  saved: 'Reminder saved.',
-};
-
-const PROBLEMS: Record<Extract<ReminderProblem, string>, string> = {
-  notATime: 'This isn’t a complete time.',
-  past: 'This is in the past. Choose a moment that is still ahead.',
-  endsTooSoon: 'It would end before it comes up. Choose a later end date, or none.',
-  neverInSeason: 'It would never come up in these months. Choose others, or another date.',
-  noSuchDeadline: 'The item has no such date.',
-};
-
-export function describeReminderProblem(problem: ReminderProblem | undefined): string | undefined {
-  if (problem === undefined) return undefined;
-  return typeof problem === 'string' ? PROBLEMS[problem] : describeProblem(problem);
-}

@@ -65,7 +65,7 @@ export const deliveryCopy = {
   onlyWhileOpen: 'In a browser they arrive only while the app is open.',
   sendTest: 'Send a test notification',
   testSent: 'Sent. It should arrive in a moment.',
-  androidLimits: 'Android may delay or stop them',
+  androidLimits: 'Android may delay or stop them.',
   pages: {
     exactAlarms: {
       title: 'Allow alarms and reminders',
@@ -78,5 +78,4 @@ export const deliveryCopy = {
     },
   },
   alertTime: 'Time of deadline alerts',
-  alertTimeHint: '30 days and 1 day before each warranty end, expiry date and contract end.',
 };

@@ -11,10 +11,20 @@ interface DisclosureProps {
   title: string;
   open: boolean;
   onToggle: (open: boolean) => void;
+  /** For a line of status, which is quieter than a control. */
+  small?: boolean;
+  tone?: 'accent' | 'muted' | 'warning';
   children?: ReactNode;
 }
 
-export function Disclosure({ title, open, onToggle, children }: DisclosureProps): ReactElement {
+export function Disclosure({
+  title,
+  open,
+  onToggle,
+  small,
+  tone = 'accent',
+  children,
+}: DisclosureProps): ReactElement {
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <>
@@ -24,10 +34,10 @@ export function Disclosure({ title, open, onToggle, children }: DisclosureProps)
         onPress={() => onToggle(!open)}
         style={layout.inline}
       >
-        <AppText variant="control" tone="accent" style={layout.grow}>
+        <AppText variant={small ? 'small' : 'control'} tone={tone} style={layout.grow}>
           {title}
         </AppText>
-        <Chevron size={22} color={useTheme().colors.accent} />
+        <Chevron size={22} color={useTheme().colors[tone]} />
       </Tappable>
       {open && children}
     </>

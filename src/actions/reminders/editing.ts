@@ -2,9 +2,11 @@ import { PremiumNeeded, Refusal } from '@/core/refusal';
 import { readReminderInput, type ReminderInput } from '@/core/reminders/input';
 import { PLAIN_REMINDER, REMINDER_LIMITS, type NamedReminder } from '@/core/reminders/model';
 import type { Reader } from '@/db/types';
-import { describeReminderProblem, reminderCopy } from '@/i18n/reminders';
+import { describeReminderProblem } from '@/i18n/reminderForm';
+import { reminderCopy } from '@/i18n/reminders';
 import { hasPremium } from '@/repositories/entitlement';
 import { readDatedItem } from '@/repositories/reminders/datedItems';
+import { portableReminder } from '@/repositories/reminders/portable';
 import {
   countOpenCustom,
   deleteReminderRows,
@@ -13,6 +15,7 @@ import {
 } from '@/repositories/reminders/rows';
 
 import type { AppContext } from '../context';
+import { requireStorable } from '../validation';
 
 export async function requireReminder(sql: Reader, id: string): Promise<NamedReminder> {
   const reminder = await readReminder(sql, id);
@@ -59,6 +62,7 @@ export function saveReminder(
       itemName: item?.name ?? null,
       history: before?.history ?? [],
     };
+    requireStorable(portableReminder, { ...reminder, source: 'custom' });
     await writeReminders(sql, [reminder]);
     return reminder.id;
   });

@@ -38,7 +38,7 @@ const currency = z.string().check(z.refine(isKnownCurrency));
 const fileName = z.string().check(z.regex(/^\w[\w.-]{0,99}$/));
 const pixels = whole(1, 100_000);
 
-const alertDays = z.array(whole(0, ALERT_DAY_LIMITS.days)).check(
+export const alertDaysRecord = z.array(whole(0, ALERT_DAY_LIMITS.days)).check(
   z.minLength(1),
   z.maxLength(ALERT_DAY_LIMITS.count),
   z.refine((days) => days.every((each, index) => each < (days[index - 1] ?? Infinity))),
@@ -55,7 +55,7 @@ export const settingsRecord: z.ZodMiniType<OwnerSettings> = z.object({
   accentColor: label,
   layout: z.enum(['list', 'grid']),
   alertTime: z.string().check(z.refine(isClock)),
-  alertDays: z._default(z.partialRecord(z.enum(DEADLINE_KINDS), alertDays), {}),
+  alertDays: z._default(z.partialRecord(z.enum(DEADLINE_KINDS), alertDaysRecord), {}),
 });
 
 export const categoryRecord = z.object({

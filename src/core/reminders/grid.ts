@@ -1,5 +1,5 @@
 import { DAY, shiftWall, toWall, type Unit, type Wall } from './localTime';
-import { WEEKDAYS, type MonthDay, type Duration, type Series } from './model';
+import { NTHS, WEEKDAYS, type MonthDay, type Duration, type Series } from './model';
 
 /** The places at which a repeat can fall, numbered in order, before its start, season and end. */
 export interface Grid {
@@ -24,6 +24,14 @@ export const daysInMonth = (month: number): number =>
 
 /** Its place in `WEEKDAYS`. */
 export const weekdayIndex = (wall: Wall): number => (new Date(wall).getUTCDay() + 6) % 7;
+
+/** A day as "the third Friday". What is no day yet gives the first Monday. */
+export function nthWeekdayOf(day: string): MonthDay {
+  return {
+    nth: NTHS[Math.ceil(Number(day.slice(8)) / 7) - 1] ?? 1,
+    weekday: WEEKDAYS[weekdayIndex(Date.parse(day))] ?? 'mon',
+  };
+}
 
 function dayInMonth(month: number, monthDay: MonthDay): number {
   const length = daysInMonth(month);

@@ -106,7 +106,7 @@ function standsFor(day: Day, dayOfMonth: number): boolean {
   return dayOfMonth > length && Number(day.slice(8)) === length;
 }
 
-const goesByMonths = ({
+export const goesByMonths = ({
   repeat,
   fromCompletion,
 }: Pick<Rule, 'repeat' | 'fromCompletion'>): boolean =>
@@ -119,7 +119,7 @@ function monthDayOf(reminder: Reminder): MonthDay | null {
   return fitMonthDay(monthDay, dayOf(reminder.dueAt));
 }
 
-const fitMonthDay = (monthDay: MonthDay | null, day: Day): MonthDay | null =>
+export const fitMonthDay = (monthDay: MonthDay | null, day: Day): MonthDay | null =>
   typeof monthDay !== 'number' || standsFor(day, monthDay) ? monthDay : null;
 
 export function inputOf(reminder: Reminder): ReminderInput {

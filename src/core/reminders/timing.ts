@@ -24,6 +24,8 @@ function keepsOpenDay({ anchor, repeat }: Series, before: Reminder | null, now: 
 
 function firstOpen(series: Series, before: Reminder | null, now: number): LocalTime | null {
   const { anchor, fromCompletion } = series;
+  const isExtended = before?.done && before.dueAt === anchor && !fromCompletion;
+  if (isExtended) return upcoming(series, Math.max(now, instantOf(anchor)), 1)[0] ?? null;
   if (instantOf(anchor) > now || keepsOpenDay(series, before, now)) {
     const everyDay = { ...series, repeat: 'daily', every: 1, fromCompletion: false } as const;
     return occurrenceAtOrAfter(fromCompletion ? everyDay : series, anchor);

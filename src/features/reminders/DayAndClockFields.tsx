@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { reminderFormCopy as copy } from '@/i18n/reminders';
+import { reminderFormCopy as copy } from '@/i18n/reminderForm';
 import { DateField, TimeField } from '@/ui/DateField';
 import { Inline } from '@/ui/layout';
 

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { AppContext } from '@/actions/context';
 import {
@@ -25,7 +24,7 @@ import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Disclosure } from '@/ui/Disclosure';
-import { Column, Inline } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { showToast } from '@/ui/toast';
 
@@ -88,11 +87,9 @@ function reach(
     if (isEndless) return copy.setForGood;
     return lastArmed ? copy.setThrough(formats.day(dayOf(lastArmed))) : copy.nothingToSend;
   }
-  const extent =
-    dayOf(firstUnarmed) > today
-      ? copy.setThrough(formats.day(dayOf(shift(firstUnarmed, -1, 'days'))))
-      : copy.setUntil(formats.dayAndClock(firstUnarmed));
-  return `${extent} ${copy.laterOnes}`;
+  return dayOf(firstUnarmed) > today
+    ? copy.setThrough(formats.day(dayOf(shift(firstUnarmed, -1, 'days'))))
+    : copy.setUntil(formats.dayAndClock(firstUnarmed));
 }
 
 function reachAgain(
@@ -106,16 +103,18 @@ function reachAgain(
 function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
   const app = useApp();
   const { run } = useAction();
-  const [showsPages, setShowsPages] = useState(false);
+  const [isOpen, setOpen] = useState(false);
   const { onlyWhileOpen, systemPages } = app.notifier;
   const pages = ANDROID_PAGES.filter((page) => systemPages[page]);
   const formats = useTimeFormats();
-  const sentences = [
-    reach(status, useOwnerSetup().scope.today, formats),
+  const { today } = useOwnerSetup().scope;
+  const details = [
+    status.firstUnarmed && copy.laterOnes,
     reachAgain(status, formats),
     status.failed && copy.someFailed,
     onlyWhileOpen && copy.onlyWhileOpen,
-  ];
+    pages.length > 0 && copy.androidLimits,
+  ].filter(Boolean);
 
   async function sendTest(): Promise<void> {
     await sendTestNotification(app);
@@ -123,27 +122,25 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
   }
 
   return (
-    <Column gap="none">
-      <Inline wrap gap="none">
-        <AppText variant="small" tone={status.failed ? 'warning' : 'muted'} style={styles.words}>
-          {sentences.filter(Boolean).join(' ')}
-        </AppText>
-        <View style={styles.test}>
-          <Button variant="plain" label={copy.sendTest} onPress={() => void run(sendTest)} />
-        </View>
-      </Inline>
-      {pages.length > 0 && (
-        <Disclosure title={copy.androidLimits} open={showsPages} onToggle={setShowsPages}>
-          {pages.map((page) => (
-            <ListRow
-              key={page}
-              bare
-              {...copy.pages[page]}
-              onPress={() => void run(() => openSystemPage(app, page))}
-            />
-          ))}
-        </Disclosure>
-      )}
+    <Column gap="sm">
+      <Disclosure
+        small
+        tone={status.failed ? 'warning' : 'muted'}
+        title={reach(status, today, formats)}
+        open={isOpen}
+        onToggle={setOpen}
+      >
+        {details.length > 0 && <AppText variant="small">{details.join(' ')}</AppText>}
+        {pages.map((page) => (
+          <ListRow
+            key={page}
+            bare
+            {...copy.pages[page]}
+            onPress={() => void run(() => openSystemPage(app, page))}
+          />
+        ))}
+        <Button variant="secondary" label={copy.sendTest} onPress={() => void run(sendTest)} />
+      </Disclosure>
     </Column>
   );
 }
@@ -154,8 +151,3 @@ export function DeliveryStatus(): ReactElement {
   if (!useOwnerSetup().premium) return <PremiumBanner />;
   return status?.access === 'granted' ? <StatusLine status={status} /> : <DeliveryWarning />;
 }
-
-const styles = StyleSheet.create({
-  words: { flexGrow: 1000, flexBasis: 190 },
-  test: { flexGrow: 1, flexBasis: 116 },
-});

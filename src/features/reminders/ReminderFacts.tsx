@@ -6,6 +6,7 @@ import type { TimeFormats } from '@/core/reminders/formats';
 import { dayOf } from '@/core/reminders/localTime';
 import type { LocalTime, Reminder } from '@/core/reminders/model';
 import { waitsUntil } from '@/core/reminders/progress';
+import { endIfCancelledOn, isCancellable } from '@/core/reminders/renewal';
 import { passedSince } from '@/core/reminders/series';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { describeDeadline } from '@/i18n/deadlines';
@@ -20,35 +21,43 @@ interface Facts {
 }
 
 function customFacts(reminder: Reminder, now: LocalTime, formats: TimeFormats): Facts {
-  const { dueAt, done, endsOn, lead, history } = reminder;
-  const passed = passedSince(reminder, dueAt, done ? dueAt : now);
+  const { dueAt, done, lead, history } = reminder;
+  const passed = passedSince(reminder, dueAt, done || waitsUntil(reminder) > now ? dueAt : now);
   const when = copy.time(passed.latest, now, formats);
-  const rule = [copy.repeat(reminder), endsOn && copy.until(formats.day(endsOn))];
   return {
     when: when.charAt(0).toUpperCase() + when.slice(1),
     notes: [
       passed.count > 1 && copy.missed(passed.count, formats.day(dayOf(dueAt))),
-      lead ? copy.lead(lead) : rule.filter(Boolean).join(', '),
+      lead ? copy.lead(lead) : copy.rule(reminder, formats),
       history[0] && copy.lastDone(formats.day(dayOf(history[0]))),
     ],
   };
+}
+
+/** What follows a last day to cancel. */
+function termNote(deadline: Reminder, formats: TimeFormats): string {
+  const end = formats.day(endIfCancelledOn(deadline, dayOf(deadline.dueAt)));
+  return deadline.term
+    ? copy.renewsAfter(end, deadline.every)
+    : describeDeadline({ source: 'contract' }, end);
 }
 
 function deadlineFacts(
   deadline: Reminder & { source: DeadlineKind },
   now: LocalTime,
   formats: TimeFormats,
-  settings: AlertSettings,
+  { settings, premium }: { settings: AlertSettings; premium: boolean },
 ): Facts {
   const { dueAt, done } = deadline;
-  const day = dayOf(dueAt);
-  const hasEnded = day < dayOf(now);
-  const alerts = deadlineAlerts(deadline, settings).map((time) =>
-    time > now ? formats.shortDay(time) : copy.pastAlert(formats.shortDay(time)),
-  );
+  const hasEnded = dayOf(dueAt) < dayOf(now);
+  const ahead = deadlineAlerts(deadline, settings).filter((time) => time > now);
+  const alerts = ahead.length > 0 && copy.alerts(ahead.map(formats.shortDay));
   return {
-    when: describeDeadline(deadline, copy.deadlineDay(day, dayOf(now), formats), hasEnded),
-    notes: [!done && !hasEnded && copy.alerts(alerts)],
+    when: describeDeadline(deadline, copy.deadlineDay(dueAt, now, formats), hasEnded),
+    notes: [
+      isCancellable(deadline) && termNote(deadline, formats),
+      !done && !hasEnded && (premium ? alerts : copy.alertsNeedPremium),
+    ],
   };
 }
 
@@ -60,13 +69,13 @@ export function ReminderFacts({
   reminder: Reminder;
   now: LocalTime;
 }): ReactElement {
-  const { settings } = useOwnerSetup();
+  const owner = useOwnerSetup();
   const formats = useTimeFormats();
   const { source, done, snoozedUntil } = reminder;
   const { when, notes } =
     source === 'custom'
       ? customFacts(reminder, now, formats)
-      : deadlineFacts({ ...reminder, source }, now, formats, settings);
+      : deadlineFacts({ ...reminder, source }, now, formats, owner);
   const note = notes.filter(Boolean).join(' · ');
   const isOverdue = !done && waitsUntil(reminder) <= now;
   return (
@@ -76,7 +85,7 @@ export function ReminderFacts({
       </AppText>
       {snoozedUntil !== null && snoozedUntil > now && (
         <AppText variant="smallStrong" tone="warning">
-          {copy.snoozedUntil(copy.time(snoozedUntil, now, formats))}
+          {copy.snoozed(reminder, now, formats)}
         </AppText>
       )}
       {note !== '' && (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LocalTime, NamedReminder } from '@/core/reminders/model';
 import type { DueGroup } from '@/core/reminders/dueGroups';
+import { shownAt } from '@/core/reminders/progress';
 import { reminderCopy as copy } from '@/i18n/reminders';
 import type { DueGroupRows } from '@/repositories/reminders/listing';
 import { AppText } from '@/ui/AppText';
@@ -12,21 +13,31 @@ import { List } from '@/ui/List';
 import { space } from '@/ui/theme';
 
 import { DeliveryStatus } from './DeliveryStatus';
+import { useTimeFormats } from './hooks';
 import { ReminderRow } from './ReminderRow';
 
 const MORE_ROWS = 50;
 
 type Line = { key: string } & (
   | { kind: 'heading' | 'fold' | 'more'; group: DueGroup; shown: number }
+  | { kind: 'month'; time: LocalTime }
   | { kind: 'row'; reminder: NamedReminder }
 );
+
+const monthOf = (reminder: NamedReminder | undefined): string | undefined =>
+  reminder && shownAt(reminder).slice(0, 7);
 
 function linesOf({ group, rows, hasMore }: DueGroupRows): Line[] {
   const place = { group, shown: rows.length };
   const more: Line = { kind: 'more', key: `more ${group}`, ...place };
   return [
     { kind: group === 'done' ? 'fold' : 'heading', key: group, ...place },
-    ...rows.map((reminder): Line => ({ kind: 'row', key: reminder.id, reminder })),
+    ...rows.flatMap((reminder, index): Line[] => {
+      const row: Line = { kind: 'row', key: reminder.id, reminder };
+      const month = monthOf(reminder);
+      if (group !== 'later' || month === monthOf(rows[index - 1])) return [row];
+      return [{ kind: 'month', key: `month ${month}`, time: shownAt(reminder) }, row];
+    }),
     ...(hasMore && rows.length > 0 ? [more] : []),
   ];
 }
@@ -46,7 +57,16 @@ export function ReminderList({
   onShow,
   onOptions,
 }: ReminderListProps): ReactElement {
+  const formats = useTimeFormats();
+
   function draw(line: Line): ReactElement {
+    if (line.kind === 'month') {
+      return (
+        <AppText variant="strong" role="heading">
+          {formats.month(line.time)}
+        </AppText>
+      );
+    }
     if (line.kind === 'row') {
       return <ReminderRow reminder={line.reminder} now={now} onOptions={onOptions} />;
     }

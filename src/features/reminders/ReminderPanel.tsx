@@ -1,20 +1,11 @@
 import { router } from 'expo-router';
-import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Package from 'lucide-react-native/icons/package';
 import Pencil from 'lucide-react-native/icons/pencil';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { deleteReminder } from '@/actions/reminders/editing';
-import {
-  completeReminder,
-  reopenReminder,
-  skipOccurrence,
-  snoozeReminder,
-  type Change,
-} from '@/actions/reminders/progress';
 import { instantOf } from '@/core/reminders/localTime';
 import type { NamedReminder } from '@/core/reminders/model';
 import { useAction } from '@/hooks/useAction';
@@ -32,10 +23,9 @@ import { Sheet } from '@/ui/Sheet';
 import { showToast } from '@/ui/toast';
 
 import { openItem } from '../items/links';
-import { announceChange, type Step } from './announce';
 import { useLocalTime, useTimeFormats } from './hooks';
 import { ReminderFacts } from './ReminderFacts';
-import { SnoozeChoices } from './SnoozeChoices';
+import { ReminderSteps } from './ReminderSteps';
 
 interface ReminderPanelProps {
   reminder: NamedReminder;
@@ -55,19 +45,11 @@ export function ReminderPanel({
 }: ReminderPanelProps): ReactElement {
   const app = useApp();
   const { premium } = useOwnerSetup();
-  const { run, errors } = useAction(['until']);
+  const { run } = useAction();
   const { dayAndClock } = useTimeFormats();
   const now = useLocalTime();
-  const { id, title, source, done, itemId, itemName, repeat, history } = reminder;
+  const { id, title, notes, source, itemId, itemName, history } = reminder;
   const armed = useLiveRead(readNextArmed, [id, instantOf(now)], { keepPrevious: true }).data;
-
-  function take(step: Step, job: () => Promise<Change>): void {
-    void run(async () => {
-      const change = await job();
-      onClose();
-      announceChange(app, step, change);
-    });
-  }
 
   function leaveFor(open: () => void): void {
     onLeave?.();
@@ -94,39 +76,12 @@ export function ReminderPanel({
           </AppText>
         )}
       </Column>
-      <Inline wrap>
-        {done ? (
-          <Button
-            grow
-            variant="secondary"
-            label={copy.reopen}
-            onPress={() => take('reopened', () => reopenReminder(app, id))}
-          />
-        ) : (
-          <Button
-            grow
-            icon={Check}
-            label={commonCopy.done}
-            onPress={() => take('done', () => completeReminder(app, reminder))}
-          />
-        )}
-        {!done && repeat !== 'none' && (
-          <Button
-            grow
-            variant="secondary"
-            icon={SkipForward}
-            label={copy.skip}
-            onPress={() => take('skipped', () => skipOccurrence(app, reminder))}
-          />
-        )}
-      </Inline>
-      {premium && !done && (
-        <SnoozeChoices
-          reminder={reminder}
-          error={errors.until}
-          onSnooze={(until) => take('snoozed', () => snoozeReminder(app, reminder, until))}
-        />
+      {notes && (
+        <Section title={copy.notes}>
+          <AppText selectable>{notes}</AppText>
+        </Section>
       )}
+      <ReminderSteps reminder={reminder} onClose={onClose} />
       {itemId && itemName && !besideItem && (
         <Card flush>
           <ListRow

@@ -16,7 +16,6 @@ import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
-import { openItem } from '../items/links';
 import { announceChange } from './announce';
 import { useTimeFormats } from './hooks';
 import { openReminder } from './links';
@@ -40,7 +39,7 @@ export const ReminderRow = memo(function ReminderRow({
   const { run } = useAction();
   const { colors } = useTheme();
   const { shortDay } = useTimeFormats();
-  const { id, itemId, itemName, source, done, unseenAlert } = reminder;
+  const { id, itemName, notes, source, done, unseenAlert } = reminder;
   const title = besideItem && source !== 'custom' ? copy.kinds[source] : reminder.title;
 
   async function toggle(): Promise<void> {
@@ -54,7 +53,6 @@ export const ReminderRow = memo(function ReminderRow({
 
   function open(): void {
     if (besideItem) onOptions(reminder);
-    else if (itemId) openItem(itemId);
     else openReminder(id);
   }
 
@@ -77,6 +75,11 @@ export const ReminderRow = memo(function ReminderRow({
             {title}
           </AppText>
           <ReminderFacts reminder={reminder} now={now} />
+          {notes && (
+            <AppText variant="small" tone="muted" numberOfLines={1}>
+              {notes}
+            </AppText>
+          )}
           {source === 'custom' && itemName && !besideItem && <Pill>{itemName}</Pill>}
         </Tappable>
         <IconButton

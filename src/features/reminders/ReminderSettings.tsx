@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
+import { DEADLINE_KINDS } from '@/core/model';
 import { isClock } from '@/core/reminders/localTime';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { useChangeSettings } from '@/hooks/useChangeSettings';
-import { describeReminderProblem, reminderCopy } from '@/i18n/reminders';
+import { describeReminderProblem } from '@/i18n/reminderForm';
+import { reminderCopy } from '@/i18n/reminders';
 import { deliveryCopy } from '@/i18n/remindersDelivery';
 import { TimeField } from '@/ui/DateField';
-import { Card, Section } from '@/ui/layout';
+import { Card, Column, Section } from '@/ui/layout';
 
+import { AlertDaysRow } from './AlertDaysRow';
 import { DeliveryStatus } from './DeliveryStatus';
 
 export function ReminderSettings(): ReactElement {
@@ -26,11 +29,15 @@ export function ReminderSettings(): ReactElement {
       <Card>
         <TimeField
           label={deliveryCopy.alertTime}
-          hint={deliveryCopy.alertTimeHint}
           error={isClock(clock) ? null : describeReminderProblem('notATime')}
           value={clock}
           onChange={change}
         />
+        <Column gap="none">
+          {DEADLINE_KINDS.map((kind) => (
+            <AlertDaysRow key={kind} kind={kind} />
+          ))}
+        </Column>
         <DeliveryStatus />
       </Card>
     </Section>

@@ -2,7 +2,7 @@ import type { AppContext } from '@/actions/context';
 import { undoChange, type Change } from '@/actions/reminders/progress';
 import { timeFormats } from '@/core/reminders/formats';
 import { dayOf, localTimeAt } from '@/core/reminders/localTime';
-import type { LocalTime, NamedReminder } from '@/core/reminders/model';
+import type { NamedReminder } from '@/core/reminders/model';
 import { reminderCopy as copy } from '@/i18n/reminders';
 import { listItemReminders } from '@/repositories/reminders/listing';
 import { showError, showToast } from '@/ui/toast';
@@ -13,19 +13,22 @@ export type Step = keyof typeof copy.outcomes | 'snoozed';
 
 /** Says what a step did, and offers to take it back. */
 export function announceChange(app: AppContext, step: Step, change: Change): void {
-  const when = (time: LocalTime): string =>
-    copy.time(time, localTimeAt(app.clock.now()), timeFormats(app.locale));
-  const { done, dueAt, snoozedUntil } = change.after;
-  const next = !done && (step === 'done' || step === 'skipped') ? ` ${copy.next(when(dueAt))}` : '';
-  showToast(
-    step === 'snoozed'
-      ? copy.snoozedUntil(when(snoozedUntil ?? dueAt))
-      : copy.outcomes[step] + next,
-    { label: copy.undo, onPress: () => void undoChange(app, change).catch(showError) },
+  const { after } = change;
+  const now = localTimeAt(app.clock.now());
+  const formats = timeFormats(app.locale);
+  const when = (after.source === 'custom' ? copy.time : copy.deadlineDay)(
+    after.dueAt,
+    now,
+    formats,
   );
+  const next = !after.done && (step === 'done' || step === 'skipped') ? ` ${copy.next(when)}` : '';
+  showToast(step === 'snoozed' ? copy.snoozed(after, now, formats) : copy.outcomes[step] + next, {
+    label: copy.undo,
+    onPress: () => void undoChange(app, change).catch(showError),
+  });
 }
 
-/** Saves an item, and says so if that reopens a reminder set before one of its dates or makes it overdue. */
+/** Saves an item, and says if a reminder that moved with its dates is now overdue or open again. */
 export async function announcingMovedReminders(
   app: AppContext,
   itemId: string,

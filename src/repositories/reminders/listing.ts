@@ -8,11 +8,11 @@ import {
   type Source,
 } from '@/core/reminders/model';
 import { DUE_GROUPS, spanOf, type DueGroup } from '@/core/reminders/dueGroups';
-import { foldings } from '@/core/search/fold';
 import { fragment, joinFragments } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
 import { selectReminders } from './rows';
+import { holdingWords } from './rowWords';
 
 export interface ReminderFilter {
   source: Source | null;
@@ -28,14 +28,9 @@ export interface DueGroupRows {
   hasMore: boolean;
 }
 
-function holding(word: string): Fragment {
-  const spellings = foldings(word).map((spelling) => fragment`instr(textKey, ${spelling})`);
-  return fragment`(${joinFragments(spellings, ' OR ')})`;
-}
-
-function narrowing({ source, text }: ReminderFilter): Fragment[] {
+function narrowing({ source, text }: ReminderFilter, now: LocalTime): Fragment[] {
   const words = text.split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
-  return [...(source ? [fragment`source = ${source}`] : []), ...words.map(holding)];
+  return [...(source ? [fragment`source = ${source}`] : []), ...holdingWords(words, now)];
 }
 
 function placeOf(group: DueGroup, now: LocalTime): Fragment {
@@ -52,8 +47,9 @@ export async function listDueGroups(
   limits: Record<DueGroup, number>,
 ): Promise<DueGroupRows[]> {
   const groups: DueGroupRows[] = [];
+  const narrowed = narrowing(filter, now);
   for (const group of DUE_GROUPS) {
-    const where = joinFragments([placeOf(group, now), ...narrowing(filter)], ' AND ');
+    const where = joinFragments([placeOf(group, now), ...narrowed], ' AND ');
     const limit = limits[group];
     const rows = await selectReminders(
       sql,

@@ -1,14 +1,19 @@
 import { instantAt } from '@/core/days';
 import { deadlineAlerts } from '@/core/reminders/deadlineAlerts';
+import { blankReminderInput, readReminderInput } from '@/core/reminders/input';
 import { dayOf, instantOfWall, isLocalTime, onDay, toWall } from '@/core/reminders/localTime';
 import { PLAIN_REMINDER, REPEATS, type NamedReminder, type Rule } from '@/core/reminders/model';
 import { planAlerts, type Agenda, type PlannedAlert } from '@/core/reminders/planner';
 import { cyclesLater } from '@/core/reminders/repeating';
+import { readSentence } from '@/core/reminders/sentence';
 
+import { LOCALES } from '../locales';
 import { setZone } from './zone';
 
 export type ScheduleCase = { zone: string; after: string } & (
-  ({ start: string; count: number } & Partial<Rule>) | { deadline: string; time: string }
+  | ({ start: string; count: number } & Partial<Rule>)
+  | { text: string; count: number }
+  | { deadline: string; time: string }
 );
 
 export function customReminder(fields: Partial<NamedReminder> & { anchor: string }): NamedReminder {
@@ -49,7 +54,17 @@ export function firstInstants(alerts: readonly PlannedAlert[], count: number): n
   return instants.sort((a, b) => a - b).slice(0, count);
 }
 
+/** What the form saves for a title, if that holds a time. */
+function remindersFrom(text: string, now: number): NamedReminder[] {
+  const reading = readSentence(text, now, LOCALES.us);
+  if (!reading) return [];
+  const input = { ...blankReminderInput(now), ...reading.fields };
+  const { timing } = readReminderInput(input, { now, marks: LOCALES.us, item: null, before: null });
+  return timing ? [customReminder(timing)] : [];
+}
+
 function agendaOf(example: ScheduleCase): Agenda {
+  if ('text' in example) return agendaWith(remindersFrom(example.text, Date.parse(example.after)));
   const time = 'deadline' in example ? onDay(example.deadline, example.time) : example.start;
   if (!isLocalTime(time)) throw new Error(`"${time}" is not a local time like 2027-01-31T09:00.`);
   if ('deadline' in example) {

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactElement } from 'react';
 
 import { commonCopy } from '@/i18n/common';
-import { reminderFormCopy as copy } from '@/i18n/reminders';
+import { reminderFormCopy as copy } from '@/i18n/reminderForm';
 import { FieldButton } from '@/ui/FieldButton';
 
 import { ItemPickerSheet } from '../../items/ItemPickerSheet';

@@ -5,53 +5,34 @@ import type { ScrollView } from 'react-native';
 import type { AppContext } from '@/actions/context';
 import { allowNotifications } from '@/actions/reminders/delivery';
 import { saveReminder } from '@/actions/reminders/editing';
-import {
-  blankReminderInput,
-  inputOf,
-  readReminderInput,
-  type ReminderInput,
-} from '@/core/reminders/input';
+import { inputToSave } from '@/core/reminders/draft';
+import { readReminderInput, type ReminderInput } from '@/core/reminders/input';
 import type { Reminder } from '@/core/reminders/model';
-import { nextTimes } from '@/core/reminders/progress';
-import type { Timing } from '@/core/reminders/timing';
 import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
-import { describeReminderProblem, reminderCopy, reminderFormCopy as copy } from '@/i18n/reminders';
+import { describeReminderProblem, reminderFormCopy as copy } from '@/i18n/reminderForm';
+import { reminderCopy } from '@/i18n/reminders';
 import { deliveryCopy } from '@/i18n/remindersDelivery';
 import { readDatedItem } from '@/repositories/reminders/datedItems';
-import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/confirm';
-import { Section } from '@/ui/layout';
+import { Disclosure } from '@/ui/Disclosure';
+import { ToggleRow } from '@/ui/ListRow';
 import { goBack, Screen } from '@/ui/Screen';
 import { TextField } from '@/ui/TextField';
 import { showError, showToast } from '@/ui/toast';
 
-import { useDraftedState } from '../../drafts/useDraftedState';
-import { useLocalTime, useTimeFormats } from '../hooks';
+import { useLocalTime } from '../hooks';
 import { WithReminder } from '../WithReminder';
 import { ItemField } from './ItemField';
+import { Preview, Understood } from './Preview';
 import { TimingFields } from './TimingFields';
+import { useReminderDraft } from './useReminderDraft';
 
-const PREVIEWED = 3;
-
-function Preview({ timing, now }: { timing: Timing; now: number }): ReactElement | null {
-  const { dayAndClock, weekday } = useTimeFormats();
-  const times = timing.done ? [] : nextTimes(timing, now, PREVIEWED);
-  if (times.length === 0) return null;
-  return (
-    <Section title={timing.fromCompletion ? copy.previewIfOnTime : copy.preview}>
-      {times.map((time) => (
-        <AppText key={time} testID="coming-up">
-          {weekday(time)}, {dayAndClock(time)}
-        </AppText>
-      ))}
-    </Section>
-  );
-}
+const LOWER_FIELDS = ['every', 'months', 'endsOn', 'times', 'notes'];
 
 /** The system asks only once or twice, so the reason comes first. */
 async function offerNotifications(app: AppContext): Promise<void> {
@@ -74,19 +55,8 @@ function ReminderEditor({
 }): ReactElement {
   const app = useApp();
   const { run, busy, errors: refusals } = useAction(['itemId']);
-  const [initial] = useState(() =>
-    before ? inputOf(before) : { ...blankReminderInput(app.clock.now()), itemId },
-  );
-  const {
-    state: input,
-    setState: setInput,
-    unsaved,
-  } = useDraftedState({
-    form: 'reminder',
-    recordId: before?.id ?? null,
-    start: initial,
-    nameOf: ({ title }) => title,
-  });
+  const { draft: input, unsaved, change, undo, settled } = useReminderDraft(before, itemId);
+  const [showsMore, setShowsMore] = useState(input.notes !== '' || input.untilDone);
   const [attempts, setAttempts] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const release = useLeaveGuard(unsaved);
@@ -94,23 +64,24 @@ function ReminderEditor({
   // Draws again each minute, so that a time that has just passed is marked.
   useLocalTime();
 
-  const check = (): ReturnType<typeof readReminderInput> =>
-    readReminderInput(input, { now: app.clock.now(), marks: app.locale, item, before });
-  const { timing, problems } = check();
+  const check = (typed: ReminderInput): ReturnType<typeof readReminderInput> =>
+    readReminderInput(typed, { now: app.clock.now(), marks: app.locale, item, before });
+  const { timing, problems } = check(inputToSave(input));
   const errors = Object.fromEntries(
     Object.entries(problems)
       .filter(([, problem]) => attempts > 0 || problem === 'past')
       .map(([field, problem]) => [field, describeReminderProblem(problem)]),
   );
-  const change = (changes: Partial<ReminderInput>): void =>
-    setInput((current) => ({ ...current, ...changes }));
 
   async function save(): Promise<void> {
-    const found = check().problems;
+    const finished = inputToSave(await settled());
+    const faulty = Object.keys(check(finished).problems);
     setAttempts(attempts + 1);
-    if (found.every ?? found.endsOn) return scroller.current?.scrollToEnd();
-    if (Object.keys(found).length > 0) return scroller.current?.scrollTo({ y: 0 });
-    await saveReminder(app, input, before?.id);
+    if (faulty.includes('notes')) setShowsMore(true);
+    if (faulty.some((field) => LOWER_FIELDS.includes(field)))
+      return scroller.current?.scrollToEnd();
+    if (faulty.length > 0) return scroller.current?.scrollTo({ y: 0 });
+    await saveReminder(app, finished, before?.id);
     release();
     goBack();
     showToast(copy.saved);
@@ -131,6 +102,7 @@ function ReminderEditor({
         error={errors.title}
         onChangeText={(title) => change({ title })}
       />
+      {input.understood && <Understood {...input.understood} timing={timing} onUndo={undo} />}
       <ItemField
         name={item?.name}
         error={refusals.itemId}
@@ -138,6 +110,23 @@ function ReminderEditor({
       />
       <TimingFields input={input} item={item} errors={errors} onChange={change} />
       {timing && <Preview timing={timing} now={app.clock.now()} />}
+      <Disclosure title={copy.more} open={showsMore} onToggle={setShowsMore}>
+        <TextField
+          multiline
+          label={copy.notes}
+          placeholder={copy.notesExample}
+          value={input.notes}
+          error={errors.notes}
+          onChangeText={(notes) => change({ notes })}
+        />
+        <ToggleRow
+          bare
+          title={copy.untilDone}
+          subtitle={copy.untilDoneHint}
+          checked={input.untilDone}
+          onChange={(untilDone) => change({ untilDone })}
+        />
+      </Disclosure>
     </Screen>
   );
 }

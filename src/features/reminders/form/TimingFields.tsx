@@ -1,31 +1,20 @@
 import type { ReactElement } from 'react';
 
 import { DEADLINE_FIELDS, DEADLINE_KINDS } from '@/core/model';
-import {
-  quickTimes,
-  type ItemDeadlines,
-  type QuickChoice,
-  type ReminderField,
-  type ReminderInput,
-} from '@/core/reminders/input';
+import { quickTimes, type ItemDeadlines, type QuickChoice } from '@/core/reminders/input';
 import { clockOf, dayOf, onDay } from '@/core/reminders/localTime';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
-import { describeDeadline } from '@/i18n/deadlines';
-import { reminderFormCopy as copy } from '@/i18n/reminders';
+import { deadlineCopy, describeDeadline } from '@/i18n/deadlines';
+import { reminderFormCopy as copy } from '@/i18n/reminderForm';
 import { Chip, ChipCloud } from '@/ui/Chip';
 import { ChoiceField, Choices, optionsFrom } from '@/ui/ChoiceField';
-import { DateField, TimeField } from '@/ui/DateField';
-import { Card, Column } from '@/ui/layout';
-import { ToggleRow } from '@/ui/ListRow';
+import { TimeField } from '@/ui/DateField';
+import { Column } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 
 import { DayAndClockFields } from '../DayAndClockFields';
-
-interface FieldsProps {
-  input: ReminderInput;
-  errors: Partial<Record<ReminderField, string>>;
-  onChange: (changes: Partial<ReminderInput>) => void;
-}
+import { RepeatFields } from './RepeatFields';
+import type { FieldsProps } from './types';
 
 function DayFields({ input, errors, onChange }: FieldsProps): ReactElement {
   const { clock } = useApp();
@@ -52,43 +41,6 @@ function DayFields({ input, errors, onChange }: FieldsProps): ReactElement {
   );
 }
 
-function RepeatFields({ input, errors, onChange }: FieldsProps): ReactElement {
-  return (
-    <>
-      <ChoiceField
-        label={copy.repeat}
-        options={optionsFrom(copy.repeats)}
-        value={input.repeat}
-        onChange={(repeat) => onChange({ repeat })}
-      />
-      {input.repeat !== 'none' && (
-        <Card>
-          <TextField
-            label={copy.every(input.repeat)}
-            inputMode="numeric"
-            value={input.every}
-            error={errors.every}
-            onChangeText={(every) => onChange({ every })}
-          />
-          <DateField
-            label={copy.endsOn}
-            value={input.endsOn}
-            error={errors.endsOn}
-            onChange={(endsOn) => onChange({ endsOn })}
-          />
-          <ToggleRow
-            bare
-            title={copy.fromCompletion}
-            subtitle={copy.fromCompletionHint}
-            checked={input.fromCompletion}
-            onChange={(fromCompletion) => onChange({ fromCompletion })}
-          />
-        </Card>
-      )}
-    </>
-  );
-}
-
 function LeadFields({ input, errors, onChange }: FieldsProps): ReactElement {
   return (
     <>
@@ -102,7 +54,7 @@ function LeadFields({ input, errors, onChange }: FieldsProps): ReactElement {
         />
         <Choices
           label={copy.leadUnit}
-          options={optionsFrom(copy.leadUnits)}
+          options={optionsFrom(deadlineCopy.units)}
           value={input.leadUnit}
           onChange={(leadUnit) => onChange({ leadUnit })}
         />

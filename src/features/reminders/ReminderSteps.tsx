@@ -1,0 +1,115 @@
+import Check from 'lucide-react-native/icons/check';
+import FileX from 'lucide-react-native/icons/file-x';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactElement } from 'react';
+
+import { cancelContract } from '@/actions/reminders/cancelling';
+import {
+  completeOnDay,
+  completeReminder,
+  reopenReminder,
+  skipOccurrence,
+  snoozeReminder,
+  type Change,
+} from '@/actions/reminders/progress';
+import type { Reminder } from '@/core/reminders/model';
+import { isCancellable } from '@/core/reminders/renewal';
+import { useAction } from '@/hooks/useAction';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
+import { commonCopy } from '@/i18n/common';
+import { reminderCopy as copy } from '@/i18n/reminders';
+import { Button } from '@/ui/Button';
+import { FieldNote } from '@/ui/Field';
+import { Column, Inline } from '@/ui/layout';
+import { showError, showToast } from '@/ui/toast';
+
+import { announceChange, type Step } from './announce';
+import { DoneEarlier } from './DoneEarlier';
+import { SnoozeChoices } from './SnoozeChoices';
+
+interface ReminderStepsProps {
+  reminder: Reminder;
+  onClose: () => void;
+}
+
+/** The ways to deal with a reminder's open occurrence. */
+export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactElement {
+  const app = useApp();
+  const { premium, formatDay } = useOwnerSetup();
+  const { run, errors } = useAction(['until', 'doneOn']);
+  const { id, source, done, repeat, term } = reminder;
+  const isOpenCustom = !done && source === 'custom';
+
+  function take(step: Step, job: () => Promise<Change>): void {
+    void run(async () => {
+      const change = await job();
+      onClose();
+      announceChange(app, step, change);
+    });
+  }
+
+  async function cancel(): Promise<void> {
+    const { end, undo } = await cancelContract(app, id);
+    onClose();
+    showToast(copy.endsForGood(formatDay(end)), {
+      label: copy.undo,
+      onPress: () => void undo().catch(showError),
+    });
+  }
+
+  return (
+    <>
+      <Column gap="xs">
+        <Inline wrap>
+          {done ? (
+            <Button
+              grow
+              variant="secondary"
+              label={copy.reopen}
+              onPress={() => take('reopened', () => reopenReminder(app, id))}
+            />
+          ) : (
+            <Button
+              grow
+              icon={Check}
+              label={commonCopy.done}
+              onPress={() => take('done', () => completeReminder(app, reminder))}
+            />
+          )}
+          {isOpenCustom && repeat !== 'none' && (
+            <Button
+              grow
+              variant="secondary"
+              icon={SkipForward}
+              label={copy.skip}
+              onPress={() => take('skipped', () => skipOccurrence(app, reminder))}
+            />
+          )}
+          {isCancellable(reminder) && (
+            <Button
+              grow
+              variant="secondary"
+              icon={FileX}
+              label={copy.cancelled}
+              onPress={() => void run(cancel)}
+            />
+          )}
+        </Inline>
+        {term && <FieldNote hint={copy.cancelledHint} />}
+        {isOpenCustom && (
+          <DoneEarlier
+            error={errors.doneOn}
+            onDone={(day) => take('done', () => completeOnDay(app, reminder, day))}
+          />
+        )}
+      </Column>
+      {premium && !done && (
+        <SnoozeChoices
+          reminder={reminder}
+          error={errors.until}
+          onSnooze={(until) => take('snoozed', () => snoozeReminder(app, reminder, until))}
+        />
+      )}
+    </>
+  );
+}
