@@ -193,7 +193,7 @@ test('deadlines follow the alert time, fold away when done, and say when they st
   await button(page, 'Back').click();
   await expect(rows(page)).toHaveText([/Drill/]);
   await button(page, 'Done').click();
-  await expect(rows(page)).toHaveText([/Drill/, /Milk.*Expired Jan 1, 2020/]);
+  await expect(rows(page)).toHaveText([/Drill/, /Milk.*Expired Wed, Jan 1, 2020/]);
   await page.getByRole('radio', { name: 'Warranty' }).click();
   await expect(rows(page)).toHaveText([/Drill/]);
   await page.evaluate(() => testTools.lapsePremium());
