@@ -249,6 +249,10 @@ test('a link carries a query, and a malformed one opens the plain list', async (
   };
   await visit(page, `/?q=${encodeURIComponent(JSON.stringify(query))}`);
   await shows(page, 'Worn', 'Newer', 'Late', 'Early');
+  await field(page, 'Search').fill('drill');
+  await expect(page).toHaveURL(/\/$/);
+  await page.reload();
+  await expect(page.getByTestId('list-totals')).toHaveText(/^11 items/);
   await visit(page, '/?q=%7B%22version%22');
   await expect(text(page, 'That link’s filter could not be read')).toBeVisible();
   await expect(page.getByTestId('list-totals')).toHaveText(/^11 items/);

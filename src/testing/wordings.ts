@@ -259,3 +259,5 @@ export const WORDINGS: Record<string, string> = {
   '“tv” · Next deadline: Earliest first':
     'when does the tv warranty end; when does the warranty on my tv expire',
 };
+
+export const splitWordings = (wordings: string): string[] => wordings.split(/;\s+/);

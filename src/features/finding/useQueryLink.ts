@@ -12,14 +12,17 @@ import { useListState } from './listState';
 export function useQueryLink(): void {
   const { q } = useLocalSearchParams<{ q?: string }>();
   const navigation = useNavigation<{ setParams: (params: { q: undefined }) => void }>();
-  const { show } = useListState();
+  const { show, typed } = useListState();
   const follow = useEffectEvent((link: string) => {
     const query = decodeQuery(link);
     show(query ?? ALL_ITEMS);
     if (!query) showFailure(filterCopy.badLink);
-    navigation.setParams({ q: undefined });
   });
   useEffect(() => {
     if (q !== undefined) follow(String(q));
   }, [q]);
+  // On a page load the navigator mounts last and puts `q` back, so this runs again once the link is shown.
+  useEffect(() => {
+    if (q !== undefined) navigation.setParams({ q: undefined });
+  }, [q, navigation, typed]);
 }

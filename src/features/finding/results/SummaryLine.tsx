@@ -51,20 +51,23 @@ export function SummaryLine({
   return (
     <Inline wrap gap="none" style={styles.line}>
       {hasMatches && <Totals found={found} />}
-      {found.reading?.isApplied && (
-        <LineButton
-          label={filterCopy.reading.decline}
-          spokenLabel={filterCopy.reading.declineSpoken}
-          onPress={() => readTextAs('declined')}
-        />
-      )}
-      {!selection.ids && <ViewControls />}
-      {hasMatches && <SelectButton query={found.query} selection={selection} />}
+      <Inline wrap gap="none" style={styles.buttons}>
+        {found.reading?.isApplied && (
+          <LineButton
+            label={filterCopy.reading.decline}
+            spokenLabel={filterCopy.reading.declineSpoken}
+            onPress={() => readTextAs('declined')}
+          />
+        )}
+        {!selection.ids && <ViewControls />}
+        {hasMatches && <SelectButton query={found.query} selection={selection} />}
+      </Inline>
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { justifyContent: 'flex-end', marginRight: -space.sm, marginBottom: -space.xs },
+  line: { marginRight: -space.sm, marginBottom: -space.xs },
+  buttons: { flexShrink: 1, justifyContent: 'flex-end', marginLeft: 'auto' },
   totals: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
 });

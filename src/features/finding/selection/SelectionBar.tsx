@@ -11,7 +11,6 @@ import { space } from '@/ui/theme';
 
 import { LineButton } from '../LineButton';
 import type { Found } from '../useFoundItems';
-import { COUNTING } from '../useQueryRead';
 import { SelectionActions } from './SelectionActions';
 import type { Selection } from './useSelection';
 
@@ -31,7 +30,7 @@ export function SelectionBar({ selection, found, withActions }: SelectionBarProp
     [reviewed, found],
   );
   const asked = [idList, shownIds, found.query, scope] as const;
-  const { data: totals } = useLiveRead(readSelectionTotals, [...asked], COUNTING);
+  const { data: totals } = useLiveRead(readSelectionTotals, [...asked], { keepPrevious: true });
   const countUnlisted = async (): Promise<number> =>
     (await db.read((sql) => readSelectionTotals(sql, ...asked))).unlisted;
   return (

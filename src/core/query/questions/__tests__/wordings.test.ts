@@ -2,9 +2,9 @@ import fc from 'fast-check';
 
 import { arrangeGroups } from '@/core/locations';
 import { moneyFor } from '@/core/money';
-import { conditionWords, sortWords } from '@/i18n/queryWords';
+import { queryWords } from '@/i18n/queryWords';
 import { LOCALES } from '@/testing/locales';
-import { WORDINGS } from '@/testing/wordings';
+import { splitWordings, WORDINGS } from '@/testing/wordings';
 
 import { decodeQuery, encodeQuery } from '../../codec';
 import { readQuestion } from '../question';
@@ -34,18 +34,11 @@ const words = { catalog, money: moneyFor('USD', LOCALES.us), marks: LOCALES.us, 
 function chipsOf(text, marks = LOCALES.us) {
   const query = readQuestion(text, { ...scope, marks })?.query;
   if (!query) return 'No question';
-  const chips = [
-    ...(query.text ? [`“${query.text}”`] : []),
-    ...query.conditions.map((condition) => conditionWords(condition, words)),
-    ...(query.sort ? [sortWords(query, words)] : []),
-  ];
-  return chips.join(' · ').replaceAll('.00', '') || 'Everything';
+  return queryWords(query, words).replaceAll('.00', '') || 'Everything';
 }
 
-const split = (wordings) => wordings.split(/\s*[;\n]\s*/).filter(Boolean);
-
 test.each(Object.entries(WORDINGS))('%s', (chips, wordings) => {
-  const misread = split(wordings).filter((text) => chipsOf(text) !== chips);
+  const misread = splitWordings(wordings).filter((text) => chipsOf(text) !== chips);
   expect(misread.map((text) => `${text} → ${chipsOf(text)}`)).toEqual([]);
 });
 
