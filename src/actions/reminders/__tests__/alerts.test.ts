@@ -126,3 +126,31 @@ describe('a contract that renews', () => {
     expect(await daysUntil('2029-12-31')).toBe('05-01 05-30');
   });
 });
+
+test('the week that the manual works through', async () => {
+  const remind = (title, clock, fields) => addReminder(phone.app, { title, clock, ...fields });
+  await remind('Pills', '08:00', { repeat: 'daily' });
+  await remind('Bins', '19:00', { repeat: 'weekly', weekdays: ['tue', 'fri'] });
+  const fern = await remind('Fern', '10:00', { repeat: 'daily', every: '3', times: '3' });
+  await snoozeReminder(phone.app, await get(fern), '2027-01-11T18:00');
+  await remind('Insurer', '09:30', { day: '2027-01-11', untilDone: true });
+  await enter({ name: 'Kettle', returnBy: '2027-01-12' });
+  await enter({ name: 'Drill', warrantyEnd: '2027-02-08' });
+  await syncNotifications(phone.app);
+  expect(phone.system.alarmCount()).toBe(16);
+
+  const week = [];
+  for (let day = 1; day <= 7; day += 1) {
+    await phone.waitUntil(`${addDays('2027-01-06', day)}T23:59`);
+    week.push(phone.system.delivered.splice(0).map(({ notice }) => notice.title));
+  }
+  expect(week).toEqual([
+    ['Pills'],
+    ['Pills', 'Bins'],
+    ['Pills', '2 deadlines are coming up'],
+    ['Pills'],
+    ['Pills', 'Kettle', 'Insurer', 'Fern'],
+    ['Pills', 'Insurer', 'Bins'],
+    ['Pills', 'Insurer', 'Fern'],
+  ]);
+});
