@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, expect, field, openTab, test, text, visit } from './fixtures';
+import { button, cards, expect, field, openTab, test, text, visit } from './fixtures';
 import { heading, pendingDays, reopenOn, rows, start } from './reminderFixtures';
 
 const comingUp = (page: Page) => page.getByTestId('coming-up');
@@ -88,6 +88,16 @@ test('a reminder has notes, comes again until done, and is done on an earlier da
   await expect(rows(page)).toHaveCount(0);
   await button(page, 'Done').click();
   await expect(rows(page)).toHaveText([/Last done Jan 3, 2027/]);
+});
+
+test('an item offers the chores that suit it', async ({ page }) => {
+  await page.evaluate(() => testTools.fill([{ name: 'Hall smoke detector' }]));
+  await openTab(page, 'Items');
+  await cards(page).click();
+  await button(page, 'Add reminder').click();
+  await button(page, 'Test the alarm monthly').click();
+  await button(page, 'Save').click();
+  await expect(rows(page)).toHaveText([/^Test the alarmSat, Feb 6, 2027.*Monthly$/]);
 });
 
 test('changing only the time leaves a chore overdue', async ({ page }) => {

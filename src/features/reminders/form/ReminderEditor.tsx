@@ -29,6 +29,7 @@ import { useLocalTime } from '../hooks';
 import { WithReminder } from '../WithReminder';
 import { ItemField } from './ItemField';
 import { Preview, Understood } from './Preview';
+import { Templates } from './Templates';
 import { TimingFields } from './TimingFields';
 import { useReminderDraft } from './useReminderDraft';
 
@@ -103,6 +104,9 @@ function ReminderEditor({
         onChangeText={(title) => change({ title })}
       />
       {input.understood && <Understood {...input.understood} timing={timing} onUndo={undo} />}
+      {item && !before && input.title === '' && (
+        <Templates itemName={item.name} onChange={change} />
+      )}
       <ItemField
         name={item?.name}
         error={refusals.itemId}
