@@ -39,7 +39,7 @@ test.each([
   expect(screen.getByText(shown)).toBeTruthy();
 });
 
-test('a time is picked apart from the zone, whose rules may have changed', () => {
+test('a time is picked apart from the zone, whose rules may have changed', async () => {
   setZone('Asia/Almaty');
   const onChange = jest.fn();
   render(<TimeField label="Time" value="09:00" onChange={onChange} />);
@@ -54,7 +54,7 @@ test('a time is picked apart from the zone, whose rules may have changed', () =>
     '09:00',
   ]);
 
-  act(() => picker.onValueChange({}, new Date(picker.value.getTime() + 90 * 60_000)));
+  await act(async () => picker.onValueChange({}, new Date(picker.value.getTime() + 90 * 60_000)));
   if (Platform.OS === 'ios') fireEvent.press(screen.getByText('Done'));
   expect(onChange).toHaveBeenCalledWith('10:30');
 });

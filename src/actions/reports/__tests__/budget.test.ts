@@ -1,3 +1,5 @@
+import { printToFileAsync } from 'expo-print';
+
 import { ALL_ITEMS } from '@/core/query/query';
 import { BLANK_CLAIM } from '@/core/reports/model';
 import { fitWithin } from '@/services/images/fit';
@@ -5,19 +7,18 @@ import { createPrinter } from '@/services/printer';
 import { createTestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 import { idsByName } from '@/testing/inventory';
+import { scratchFile } from '@/testing/standIns/files';
 
 import { exportReport } from '../exportReport';
 
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
+
+const printed = [];
 // As on Android, where the HTML becomes a data URL that is dropped without a word above 20 MiB.
-jest.mock('expo-print', () => ({
-  printed: [],
-  async printToFileAsync({ html }) {
-    const pages = Buffer.from(html).toString('base64').length > 20 * 1024 ** 2 ? '' : html;
-    require('expo-print').printed.push(pages);
-    return { uri: require('@/testing/standIns/files').scratchFile('print.pdf', 'PDF') };
-  },
-}));
-const { printed } = jest.requireMock('expo-print');
+jest.mocked(printToFileAsync).mockImplementation(async ({ html }) => {
+  printed.push(Buffer.from(html).toString('base64').length > 20 * 1024 ** 2 ? '' : html);
+  return { uri: scratchFile('print.pdf', 'PDF') };
+});
 
 beforeEach(() => void printed.splice(0));
 
