@@ -2,6 +2,7 @@ import type { Day } from '@/core/model';
 import type { Armed } from '@/core/reminders/armed';
 import { alertLeads, laterTermsAlerted } from '@/core/reminders/deadlineAlerts';
 import type { TimeFormats } from '@/core/reminders/formats';
+import { inLaterTerms } from '@/core/reminders/laterTerms';
 import { dayOf, fromWall } from '@/core/reminders/localTime';
 import type { LocalTime, NamedReminder } from '@/core/reminders/model';
 import { REFILL_ID, type Notice } from '@/core/reminders/notice';
@@ -20,6 +21,7 @@ import { noticeCopy } from '@/i18n/remindersDelivery';
 import {
   readAlertDates,
   readAlertedDeadlines,
+  readBeforeRenewals,
   readSelfTimed,
   type AlertedDeadlines,
   type DeadlineBrief,
@@ -75,6 +77,18 @@ function reminderContent(
   };
 }
 
+async function readAgenda(sql: Reader, firstDay: Day, room: number): Promise<Agenda> {
+  const settings = await readSettings(sql);
+  const renewing = await readRenewing(sql);
+  const tied = renewing.length > 0 ? await readBeforeRenewals(sql) : [];
+  return {
+    reminders: [...(await readSelfTimed(sql)), ...inLaterTerms(tied, renewing)],
+    alertDates: await readAlertDates(sql, alertLeads(settings), firstDay, alertDatesNeeded(room)),
+    renewing,
+    settings,
+  };
+}
+
 async function readDeadlinesByDay(
   sql: Reader,
   days: readonly Day[],
@@ -96,14 +110,7 @@ export async function readWantedNotices(
   room: number,
   formats: TimeFormats,
 ): Promise<WantedNotices> {
-  const firstDay = dayOf(fromWall(planStart(armed)));
-  const settings = await readSettings(sql);
-  const agenda = {
-    reminders: await readSelfTimed(sql),
-    alertDates: await readAlertDates(sql, alertLeads(settings), firstDay, alertDatesNeeded(room)),
-    renewing: await readRenewing(sql),
-    settings,
-  };
+  const agenda = await readAgenda(sql, dayOf(fromWall(planStart(armed))), room);
   const { alerts, ...unarmed } = planAlerts(agenda, armed, room);
   const days = alerts.filter(({ reminder }) => !reminder).map(({ moment }) => dayOf(moment));
   const deadlines = await readDeadlinesByDay(sql, days, agenda);

@@ -17,6 +17,7 @@ import { reminderCopy } from '@/i18n/reminders';
 import { readReminder, writeReminders } from '@/repositories/reminders/rows';
 
 import type { AppContext } from '../context';
+import { catchUpDeadlines } from './deadlines';
 import { requireReminder } from './editing';
 import { noteSeen } from './unseen';
 
@@ -121,6 +122,8 @@ export async function answerNotification(
 ): Promise<ResponseOutcome> {
   const { db, clock } = context;
   const { subject, moment } = notice;
+  // It may be for a term that began while the app was closed.
+  await catchUpDeadlines(context);
   await noteSeen(context, notice);
   return db.write(async (sql) => {
     const reminder = subject && (await readReminder(sql, subject.reminderId));

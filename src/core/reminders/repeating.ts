@@ -35,6 +35,7 @@ const EVERY_DAY: Triggers[] = [
 export function triggersOf(series: Series): Triggers[] {
   const { repeat, every, weekdays, monthDay, months, times, endsOn, fromCompletion } = series;
   if (repeat === 'none' || fromCompletion || months || times || endsOn) return [];
+  if (series.noticePeriod) return [];
   if (repeat === 'daily' || repeat === 'weekly') {
     const days = every * CYCLE_DAYS[repeat];
     const count = repeat === 'weekly' && weekdays ? weekdays.length : 1;

@@ -15,6 +15,15 @@ export function readSelfTimed(sql: Reader): Promise<NamedReminder[]> {
   return selectReminders(sql, `${SELF_TIMED} ORDER BY r.id`);
 }
 
+/** The reminders set before the end of a contract that renews. Done ones too: they open again. */
+export function readBeforeRenewals(sql: Reader): Promise<NamedReminder[]> {
+  return selectReminders(
+    sql,
+    `WHERE r.lead ->> 'kind' = 'contract' AND r.itemId IN
+       (SELECT itemId FROM reminders INDEXED BY reminders_renewing WHERE term IS NOT NULL)`,
+  );
+}
+
 /** Its one parameter is the leads as JSON. */
 const LEADS = `leads AS MATERIALIZED (
   SELECT (value ->> 'days') || ' days' AS span, value -> 'kinds' AS kinds FROM json_each(?))`;

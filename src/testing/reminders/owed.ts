@@ -58,6 +58,20 @@ function customAlerts(reminder: Reminder, from: number, to: number): OwedAlert[]
   });
 }
 
+/** One set before the end of a contract that renews comes in each later term too, even if done. */
+function laterTermAlerts(reminder: Reminder, { open }: Wishes, to: number): OwedAlert[] {
+  const contract = open.find(({ term, itemId }) => term && itemId === reminder.itemId);
+  const alerts: OwedAlert[] = [];
+  for (let term = 0; contract; term += 1) {
+    const day = lastDayToCancel({ ...contract, noticePeriod: reminder.lead }, term);
+    if (day > to + DAY) break;
+    const moment = textOf(day).slice(0, 10) + reminder.anchor.slice(10);
+    if (moment > reminder.dueAt)
+      alerts.push({ ids: [`${reminder.id}@${moment}`], moment, reminder });
+  }
+  return alerts;
+}
+
 function withSnooze(reminder: Reminder, alerts: OwedAlert[]): OwedAlert[] {
   const moment = reminder.snoozedUntil;
   if (!moment) return alerts;
@@ -68,7 +82,8 @@ function withSnooze(reminder: Reminder, alerts: OwedAlert[]): OwedAlert[] {
 
 export function alertsBetween(wishes: Wishes, from: number, to: number): OwedAlert[] {
   const [first, last] = [textOf(from), textOf(to)];
-  return (wishes.isNotified ? wishes.open : [])
+  if (!wishes.isNotified) return [];
+  return wishes.open
     .flatMap((reminder) =>
       withSnooze(
         reminder,
@@ -77,5 +92,6 @@ export function alertsBetween(wishes: Wishes, from: number, to: number): OwedAle
           : deadlineAlerts(reminder, wishes, to),
       ),
     )
+    .concat(wishes.beforeContracts.flatMap((reminder) => laterTermAlerts(reminder, wishes, to)))
     .filter(({ moment }) => moment >= first && moment <= last);
 }

@@ -21,6 +21,8 @@ export interface Wishes {
   listed: Reminder[];
   /** Open custom reminders, and the deadlines that the items' own dates call for. */
   open: Reminder[];
+  /** The reminders set before a contract's end, open or not. */
+  beforeContracts: Reminder[];
   alertTime: string;
   leadsOf: (deadline: Reminder) => readonly number[];
   isPremium: boolean;
@@ -70,6 +72,7 @@ export function readWishes({ app, system }: TestPhone): Promise<Wishes> {
     return {
       listed,
       open: [...custom, ...(await readDeadlines(sql, rows))],
+      beforeContracts: rows.filter(({ lead }) => lead?.kind === 'contract'),
       alertTime: settings.alertTime,
       leadsOf: (deadline) => leadDaysOf(deadline, settings),
       isPremium,

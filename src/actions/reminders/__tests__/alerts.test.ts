@@ -115,6 +115,19 @@ describe('a contract that renews', () => {
     expect(await daysUntil('2028-12-31')).toBe('09-30 10-29');
   });
 
+  test('takes a reminder set before its end into later terms, where Done applies', async () => {
+    const { itemId } = await get(id);
+    const lead = { itemId, leadKind: 'contract', leadUnit: 'weeks' };
+    const pay = await addReminder(phone.app, { title: 'Pay', ...lead });
+    await completeReminder(phone.app, await get(pay));
+    await syncNotifications(phone.app);
+    await phone.waitUntil('2028-05-25T00:00');
+    const own = phone.system.delivered.filter(({ notice }) => notice.title === 'Pay');
+    expect(own.map(({ meantFor }) => meantFor)).toEqual(['2027-11-23T09:00', '2028-05-24T09:00']);
+    await press(phone, own[1], 'done');
+    expect(await get(pay)).toMatchObject({ dueAt: '2028-05-24T09:00', done: true });
+  });
+
   test('is silent for one term after Done', async () => {
     await completeReminder(phone.app, await get(id));
     expect(await daysUntil('2027-12-31')).toBe('09-30 10-29');
