@@ -10,6 +10,7 @@ import { driveCopy } from '@/i18n/backup';
 import { commonCopy } from '@/i18n/common';
 import type { DriveState } from '@/repositories/backup/driveState';
 import { showFailure } from '@/ui/toast';
+import { useScreenAwake } from '@/ui/useScreenAwake';
 
 import { Advisory } from '../items/Advisories';
 import { useWeekly, useWeeklyRun } from './useWeekly';
@@ -38,6 +39,7 @@ function WeeklyAdvisory({ about }: { about: keyof typeof driveCopy.advisories })
 function DueBackup({ failure, failedAt }: DriveState): ReactElement | null {
   const app = useApp();
   const run = useWeeklyRun();
+  useScreenAwake(run !== null);
   const [hasTried, setHasTried] = useState(false);
 
   function attempt(): void {
