@@ -61,6 +61,7 @@ export const deliveryCopy = {
     `From ${day} on there is no room to remind you again, since first alerts go first.`,
   setUntil: (when: string): string => `Notifications are set only until ${when}.`,
   laterOnes: 'Opening the app sets more.',
+  notAllSet: 'Notifications are not up to date.',
   someFailed: 'The system refused a change to them. The app keeps trying while it is open.',
   onlyWhileOpen: 'In a browser they arrive only while the app is open.',
   sendTest: 'Send a test notification',

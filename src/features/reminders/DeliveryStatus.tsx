@@ -109,6 +109,7 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
   const formats = useTimeFormats();
   const { today } = useOwnerSetup().scope;
   const details = [
+    status.failed && reach(status, today, formats),
     status.firstUnarmed && copy.laterOnes,
     reachAgain(status, formats),
     status.failed && copy.someFailed,
@@ -126,7 +127,7 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
       <Disclosure
         small
         tone={status.failed ? 'warning' : 'muted'}
-        title={reach(status, today, formats)}
+        title={status.failed ? copy.notAllSet : reach(status, today, formats)}
         open={isOpen}
         onToggle={setOpen}
       >

@@ -39,13 +39,16 @@ async function respond(app: AppContext, answer: NoticeResponse): Promise<void> {
 /** Keeps notifications armed while the app is open, and takes the answers to them. */
 export function ReminderRuntime(): null {
   const app = useApp();
-  const { premium } = useOwnerSetup();
+  const { premium, scope } = useOwnerSetup();
   const hasFailed = useNotificationStatus()?.failed;
   const zoneOffset = useClock(offsetAt);
   const retryMinute = useClock((now) => (hasFailed ? Math.floor(now / MINUTE) : 0));
 
   useEffect(() => keepNotificationsInSync(app), [app]);
-  useEffect(() => void syncNotifications(app), [app, premium, zoneOffset, retryMinute]);
+  useEffect(
+    () => void syncNotifications(app),
+    [app, premium, scope.today, zoneOffset, retryMinute],
+  );
   useOnForeground(() => void syncNotifications(app));
   useEffect(
     () =>

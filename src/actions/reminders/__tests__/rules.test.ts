@@ -1,6 +1,11 @@
+import { readFileSync } from 'node:fs';
+
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+
 import { inputOf } from '@/core/reminders/input';
 import { nextTimes } from '@/core/reminders/progress';
 import { readReminder } from '@/repositories/reminders/rows';
+import { restore } from '@/testing/backup/roundTrip';
 import { createTestContext } from '@/testing/context';
 import { addReminder } from '@/testing/reminders/fill';
 
@@ -101,4 +106,19 @@ describe('done on an earlier day', () => {
     await completeOnDay(app, await get(), '2027-01-09');
     expect((await get()).dueAt).toBe('2027-01-10T09:00');
   });
+});
+
+test('a reminder in a format 1 backup comes back with its history, and goes on', async () => {
+  const entries = unzipSync(readFileSync('src/actions/backup/__tests__/fixtures/format-1.zip'));
+  const records = JSON.parse(strFromU8(entries['data/reminders-1.json']));
+  const record = records.find(({ repeat }) => repeat === 'monthly');
+  Object.assign(record, { anchor: '2026-12-31T09:00', dueAt: '2027-02-28T09:00' });
+  record.history = ['2027-01-05T20:00', '2026-12-31T10:00'];
+  await restore(
+    app,
+    zipSync({ ...entries, 'data/reminders-1.json': strToU8(JSON.stringify(records)) }),
+  );
+  id = record.id;
+  expect(await get()).toMatchObject({ ...record, times: null, notes: null, untilDone: false });
+  expect(await coming()).toEqual(['02-28', '03-31', '04-30', '05-31']);
 });

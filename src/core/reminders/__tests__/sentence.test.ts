@@ -75,6 +75,10 @@ test('any jumble of these words gives a title, and never an error', () => {
   );
 });
 
+test('a list of days as long as a title can be is read to its end', () => {
+  expect(summary(`Buy ${'tues/'.repeat(44)}tues socks`)).toMatch(/tues socks$/);
+});
+
 describe('the form', () => {
   const blank = blankReminderInput(instantOf(NOON));
   const type = (draft, title) =>

@@ -93,7 +93,8 @@ export function takeOpeningStep(scanner: Scanner): Stretch | null {
   return adverb ? stepOfAdverb(adverb) : null;
 }
 
-const DAY = `(?:${WEEKDAY}|${WORKDAY}|weekend)s?`;
+// "Tues" must match in one way only, or a long list of them takes exponential time.
+const DAY = `(?:${WEEKDAY}|${WORKDAY}|weekend)(?<!s)s?`;
 const DAYS = listOf(`(?:${EVERY} )?${DAY}`);
 const EXCEPT = phrase(`(?:except|excluding|but not|but|apart from)(?: on| for| at)? (${DAYS})`);
 const EVERY_WEEKDAY = phrase(
