@@ -61,7 +61,9 @@ export function withLatestOccurrences(
     const [moment, at] = [fromWall(wall), latestAlarm(trigger, wall)];
     const id = occurrenceId(subject.reminderId, moment);
     if (held.has(id) || wasDelivered(armed, id)) continue;
-    if (at + lateness > now) held.set(id, { ...trigger, at, moment });
+    // A journey east jumps over it for as long as it may be late, so that the trigger is set anew.
+    const awaitedAt = at > instantOfWall(wall) ? at + lateness : at;
+    if (at + lateness > now) held.set(id, { ...trigger, at: awaitedAt, moment });
     else record(subject.reminderId, moment, at);
   }
   return { armed, delivered };

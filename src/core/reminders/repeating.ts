@@ -108,6 +108,8 @@ export function comingAfter(notice: Notice, now: number): Notice | null {
 export function asDelivered(notice: Notice, deliveredAt: number): Notice {
   const { at, moment, repeats } = notice;
   if (!repeats) return notice;
+  // No zone's clock is a day ahead of the instant, and the next occurrence is far beyond that.
+  if (repeats !== 'daily') return movedTo(notice, lastUpTo(moment, repeats, deliveredAt + DAY));
   const readWith = (offset: number): { wall: Wall; error: number } => {
     const clock = deliveredAt + offset;
     // At a clock change Android may be an hour early.

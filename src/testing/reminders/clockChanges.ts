@@ -24,11 +24,14 @@ function meetsClockChange({ repeats }: Notice, moment: LocalTime): boolean {
 /** Knows when a repeating trigger may slip: once for a journey, or in the hour of a clock change. */
 export function createClockChanges() {
   let settledAt = -Infinity;
-  const slipped = new Set<string>();
+  /** Since things last settled. */
+  let journeys = 0;
+  let slipped: string[] = [];
   return {
-    journey(): void {
+    journey(now: number): void {
+      if (now > settledAt) [journeys, slipped] = [0, []];
+      journeys += 1;
       settledAt = Infinity;
-      slipped.clear();
     },
     passEnded(now: number): void {
       settledAt = Math.min(settledAt, now + AFTERMATH);
@@ -36,9 +39,8 @@ export function createClockChanges() {
     excuses(slip: Slip, trigger: Notice, moment: LocalTime, at: number): boolean {
       if (meetsClockChange(trigger, moment)) return true;
       const key = `${slip} ${trigger.id}`;
-      if (at > settledAt || slipped.has(key)) return false;
-      slipped.add(key);
-      return true;
+      slipped.push(key);
+      return at <= settledAt && slipped.filter((each) => each === key).length <= journeys;
     },
   };
 }

@@ -142,7 +142,7 @@ async function simulateOwner(
   function travel(): void {
     observe();
     setZone(random.pick(ZONES));
-    auditor.journey();
+    auditor.journey(clock.now());
   }
   async function answerLatest(): Promise<void> {
     if (!latest || !random.chance(0.4)) return;
