@@ -17,3 +17,9 @@ export function partsByWeight<T>(
   }
   return parts;
 }
+
+export function partsOfLength<T>(values: readonly T[], length: number): T[][] {
+  return Array.from({ length: Math.ceil(values.length / length) }, (_, index) =>
+    values.slice(index * length, (index + 1) * length),
+  );
+}

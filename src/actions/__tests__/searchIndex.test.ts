@@ -126,7 +126,10 @@ test('long notes are indexed a few at a time, with progress', async () => {
   context.db.onProgress((share) => shares.push(share));
   await fill(
     context,
-    Array.from({ length: 12 }, (_, n) => ({ name: 'Diary', notes: `day${n} `.repeat(1600) })),
+    Array.from({ length: 90 }, (_, n) => ({
+      name: 'Diary',
+      notes: ` ${n}`.padStart(10_000, 'Wednesday '),
+    })),
   );
-  expect(shares).toEqual([0.25, 0.5, 0.75, 1, null]);
+  expect(shares).toEqual([0.5, 1, null]);
 });

@@ -60,6 +60,7 @@ export async function writeSnapshot(
     parts[recordKind] = number;
     dataBytes += bytes.length;
     [lines, length] = [[], 0];
+    await advance(0);
   }
   async function add(
     recordKind: RecordKind,

@@ -32,8 +32,8 @@ export async function deleteOwnerRows(sql: Writer): Promise<void> {
   for (const table of OWNER_TABLES) await sql.run(`DELETE FROM ${table}`);
 }
 
-export const BATCH_ROWS = 250;
-const BATCH_TEXT_BYTES = 128 * 1024;
+export const BATCH_ROWS = 500;
+const BATCH_TEXT_BYTES = 480_000;
 
 // The other fields are short, so the number of rows bounds them.
 const NEXT_BATCH = `

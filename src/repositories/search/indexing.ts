@@ -1,6 +1,6 @@
 import { partsByWeight } from '@/core/parts';
 import { YES } from '@/core/properties';
-import { patchFor, type TextChange } from '@/core/search/patches';
+import { charactersIn, patchFor, type TextChange } from '@/core/search/patches';
 import { blockOf, FIELDS, type Field } from '@/core/search/postings';
 import { fragment, JSON_LIST, listOf } from '@/db/statements';
 import type { Reader, Writer } from '@/db/types';
@@ -31,8 +31,8 @@ const ITEM_WITH_GROUPS = `items i
 
 // Bounds the memory that a large import takes.
 const ITEMS_PER_BATCH = 512;
-// Bounds the time between two frames.
-const CHARACTERS_PER_PATCH = 32_000;
+// A common term is written once for each patch, so small ones would multiply the work.
+const CHARACTERS_PER_PATCH = 500_000;
 
 /** Groups of items that each lie in one block. */
 function batchesOf(seqs: readonly number[]): number[][] {
@@ -78,12 +78,12 @@ async function changeTerms(
   for (const batch of batchesOf(seqs)) {
     const parts = partsByWeight(
       await readChanges(sql, batch, texts),
-      ({ before, after }) => before.length + after.length,
+      charactersIn,
       CHARACTERS_PER_PATCH,
     );
     for (const [index, part] of parts.entries()) {
       if (done + index > 0) await yieldToScreen();
-      await applyPatch(sql, blockOf(batch[0] ?? 0), patchFor(part));
+      await applyPatch(sql, blockOf(batch[0] ?? 0), await patchFor(part, yieldToScreen));
       sql.tellProgress((done + (batch.length * (index + 1)) / parts.length) / seqs.length);
     }
     await sql.run(store, [JSON.stringify(batch)]);

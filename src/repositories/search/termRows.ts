@@ -1,15 +1,26 @@
-import { withoutPostings, type IndexPatch } from '@/core/search/patches';
+import { partsOfLength } from '@/core/parts';
+import { TERMS_AT_ONCE, withoutPostings, type IndexPatch } from '@/core/search/patches';
 import { isDictionaryWord, letterBits } from '@/core/search/spelling';
 import { JSON_LIST } from '@/db/statements';
 import type { Writer } from '@/db/types';
+import { yieldToScreen } from '@/services/pacing';
 
 // Written as text, since Hermes limits how many properties an object may have.
-function jsonObject(keys: readonly string[], valueOf: (key: string) => unknown): string {
-  const entries = keys.map((key) => `${JSON.stringify(key)}:${JSON.stringify(valueOf(key))}`);
-  return `{${entries.join()}}`;
+async function jsonObject(
+  keys: readonly string[],
+  valueOf: (key: string) => unknown,
+): Promise<string> {
+  const written: string[] = [];
+  for (const part of partsOfLength(keys, TERMS_AT_ONCE)) {
+    if (written.length > 0) await yieldToScreen();
+    written.push(
+      part.map((key) => `${JSON.stringify(key)}:${JSON.stringify(valueOf(key))}`).join(),
+    );
+  }
+  return `{${written.join()}}`;
 }
 
-function writePostings(
+async function writePostings(
   sql: Writer,
   block: number,
   byTerm: ReadonlyMap<string, string>,
@@ -19,7 +30,7 @@ function writePostings(
     `INSERT INTO search_terms (term, block, postings)
      SELECT key, ?, value FROM json_each(?) WHERE true ORDER BY key
      ON CONFLICT DO UPDATE SET postings = ${way === 'append' ? 'postings || ' : ''}excluded.postings`,
-    [block, jsonObject([...byTerm.keys()], (term) => byTerm.get(term))],
+    [block, await jsonObject([...byTerm.keys()], (term) => byTerm.get(term))],
   );
 }
 
@@ -30,19 +41,20 @@ async function addPostings(
 ): Promise<void> {
   await writePostings(sql, block, arriving, 'append');
   await sql.run('INSERT OR IGNORE INTO search_words SELECT key, value FROM json_each(?)', [
-    jsonObject([...arriving.keys()].filter(isDictionaryWord), letterBits),
+    await jsonObject([...arriving.keys()].filter(isDictionaryWord), letterBits),
   ]);
 }
 
 async function removePostings(
   sql: Writer,
   block: number,
+  terms: readonly string[],
   leaving: Map<string, string>,
 ): Promise<void> {
   const ofTerms = `FROM search_terms WHERE term IN ${JSON_LIST} AND block = ?`;
   const rows = await sql.all<{ term: string; postings: string }>(
     `SELECT term, postings ${ofTerms}`,
-    [JSON.stringify([...leaving.keys()]), block],
+    [JSON.stringify(terms), block],
   );
   const staying = new Map<string, string>();
   const emptied: string[] = [];
@@ -66,6 +78,8 @@ export async function applyPatch(
   block: number,
   { leaving, arriving }: IndexPatch,
 ): Promise<void> {
-  if (leaving.size > 0) await removePostings(sql, block, leaving);
+  for (const terms of partsOfLength([...leaving.keys()], TERMS_AT_ONCE)) {
+    await removePostings(sql, block, terms, leaving);
+  }
   if (arriving.size > 0) await addPostings(sql, block, arriving);
 }

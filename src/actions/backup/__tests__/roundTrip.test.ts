@@ -168,15 +168,15 @@ test('the size that the owner sees is the unpacked one', async () => {
 test('items with long texts go in smaller batches, each item once and in order', async () => {
   const source = await createTestContext();
   const long = { name: 'Long', notes: 'é '.repeat(LIMITS.notesLength / 2).trim() };
-  await fill(source, [...Array(30).fill(long), ...Array(300).fill({ name: 'Short' })]);
+  await fill(source, [...Array(70).fill(long), ...Array(600).fill({ name: 'Short' })]);
   const batches = [];
   await source.db.read((sql) => eachItemBatch(sql, async (seqs) => void batches.push(seqs)));
-  expect(batches.map(({ length }) => length)).toEqual([9, 9, 9, 250, 53]);
+  expect(batches.map(({ length }) => length)).toEqual([33, 33, 500, 104]);
   expect(batches.flat()).toEqual([...new Set(batches.flat())].sort((a, b) => a - b));
   const target = await createTestContext();
   await restore(target, await backUp(source));
   expect(await contentsOf(target)).toEqual(await contentsOf(source));
-  expect(await search(target, 'long')).toHaveLength(30);
+  expect(await search(target, 'long')).toHaveLength(70);
 });
 
 test('an item that was added just before is in the backup, and the time is noted', async () => {

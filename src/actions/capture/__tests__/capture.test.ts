@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import { LIMITS } from '@/core/limits';
+import { queryOf } from '@/core/query/query';
 import { itemsWithBarcode } from '@/repositories/barcodes';
 import { readItem } from '@/repositories/items';
+import { findAllIds } from '@/repositories/query/finding';
+import { readScope } from '@/repositories/query/scope';
 import { createTestContext, type TestContext } from '@/testing/context';
 import { fill } from '@/testing/fill';
 import { scratchFile } from '@/testing/standIns/files';
@@ -171,6 +174,18 @@ describe('a scanned code finds', () => {
     await fill(context, books);
     expect(await namesFor('9783161484100')).toEqual(['New', 'Noted', 'Old']);
   });
+
+  test.each(['9783161484100', '978-3-16-148410-0', '316148410x', '3-16-148410-X'])(
+    'the same books as a search for %s',
+    async (text) => {
+      const ids = await fill(context, books);
+      await fill(context, [{ name: 'Another', barcode: '9780306406157' }]);
+      const found = await context.db.read(async (sql) =>
+        findAllIds(sql, queryOf({ text }), await readScope(sql, context.clock.now())),
+      );
+      expect(found.sort()).toEqual(ids.sort());
+    },
+  );
 
   test('items by their whole barcode or text property, and by nothing else', async () => {
     await fill(context, [
