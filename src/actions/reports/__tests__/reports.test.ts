@@ -80,7 +80,7 @@ test('deadlines run from today to the 30th day, nearest first', async () => {
   ]);
   expect(await discover(context)).toMatchObject({
     dueItems: 1,
-    deadlines: [{ kind: 'contract' }, { kind: 'warranty' }],
+    deadlines: [{ source: 'contract' }, { source: 'warranty' }],
   });
 });
 
