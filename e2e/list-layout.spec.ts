@@ -4,7 +4,7 @@ import { saveView, tick, unfold } from './listSteps';
 const ROOMS = 'Attic Bath Bedroom Cellar Den Garage Hall Kitchen Loft Office Porch Shed'.split(' ');
 const THINGS = Array.from({ length: 180 }, (_, n) => ({
   name: `Clamp ${n}`,
-  category: 'Tools',
+  category: 'Hand tools',
   location: `${ROOMS[n % 12]} › Box ${(n % 60) + 1}`,
   currentValueMinor: 12_000,
   purchaseDate: '2025-05-05',
@@ -18,7 +18,7 @@ test.beforeEach(async ({ page }) => {
 
 test('six rows fit under three conditions, and five that show a date', async ({ page }) => {
   const search = field(page, 'Search');
-  await search.fill('tools in the garage over 100');
+  await search.fill('hand tools in the garage over 100');
   await search.press('Enter');
   await expect(button(page, 'Filters, 3 active')).toBeVisible();
   await expect(cards(page).nth(5)).toBeInViewport(whole);

@@ -3,7 +3,8 @@ export const WORDINGS: Record<string, string> = {
   'No question': `drill; cordless drill; makita; tools; garage tools; office chair; photo album; end table;
     over ear headphones; non stick pan; chanel no 5; calendar 2021; lens 18-55; 3 in 1 oil; warranty card;
     under armour shirt; monitor over 27 inch; usb a to usb c; can opener; price gun; first aid kit; box 99;
-    active speaker; tools over; black and decker; place mats; may flowers; lord of the rings; the; my`,
+    active speaker; tools over; black and decker; place mats; may flowers; lord of the rings; the; my;
+    $10 gift card; 10 pound dumbbell; rs-232 cable; latest iphone`,
   Everything: 'what do I own; show me everything; where is the',
   '“drill”': `where is the drill; where's my drill?; Where’s the drill; wheres the drill; where did I put the drill;
     where do we keep the drill; where have I left my drill; where can I find the drill; find drill; find me a drill;
@@ -15,7 +16,8 @@ export const WORDINGS: Record<string, string> = {
     do I happen to have a drill; have we got any drill; any idea where the drill is;
     which box is the drill in; which room has the drill; what box did I put the drill in;
     where is my drill located; location of the drill; find the drill for me;
-    do I have a drill at home; where are we keeping the drill; where might the drill be; did I buy a drill; where did the drill go; don't I have a drill somewhere`,
+    do I have a drill at home; where are we keeping the drill; where might the drill be; did I buy a drill; where did the drill go; don't I have a drill somewhere; drill, where is it?;
+    I'm trying to find the drill; what happened to the drill`,
   '“hdmi cable”': 'do I have an hdmi cable?; any hdmi cable; do I own any hdmi cable',
   '“can opener”': 'where is the can opener; find can opener; can you find my can opener',
   '“office chair”': 'where is the office chair; do I have an office chair',
@@ -43,7 +45,7 @@ export const WORDINGS: Record<string, string> = {
   'Value $200 or less · Brand is “Makita”': `makita under 200; Makita below $200; makita less than 200;
     makita stuff cheaper than 200; anything by makita under 200; makita <200; makita up to 200; under 200 makita;
     things from Makita worth 200 or less; makita not more than 200; makita items not worth more than 200;
-    brand makita max 200; made by makita and at most 200`,
+    makita worth no more than 200; brand makita max 200; made by makita and at most 200`,
   '“makita drill” · Value $200 or less': 'makita drill under 200',
   '“wardrobe” · Value $500 or less': 'wardrobe under 500',
   '“socket set” · Value $50 or less': 'socket set under 50',
@@ -55,7 +57,7 @@ export const WORDINGS: Record<string, string> = {
     electronics under 400 in the office; what electronics do I have in my office that are worth less than 400`,
   'Value $700 to $1,000': `worth between 700 and 1000; between $700 and $1,000; from 700 to 1000; worth 700-1000;
     $700-$1000; value 700 to 1000; over 700 and under 1000; more than 700 but less than 1000; 700 - 1000 dollars;
-    valued between 1000 and 700; in the range 700 to 1k`,
+    valued between 1000 and 700; in the range 700 to 1k; in the 700-1000 range`,
   'Tools · Value $50 to $100': 'tools 50-100; tools 50 to 100; tools between fifty and a hundred',
   'Purchase price $1,500 or more': `paid more than 1500; paid over $1,500; cost more than 1500; costing over 1.5k;
     things I paid more than 1500 for; what did I pay over 1500 for; what cost me more than 1500; price above 1500;
@@ -86,6 +88,7 @@ export const WORDINGS: Record<string, string> = {
     'bought on 21 march 2026; bought March 21st, 2026; bought 2026-03-21',
   'Purchase date last month': `bought last month; what did we purchase last month; last month's purchases;
     things I got last month; bought the previous month; bought a month ago`,
+  'Purchase date 2025-01-01 to 2025-12-31': 'bought the year before last',
   'Purchase date this year':
     'bought this year; purchased earlier this year; bought so far this year; new this year',
   'Purchase date 2018-12-31 or earlier': `bought before 2019; purchased prior to 2019; pre-2019; older than 2019;
@@ -206,6 +209,7 @@ export const WORDINGS: Record<string, string> = {
     furniture that isn't in the bedroom; furniture except bedroom; furniture outside of my bedroom;
     all furniture except in the bedroom; furniture anywhere but the bedroom; furniture other than in the bedroom;
     furniture not located in the bedroom; furniture excluding the bedroom; non-bedroom furniture;
+    furniture everywhere except the bedroom;
     which furniture is not kept in the bedroom?; furniture in rooms other than the bedroom;
     furniture that is not in my bedroom; furniture not in bedroom; furniture apart from the bedroom;
     furniture but not in the bedroom; furniture not from the bedroom; furniture elsewhere than the bedroom;
@@ -230,7 +234,7 @@ export const WORDINGS: Record<string, string> = {
     list the things in box 7; what is in box 7 in the garage;
     whats inside box 7; what have I got in box 7; items in box 7; what is kept in box 7;
     box 7 items; show box 7; what's packed in box 7; tell me what is in box 7; what all is in box 7; box 7?;
-    what else is in box 7; look in box 7`,
+    what else is in box 7; look in box 7; box 7 what's inside`,
   'In Attic › Box 1 or Garage › Box 1': 'box 1; what is in box 1',
   'In Attic › Box 1': 'attic box 1; box 1 in the attic; Attic › Box 1',
   'In Under stairs': 'under stairs; what is in under stairs; what is under the stairs',
@@ -245,7 +249,8 @@ export const WORDINGS: Record<string, string> = {
     what's my most expensive piece of electronics; costliest electronics; electronics with the highest value;
     electronics from most to least expensive; electronics ordered by value descending;
     top electronics by value; most valuable electronic device; the most expensive thing in electronics;
-    electronics worth most; highest-valued electronics`,
+    electronics worth most; highest-valued electronics;
+    top 3 electronics by value`,
   'Tools · Value: Low to high':
     'cheapest tools; least expensive tool; tools by value ascending; tools cheapest first',
   'Purchase price: High to low':

@@ -43,6 +43,49 @@ export const ItemCard = memo(function ItemCard({
   const { colors } = useTheme();
   const hasExpired = item.expiryDate !== null && item.expiryDate < scope.today;
   const picking = selected !== undefined;
+  const name = (
+    <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
+      <Highlighted text={item.name} spans={item.marks?.name} />
+    </AppText>
+  );
+  const about = (
+    <>
+      {' '}
+      {(hasExpired || item.categoryName || item.locationPath) && (
+        <Inline wrap style={styles.places}>
+          {hasExpired && (
+            <AppText variant="smallStrong" tone="danger">
+              {DEADLINE_COPY.expiry.ended}
+            </AppText>
+          )}
+          {item.categoryName && (
+            <Pill color={item.categoryColor}>
+              <Highlighted text={item.categoryName} spans={item.marks?.categoryName} />
+            </Pill>
+          )}
+          {item.locationPath && (
+            <AppText
+              variant="small"
+              tone="muted"
+              numberOfLines={linesFor(1, item.marks?.locationPath)}
+              style={layout.shrink}
+            >
+              <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
+            </AppText>
+          )}
+        </Inline>
+      )}
+      {item.marks && <HiddenMatches matches={item.marks.others} />}
+    </>
+  );
+  const value = item.valueMinor !== null && (
+    <AppText variant="control">{money.format(item.valueMinor)}</AppText>
+  );
+  const pieces = item.quantity > 1 && (
+    <AppText variant="small" tone="muted">
+      {itemCopy.list.pieces(item.quantity)}
+    </AppText>
+  );
   return (
     <Tappable
       label={null}
@@ -59,48 +102,28 @@ export const ItemCard = memo(function ItemCard({
       ]}
     >
       <Thumbnail item={item} size={grid ? undefined : 56} />
-      <View style={grid ? styles.tile : layout.wordsAndFigure}>
-        <Column gap="xs" style={!grid && layout.words}>
-          <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
-            <Highlighted text={item.name} spans={item.marks?.name} />
-          </AppText>
-          {(hasExpired || item.categoryName || item.locationPath) && (
-            <Inline wrap style={styles.places}>
-              {hasExpired && (
-                <AppText variant="smallStrong" tone="danger">
-                  {DEADLINE_COPY.expiry.ended}
-                </AppText>
-              )}
-              {item.categoryName && (
-                <Pill color={item.categoryColor}>
-                  <Highlighted text={item.categoryName} spans={item.marks?.categoryName} />
-                </Pill>
-              )}
-              {item.locationPath && (
-                <AppText
-                  variant="small"
-                  tone="muted"
-                  numberOfLines={linesFor(1, item.marks?.locationPath)}
-                  style={layout.shrink}
-                >
-                  <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
-                </AppText>
-              )}
-            </Inline>
-          )}
-          {item.marks && <HiddenMatches matches={item.marks.others} />}
+      {grid ? (
+        <Column gap="xs" style={styles.tileWords}>
+          {name}
+          {about}
+          <View style={styles.tileValue}>
+            {value}
+            {pieces}
+          </View>
         </Column>
-        <View style={grid ? styles.tileValue : styles.value}>
-          {item.valueMinor !== null && (
-            <AppText variant="control">{money.format(item.valueMinor)}</AppText>
-          )}
-          {item.quantity > 1 && (
-            <AppText variant="small" tone="muted">
-              {itemCopy.list.pieces(item.quantity)}
-            </AppText>
-          )}
-        </View>
-      </View>
+      ) : (
+        <Column gap="xs" grow>
+          {/* The value shares only the name's line, so that a long place still fits beneath. */}
+          <Inline wrap style={styles.headline}>
+            <View style={styles.name}>{name}</View>
+            <Inline gap="xs" style={styles.value}>
+              {value}
+              {pieces}
+            </Inline>
+          </Inline>
+          {about}
+        </Column>
+      )}
       {picking && (
         <View style={styles.mark}>
           <CheckMark checked={selected} />
@@ -115,7 +138,10 @@ const styles = StyleSheet.create({
   row: { paddingVertical: space.sm, paddingLeft: space.sm },
   tile: { flexGrow: 1, gap: space.sm },
   places: { rowGap: 2 },
-  value: { alignItems: 'flex-end', marginLeft: 'auto' },
+  tileWords: { flexGrow: 1 },
+  headline: { alignItems: 'flex-start', rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  value: { marginLeft: 'auto' },
   tileValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',

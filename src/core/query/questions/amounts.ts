@@ -6,7 +6,7 @@ import type { Cursor } from './tokens';
 export interface AmountRange {
   min: number | null;
   max: number | null;
-  /** Nothing in it speaks of money, so it may as well be a size or a model. */
+  /** It may as well be part of a name: "18-55", "$10 gift card". */
   isBare: boolean;
   /** It follows "for", as a price does. */
   isPaid?: boolean;
@@ -85,7 +85,7 @@ export function readAmountRange(cursor: Cursor, marks: NumberMarks): AmountRange
       () => cursor.take(AMOUNTS.orMore) && !sum() && from(only),
       () => cursor.take(AMOUNTS.orLess) && !sum() && upTo(only),
     );
-    const isBare = !only.hasCurrency && margin === 0;
+    const isBare = margin === 0;
     return open ?? { min: only.size * (1 - margin), max: only.size * (1 + margin), isBare };
   }
 

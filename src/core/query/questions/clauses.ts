@@ -2,7 +2,7 @@ import { addDays } from '../../days';
 import type { Day } from '../../model';
 import { conditionOn, firstSortBy, withCondition, type Comparison, type ItemQuery } from '../query';
 import { BUILT_IN_SUBJECTS, type BuiltInSubject, type SubjectType } from '../subjects';
-import { isAboutMoney, type Part, type Topic } from './parts';
+import { isAboutMoney, isPlain, type Part, type Topic } from './parts';
 import { SOON_DAYS } from './times';
 
 /** Each clause reads the parts that it has a use for, and adds what they say to the query. */
@@ -49,7 +49,8 @@ export const readAmounts: Clause = (parts, start) =>
     const topic = parts.slice(0, at).findLast(isOwnTopic) ?? follows;
     const { min, max, isBare, isPaid } = part.amount;
     const isNegated = part.isNegated ?? topic?.isNegated;
-    const isBacked = (topic && topic === before) ?? (min !== max && before?.named);
+    const isBacked =
+      (topic && topic === before) ?? (min !== max && (before?.named ?? after?.isIdle));
     if ((isBare && !isBacked) || (isNegated && min !== null && max !== null)) return query;
     markRead(part, topic);
     const continued = before?.amount && nearest(parts, at, isAboutMoney);
@@ -195,6 +196,12 @@ export const readSorts: Clause = (parts, query) => {
   const sorts = parts.filter(({ sort }) => sort);
   const last = sorts.at(-1);
   if (!last?.sort || last.isNegated) return query;
+  // "The latest iPhone" is a model, which an older one must not pass for.
+  const isModel =
+    last.sort.by === 'purchaseDate' &&
+    last.sort.descending &&
+    parts.some((part) => part.from === last.to && isPlain(part));
+  if (isModel) return query;
   const asksAdded =
     last.sort.by === 'purchaseDate' &&
     parts.some(({ topic, isRead }) => topic === 'added' && !isRead);

@@ -16,7 +16,8 @@ export const OPENERS = {
   seeking: `where|wheres|whered|wherere|whereabouts, do|did|have i|we already|still|even? have|own|got,
     i|we ${PUT}, find|locate me?, search|look|looking|searching for|up?, is|are there,
     have|has you|anyone|anybody seen, got|seen, which|what box|room|drawer|place|shelf, in which|what box|room|drawer|place,
-    dont|didnt|havent i|we have|own|got|buy, any idea, i|we need|want|lost|cant|cannot to?, on earth`,
+    dont|didnt|havent i|we have|own|got|buy, any idea, trying|need|want to find, what happened to,
+    i|we need|want|lost|cant|cannot to?, on earth`,
   /** A date or an amount that is asked about is shown on the cards. */
   enquiring: 'when|whens, how much|old|long',
   listing: `what|whats|which|whose, show|list|give|get|tell|help|see|view me|us?, display all|my, how many,
@@ -26,7 +27,8 @@ export const OPENERS = {
 
 export const GLUE = {
   /** After one of these comes the thing, however its name begins: "the can opener". */
-  determiner: 'the|my|our|a|an|any|some|all|every|that|those|these|your|his|her|their|its',
+  determiner:
+    'the|my|our|a|an|any|some|all|every|that|those|these|your|his|her|their|its, any|some more',
   filler: `${THINGS}, ones|contents|content|objects|products|inventory|entries, i|we|me|us|ive|weve|it|they|them,
     is|are|was|were|be|been|being|am|do|does|did|will|would|there|theres|thats|whats|what|which|whose|where|who,
     of|for|to|in|on|at|from|by|as|about|inside|under|within, in|on|under|within a|the|its|their,
@@ -36,20 +38,20 @@ export const GLUE = {
     own|owned|kept|stored|located|placed|sitting|lying|lives|live|put|keep|packed|stashed|hiding|gone|go|goes|went|left,
     recorded|assigned|attached|entered|specified|saved|uploaded|listed|filed|scanned|given|taken|marked|logged,
     bought|buy|purchased|purchase|purchases|acquired|made|added|${PAID}|worth|valued|priced|remain|remains|remaining,
-    brand|branded|category|location|anywhere|somewhere|contain|contains|holds|hold|belong|belongs|going, filled in|out`,
+    brand|branded|category|location|anywhere|somewhere|everywhere|contain|contains|holds|hold|belong|belongs|going, filled in|out`,
   /** Says nothing on its own, but may be part of a name: "at home", "home cinema". */
   idle: `home|house|room|rooms|place|places|storage|year|month|date|dates|time|period|day|days|new|old|brand,
-    top|most|more|less|than|piece|pieces|device|devices|valuables|assets|goods|gear|equipment|kind|kinds|type|types,
+    top|best|most|more|less|than|range|bracket|mark|piece|pieces|device|devices|valuables|assets|goods|gear|equipment|kind|kinds|type|types,
     price|prices|amount|money|total|expiry|expiration|expirations|end|ends|coming|come|comes|status|cover|coverage,
     when|since|then|so|else|ago|here|around|away|out|off|up|down|back|over|one|lot|lots|many|much|list|show|find,
     might|may|could|should|can|must|happen|happens|seem|seems|think|know|like|want|see|get|gets|getting|gotten,
-    keeping|storing|holding|dating|dated|living|staying|stay|stays|sit|sits|lie|lies|found|held|housed|situated,
+    lose|loses|losing|keeping|storing|holding|dating|dated|living|staying|stay|stays|sit|sits|lie|lies|found|held|housed|situated,
     manufacturer|manufacturers|factory|extended|info|information|details|data|field|proper|actual|whole|entire,
     probably|roughly|definitely|officially|legally|fully|even|too|today|nowadays|available|present|current|registered`,
   /** Adds nothing after a category's or a place's name: "camping gear". */
   afterName: `${THINGS}|gear|equipment|supplies|goods|category|section|contents|products|devices|pieces`,
   not: `${NOT}|without|wo|non|neither|nor|except|excluding|exclude|besides|outside|minus|zero|sans,
-    w o, no longer|more, other rooms|places? than, room|rooms|place|places other than, elsewhere than, out of, room|place but,
+    w o, no longer, other rooms|places? than, room|rooms|place|places other than, elsewhere than, out of, room|place but,
     apart|aside|away from, lacking|lack|lacks, ${THINGS}|all|anywhere|everywhere but`,
   /** Stands before or after what is lacking. */
   lacking: `missing|unknown|empty|blank|unset|none|unspecified|lost|need|needs|needing|needed, ${NOT} been|yet? ${GIVEN}`,
@@ -87,7 +89,7 @@ export const TOPICS = {
 
 /** A topic and its lack in one word. */
 export const LACKS = {
-  location: 'unplaced|unlocated|unassigned|nowhere|homeless|locationless',
+  location: 'unplaced|unlocated|unassigned|nowhere|homeless|locationless, dont know where',
   category: 'uncategorized|uncategorised|unclassified|unsorted',
   photo: 'unphotographed|photoless',
   invoice: 'receiptless',
@@ -157,6 +159,7 @@ export const TIMES = {
   older: 'older than',
   newer: 'newer|younger than',
   ordinal: 'of',
+  yearBeforeLast: 'year before last, the year before last',
   named: 'year|month of?, the year|month of?',
   orLater: 'onwards|onward|+, or|and later|after|newer|since',
   orEarlier: 'or|and earlier|before|older',
@@ -234,6 +237,7 @@ export const CATEGORY_NAMES = [
   'clothing clothes apparel garments',
   'electronics gadgets tech electricals',
   'food groceries',
+  'medicine medication medications meds',
   'documents papers paperwork',
   'kids children childrens',
   'furniture furnishings',

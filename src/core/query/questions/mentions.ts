@@ -47,6 +47,7 @@ function subjectOf(
   // A box is often called after a thing, as in "wardrobe under 500".
   const isPlainlyPlace =
     part.isLed ||
+    part.isNegated ||
     run.length > 1 ||
     part.named?.some(
       (each) => each.subject === 'location' && (isTopLevel(each) || hasDigit(each.name)),

@@ -106,6 +106,10 @@ function readNamed(cursor: Cursor, names: Home['names']): Meaning | null {
   return { named: categories.length > 0 ? categories : meaning.named, isLed };
 }
 
+/** A word that only the search can have a use for. */
+export const isPlain = (part: Part): boolean =>
+  !part.isRead && !part.isFiller && !part.isIdle && !part.named;
+
 export const isAboutMoney = (part: Part | undefined): boolean =>
   part?.topic === 'value' || part?.topic === 'purchasePrice';
 

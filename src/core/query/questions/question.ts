@@ -14,7 +14,7 @@ import {
 import * as english from './english';
 import { readMentions } from './mentions';
 import { indexBrands, indexGroups, namedBy, type Named } from './names';
-import { readParts, type Part } from './parts';
+import { isPlain, readParts, type Part } from './parts';
 import { Cursor, tokensOf, type Token } from './tokens';
 
 /** Typed text, read as more than words to search for. */
@@ -61,12 +61,14 @@ function placeQuestion(places: readonly Named[], placeName: string | undefined):
 
 /** Moves past "can you tell me where I put the". */
 function readOpeners(cursor: Cursor): Set<keyof typeof english.OPENERS> {
-  const { OPENERS, GLUE } = english;
+  const { OPENERS, GLUE, ORDERING } = english;
   const openers = new Set<keyof typeof OPENERS>();
   for (let opener = cursor.choose(OPENERS); opener; opener = cursor.choose(OPENERS)) {
     openers.add(opener);
     if (!cursor.sees(OPENERS.seeking)) cursor.take(GLUE.auxiliary);
   }
+  // The list is sorted and never cut short, so "top 3" adds nothing.
+  cursor.longest(() => cursor.take(ORDERING.top) && cursor.match(/^\d\d?$/) && cursor.word !== '');
   while (openers.has('seeking') && cursor.take(GLUE.determiner));
   return openers;
 }
@@ -85,8 +87,6 @@ function textOf(parts: readonly Part[], tokens: readonly Token[], typed: string)
 
 /** Marks idle words as read, as long as something else is said. */
 function dropIdleWords(parts: readonly Part[]): void {
-  const isPlain = (part: Part): boolean =>
-    !part.isRead && !part.isFiller && !part.isIdle && !part.named;
   const isAlone = ({ from, to }: Part): boolean =>
     !parts.some((other) => isPlain(other) && (other.to === from || other.from === to));
   const idle = parts.filter(
@@ -123,7 +123,8 @@ export function readQuestion(text: string, scope: QuestionScope): Question | nul
   const plain = parts.filter((part) => !part.isRead && (!part.isFiller || part.isNegated));
 
   const first = parts.find((part) => part.isRead ?? !part.isFiller);
-  const isFramed = first ? first.from > 0 : opened > 1;
+  const trailing = tokens.length - (parts.at(-1)?.to ?? 0);
+  const isFramed = first ? first.from > 0 || trailing > 1 : opened > 1;
   const saysMore =
     said !== ALL_ITEMS || parts.some((part) => part.isRead && (part.isLed ?? part.isNegated));
   if (!(isFramed || saysMore) || (opened === 0 && plain.length > MOST_PLAIN_WORDS)) return null;

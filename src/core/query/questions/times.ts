@@ -145,6 +145,7 @@ function readStretch(cursor: Cursor, today: Day): Stretch | null {
   const at = (duration: Duration | null): Stretch | null => duration && stretchAt(duration, today);
   return cursor.longest<Stretch>(
     () => at(readOffset(cursor)),
+    () => cursor.take(TIMES.yearBeforeLast) && at({ count: -2, unit: 'year' }),
     () => {
       const offset = cursor.choose(NEAR_DAYS);
       return at(offset && { count: Number(offset), unit: 'day' });

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { commonCopy } from '@/i18n/common';
@@ -11,7 +11,7 @@ import { CheckRow } from '@/ui/ListRow';
 import { Tappable } from '@/ui/Tappable';
 import { space, TAP_SIZE, useTheme } from '@/ui/theme';
 
-import { useFirstOptions, type FilterOption, type Ticking } from './options';
+import { FIRST_SHOWN, useFirstOptions, type FilterOption, type Ticking } from './options';
 
 interface PlaceProps {
   place: FilterOption;
@@ -89,11 +89,13 @@ export function PlaceOptions({ options, nested, ticking }: PlaceOptionsProps): R
     nested ? options.filter(({ roomId }) => !roomId) : options,
     (place) => picked.some(({ value, roomId }) => value === place.value || roomId === place.value),
   );
+  // Half a screen is drawn at once, and the rest just after.
+  const drawn = useDeferredValue(Infinity, FIRST_SHOWN / 2);
   const boxesOf = ({ value }: FilterOption): FilterOption[] =>
     nested && value ? options.filter(({ roomId }) => roomId === value) : [];
   return (
     <Column gap="none">
-      {shown.map((place) => (
+      {shown.slice(0, drawn).map((place) => (
         <Room
           key={place.value ?? UNSET_OPTION}
           place={place}
