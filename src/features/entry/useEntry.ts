@@ -45,12 +45,15 @@ export function useEntry(item: ItemInput & { id?: string }): EntryState {
   const draft = useDraftFiles([...pathsOf(item), ...pathsOf(entry)]);
   const parsed = checked ? parseEntry(entry, rules) : null;
 
-  const onChange = useCallback((change: EntryChange) => {
-    setEntry((current) => ({
-      ...current,
-      ...(typeof change === 'function' ? change(current) : change),
-    }));
-  }, []);
+  const onChange = useCallback(
+    (change: EntryChange) => {
+      setEntry((current) => ({
+        ...current,
+        ...(typeof change === 'function' ? change(current) : change),
+      }));
+    },
+    [setEntry],
+  );
 
   return {
     entry,
