@@ -43,6 +43,13 @@ export const ITEM_FIELDS = {
     asStored: true,
   },
   returnBy: { type: 'day', deadline: 'return', alertDays: [3, 1] },
+  /** Set for what is no longer owned. */
+  goneReason: {
+    type: 'option',
+    options: ['sold', 'givenAway', 'lost', 'thrownOut'],
+    asStored: true,
+  },
+  goneOn: { type: 'day', asStored: true },
 } as const satisfies Record<string, FieldSpec>;
 
 type Table = typeof ITEM_FIELDS;

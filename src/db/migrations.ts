@@ -3,6 +3,7 @@ import { ASSISTANT_TABLES } from './schema/assistant';
 import { BACKUP_TABLES } from './schema/backup';
 import { COUNTED_ALERTS } from './schema/countedAlerts';
 import { DEADLINE_TERMS } from './schema/deadlineTerms';
+import { GONE_ITEMS } from './schema/goneItems';
 import { INVENTORY_TABLES } from './schema/inventory';
 import { PRICE_AND_BRAND_INDEXES } from './schema/questions';
 import { RECOVERY_TABLES } from './schema/recovery';
@@ -28,6 +29,7 @@ export const MIGRATIONS: readonly string[] = [
   DEADLINE_TERMS,
   COUNTED_ALERTS,
   PRICE_AND_BRAND_INDEXES,
+  GONE_ITEMS,
 ];
 
 export class NewerDatabaseError extends Error {}
