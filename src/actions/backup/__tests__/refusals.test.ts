@@ -96,6 +96,11 @@ test.each([
     /some of its settings can’t be read/,
   ],
   ['endless attachments', item({ attachments: many({}) }), /more in the item “Drill/],
+  [
+    'the longest list, all wrong',
+    item({ attachments: Array(BACKUP_LIMITS.listLength).fill({}) }),
+    /the attachments of the item/,
+  ],
   ['endless photos', item({ photos: many({}) }), /more in the item “Drill/],
   [
     'lists within lists',
