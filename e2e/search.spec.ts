@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { button, cards, expect, field, openApp, test, text } from './fixtures';
+import { button, cards, expect, field, openApp, test, text, visit } from './fixtures';
+import { shows } from './listSteps';
 
 const HOUSEHOLD = [
   { name: 'Cordless drill', brand: 'Makita', location: 'House › Garage', category: 'Tools' },
@@ -21,6 +22,16 @@ async function start(page: Page, seeds = [...HOUSEHOLD, ...BOXES]) {
   return field(page, 'Search');
 }
 const matches = (page: Page) => page.getByTestId('match').filter({ visible: true });
+
+async function scrollTo(page: Page, name: string) {
+  const card = cards(page).filter({ has: page.getByText(name, { exact: true }) });
+  await cards(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(card).toBeInViewport({ timeout: 300 });
+  }).toPass({ timeout: 15_000, intervals: [50] });
+  return card;
+}
 
 test('results follow each key without a blank, and show why they match', async ({ page }) => {
   const search = await start(page);
@@ -89,6 +100,74 @@ test('guesses are announced, and what is not owned can be added', async ({ page 
   await expect(page.getByRole('textbox', { name: /^Name/ })).toHaveValue('Trampoline');
 });
 
+test('another name is a match, and related items are listed but never counted', async ({
+  page,
+}) => {
+  const names = ['Couch', 'Sofa', 'Loveseat', 'Dining table', 'Kettle'];
+  const search = await start(
+    page,
+    names.map((name) => ({ name })),
+  );
+  const totals = page.getByTestId('list-totals');
+  await search.fill('sofa');
+  await shows(page, 'Sofa', 'Couch.*Another name for sofa', 'Loveseat.*A kind of sofa');
+  await expect(matches(page)).toHaveText(['Sofa', 'Couch']);
+  await expect(page.getByRole('heading', { name: 'Related' })).toBeVisible();
+  await expect(totals).toContainText('2 items');
+
+  await button(page, 'Select').click();
+  await button(page, 'Select all').click();
+  await expect(text(page, '2 selected')).toBeVisible();
+  await expect(cards(page).last()).not.toBeChecked();
+  await cards(page).last().click();
+  await expect(text(page, '3 selected')).toBeVisible();
+  await button(page, 'Stop selecting').click();
+
+  await search.fill('furniture');
+  await expect(text(page, 'Nothing matches “furniture”')).toBeVisible();
+  await expect(cards(page)).toHaveCount(4);
+  await expect(totals).toHaveCount(0);
+  await expect(button(page, /Add .*furniture/)).toBeVisible();
+});
+
+test('every item of a kind is reached', async ({ page }) => {
+  const search = await start(page, BOXES);
+  await search.fill('container');
+  await expect(cards(page).first()).toContainText('A kind of container');
+  await scrollTo(page, 'Box 1');
+});
+
+test('matches that a filter hides are announced, and shown in one tap', async ({ page }) => {
+  await start(page, [
+    { name: 'Cordless drill', currentValueMinor: 12_000 },
+    { name: 'Drill bits', currentValueMinor: 1500 },
+  ]);
+  const conditions = [{ subject: 'value', op: 'range', min: null, max: '50' }];
+  const query = { version: 1, text: 'drill', conditions, sort: null };
+  await visit(page, `/?q=${encodeURIComponent(JSON.stringify(query))}`);
+  await shows(page, 'Drill bits');
+  await expect(text(page, '1 match outside the filters')).toBeVisible();
+  await button(page, 'Show the matches outside the filters').click();
+  await shows(page, 'Cordless drill', 'Drill bits');
+  await expect(field(page, 'Search')).toHaveValue('drill');
+  await expect(text(page, 'outside the filters')).toHaveCount(0);
+});
+
+test('the editor offers a category for a name, and sets it only on a tap', async ({ page }) => {
+  await start(page, HOUSEHOLD);
+  await visit(page, '/item/new');
+  const name = page.getByRole('textbox', { name: /^Name/ });
+  await name.fill('Claw hammer');
+  await expect(button(page, 'File under Tools')).toBeVisible();
+  await name.fill('Grey couch');
+  await button(page, 'File under Furniture').click();
+  await expect(button(page, /^File under/)).toHaveCount(0);
+  await button(page, 'Save').click();
+  await expect(name).toHaveCount(0);
+  await visit(page, '/');
+  await expect(cards(page).first()).toHaveText(/Grey couch.*Furniture/);
+});
+
 test('every match is counted and reached, and the list waits as it was left', async ({ page }) => {
   const search = await start(page);
   await search.fill('box');
@@ -96,13 +175,7 @@ test('every match is counted and reached, and the list waits as it was left', as
   await expect(totals).toHaveText(/75 items.*\$150/);
   await expect(totals).toHaveAttribute('aria-live', 'polite');
 
-  const last = cards(page).filter({ has: page.getByText('Box 1', { exact: true }) });
-  await cards(page).first().hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 3000);
-    await expect(last).toBeInViewport({ timeout: 300 });
-  }).toPass({ timeout: 15_000, intervals: [50] });
-  await last.click();
+  await (await scrollTo(page, 'Box 1')).click();
   await button(page, /^Edit/).click();
   await page.getByRole('textbox', { name: /^Name/ }).fill('Box first');
   await button(page, /^Save/).click();

@@ -1,29 +1,9 @@
-import { queryOf, type ItemQuery } from '@/core/query/query';
-import { findPage, findTotals } from '@/repositories/query/finding';
-import { readScope } from '@/repositories/query/scope';
+import type { ItemQuery } from '@/core/query/query';
 import { listRecentSearches } from '@/repositories/search/recent';
-import { createTestContext, type TestContext } from '@/testing/context';
-import { fill, type Seed } from '@/testing/fill';
+import { createTestContext } from '@/testing/context';
+import { inventory, search } from '@/testing/searching';
 
 import { forgetSearch, rememberSearch } from '../search';
-
-async function inventory(seeds: (Seed | string)[]) {
-  const context = await createTestContext();
-  await fill(
-    context,
-    seeds.map((seed) => (typeof seed === 'string' ? { name: seed } : seed)),
-  );
-  return context;
-}
-
-const search = ({ db }: TestContext, text: string, offset = 0, more: Partial<ItemQuery> = {}) =>
-  db.read(async (sql) => {
-    const query = queryOf({ text, ...more });
-    const scope = await readScope(sql, 0);
-    const page = await findPage(sql, query, scope, offset);
-    const { count } = await findTotals(sql, query, scope);
-    return { ...page, count, names: page.rows.map(({ name }) => name) };
-  });
 
 test.each([
   ['Crème brûlée torch', 'BRULEE', 'brûlée'],
@@ -56,6 +36,12 @@ test.each([
   ['Wireless mice', 'mouse', 'mice'],
   ['Pump PX-4471-B', '4471b', '4471-B'],
   ['Kettle 1.7 l', '1,7', '1.7'],
+  ['Topf 2,5 l', '2.5l', '2,5 l'],
+  ['Socket 1/2 inch', '½', '1/2'],
+  ['Chainsaw', 'saw', 'saw'],
+  ['Gold earrings', 'ring', 'ring'],
+  ['Gummihammer', 'hammer', 'hammer'],
+  ['Akkuschrauber', 'schraub', 'schraub'],
   ['Fender 🎸', '🎸', '🎸'],
   ['Wi-Fi 6 router', 'wifi6', 'Wi-Fi 6'],
   ['Forchette', 'forchetta', 'Forchette'],
@@ -88,6 +74,29 @@ test.each([
   ['Remote control', 'controller'],
   ['Tomato paste', 'pasta'],
   ['SSD 500 GB', 'ssd 50 gb'],
+  ['SSD 250GB', 'ssd 50 gb'],
+  ['SSD 250GB', '50gb'],
+  ['SSD 1.2 TB', '12 tb ssd'],
+  ['SSD 1.2TB', '2tb ssd'],
+  ['HDMI cable 15 m', 'hdmi cable 1.5 m'],
+  ['Rope 1.55 m', '1.5 m rope'],
+  ['Drill bit 2,5 mm', '5 mm drill bit'],
+  ['Pencil .5mm', 'pencil 5mm'],
+  ['Socket 1/2 inch', 'socket 12 inch'],
+  ['Pipe 1½ inch', 'pipe 11'],
+  ['AAA batteries', 'AA batteries'],
+  ['Woven basket', 'oven'],
+  ['Hydration bladder', 'ladder'],
+  ['Table of contents', 'tent'],
+  ['Guitar strings', 'ring'],
+  ['Watering can', 'ring'],
+  ['Adjustable portable fan', 'table'],
+  ['Carpet', 'pet'],
+  ['Clamp', 'lamp'],
+  ['Barstool', 'tool'],
+  ['Chocolate', 'cola'],
+  ['Flasche', 'asche'],
+  ['Dryer by the chair', 'hair dryer'],
   ['Salt mill', 'salt and mill'],
   ['华为无线耳机', '华为耳环'],
   ['パン', 'バン'],
@@ -106,6 +115,19 @@ test.each([
   ['삼성 무선 청소기', '삼성청소기'],
   ['Black & Decker drill', 'black and decker'],
   ['Samsung SSD 500GB', '500 samsung'],
+  ['Cable 1.5m', '1,5 m cable'],
+  ['Cable 1.50 m', '1.5 m cable'],
+  ['Power bank 10,000 mAh', '10000 mah'],
+  ['Puzzle 1000 pieces', '1.000 pieces'],
+  ['USB3.0 hub', 'usb 3.0 hub'],
+  ['USB 3.0 hub', 'usb3.0 hub'],
+  ['USB 3.0 hub', 'usb 3 hub'],
+  ['Pump PX4.71B', 'px471b'],
+  ['Pump PX471B', 'px4.71b'],
+  ['Speaker KS7502THX', 'ks 7502thx'],
+  ['Laptop C02XK1JHJGH5', 'GH5'],
+  ['Laptop C02XK1JHJGHV', 'ghv'],
+  ['Camera DL-2291-884731', '731'],
 ])('%s holds every word of %s', async (name, typed) => {
   const found = await search(await inventory([name, 'Other thing']), typed);
   expect(found).toMatchObject({ names: [name], guess: null, count: 1 });
@@ -114,6 +136,11 @@ test.each([
 test.each([
   ['lables', 'labels', ['Labels', 'Cables', 'Cables']],
   ['seriel', 'serial', ['Serial', 'Series', 'Series']],
+  ['chian saw', 'chainsaw', ['Chainsaw', 'China vase']],
+  ['akku schraubr', 'akkuschrauber', ['Akkuschrauber']],
+  ['lawnmowr', 'lawn mower', ['Lawn mower']],
+  ['akkuschraubr', 'akku schrauber', ['Akku Schrauber']],
+  ['frigde', 'fridge', ['Refrigerator']],
   ['vacume', 'vacuum', ['Vacuum']],
   ['vedio camera', 'video camera', ['Video camera']],
   ['ture lemon', 'true lemon', ['True lemon', 'Picture', 'Picture']],

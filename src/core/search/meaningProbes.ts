@@ -31,7 +31,7 @@ export function nameProbes(mention: Mention, isLast: boolean): Probe[] {
   for (const thing of name.things.filter(({ names }) => names.length > 1)) {
     const others = isHead ? sureNamesOf(thing).filter((other) => other !== name) : [];
     ranges.push(...others.map((other) => calledBy(other, COST.otherName)));
-    if (!isLast || !isHead || name.isQuality) {
+    if (!isLast || !isHead) {
       ranges.push(exactly(mentionTerm(thing), COST.otherName + COST.word));
     }
   }

@@ -116,6 +116,12 @@ export function cheaperThan(lists: readonly FoundPostings[], limit: number): Fou
   });
 }
 
+/** How many postings are decoded in the time that it takes to look for one item among them. */
+const POSTINGS_PER_LOOK = 12;
+
+export const areFew = (places: readonly number[], lists: readonly FoundPostings[]): boolean =>
+  places.length * lists.length * POSTINGS_PER_LOOK < countPostings(lists);
+
 /** What `decode` gives as costs, for a few places only. */
 export function costsAt(lists: readonly FoundPostings[], places: readonly number[]): Uint16Array {
   const costs = new Uint16Array(BLOCK_SIZE);
@@ -130,4 +136,19 @@ export function costsAt(lists: readonly FoundPostings[], places: readonly number
     }
   }
   return costs;
+}
+
+/** Those of a few items that are in the lists. */
+export function holdingAmong(
+  lists: readonly FoundPostings[],
+  seqs: readonly number[],
+): Set<number> {
+  const holding = new Set<number>();
+  for (const block of new Set(seqs.map(blockOf))) {
+    const inBlock = lists.filter((list) => list.block === block);
+    const places = seqs.filter((seq) => blockOf(seq) === block).map((seq) => seq % BLOCK_SIZE);
+    const costs = areFew(places, inBlock) ? costsAt(inBlock, places) : decode(inBlock).costs;
+    for (const place of places) if (costs[place]) holding.add(block * BLOCK_SIZE + place);
+  }
+  return holding;
 }

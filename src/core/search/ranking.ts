@@ -1,4 +1,5 @@
 import {
+  areFew,
   BLOCK_SIZE,
   cheaperThan,
   COST,
@@ -88,8 +89,6 @@ export function holdingHalf(
 
 // So a word found in the worst way still counts for half of one found in the best.
 const MISSING = 2 * (COST.inside + COST.wordStart);
-/** How many postings are decoded in the time that it takes to look for one item among them. */
-const POSTINGS_PER_LOOK = 12;
 const SEQ_LIMIT = 2 ** 24;
 
 const sharesOf = (demands: readonly Demand[]): number =>
@@ -108,8 +107,7 @@ function matchBlock({ demands, needed }: Rule): { places: number[]; gains: Int32
     // Once the remaining words are too few to make a match, only items already met are looked at.
     const isOpen = remaining >= needed;
     if (!isOpen && places.length === 0) break;
-    const isFew =
-      !isOpen && places.length * lists.length * POSTINGS_PER_LOOK < countPostings(lists);
+    const isFew = !isOpen && areFew(places, lists);
     const { places: held, costs } = isFew
       ? { places: [], costs: costsAt(lists, places) }
       : decode(lists);

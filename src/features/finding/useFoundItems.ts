@@ -57,7 +57,7 @@ async function readPageWithFacts(
   const page = asked.onlyIds
     ? { ...(await pageOfIds(sql, asked.onlyIds, offset)), query: ALL_ITEMS, reading: null }
     : await findTyped(sql, asked, scope, offset);
-  const ids = page.rows.map(({ id }) => id);
+  const ids = [...page.rows, ...page.related].map(({ id }) => id);
   return { ...page, asked, facts: await readFacts(sql, ids, page.query) };
 }
 
@@ -73,12 +73,14 @@ export function useFoundItems(
   const found = useMemo(() => {
     const first = data?.pages[0];
     if (!first) return undefined;
-    const rows = data.pages.flatMap((page) =>
-      page.rows.map((row) => withFacts(row, page.facts[row.id], words)),
-    );
+    const all = (part: 'rows' | 'related'): FoundItem[] =>
+      data.pages.flatMap((page) =>
+        page[part].map((row) => withFacts(row, page.facts[row.id], words)),
+      );
     return {
       ...first,
-      rows,
+      rows: all('rows'),
+      related: all('related'),
       typedText: first.asked.query.text,
       isSelection: first.asked.onlyIds !== null,
     };

@@ -7,7 +7,7 @@ import { searchPage } from '../search/matching';
 import { readSummaries } from '../summaries';
 import { readTotals } from '../totals';
 import { filterToSql, queryToSql } from './conditions';
-import { orderedSeqs } from './ordering';
+import { orderedSeqs, type Window } from './ordering';
 import type { QueryScope } from './scope';
 
 export const PAGE_SIZE = 30;
@@ -22,13 +22,13 @@ export async function findPage(
 ): Promise<FoundPage> {
   const { text, conditions, sort } = query;
   const filter = filterToSql(conditions, scope);
-  const inOrder = (where: Fragment): Promise<number[]> =>
-    orderedSeqs(sql, where, query, scope, { offset, limit: limit + 1 });
+  const inOrder = (where: Fragment, window: Window): Promise<number[]> =>
+    orderedSeqs(sql, where, query, scope, window);
   if (isSearching(query)) {
     const where = conditions.length > 0 ? filter : null;
     return searchPage(sql, { text, where, inOrder: sort && inOrder, offset, limit });
   }
-  const seqs = await inOrder(filter);
+  const seqs = await inOrder(filter, { offset, limit: limit + 1 });
   const rows = await readSummaries(sql, seqs.slice(0, limit));
   return { rows, guess: null, related: [], hasMore: seqs.length > limit };
 }

@@ -1,5 +1,6 @@
 import { namesStartingWith } from '@/core/search/lexicon/lookup';
 import { kindTerm } from '@/core/search/meanings';
+import { startingWith } from '@/core/search/ranges';
 import { letterBits, ONE_SLIP, slipsBetween } from '@/core/search/spelling';
 import { PAIR } from '@/core/search/terms';
 import { fragment, JSON_LIST, trusted } from '@/db/statements';
@@ -15,12 +16,6 @@ export interface Candidate {
   slips: number;
 }
 
-const slipsTo = (word: string, typed: string, most: number, mayGoOn: boolean): number =>
-  Math.min(
-    slipsBetween(typed, word, most, false),
-    mayGoOn ? slipsBetween(typed, word, ONE_SLIP, true) : Infinity,
-  );
-
 function nearest(candidates: readonly Candidate[], typed: string): Candidate[] {
   const startsAlike = ({ text }: Candidate): number => Number(text[0] === typed[0]);
   return candidates
@@ -35,36 +30,52 @@ function hasAtMost(count: number, bits: string): Fragment {
   return trusted(count < 2 ? `${once} = 0` : `${once} & (${once} - 1) = 0`);
 }
 
+async function nearAmong(
+  sql: Reader,
+  typed: string,
+  shortlist: Fragment,
+  slipsTo: (word: string) => number,
+): Promise<Candidate[]> {
+  const query = fragment`SELECT group_concat(word, ' ') AS words
+    FROM (SELECT ${letterBits(typed)} AS typed), search_words WHERE ${shortlist}`;
+  const row = await sql.first<{ words: string | null }>(query.sql, query.params);
+  const candidates = (row?.words?.split(' ') ?? [])
+    .map((text) => ({ text, term: text, slips: slipsTo(text) }))
+    .filter(({ slips }) => slips >= 1);
+  return nearest(candidates, typed);
+}
+
 /**
  * Stored words near the typed one, nearest first. SQL shortlists them by length and letters;
  * a word with another first letter must be all but the same otherwise.
  */
-export async function nearWords(
+export function nearWords(
   sql: Reader,
   typed: string,
   most: number,
   mayGoOn: boolean,
 ): Promise<Candidate[]> {
   const { length } = typed;
-  const shortlist = fragment`
-    SELECT group_concat(word, ' ') AS words
-    FROM (SELECT ${letterBits(typed)} AS typed), search_words
-    WHERE ${hasAtMost(most, 'typed & ~letters')} AND (
-      ${hasAtMost(most, 'letters & ~typed')} AND abs(length(word) - ${length}) <= ${most}
-        AND (substr(word, 1, 1) = ${typed.charAt(0)} OR ${hasAtMost(1, '(typed | letters) - (typed & letters)')}
-          OR substr(word, 2) = ${typed.slice(1)})
-      OR ${Number(mayGoOn)} AND ${hasAtMost(1, 'typed & ~letters')}
-        AND substr(word, 1, 1) = ${typed.charAt(0)} AND length(word) > ${length})`;
-  const row = await sql.first<{ words: string | null }>(shortlist.sql, shortlist.params);
-  const candidates = (row?.words?.split(' ') ?? []).map((text) => ({
-    text,
-    term: text,
-    slips: slipsTo(text, typed, most, mayGoOn),
-  }));
-  return nearest(
-    candidates.filter(({ slips }) => slips >= 1),
-    typed,
+  const shortlist = fragment`${hasAtMost(most, 'typed & ~letters')} AND (
+    ${hasAtMost(most, 'letters & ~typed')} AND abs(length(word) - ${length}) <= ${most}
+      AND (substr(word, 1, 1) = ${typed.charAt(0)} OR ${hasAtMost(1, '(typed | letters) - (typed & letters)')}
+        OR substr(word, 2) = ${typed.slice(1)})
+    OR ${Number(mayGoOn)} AND ${hasAtMost(1, 'typed & ~letters')}
+      AND substr(word, 1, 1) = ${typed.charAt(0)} AND length(word) > ${length})`;
+  return nearAmong(sql, typed, shortlist, (word) =>
+    Math.min(
+      slipsBetween(typed, word, most, false),
+      mayGoOn ? slipsBetween(typed, word, ONE_SLIP, true) : Infinity,
+    ),
   );
+}
+
+/** Stored words with the same first letter and one slip, which spares reading all the others. */
+export function oneSlipFrom(sql: Reader, typed: string): Promise<Candidate[]> {
+  const { low, high } = startingWith(typed.charAt(0), 0);
+  const shortlist = fragment`word BETWEEN ${low} AND ${high}
+    AND ${hasAtMost(1, 'typed & ~letters')} AND ${hasAtMost(1, 'letters & ~typed')}`;
+  return nearAmong(sql, typed, shortlist, (word) => slipsBetween(typed, word, ONE_SLIP, false));
 }
 
 // Of two that are as near, the owner's own word is the likelier.
@@ -98,7 +109,7 @@ export async function nearPairs(sql: Reader, typed: string): Promise<Candidate[]
   );
   const isStored = (half: string): boolean => rows.some(({ word }) => word === half);
   async function mend(half: string, pairOf: (word: string) => string): Promise<Candidate[]> {
-    const near = await nearWords(sql, half, ONE_SLIP, false);
+    const near = await oneSlipFrom(sql, half);
     return near.map(({ text, slips }) => ({
       text: pairOf(text),
       term: PAIR + pairOf(text),

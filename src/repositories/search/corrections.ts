@@ -5,7 +5,7 @@ import { allowedSlips, isDictionaryWord, ONE_SLIP } from '@/core/search/spelling
 import type { TypedWord } from '@/core/search/typed';
 import type { Reader } from '@/db/types';
 
-import { nearNames, nearPairs, nearWords, type Candidate } from './candidates';
+import { nearNames, nearPairs, nearWords, oneSlipFrom, type Candidate } from './candidates';
 import { lookUp } from './lookup';
 
 const MOST_SUSPECTS = 3;
@@ -63,7 +63,7 @@ async function respace(
     const isPartOfWord = holders[beside]?.some(({ cost }) => cost >= COST.wordStart);
     if (!isDictionaryWord(other) || !isPartOfWord) continue;
     const joined = beside < index ? other + typed : typed + other;
-    const word = await fitting(await nearWords(sql, joined, ONE_SLIP, false), beside);
+    const word = await fitting(await oneSlipFrom(sql, joined), beside);
     if (word) return new Map([[other, '']]).set(typed, word.text);
   }
   return null;

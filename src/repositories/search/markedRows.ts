@@ -1,13 +1,15 @@
 import type { Mention } from '@/core/search/lexicon/mentions';
 import { excerpt, spansOfName, mergeSpans, wordFinder, type WordFinder } from '@/core/search/marks';
+import { holdingAmong } from '@/core/search/postings';
 import { nameIn, reasonOf, relationTo } from '@/core/search/reasons';
 import type { FoundItem, Reason, Span } from '@/core/search/results';
-import { mentionsOf, type TypedWord } from '@/core/search/typed';
+import { mentionsOf } from '@/core/search/typed';
 import { JSON_LIST } from '@/db/statements';
 import type { Reader } from '@/db/types';
 
 import { readSummaries } from '../summaries';
 import { PROPERTY_TEXT } from './indexing';
+import type { Outcome } from './outcome';
 
 type Marking = { text: string; spans: Span[] };
 type HiddenText = Marking & Pick<Reason, 'field' | 'label'>;
@@ -89,7 +91,7 @@ function markOtherNames(
  */
 export async function readRowsMarking(
   sql: Reader,
-  words: readonly TypedWord[],
+  { words, holders, guess }: Outcome,
   seqs: readonly number[],
   firstRelated: number,
 ): Promise<FoundItem[]> {
@@ -99,13 +101,18 @@ export async function readRowsMarking(
     texts.filter((text) => mark(find, text, word, loosely)).length > 0;
   const indexes = words.map((_, index) => index);
   const typed = mentionsOf(words).sort((a, b) => Number(a.isInner) - Number(b.isInner));
+  // Looking for a word that an item lacks would cost most of all, as every way is tried.
+  const firstPartial = guess?.kind === 'close' ? 0 : firstRelated;
+  const holding = holders.map((lists) => holdingAmong(lists, seqs.slice(firstPartial)));
 
   const cards = (await readSummaries(sql, seqs)).map((row, index) => {
     const shown = [row.name, row.categoryName, row.locationPath].map((text): Marking => ({
       text: text ?? '',
       spans: [],
     }));
-    const unmarked = indexes.filter((word) => !markAll(shown, word, false));
+    const held =
+      index < firstPartial ? indexes : indexes.filter((word) => holding[word]?.has(row.seq));
+    const unmarked = held.filter((word) => !markAll(shown, word, false));
     const renamed = unmarked.length > 0 ? markOtherNames(typed, shown, unmarked) : [];
     const reasons =
       index < firstRelated

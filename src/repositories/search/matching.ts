@@ -4,20 +4,19 @@ import { parseTyped } from '@/core/search/typed';
 import { fragment, listOf } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
+import type { Window } from '../query/ordering';
 import { countWhere } from '../totals';
 import { holdersOf } from './lookup';
 import { readRowsMarking } from './markedRows';
 import { outcomeOf, type Outcome } from './outcome';
 import { readRelatives } from './related';
 
-export interface SearchRequest {
+export interface SearchRequest extends Window {
   text: string;
   /** The filter, over items aliased `i`. */
   where: Fragment | null;
-  /** Gives the page, and one item more, in the chosen order. Without it the best match is first. */
-  inOrder: ((where: Fragment) => Promise<number[]>) | null;
-  offset: number;
-  limit: number;
+  /** Reads items in the chosen order. Without one, the best match is first. */
+  inOrder: ((where: Fragment, window: Window) => Promise<number[]>) | null;
 }
 
 const allMatches = (rule: Rule): number[] => ([] as number[]).concat(...matchesByBlock(rule));
@@ -78,21 +77,23 @@ async function relatedAfter(
   sql: Reader,
   found: Outcome,
   rows: readonly number[],
-  where: Fragment | null,
+  { where, inOrder }: SearchRequest,
   end: number,
 ): Promise<number[]> {
   const { words, holders, guess } = found;
   const { relatives = await readRelatives(sql, words, holders) } = found;
   if (!relatives) return [];
   const listed = new Set(rows);
-  async function list(rule: Rule, most: number): Promise<void> {
+  async function list(rule: Rule, most: number, order: typeof inOrder = null): Promise<void> {
     const size = Math.min(end, listed.size + most);
     if (listed.size === size) return;
-    for (const seq of await sift(sql, { rule }, where, size))
-      if (listed.size < size) listed.add(seq);
+    const seqs = await (order
+      ? order(among(allMatches(rule), where), { offset: 0, limit: size })
+      : sift(sql, { rule }, where, size));
+    for (const seq of seqs) if (listed.size < size) listed.add(seq);
   }
-  await list(relatives.ofKind, end);
-  const dropsModifiers = guess?.kind === 'close';
+  await list(relatives.ofKind, end, inOrder);
+  const dropsModifiers = guess?.kind === 'close' && words.length > 1;
   if (dropsModifiers) await list(relatives.ofHeadKind, end);
   await list(dropsModifiers ? relatives.nearHead : relatives.near, MOST_NEIGHBOURS);
   return [...listed].slice(rows.length);
@@ -107,14 +108,14 @@ export async function searchPage(sql: Reader, request: SearchRequest): Promise<F
   const end = offset + limit + 1;
   const found = await outcomeOf(sql, text, end * (where ? SURPLUS : 1));
   const ranked = await sift(sql, found, where, end);
-  const related = ranked.length < end ? await relatedAfter(sql, found, ranked, where, end) : [];
+  const related = ranked.length < end ? await relatedAfter(sql, found, ranked, request, end) : [];
 
   const rowSeqs =
     inOrder && ranked.length > offset && found.guess?.kind !== 'close'
-      ? await inOrder(among(allMatches(found.rule), where))
+      ? await inOrder(among(allMatches(found.rule), where), { offset, limit: limit + 1 })
       : ranked.slice(offset);
   const seqs = [...rowSeqs, ...related.slice(Math.max(0, offset - ranked.length))];
-  const items = await readRowsMarking(sql, found.words, seqs.slice(0, limit), rowSeqs.length);
+  const items = await readRowsMarking(sql, found, seqs.slice(0, limit), rowSeqs.length);
   return {
     rows: items.slice(0, rowSeqs.length),
     guess: ranked.length > 0 ? found.guess : null,

@@ -50,10 +50,15 @@ export async function readRelatives(
   // By their own names: not all that is filed under Furniture is near a bed.
   const neighbours = cheaperThan(kinds.pop() ?? [], COST.field);
   const widened = holders.map((lists, index) => lists.concat(kinds[index] ?? []));
+  if (endsVaguely) {
+    // Anything is "stuff", but only what is used for painting is a painting "tool".
+    const meant = (named?.last === last ? kinds : widened)[use] ?? [];
+    widened[last]?.push(...meant.map((list) => ({ ...list, cost: COST.otherName })));
+  }
   const modifiers = widened.filter((_, index) => index < head.first || index > head.last);
   return {
     head,
-    ofKind: endsVaguely ? holdingFirst(modifiers, widened.slice(-1)) : holdingAll(widened),
+    ofKind: holdingAll(widened),
     ofHeadKind: holdingFirst([kinds[head.last] ?? []], modifiers),
     near: holdingAll([neighbours, ...modifiers]),
     nearHead: holdingFirst([neighbours], modifiers),

@@ -1,4 +1,4 @@
-import { fallsUnder, isEverydayWord, LANGUAGE, nameByKey, nameOfWord } from './lookup';
+import { fallsUnder, isEverydayWord, isListed, LANGUAGE, nameByKey, nameOfWord } from './lookup';
 
 export const SHORTEST_PART = 3;
 
@@ -6,10 +6,12 @@ function isCompound(front: string, end: string): boolean {
   const word = front + end;
   const [whole, part] = [nameOfWord(word), nameOfWord(end)];
   if (whole && part && fallsUnder(whole, part)) return true;
+  if (LANGUAGE.fronts.includes(front)) return true;
   // Two short words meet by chance: car-pet.
   if (word.length < (word.endsWith('s') ? 8 : 7)) return false;
-  if (LANGUAGE.suffix.test(word)) return nameByKey(front) !== undefined;
-  if (isEverydayWord(front)) return true;
+  const affix = LANGUAGE.affix.exec(word)?.[0];
+  if (affix) return affix !== end && nameByKey(front) !== undefined;
+  if (isListed(front)) return true;
   // The front may be a word of another language: Gummi-hammer.
   return !isEverydayWord(word) && word.length > 8 && Math.min(front.length, end.length) > 3;
 }

@@ -25,10 +25,10 @@ export const allNames = (): ReadonlyMap<string, Name> => lexicon().names;
 
 export const nameByKey = (key: string): Name | undefined => lexicon().names.get(key);
 
-const isListed = (word: string): boolean =>
+/** Whether a word, just as it is, is a name or a word of one. */
+export const isListed = (word: string): boolean =>
   lexicon().names.has(word) || lexicon().innerWords.has(word);
 
-/** Whether a word, or its singular, is a name or a word of one. */
 export const isEverydayWord = (word: string): boolean =>
   isListed(word) || LANGUAGE.singularsOf(word).some(isListed);
 

@@ -17,8 +17,10 @@ export interface LexiconSource {
   betweenHeads: readonly string[];
   /** After a number these count or measure: "24 pc" is no computer. */
   counters: readonly string[];
-  /** Endings that make words look like compounds: por-table, measu-ring. */
-  suffix: RegExp;
+  /** Starts and endings that make words look like compounds: con-tent, por-table, measu-ring. */
+  affix: RegExp;
+  /** Words that surely start a compound. */
+  fronts: readonly string[];
   singularsOf: (word: string) => string[];
 }
 

@@ -1,9 +1,8 @@
-import { memo, useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
-import { canonicalForm, isNarrowed } from '@/core/query/query';
-import type { FoundItem } from '@/core/search/results';
+import { canonicalForm, isNarrowed, isSearching } from '@/core/query/query';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { List } from '@/ui/List';
 import type { ListHandle } from '@/ui/List/types';
@@ -14,11 +13,13 @@ import { Advisories } from '../../items/Advisories';
 import { ItemCard } from '../../items/ItemCard';
 import { openItem } from '../../items/links';
 import { GuessBanner } from '../../search/GuessBanner';
+import { RelatedHeading, withRelated, type Cell } from '../../search/RelatedHeading';
 import type { ListMoves } from '../listState';
 import type { Selection } from '../selection/useSelection';
 import type { Found } from '../useFoundItems';
 import { Losses } from './Losses';
 import { AddSearched, NoResults } from './NoResults';
+import { OutsideFilters } from './OutsideFilters';
 import { Suggestions } from './Suggestions';
 import { SummaryLine } from './SummaryLine';
 
@@ -30,7 +31,7 @@ interface ResultsProps {
 }
 
 const NARROWEST_TILE = 170;
-const idOf = ({ id }: FoundItem): string => id;
+const idOf = (cell: Cell): string => (typeof cell === 'string' ? cell : cell.id);
 
 export const Results = memo(function Results({
   found,
@@ -39,10 +40,13 @@ export const Results = memo(function Results({
   onChange,
 }: ResultsProps): ReactElement {
   const app = useApp();
-  const { query, rows, guess, typedText, isSelection } = found;
+  const { query, rows, related, guess, typedText, isSelection } = found;
   const grid = useOwnerSetup().settings.layout === 'grid';
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
   const columns = grid ? Math.max(2, Math.floor(width / NARROWEST_TILE)) : 1;
+  const cells = useMemo(() => withRelated(rows, related, columns), [rows, related, columns]);
+  const isFiltered = query.conditions.length > 0;
+  const isUnmatched = guess !== null || (rows.length === 0 && related.length > 0 && !isFiltered);
 
   const list = useRef<ListHandle>(null);
   const question = isSelection || canonicalForm(query);
@@ -62,24 +66,28 @@ export const Results = memo(function Results({
   );
   const { ids, toggle } = selection;
   const renderItem = useCallback(
-    ({ item }: { item: FoundItem }) => (
-      <View style={styles.cell}>
-        <ItemCard
-          item={item}
-          grid={grid}
-          selected={ids?.has(item.id)}
-          onPress={ids ? toggle : open}
-          onLongPress={toggle}
-        />
-      </View>
-    ),
-    [grid, ids, open, toggle],
+    ({ item }: { item: Cell }) => {
+      if (item === 'blank') return null;
+      if (item === 'heading') return <RelatedHeading columns={columns} />;
+      return (
+        <View style={styles.cell}>
+          <ItemCard
+            item={item}
+            grid={grid}
+            selected={ids?.has(item.id)}
+            onPress={ids ? toggle : open}
+            onLongPress={toggle}
+          />
+        </View>
+      );
+    },
+    [columns, grid, ids, open, toggle],
   );
 
   return (
     <List
       ref={list}
-      data={rows}
+      data={cells}
       numColumns={columns}
       keyExtractor={idOf}
       renderItem={renderItem}
@@ -93,7 +101,13 @@ export const Results = memo(function Results({
             <Suggestions found={found} />
             <SummaryLine found={found} selection={selection} />
             <Losses query={query} />
-            {guess && (
+            {isFiltered && isSearching(query) && cells.length > 0 && (
+              <OutsideFilters
+                query={query}
+                onShow={() => onChange((current) => ({ ...current, conditions: [] }))}
+              />
+            )}
+            {isUnmatched && (
               <GuessBanner
                 guess={guess}
                 typed={query.text}
@@ -104,7 +118,7 @@ export const Results = memo(function Results({
         )
       }
       ListEmptyComponent={<NoResults query={query} />}
-      ListFooterComponent={guess && rows.length > 0 ? <AddSearched text={query.text} /> : null}
+      ListFooterComponent={isUnmatched ? <AddSearched text={query.text} /> : null}
       ListFooterComponentStyle={styles.cell}
     />
   );

@@ -33,6 +33,8 @@ plug in, built in, walk in, all in one, in ear, on ear, clip on, slip on, stick 
 living room/lounge/sitting room, attic/loft, basement/cellar, garden/yard/backyard, hall/hallway
 pantry/larder, laundry room/utility room, bathroom/washroom, guest room/spare room, porch/veranda
 set, kit, pack, pair, piece, bundle, collection
+hoover, dyson, kitchenaid, nespresso, polaroid, sonos, karcher, le creuset, pyrex, samsonite, ray ban
+converse, levis, ugg, doc martens, tesla, volvo, toyota, volkswagen/vw, audi, bmw, ford, brompton
 long range, free range, ram, ssd, light blue, light green, light gray/light grey, light brown, light pink
 `;
 
@@ -72,6 +74,11 @@ collectibles/collections: collectible
 const VAGUE_HEADS =
   'thing stuff item object article product goods supply equipment gear device gadget accessory tool aid essential';
 
+const FRONTS = `
+air ash bed brief check cook day dead draw ear face flood hour hub ice key loud mini mother night pitch
+row score sky speed spot stop strong surf sweat tail tea text time tooth touch
+`;
+
 const COUNTERS =
   'pc pcs amp ac door drawer seat light shelf wheel cup pin key string ring burner gauge hook cycle';
 
@@ -101,6 +108,8 @@ export const ENGLISH: LexiconSource = {
   afterHead: ['for', 'with', 'without', 'in', 'on', 'from', 'by', 'at', 'incl', 'including'],
   betweenHeads: ['and', 'or', 'of'],
   counters: COUNTERS.split(' '),
-  suffix: /(?:ing|[ai]ble|[ae]nt|ion|ate|age|ure|ive|ine|ess|ice)s?$/,
+  affix:
+    /^(?:co[mn]|dis|para|pr[eo])|(?:[ai]ble|age|[ae]nt|ate|ess|ic|ice|ile|ine|ing|ion|ished|ive|master|proof|ties|ure)s?$/,
+  fronts: FRONTS.trim().split(/\s/),
   singularsOf,
 };

@@ -6,8 +6,8 @@ food/groceries/foodstuff: fruit; vegetable/veg/veggie; meat; seafood; dairy/dair
 produce: fruit; vegetable
 fruit: apple, pear, quince; banana, plantain; citrus/citrus fruit; berry; grape; melon; cherry
   peach, nectarine, apricot, plum; pineapple, mango, papaya/pawpaw, guava; kiwi/kiwi fruit, passion fruit, lychee
-  pomegranate, persimmon, fig; coconut; avocado; olive; dried fruit; star fruit, dragon fruit; rhubarb
-  tomato; jackfruit, durian; tamarind
+  pomegranate, persimmon, fig; coconut; avocado; olive; dried fruit; star fruit, dragon fruit; rhubarb; tomato
+  jackfruit, durian; tamarind
 citrus: orange, mandarin/tangerine/clementine/satsuma, grapefruit, kumquat; lemon, lime
 berry: strawberry, raspberry, blackberry, mulberry; blueberry, cranberry, currant, gooseberry, elderberry
 melon: watermelon, cantaloupe, honeydew
@@ -25,8 +25,8 @@ legume: bean, pea, lentil, chickpea/garbanzo; snow pea/mangetout, snap pea
 bean: green bean/string bean/french bean; kidney bean, black bean, pinto bean, baked beans; soybean/soya bean, edamame
   fava bean/broad bean, lima bean/butter bean
 meat: beef, steak, veal, brisket; ground beef/minced beef/mince, meatball, meatloaf; pork, ham, bacon, prosciutto
-  sausage, hot dog/frankfurter/wiener, bratwurst; salami, pepperoni, chorizo; lamb, mutton, venison
-  poultry; ribs/spare rib, pork chop; jerky, biltong; cold cuts/lunch meat/deli meat; liver, pate
+  sausage, hot dog/frankfurter/wiener, bratwurst; salami, pepperoni, chorizo; lamb, mutton, venison; poultry
+  ribs/spare rib, pork chop; jerky, biltong; cold cuts/lunch meat/deli meat; liver, pate
 poultry: chicken, turkey, duck, goose; chicken wing, chicken breast, chicken nugget
 seafood: salmon, tuna, cod, haddock, trout; sardine, anchovy, mackerel, herring; shellfish; squid/calamari, octopus
   fish stick/fish finger; caviar/roe; fish
@@ -42,20 +42,22 @@ pastry: croissant, danish, strudel, cinnamon roll/cinnamon bun; doughnut/donut, 
 cake: cupcake/fairy cake, muffin, brownie; cheesecake, sponge cake, fruitcake; birthday cake, wedding cake
 cookie: shortbread, gingerbread, macaron, macaroon, biscotti; fortune cookie
 dessert: cake; pie; cookie; pastry; ice cream/gelato, sorbet/sherbet, sundae, frozen yogurt, popsicle/ice lolly/ice pop
-  custard, mousse, flan, creme brulee, souffle; trifle, tiramisu, parfait; jello/gelatin/jelly; crumble, cobbler; meringue
-  rice pudding, bread pudding, panna cotta; apple pie, pumpkin pie; ice cream cone, snow cone; whipped cream
+  custard, mousse, flan, creme brulee, souffle; trifle, tiramisu, parfait; jello/gelatin/jelly; crumble, cobbler
+  meringue; rice pudding, bread pudding, panna cotta; apple pie, pumpkin pie; ice cream cone, snow cone; whipped cream
   doughnut; tart; fudge; candy
 candy: chocolate/chocolate bar, truffle, praline, candy bar; lollipop/lolly/sucker, candy cane, hard candy/boiled sweet
   toffee, caramel, fudge, nougat, taffy; gummy/gummy bear, jelly bean, gumdrop, licorice/liquorice; marshmallow
   chewing gum/gum/bubble gum, gumball, breath mint; cotton candy/candy floss; marzipan
 snack: potato chips/crisps/chips, tortilla chip, nachos; popcorn; pretzel; cracker, rice cake; trail mix; nut
-  granola bar/cereal bar/muesli bar, protein bar, energy bar, flapjack
-  sunflower seed, pumpkin seed; jerky; dried fruit; cookie; candy
-nut: peanut, almond, cashew, pistachio; walnut, pecan, hazelnut/filbert, macadamia, brazil nut; chestnut, acorn; pine nut
-grain: rice, quinoa, couscous, bulgur; wheat, barley, rye, millet, buckwheat; oats/rolled oats; cornmeal/polenta, semolina
-  chia/chia seed, flaxseed/linseed; bran, wheat germ; tapioca, grits
-breakfast: cereal/breakfast cereal, cornflakes, granola, muesli, oatmeal/porridge; pancake/hotcake, waffle, crepe, french toast
-  omelette/omelet, scrambled egg, fried egg; hash brown; bacon; toast; bagel
+  granola bar/cereal bar/muesli bar, protein bar, energy bar, flapjack; sunflower seed, pumpkin seed; jerky; dried fruit
+  cookie; candy
+nut: peanut, almond, cashew, pistachio; walnut, pecan, hazelnut/filbert, macadamia, brazil nut; chestnut, acorn
+  pine nut
+grain: rice, quinoa, couscous, bulgur; wheat, barley, rye, millet, buckwheat; oats/rolled oats
+  cornmeal/polenta, semolina; chia/chia seed, flaxseed/linseed; bran, wheat germ; tapioca, grits
+breakfast: cereal/breakfast cereal, cornflakes, granola, muesli, oatmeal/porridge
+  pancake/hotcake, waffle, crepe, french toast; omelette/omelet, scrambled egg, fried egg; hash brown; bacon; toast
+  bagel
 pasta: spaghetti, linguine, tagliatelle, fettuccine, noodle; macaroni, penne, fusilli, rigatoni
   lasagna/lasagne, ravioli, tortellini, gnocchi
 noodle: ramen, udon, soba, vermicelli
@@ -77,15 +79,16 @@ spice: cinnamon, nutmeg, clove, allspice, cardamom; cumin, turmeric, curry powde
   paprika, cayenne, chili powder/chilli powder; anise/aniseed/star anise; sesame/sesame seed, poppy seed; pepper
   mustard seed, fennel seed, caraway, fenugreek; garam masala, five spice, sumac; garlic powder, onion powder
   chili flakes/chilli flakes
-herb: basil, oregano, thyme, rosemary, sage; parsley, cilantro/coriander, dill, chive, tarragon; mint, peppermint; bay leaf
-  marjoram, chervil, lemongrass; chamomile/camomile
-baking ingredient: flour, cornstarch/cornflour; sugar, sweetener; baking soda/bicarbonate of soda/bicarb, baking powder, yeast
-  cocoa/cocoa powder, chocolate chip; icing/frosting, sprinkles, fondant; food coloring/food colouring; dough, batter, cake mix
+herb: basil, oregano, thyme, rosemary, sage; parsley, cilantro/coriander, dill, chive, tarragon; mint, peppermint
+  bay leaf; marjoram, chervil, lemongrass; chamomile/camomile
+baking ingredient: flour, cornstarch/cornflour; sugar, sweetener
+  baking soda/bicarbonate of soda/bicarb, baking powder, yeast; cocoa/cocoa powder, chocolate chip
+  icing/frosting, sprinkles, fondant; food coloring/food colouring; dough, batter, cake mix
 sugar: brown sugar, powdered sugar/icing sugar/confectioners sugar, caster sugar/superfine sugar, sugar cube
 drink/beverage: coffee, tea, hot chocolate; juice, smoothie, lemonade, cordial; milk, milkshake, eggnog
   soft drink/soda/fizzy drink/soda pop, energy drink, sports drink; alcohol/booze/alcoholic drink
-  bottled water/mineral water/water, sparkling water/seltzer/soda water, tonic/tonic water
-  ice cube/ice; coconut water, squash drink; protein shake; sangria, punch drink/fruit punch; slushie/slush
+  bottled water/mineral water/water, sparkling water/seltzer/soda water, tonic/tonic water; ice cube/ice
+  coconut water, squash drink; protein shake; sangria, punch drink/fruit punch; slushie/slush
 soft drink: cola/coke, ginger ale, root beer
 coffee: espresso, latte, cappuccino, mocha; coffee bean, ground coffee, instant coffee, coffee pod/coffee capsule
 tea: tea bag, green tea, black tea, herbal tea; matcha, chai, iced tea, kombucha
