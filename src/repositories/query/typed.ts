@@ -1,7 +1,7 @@
 import type { NumberMarks } from '@/core/numbers';
 import { isSearching, queryOf, type ItemQuery } from '@/core/query/query';
-import { readQuestion, type Question } from '@/core/query/questions/question';
-import { withReading, type TypedQuery } from '@/core/query/reading';
+import { readQuestion } from '@/core/query/questions/question';
+import { withinFilters, withReading, type TypedQuery } from '@/core/query/reading';
 import type { FoundPage } from '@/core/search/results';
 import { wordsOf } from '@/core/search/words';
 import type { Reader } from '@/db/types';
@@ -38,7 +38,7 @@ async function brandsIn(sql: Reader, text: string): Promise<string[]> {
 }
 
 /** A place's contents and, for its bare name, what is called so. */
-async function contentsOf(sql: Reader, { query, placeName }: Question): Promise<ItemQuery> {
+async function contentsOf(sql: Reader, query: ItemQuery, placeName?: string): Promise<ItemQuery> {
   if (!placeName || (await countWhere(sql, namedWith(placeName))) === 0) return query;
   return {
     ...query,
@@ -48,11 +48,12 @@ async function contentsOf(sql: Reader, { query, placeName }: Question): Promise<
 
 async function readTyped(
   sql: Reader,
-  { query: { text }, readAs, marks }: TypedQuery & { marks: NumberMarks },
+  { query: own, readAs, marks }: TypedQuery & { marks: NumberMarks },
   scope: QueryScope,
 ): Promise<Reading | null> {
   if (readAs === 'words') return null;
   if (typeof readAs === 'object') return { query: readAs, isApplied: true };
+  const { text } = own;
   let question = readQuestion(text, { ...scope, marks });
   if (question && isSearching(question.query)) {
     const brands = await brandsIn(sql, text);
@@ -60,9 +61,10 @@ async function readTyped(
   }
   if (!question) return null;
 
-  const { query, isPlace, sought } = question;
+  const { isPlace, placeName, sought } = question;
+  const query = withinFilters(question.query, own, scope.catalog);
   const mayApply = readAs === 'question';
-  if (isPlace) return { query: await contentsOf(sql, question), isApplied: mayApply };
+  if (isPlace) return { query: await contentsOf(sql, query, placeName), isApplied: mayApply };
   const isName = sought && sought !== query.text && (await hasTextMatch(sql, sought));
   return {
     query: isName ? queryOf({ text: sought }) : query,

@@ -25,12 +25,12 @@ beforeAll(async () => {
   ]);
 });
 
-const ask = (text, readAs = 'question') =>
+const ask = (text, readAs = 'question', conditions = []) =>
   context.db.read(async (sql) => {
     const scope = await readScope(sql, context.clock.now());
     const page = await findTyped(
       sql,
-      { query: queryOf({ text }), readAs, marks: context.locale },
+      { query: queryOf({ text, conditions }), readAs, marks: context.locale },
       scope,
     );
     const matches = page.guess ? [] : page.rows.map(({ name }) => name);
@@ -69,6 +69,19 @@ test('a declined reading stays on offer, and the text of a view has none', async
   expect(await ask('tools over 100', 'words')).toMatchObject({ matches: [], reading: null });
   expect((await ask('box 1', 'words')).matches).toContain('Poirot vol. 1');
 });
+
+test.each([
+  ['garage', 'box 1', ['Tent']],
+  ['garage', 'box 11', ['Ski boots']],
+  ['worth over 100', 'worth under 200', ['Drill']],
+  ['worth over 100', 'worth under 50', ['Battery for Makita']],
+])(
+  'under the filter “%s”, “%s” narrows it or else takes its place',
+  async (filter, text, names) => {
+    const { conditions } = (await ask(filter)).query;
+    expect((await ask(text, 'question', conditions)).matches).toEqual(names);
+  },
+);
 
 test('changing a reading keeps the typed text until nothing of the reading is left', async () => {
   const typed = queryOf({ text: 'tools over 100' });
