@@ -11,7 +11,7 @@ export function readPhrase(words: readonly TypedWord[]): Phrase {
   const indexesOf = (meets: (word: TypedWord, index: number) => boolean): number[] =>
     words.flatMap((word, index) => (meets(word, index) ? index : []));
   const among = (listed: readonly string[]): number[] =>
-    indexesOf(({ text }, index) => index > 0 && listed.includes(text));
+    indexesOf(({ text, share }, index) => index > 0 && share === 1 && listed.includes(text));
   const isQuality = (index: number): boolean =>
     mentions.some(({ name, first, last }) => name.isQuality && first <= index && index <= last);
 

@@ -1,10 +1,11 @@
 import { isEverydayWord } from '@/core/search/lexicon/lookup';
 import { readPhrase } from '@/core/search/phrase';
-import { COST } from '@/core/search/postings';
+import { cheaperThan, COST } from '@/core/search/postings';
 import {
   best,
   hasMatch,
   holdingAll,
+  holdingFirst,
   holdingHalf,
   type Holders,
   type Rule,
@@ -12,7 +13,13 @@ import {
 import type { Guess } from '@/core/search/results';
 import { respell } from '@/core/search/spelling';
 import { SHORTEST_INSIDE } from '@/core/search/terms';
-import { parseTyped, stretchesOf, typedWord, type TypedWord } from '@/core/search/typed';
+import {
+  mentionsOf,
+  parseTyped,
+  stretchesOf,
+  typedWord,
+  type TypedWord,
+} from '@/core/search/typed';
 import { isUnspaced } from '@/core/search/words';
 import type { Reader } from '@/db/types';
 
@@ -71,7 +78,12 @@ async function closeMatches(sql: Reader, tried: Outcome, count: number): Promise
   // "garage tools" is answered by the tools there, which all else in the garage would bury.
   if (relatives && hasMatch(relatives.ofKind)) return { ...tried, guess, relatives };
   const { words, holders } = await loosen(sql, tried);
-  const rule = holdingHalf(words, holders, readPhrase(words));
+  const half = holdingHalf(words, holders, readPhrase(words));
+  const ranked = best(half, count);
+  if (ranked.length > 0) return { words, holders, rule: half, ranked, guess, relatives };
+  const nouns = mentionsOf(words).filter(({ name }) => !name.isQuality);
+  const named = nouns.flatMap(({ last }) => cheaperThan(holders[last] ?? [], COST.field));
+  const rule = holdingFirst([named], holders);
   return { words, holders, rule, ranked: best(rule, count), guess, relatives };
 }
 
