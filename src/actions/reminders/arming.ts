@@ -50,7 +50,8 @@ export function beginArming(
   const held = new Map(armed.held);
   const records = new Map(armed.records);
   const undelivered = new Set(held.keys());
-  const uncancelled: Notice[] = [];
+  /** Those whose refused call keeps what overlaps with them as it is. */
+  const unsettled: Notice[] = [];
   let hasFailed = false;
 
   async function attempt(call: Promise<void>): Promise<boolean> {
@@ -74,6 +75,12 @@ export function beginArming(
     );
   }
 
+  /** Until it is armed, its trigger's old time is the only sign that it is still owed. */
+  const isJumpedRepeat = (notice: Notice): boolean =>
+    notice.at <= armed.now &&
+    !held.has(notice.id) &&
+    [...held.values()].some((other) => mayOverlap(notice, other));
+
   const unrecorded = (notices: readonly Notice[]): ArmedRecord[] =>
     notices.map(recordOf).filter(({ notificationId, armedFor, moment }) => {
       const record = records.get(notificationId);
@@ -93,10 +100,12 @@ export function beginArming(
     announce(notices) {
       notices.forEach(({ id }) => undelivered.add(id));
       // Until the call is made, either the old alarm or the new one may be the one that goes off.
-      const earliest = notices.map((notice) => ({
-        ...notice,
-        at: Math.min(notice.at, held.get(notice.id)?.at ?? Infinity),
-      }));
+      const earliest = notices
+        .filter((notice) => !isJumpedRepeat(notice))
+        .map((notice) => ({
+          ...notice,
+          at: Math.min(notice.at, held.get(notice.id)?.at ?? Infinity),
+        }));
       return store(unrecorded(earliest), []);
     },
     async arm(notice) {
@@ -104,15 +113,16 @@ export function beginArming(
       const alerts = held.size - Number(held.has(REFILL_ID));
       const fits =
         notice.id === REFILL_ID || held.has(notice.id) || alerts < roomIn(notifier.capacity);
-      const wouldDouble = uncancelled.some((other) => mayOverlap(notice, other));
-      const isArmed = fits && !wouldDouble && (await attempt(notifier.schedule(notice)));
+      const mustWait = unsettled.some((other) => mayOverlap(notice, other));
+      const isArmed = fits && !mustWait && (await attempt(notifier.schedule(notice)));
       if (isArmed) held.set(notice.id, notice);
+      else if (isJumpedRepeat(notice)) unsettled.push(notice);
       return isArmed;
     },
     async disarm(id) {
       const notice = held.get(id);
       if (await attempt(notifier.cancel(id))) held.delete(id);
-      else if (notice) uncancelled.push(notice);
+      else if (notice) unsettled.push(notice);
     },
     settle() {
       const isObsolete = ({ notificationId: id, armedFor }: ArmedRecord): boolean =>

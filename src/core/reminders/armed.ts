@@ -7,6 +7,9 @@ import { lastDue } from './repeating';
 /** Longer than any change of zone can put the clock back. */
 export const RECORDS_KEPT = 3 * DAY;
 
+/** After a journey this far east, yesterday's notification reads as today's. */
+const ACROSS_THE_DATE_LINE = 22 * HOUR;
+
 /** What the system holds now, and what it was given before. */
 export interface Armed {
   now: number;
@@ -49,8 +52,10 @@ export function withLatestOccurrences(
     delivered.push(entry);
   }
 
-  for (const { repeats, subject, moment, at } of shown) {
-    if (repeats && subject) record(subject.reminderId, moment, Math.min(at, now));
+  for (const { id, repeats, subject, moment, at } of shown) {
+    const trigger = held.get(id);
+    const isUnsure = trigger?.moment === moment && trigger.at - at >= ACROSS_THE_DATE_LINE;
+    if (repeats && subject && !isUnsure) record(subject.reminderId, moment, Math.min(at, now));
   }
   for (const trigger of listed.held.values()) {
     const { repeats, subject } = trigger;

@@ -163,7 +163,7 @@ async function simulateOwner(
 
     if (wasStopped || random.chance(0.4)) phone.relaunch();
     await pass(false);
-    const rolledOn = await readRolledOn(phone, wishes.listed);
+    const rolledOn = await readRolledOn(phone, wishes.beforeContracts);
     auditor.lookAt(new Set([...(await readOverdue(phone)), ...rolledOn]), until);
     auditor.settle(until);
     if (!wasStopped && random.chance(0.35)) continue; // A glance, or the background task.

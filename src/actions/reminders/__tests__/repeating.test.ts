@@ -189,12 +189,20 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     expect(await timesUntil('2027-01-08T12:00')).toEqual(['01-07T03:00', '01-08T09:00']);
   });
 
-  test('what a journey east jumps over is sent at once', async () => {
-    await remind({ day: '2027-01-06', clock: '15:00' });
-    setZone('Asia/Tokyo');
-    await sync();
-    expect(await timesUntil('2027-01-07T23:59')).toEqual(['01-06T20:00', '01-07T15:00']);
-  });
+  test.each([null, 'refuse', 'crash'])(
+    'what a journey east jumps over is sent at once (fault: %s)',
+    async (fault) => {
+      await remind({ day: '2027-01-06', clock: '15:00' });
+      setZone('Asia/Tokyo');
+      await new Promise((ended) => {
+        const strike = () => (fault === 'crash' && ended(), fault);
+        system.fault = jest.fn().mockReturnValueOnce(null).mockImplementationOnce(strike);
+        void sync().then(ended);
+      });
+      phone.relaunch();
+      expect(await timesUntil('2027-01-07T23:59')).toEqual(['01-06T20:00', '01-07T15:00']);
+    },
+  );
 });
 
 describe('Android’s repeats', () => {
