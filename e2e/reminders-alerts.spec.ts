@@ -72,10 +72,8 @@ test('the status says how far a full home reaches, and that it cannot remind aga
     await testTools.reminders.add({ title: 'Filter', untilDone: true });
   });
   await openTab(page, 'Reminders');
-  await button(page, /set through Sep 10, 2027/).click();
-  await expect(
-    text(page, /From Jan 8, 2027 on there is no room to remind you again/),
-  ).toBeVisible();
+  await button(page, /From Jan 8, 2027, only first alerts/).click();
+  await expect(text(page, /set through Sep 10, 2027.*reminding you again/)).toBeVisible();
 });
 
 test('an alert that was seen stays seen when the alert time moves later', async ({ page }) => {

@@ -57,8 +57,8 @@ export const deliveryCopy = {
   nothingToSend: 'Notifications are on. None is waiting.',
   setThrough: (day: string): string => `Notifications are set through ${day}.`,
   setForGood: 'Notifications are set, with no end date.',
-  noRoomAgain: (day: string): string =>
-    `From ${day} on there is no room to remind you again, since first alerts go first.`,
+  onlyFirstAlerts: (day: string): string => `From ${day}, only first alerts are set.`,
+  noRoomAgain: 'Only so many can wait at once, and reminding you again gets the room that is left.',
   setUntil: (when: string): string => `Notifications are set only until ${when}.`,
   laterOnes: 'Opening the app sets more.',
   notAllSet: 'Notifications are not up to date.',

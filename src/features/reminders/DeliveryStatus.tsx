@@ -97,7 +97,7 @@ function reachAgain(
   formats: TimeFormats,
 ): string | null {
   if (!firstUnarmedAgain || (firstUnarmed && firstUnarmed <= firstUnarmedAgain)) return null;
-  return copy.noRoomAgain(formats.day(dayOf(firstUnarmedAgain)));
+  return copy.onlyFirstAlerts(formats.day(dayOf(firstUnarmedAgain)));
 }
 
 function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
@@ -108,10 +108,13 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
   const pages = ANDROID_PAGES.filter((page) => systemPages[page]);
   const formats = useTimeFormats();
   const { today } = useOwnerSetup().scope;
+  const extent = reach(status, today, formats);
+  const shortfall = reachAgain(status, formats);
+  const summary = status.failed ? copy.notAllSet : (shortfall ?? extent);
   const details = [
-    status.failed && reach(status, today, formats),
+    summary !== extent && extent,
+    shortfall && copy.noRoomAgain,
     status.firstUnarmed && copy.laterOnes,
-    reachAgain(status, formats),
     status.failed && copy.someFailed,
     onlyWhileOpen && copy.onlyWhileOpen,
     pages.length > 0 && copy.androidLimits,
@@ -127,7 +130,7 @@ function StatusLine({ status }: { status: NotificationStatus }): ReactElement {
       <Disclosure
         small
         tone={status.failed ? 'warning' : 'muted'}
-        title={status.failed ? copy.notAllSet : reach(status, today, formats)}
+        title={summary}
         open={isOpen}
         onToggle={setOpen}
       >
