@@ -58,7 +58,10 @@ async function stock(page) {
       warrantyEnd: '2099-01-01',
     };
     const [item] = await testTools.fill([seed]);
-    return { item, reminder: await testTools.reminders.add({ title: label, itemId: item }) };
+    const { locationId: place } = await testTools.context.db.read((sql) =>
+      sql.first('SELECT locationId FROM items WHERE id = ?', [item]),
+    );
+    return { item, place, reminder: await testTools.reminders.add({ title: label, itemId: item }) };
   }, LONG_NAME);
 }
 
@@ -125,5 +128,5 @@ test('an item can be added, filtered for and opened by keyboard alone', async ({
   await page.keyboard.press('Escape');
   await expect(cards(page)).toHaveText(['Lamp']);
   await use(cards(page));
-  await expect(text(page, 'Duplicate')).toBeVisible();
+  await expect(button(page, 'More')).toBeVisible();
 });

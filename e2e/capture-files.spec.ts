@@ -132,10 +132,12 @@ test('a cancelled edit keeps the old files and none of the new; a duplicate outl
   await expect.poll(async () => (await stored(page)).sort()).toEqual(before);
 
   async function deleteOpenItem() {
+    await button(page, 'More').click();
     await button(page, 'Delete').click();
     await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   }
   const original = page.url();
+  await button(page, 'More').click();
   await button(page, 'Duplicate').click();
   await expect(text(page, 'This is the copy')).toBeVisible();
   await visit(page, original);

@@ -4,6 +4,7 @@ const storedFiles = (page) => page.evaluate(() => testTools.capture.storedFiles(
 
 async function deleteFirst(page) {
   await cards(page).first().click();
+  await button(page, 'More').click();
   await button(page, 'Delete').click();
   await expect(page.getByRole('dialog')).not.toContainText('undone');
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();

@@ -99,7 +99,7 @@ test('"add another" keeps a category and location made in their pickers', async 
   ]) {
     await button(page, `${label}: None`).click();
     await field(page, 'Find or create').fill(name);
-    await button(page, `Create “${name}”`).click();
+    await button(page, `Create “${name.replace('>', '›')}”`).click();
   }
   await button(page, 'Save and add another').click();
   await expect(field(page, 'Name')).toHaveValue('');
@@ -110,6 +110,7 @@ test('"add another" keeps a category and location made in their pickers', async 
     /<img src=x> & "5'".*Tools.*House › Garage/,
     /Drill.*Tools/,
   ]);
+  await button(page, 'Search or select').click();
   await expect(button(page, 'In House › Garage')).toBeVisible();
 });
 
@@ -131,10 +132,12 @@ test('properties of every type are saved, duplicated and deleted with their item
   await page.getByRole('radio', { name: 'Yes' }).click();
   await pick(page, 'Condition', 'Mint');
   await button(page, 'Save').click();
+  await button(page, 'More').click();
   await button(page, 'Duplicate').click();
   await expect(text(page, 'This is the copy')).toBeVisible();
   for (const value of ['E619', '1965', 'Mar 12, 2026', 'Yes', 'Mint'])
     await expect(text(page, value)).toBeVisible();
+  await button(page, 'More').click();
   await button(page, 'Delete').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
   await expect(cards(page)).toHaveCount(1);

@@ -59,6 +59,7 @@ test('a new owner does the five jobs offline', async ({
 
   await test.step('prove a loss', async () => {
     await cards(page).click();
+    await button(page, 'More').click();
     await button(page, 'Export PDF').click();
     await page.getByRole('radio', { name: 'Damage claim' }).click();
     await field(page, 'What happened').fill('A pipe burst.');

@@ -14,6 +14,7 @@ test('an image shows no private facts, and the value only on request', async ({ 
     values: { Serial: 'SN-77' },
   });
   await cards(page).click();
+  await button(page, 'More').click();
   await button(page, 'Share').click();
   const preview = page.getByRole('img', { name: /^Preview/ });
   await expect(preview).toHaveText(`${name}Lumo`);
@@ -36,6 +37,7 @@ test('the image has the photo in it, at full size', async ({ page }, info) => {
   await openApp(page);
   await page.evaluate(() => testTools.capture.fillWithPhotos(1));
   await cards(page).click();
+  await button(page, 'More').click();
   await button(page, 'Share').click();
   const download = page.waitForEvent('download');
   await button(page, 'Share image').click();

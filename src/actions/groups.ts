@@ -1,9 +1,9 @@
 import { locationRecord } from '@/core/backup/records';
-import { childrenOf, findMisnested, isTopLevel, splitPath } from '@/core/locations';
+import { childrenOf, findMisnested, findNamed, isTopLevel, splitPath } from '@/core/locations';
 import type { Group, GroupKind } from '@/core/model';
 import { rememberName, replaceGroup } from '@/core/query/rewrite';
 import { Refusal } from '@/core/refusal';
-import { clipLine, isSameName } from '@/core/text';
+import { clipLine } from '@/core/text';
 import type { Writer } from '@/db/types';
 import { organizeCopy } from '@/i18n/organize';
 import { deleteGroupRow, directlyIn, listGroups, writeGroups } from '@/repositories/groups';
@@ -12,7 +12,7 @@ import { indexItems } from '@/repositories/search/indexing';
 
 import type { AppContext } from './context';
 import { regroup } from './items';
-import { writeWithQueries } from './queryRewrites';
+import { writeWithQueries, type ViewHandling } from './queryRewrites';
 import { nameNotAmong, requireFreeName, requireStorable } from './validation';
 
 export type GroupInput = Pick<Group, 'name'> & Partial<Omit<Group, 'path'>>;
@@ -56,17 +56,17 @@ export function saveGroup(
 export async function createGroupAtPath(
   context: AppContext,
   kind: GroupKind,
-  path: string,
+  path: string | readonly string[],
   color: string | null = null,
 ): Promise<string> {
-  const names = kind === 'location' ? splitPath(path) : [path];
-  if (names.length > 2) throw new Refusal(organizeCopy.oneLevel);
-  for (const name of names) requireFreeName(name, []);
+  const [top = '', ...inside] =
+    kind === 'location' && typeof path === 'string' ? splitPath(path) : [path].flat();
+  const names = [top, ...inside].map((name) => requireFreeName(name, []));
   const groups = await context.db.read((sql) => listGroups(sql, kind));
   let id = '';
   for (const name of names) {
     const parentId = id || null;
-    const twin = childrenOf(groups, parentId).find((group) => isSameName(group.name, name));
+    const twin = findNamed(groups, parentId, name);
     id = twin?.id ?? (await saveGroup(context, kind, { name, parentId, color }));
   }
   return id;
@@ -81,6 +81,7 @@ export function deleteGroup(
   kind: GroupKind,
   id: string,
   successorId: string | null,
+  views: ViewHandling = 'follow',
 ): Promise<void> {
   return writeWithQueries(context, async (sql, follow) => {
     const groups = await listGroups(sql, kind);
@@ -110,7 +111,7 @@ export function deleteGroup(
 
     const heirs = successor && [successor, ...(parentId === null ? children : [])];
     await follow((query) =>
-      heirs
+      heirs && views === 'follow'
         ? replaceGroup(
             query,
             kind,

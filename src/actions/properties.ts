@@ -1,9 +1,10 @@
+import { choiceChanges, choicesFrom, distinctChoices } from '@/core/choices';
 import { LIMITS } from '@/core/limits';
 import type { PropertyDef } from '@/core/model';
 import { parsePropertyValue, propertyValueToInput } from '@/core/properties';
 import { rememberName, replaceChoices, replaceProperty } from '@/core/query/rewrite';
 import { Refusal } from '@/core/refusal';
-import { isSameName, parseLine } from '@/core/text';
+import { parseLine, sameNameKey } from '@/core/text';
 import type { Writer } from '@/db/types';
 import { organizeCopy } from '@/i18n/organize';
 import {
@@ -19,7 +20,7 @@ import {
 import { indexItems } from '@/repositories/search/indexing';
 
 import type { AppContext } from './context';
-import { writeWithQueries, type QueryRewrite } from './queryRewrites';
+import { writeWithQueries, type QueryRewrite, type ViewHandling } from './queryRewrites';
 import { requireFreeName, requireValid } from './validation';
 
 export type PropertyInput = Pick<PropertyDef, 'name' | 'type'> & Partial<PropertyDef>;
@@ -42,9 +43,23 @@ function requireChoices(typed: readonly string[]): string[] {
   if (filled.length === 0 || filled.length > LIMITS.choices) {
     throw new Refusal(organizeCopy.choiceCount(LIMITS.choices), 'choices');
   }
-  return filled
-    .map((text) => requireValid(parseLine(text, LIMITS.labelLength), 'choices'))
-    .filter((choice, index, all) => all.findIndex((other) => isSameName(other, choice)) === index);
+  return distinctChoices(
+    filled.map((text) => requireValid(parseLine(text, LIMITS.labelLength), 'choices')),
+  );
+}
+
+/** The choices to start with when a property of another type becomes a choice. */
+export async function readChoicesInUse(
+  { db, locale }: AppContext,
+  property: PropertyDef,
+): Promise<string[]> {
+  const held = await db.read((sql) => listHeldValues(sql, property.id));
+  return choicesFrom(
+    held.map(({ value, count }) => ({
+      value: propertyValueToInput(property, value, locale),
+      count,
+    })),
+  );
 }
 
 /** Carries the values of `source` over to `target`, which may be its new definition. */
@@ -57,8 +72,14 @@ async function convertValues(
 ): Promise<QueryRewrite> {
   const replacements = new Map<string, string>();
   const held = await listHeldValues(sql, source.id);
+  const renamed = choiceChanges(source.choices, target.choices);
+  const choiceKeys = new Set(target.choices.map(sameNameKey));
   for (const value of [...source.choices, ...held.map((entry) => entry.value)]) {
-    const text = decisions.get(value) ?? propertyValueToInput(source, value, locale);
+    const text =
+      (decisions.has(value) ? decisions : renamed).get(value) ??
+      propertyValueToInput(source, value, locale);
+    // Thousands of serial numbers would otherwise each be tried against every choice.
+    if (target.type === 'choice' && !choiceKeys.has(sameNameKey(text))) continue;
     const parsed = parsePropertyValue(target, text, locale);
     if (parsed.ok) replacements.set(value, parsed.value);
   }
@@ -68,7 +89,8 @@ async function convertValues(
     // As a number, the code 00123 or the version 1.10 would no longer be what was typed.
     const becomes = propertyValueToInput(target, stored, locale);
     const isReworded =
-      target.type === 'number' && source.type !== 'number' && becomes !== entry.value;
+      Boolean(renamed.get(entry.value)) ||
+      (target.type === 'number' && source.type !== 'number' && becomes !== entry.value);
     return isReworded && !decisions.has(entry.value) ? [{ ...entry, becomes }] : [];
   });
   if (atRisk.length > 0) throw new ValuesAtRisk(atRisk);
@@ -108,6 +130,7 @@ export function deleteProperty(
   context: AppContext,
   id: string,
   successorId: string | null,
+  views: ViewHandling = 'follow',
 ): Promise<void> {
   return writeWithQueries(context, async (sql, follow) => {
     const properties = await listProperties(sql);
@@ -121,7 +144,8 @@ export function deleteProperty(
       const choices =
         target.type === 'choice' ? requireChoices([...target.choices, ...source.choices]) : [];
       await writeProperties(sql, [{ ...target, choices }]);
-      await follow(await convertValues(context, sql, source, { ...target, choices }, new Map()));
+      const rewrite = await convertValues(context, sql, source, { ...target, choices }, new Map());
+      if (views === 'follow') await follow(rewrite);
     }
     const holders = await listHolders(sql, id);
     await deletePropertyRow(sql, id);

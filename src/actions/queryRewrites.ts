@@ -6,6 +6,8 @@ import type { AppContext } from './context';
 
 export type QueryRewrite = (query: ItemQuery) => ItemQuery;
 export type FollowInQueries = (rewrite: QueryRewrite) => Promise<void>;
+/** Whether queries that name something go with its reassignment, or stay and say what they lost. */
+export type ViewHandling = 'follow' | 'stay';
 
 const listeners = new Set<(rewrite: QueryRewrite) => void>();
 

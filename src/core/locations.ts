@@ -1,5 +1,6 @@
 import type { Group } from './model';
 import { sortByName } from './sortKey';
+import { cleanLine, isSameName } from './text';
 
 // Locations nest one level. Categories pass through the same functions, as groups without parents.
 
@@ -37,8 +38,41 @@ export function arrangeGroups(rows: readonly Omit<Group, 'path'>[]): Group[] {
 export const parentNameOf = ({ path, name }: Group): string =>
   path.slice(0, -(PATH_SEPARATOR + name).length);
 
-/** The names in a typed path, such as "House > Garage". */
-export const splitPath = (typed: string): string[] => typed.split(/[>›]/);
+/** Keeps every name within one level: House, Garage, Shelf become House and Garage Shelf. */
+const inOneLevel = ([room, ...rest]: readonly string[]): string[] =>
+  [room ?? '', rest.join(' ')].filter(Boolean);
+
+/** The one or two names that a typed path, such as "House > Garage", stands for. */
+export const splitPath = (typed: string): string[] =>
+  inOneLevel(typed.split(/[>›]/).map(cleanLine).filter(Boolean));
+
+export function findNamed(
+  groups: readonly Group[],
+  parentId: string | null,
+  name: string,
+): Group | undefined {
+  return childrenOf(groups, parentId).find((group) => isSameName(group.name, name));
+}
+
+/**
+ * The places, as their names from the top, that a typed path may mean and that do not exist yet.
+ * A path that starts at a box goes on in that box's room.
+ */
+export function newPlacesFor(places: readonly Group[], typed: string): string[][] {
+  const [first, rest] = splitPath(typed);
+  if (first === undefined) return [];
+  if (rest === undefined) return findNamed(places, null, first) ? [] : [[first]];
+  const starts = places.filter(({ name }) => isSameName(name, first));
+  if (starts.length === 0) return [[first, rest]];
+  return starts
+    .sort((a, b) => Number(isTopLevel(b)) - Number(isTopLevel(a)))
+    .flatMap((start) => {
+      const [room, box] = isTopLevel(start)
+        ? [start.name, rest]
+        : [parentNameOf(start), `${start.name} ${rest}`];
+      return findNamed(places, start.parentId ?? start.id, box) ? [] : [[room, box]];
+    });
+}
 
 /** A location includes its children: these ids, and those of the groups inside them. */
 export function idsWithChildren(

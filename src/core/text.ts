@@ -28,7 +28,7 @@ export function clipLine(text: string, limit: number): string {
 }
 
 /** Case and spacing do not make a new name. Accents do: "Bär" is not "Bar". */
-export function isSameName(a: string, b: string): boolean {
-  const key = (name: string): string => cleanLine(name).normalize('NFKC').toUpperCase();
-  return key(a) === key(b);
-}
+export const sameNameKey = (name: string): string =>
+  cleanLine(name).normalize('NFKC').toUpperCase();
+
+export const isSameName = (a: string, b: string): boolean => sameNameKey(a) === sameNameKey(b);

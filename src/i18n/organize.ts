@@ -1,4 +1,9 @@
 import { commonCopy, counted } from './common';
+import { filterCopy } from './filters';
+
+const quoted = (names: readonly string[]): string => names.map((name) => `“${name}”`).join(', ');
+const coverAllOf = (names: readonly string[], heir: string): string =>
+  `${quoted(names)} will cover everything in ${heir}.`;
 
 export const organizeCopy = {
   title: 'Organize',
@@ -23,6 +28,9 @@ export const organizeCopy = {
   addPreset: (name: string): string => `Add ${name}`,
   edit: (name: string): string => `Edit ${name}`,
   inside: (parent: string): string => `in ${parent}`,
+  holding: (n: number): string => `${counted(n, 'location')} inside`,
+  find: { category: 'Find a category', location: 'Find a location' },
+  notFound: { emoji: '🔍', title: 'Nothing matches', body: 'Check the spelling, or type less.' },
   fields: {
     name: 'Name',
     icon: 'Icon',
@@ -31,7 +39,10 @@ export const organizeCopy = {
     noParent: 'Not inside another',
     type: 'Type',
     choices: 'Choices',
-    choicesHint: 'One on each line',
+    choicesHint: (changes: ReadonlyMap<string, string | null>): string =>
+      [...changes]
+        .map(([was, is]) => (is === null ? `Removes “${was}”.` : `Renames “${was}” to “${is}”.`))
+        .join(' ') || 'One on each line',
   },
   types: { text: 'Text', number: 'Number', date: 'Date', boolean: 'Yes or no', choice: 'Choice' },
   oneLevel: 'Locations nest one level deep, as in House › Garage.',
@@ -58,10 +69,23 @@ export const organizeCopy = {
     unused: 'No item uses it.',
     used: (n: number): string =>
       `${commonCopy.items(n)} ${n === 1 ? 'uses' : 'use'} it. No item will be deleted.`,
-    children: (n: number): string =>
-      `The ${counted(n, 'location')} inside it will be kept, with the items there.`,
-    views: (n: number): string =>
-      `${counted(n, 'saved view')} ${n === 1 ? 'is' : 'are'} affected. A view that names it follows a reassignment, and otherwise says what is missing.`,
+    children(n: number, room: string | undefined): string {
+      const kept = `The ${counted(n, 'location')} inside it will be kept, with the items there`;
+      return room
+        ? `${kept}: in ${room} if you reassign, or at the top level if you clear.`
+        : `${kept}: at the top level, unless you reassign to a top-level location.`;
+    },
+    views: (names: readonly string[]): string =>
+      `${counted(names.length, 'saved view')} ${names.length === 1 ? 'is' : 'are'} affected: ${quoted(names)}.`,
+    viewsFollow: 'Views follow',
+    following: {
+      category: coverAllOf,
+      location: coverAllOf,
+      property: (names: readonly string[], heir: string): string =>
+        `${quoted(names)} will go by ${heir} instead.`,
+    },
+    staying: (names: readonly string[], gone: string): string =>
+      `${quoted(names)} will show “${filterCopy.missing.option(gone)}”.`,
     successor: 'Reassign to',
     chooseSuccessor: 'Choose where they should go.',
     reassign: 'Reassign and delete',

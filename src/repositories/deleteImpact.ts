@@ -14,18 +14,27 @@ export interface DeleteTarget {
   parentId?: string | null;
 }
 
-/** How many items and views use a category, a location or a property. */
+interface DeleteImpact {
+  items: number;
+  /** The names of the views whose items change, and of those among them that name the target. */
+  views: string[];
+  namingViews: string[];
+}
+
+/** The items and views that use a category, a location or a property. */
 export async function readDeleteImpact(
   sql: Reader,
   { kind, id, parentId }: DeleteTarget,
-): Promise<{ items: number; views: number }> {
+): Promise<DeleteImpact> {
   const items =
     kind === 'property'
       ? ((await countHolders(sql))[id] ?? 0)
       : await countWhere(sql, directlyIn(kind, id));
+  const views = await listViews(sql);
+  const naming = (...ids: (string | null | undefined)[]): string[] =>
+    views
+      .filter(({ query }) => ids.some((each) => each && mentions(query, each)))
+      .map(({ name }) => name);
   // A view on a location also covers its children.
-  const views = (await listViews(sql)).filter(({ query }) =>
-    [id, parentId].some((each) => each && mentions(query, each)),
-  );
-  return { items, views: views.length };
+  return { items, views: naming(id, parentId), namingViews: naming(id) };
 }

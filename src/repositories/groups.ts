@@ -59,3 +59,7 @@ export async function countByGroup(
   );
   return Object.fromEntries(rows.map(({ id, count }) => [id ?? UNSET_OPTION, count]));
 }
+
+export function countInPlaces(sql: Reader, ids: string[]): Promise<Record<string, number>> {
+  return countByGroup(sql, 'location', directlyIn('location', ...ids));
+}

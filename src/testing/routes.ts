@@ -7,6 +7,7 @@ export const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })
     (file) => `/${file.replace(/\\/g, '/').replace(/\(tabs\)\/|\/?index\.tsx$|\.tsx$|\+/g, '')}`,
   );
 
-export function pathOf(route: string, ids: { item: string; reminder: string }): string {
-  return route.replace('[id]', route.startsWith('/reminder') ? ids.reminder : ids.item);
+/** `ids` are by the route's first part, such as `item`. */
+export function pathOf(route: string, ids: Record<string, string>): string {
+  return route.replace(/(\w+)\/\[id\]/, (_, kind: string) => `${kind}/${ids[kind]}`);
 }

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 
 import { fold } from '@/core/search/fold';
-import { cleanLine, isSameName } from '@/core/text';
+import { cleanLine } from '@/core/text';
 import { commonCopy } from '@/i18n/common';
 
 import { AppText } from './AppText';
@@ -16,19 +16,29 @@ import { CheckRow } from './ListRow';
 import { SearchBox } from './SearchBox';
 import { Sheet } from './Sheet';
 
-const SEARCHABLE_FROM = 9;
+export const SEARCHABLE_FROM = 9;
 const MOST_SHOWN = 60;
 
 export function narrowOptions<Entry extends { label: string }>(
   options: readonly Entry[],
   typed: string,
 ): readonly Entry[] {
-  const words = fold(typed).split(/\s+/).filter(Boolean);
+  // A path's signs part words, whichever of them the keyboard has.
+  const words = fold(typed)
+    .split(/[\s>›]+/)
+    .filter(Boolean);
   if (words.length === 0) return options;
   return options.filter(({ label }) => {
     const folded = fold(label);
     return words.every((word) => folded.includes(word));
   });
+}
+
+/** An option that is made once it is chosen. */
+export interface NewOption {
+  name: string;
+  /** Resolves to its value, or undefined if that failed. */
+  create: () => Promise<string | undefined>;
 }
 
 interface PickerProps {
@@ -38,8 +48,8 @@ interface PickerProps {
   onChange: (value: string | null) => void;
   /** Offers "no value", under this name. */
   noneLabel?: string;
-  /** Offers to create what was typed. Resolves to its value, or undefined if that failed. */
-  onCreate?: (name: string) => Promise<string | undefined>;
+  /** What can be created from the typed text. */
+  newOptionsFor?: (typed: string) => NewOption[];
 }
 
 export function PickerSheet({
@@ -48,14 +58,12 @@ export function PickerSheet({
   value,
   onChange,
   noneLabel,
-  onCreate,
+  newOptionsFor,
   onClose,
 }: PickerProps & { title: string; onClose: () => void }): ReactElement {
   const [typed, setTyped] = useState('');
   const name = cleanLine(typed);
   const matching = narrowOptions(options, name);
-  const creatable =
-    onCreate && name !== '' && !options.some(({ label }) => isSameName(label, name));
 
   function choose(chosen: string | null | undefined): void {
     if (chosen === undefined) return;
@@ -63,7 +71,7 @@ export function PickerSheet({
     onChange(chosen);
   }
 
-  const searchable = onCreate || options.length >= SEARCHABLE_FROM;
+  const searchable = newOptionsFor || options.length >= SEARCHABLE_FROM;
   const rows: Option<string | null>[] = [
     ...(noneLabel && name === '' ? [{ value: null, label: noneLabel }] : []),
     ...matching.slice(0, MOST_SHOWN),
@@ -76,21 +84,22 @@ export function PickerSheet({
       header={
         searchable && (
           <SearchBox
-            label={onCreate ? commonCopy.findOrCreate : commonCopy.find}
+            label={newOptionsFor ? commonCopy.findOrCreate : commonCopy.find}
             value={typed}
             onChangeText={setTyped}
           />
         )
       }
     >
-      {creatable && (
+      {newOptionsFor?.(name).map((offer) => (
         <Button
+          key={offer.name}
           variant="secondary"
           icon={Plus}
-          label={commonCopy.create(name)}
-          onPress={() => void onCreate(name).then(choose)}
+          label={commonCopy.create(offer.name)}
+          onPress={() => void offer.create().then(choose)}
         />
-      )}
+      ))}
       <Column gap="none" role="radiogroup" aria-label={title}>
         {rows.map((option) => (
           <CheckRow
@@ -106,7 +115,9 @@ export function PickerSheet({
       {matching.length > MOST_SHOWN && (
         <AppText tone="muted">{commonCopy.moreOptions(matching.length - MOST_SHOWN)}</AppText>
       )}
-      {rows.length === 0 && !onCreate && <AppText tone="muted">{commonCopy.nothingFound}</AppText>}
+      {rows.length === 0 && !newOptionsFor && (
+        <AppText tone="muted">{commonCopy.nothingFound}</AppText>
+      )}
     </Sheet>
   );
 }

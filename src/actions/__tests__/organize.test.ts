@@ -108,6 +108,22 @@ test('a choice that items hold is reassigned or cleared', async () => {
   expect(await values(ids.State)).toEqual(['GOOD', 'GOOD', undefined]);
 });
 
+test('items take a renamed choice once the owner has agreed', async () => {
+  const state = { name: 'State', type: 'choice', choices: ['Mint', 'Worn'] };
+  const { context, ids, values } = await stocked(
+    [{ name: 'a', values: { State: 'Worn' } }],
+    [state],
+  );
+  const renamed = { ...state, id: ids.State, choices: ['Mint', 'Used'] };
+  await expect(saveProperty(context, renamed)).rejects.toMatchObject({
+    values: [{ value: 'Worn', becomes: 'Used' }],
+  });
+  await saveProperty(context, renamed, new Map([['Worn', 'Used']]));
+  expect(await values(ids.State)).toEqual(['Used']);
+  await saveProperty(context, { ...renamed, choices: ['Mint', 'Lost'] }, new Map([['Used', null]]));
+  expect(await values(ids.State)).toEqual([undefined]);
+});
+
 test('reassigning a property moves its values, and refuses to overwrite others', async () => {
   const { context, ids, values } = await stocked([
     { name: 'a', values: { SN: '1', Code: 'x' } },

@@ -1,3 +1,4 @@
+import type { GroupKind } from '../model';
 import type { Period } from './periods';
 import type { BuiltInSubject } from './subjects';
 
@@ -118,6 +119,10 @@ export function canonicalForm({ text, conditions, sort }: ItemQuery): string {
   );
   return JSON.stringify([text.trim(), parts.sort(), sort && [sort.by, sort.descending]]);
 }
+
+/** With a null id, the items that have no category, or no location. */
+export const inGroup = (kind: GroupKind, id: string | null): ItemQuery =>
+  withCondition(ALL_ITEMS, kind, { op: 'anyOf', values: [id] });
 
 export function isChanged(view: SavedView, query: ItemQuery): boolean {
   return canonicalForm(view.query) !== canonicalForm(query);

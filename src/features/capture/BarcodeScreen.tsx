@@ -5,16 +5,17 @@ import { captureCopy } from '@/i18n/capture';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
+import { usePlaceParams } from '../items/links';
 import { newItemWith } from './codeLinks';
 import { OwnedItems, type Scan } from './OwnedItems';
 import { Scanner } from './Scanner';
 
 const copy = captureCopy.barcode;
 
-const addWith = ({ code }: Scan): void => router.replace(newItemWith(code));
-
 export function BarcodeScreen(): ReactElement {
   const [scan, setScan] = useState<Scan | null>(null);
+  const params = usePlaceParams();
+  const addWith = ({ code }: Scan): void => router.replace(newItemWith(code, params));
 
   function onScan(next: Scan): void {
     // A link on a package is mostly an advertisement that the camera met on its way to the barcode.
@@ -41,7 +42,7 @@ export function BarcodeScreen(): ReactElement {
       <Button
         variant="plain"
         label={captureCopy.camera.manual}
-        onPress={() => router.replace('/item/new')}
+        onPress={() => router.replace({ pathname: '/item/new', params })}
       />
     </Screen>
   );

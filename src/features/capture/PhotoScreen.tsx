@@ -10,11 +10,14 @@ import { Screen } from '@/ui/Screen';
 
 import { PhotoTaker } from './PhotoTaker';
 import { useDraftFiles } from '../entry/useDraftFiles';
+import { usePlaceParams } from '../items/links';
 import { handToEditor } from './useHandedPhotos';
 
 export function PhotoScreen(): ReactElement {
   const app = useApp();
   const draft = useDraftFiles();
+  const params = usePlaceParams();
+  const openEditor = (): void => router.replace({ pathname: '/item/new', params });
 
   async function start(source: Source): Promise<void> {
     const photos = await draft.takeIn((hold) =>
@@ -22,7 +25,7 @@ export function PhotoScreen(): ReactElement {
     );
     if (photos.length === 0) return;
     handToEditor(photos, app.files.hold());
-    router.replace('/item/new');
+    openEditor();
   }
 
   return (
@@ -32,7 +35,7 @@ export function PhotoScreen(): ReactElement {
         variant="plain"
         label={captureCopy.camera.manual}
         disabled={draft.busy}
-        onPress={() => router.replace('/item/new')}
+        onPress={openEditor}
       />
     </Screen>
   );

@@ -3,18 +3,19 @@ import { StyleSheet } from 'react-native';
 
 import { dayAt } from '@/core/days';
 import type { TypedField } from '@/core/itemEntry';
-import { DEADLINE_FIELDS, type Day, type Item } from '@/core/model';
+import { LIMITS } from '@/core/limits';
+import type { Day, Item } from '@/core/model';
 import type { DatedItem } from '@/core/reminders/renewal';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { count } from '@/i18n/common';
-import { deadlineCopy } from '@/i18n/deadlines';
+import { DEADLINE_COPY, deadlineCopy } from '@/i18n/deadlines';
 import { itemCopy } from '@/i18n/items';
 import { showPropertyValue } from '@/i18n/propertyValues';
 import { AppText } from '@/ui/AppText';
-import { Card, Inline, Section } from '@/ui/layout';
+import { Card, Inline, layout, Section } from '@/ui/layout';
 
-/** Those that have no heading or section of their own. */
-type DetailField = Exclude<TypedField, 'brand' | 'notes' | keyof DatedItem>;
+/** Those that have no section of their own. Deadlines stand among the item's reminders. */
+type DetailField = Exclude<TypedField, 'notes' | keyof DatedItem>;
 type Fact = readonly [label: string, value: string | null | undefined];
 
 function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): ReactElement | null {
@@ -28,7 +29,7 @@ function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): Rea
             <AppText tone="muted" style={styles.label}>
               {label}
             </AppText>
-            <AppText selectable style={styles.value}>
+            <AppText selectable style={[layout.grow, styles.value]}>
               {value}
             </AppText>
           </Inline>
@@ -54,17 +55,26 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
   const { money, formatDay, scope } = useOwnerSetup();
   const { fields, detail, editor } = itemCopy;
   const day = (value: Day | null): string | null => value && formatDay(value);
-  const amount = (minor: number | null): string | null =>
-    minor === null ? null : money.format(minor);
+  const { quantity } = item;
+
+  function amount(minor: number | null): string | null {
+    if (minor === null) return null;
+    if (quantity === 1) return money.format(minor);
+    const each = detail.each(money.format(minor));
+    const total = minor * quantity;
+    return total > LIMITS.totalMinor ? each : `${each}\n${detail.inTotal(money.format(total))}`;
+  }
+
   const valuation = item.valueSource && [
     detail.valueFrom[item.valueSource],
     day(item.valueUpdatedAt && dayAt(item.valueUpdatedAt)),
     item.valueNote,
   ];
   const details: Record<DetailField | 'valuation' | 'added', Fact> = {
+    brand: [fields.brand, item.brand],
+    quantity: [fields.quantity, quantity > 1 ? count(quantity) : null],
     currentValue: [fields.currentValue, amount(item.currentValueMinor)],
     valuation: [detail.valuation, valuation?.filter(Boolean).join(' · ')],
-    quantity: [fields.quantity, count(item.quantity)],
     purchasePrice: [fields.purchasePrice, amount(item.purchasePriceMinor)],
     purchaseDate: [fields.purchaseDate, day(item.purchaseDate)],
     barcode: [fields.barcode, item.barcode],
@@ -74,13 +84,7 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
   return (
     <>
       <Facts title={detail.details} facts={Object.values(details)} />
-      <Facts
-        title={editor.deadlines}
-        facts={Object.values(DEADLINE_FIELDS).flatMap((field): Fact[] => [
-          [fields[field], day(item[field])],
-          ...(field === 'contractEnd' ? renewalFacts(item) : []),
-        ])}
-      />
+      <Facts title={DEADLINE_COPY.contract.name} facts={renewalFacts(item)} />
       <Facts
         title={editor.properties}
         facts={scope.catalog.properties.map((property) => {
@@ -102,5 +106,5 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
 const styles = StyleSheet.create({
   fact: { alignItems: 'flex-start' },
   label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { textAlign: 'right' },
 });

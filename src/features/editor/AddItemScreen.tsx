@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { addItem } from '@/actions/items';
 import { BLANK_ITEM } from '@/core/item';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { showToast } from '@/ui/toast';
 
@@ -11,6 +11,7 @@ import { codeInLink, type CodeParams } from '../capture/codeLinks';
 import { ProductBanner } from '../capture/ProductBanner';
 import { useHandedPhotos } from '../capture/useHandedPhotos';
 import { useProductLookup } from '../capture/useProductLookup';
+import { usePlaceParams } from '../items/links';
 import { Editor } from './Editor';
 import { useEntry } from '../entry/useEntry';
 
@@ -19,7 +20,14 @@ export function AddItemScreen(): ReactElement {
   const { name = '', ...params } = useLocalSearchParams<{ name?: string } & CodeParams>();
   const scanned = codeInLink(params);
   const [code, setCode] = useState(scanned?.kind === 'product' ? scanned.text : null);
-  const form = useEntry({ ...BLANK_ITEM, name: String(name), barcode: scanned?.text ?? null });
+  const { place } = usePlaceParams();
+  const { catalog } = useOwnerSetup().scope;
+  const form = useEntry({
+    ...BLANK_ITEM,
+    name: String(name),
+    barcode: scanned?.text ?? null,
+    locationId: catalog.location.find(({ id }) => id === place)?.id ?? null,
+  });
   const lookup = useProductLookup(code, form);
   useHandedPhotos(form);
   return (

@@ -15,7 +15,13 @@ export const WAYS_TO_ADD = [
   { href: '/item/new', icon: Keyboard, ...itemCopy.chooser.manual },
 ] as const;
 
-export function AddChooser({ onClose }: { onClose: () => void }): ReactElement {
+interface AddChooserProps {
+  /** Where the new item will be. */
+  placeId?: string;
+  onClose: () => void;
+}
+
+export function AddChooser({ placeId, onClose }: AddChooserProps): ReactElement {
   return (
     <Sheet title={itemCopy.chooser.title} onClose={onClose}>
       <Card flush>
@@ -27,7 +33,7 @@ export function AddChooser({ onClose }: { onClose: () => void }): ReactElement {
             subtitle={hint}
             onPress={() => {
               onClose();
-              router.push(href);
+              router.push({ pathname: href, params: placeId ? { place: placeId } : {} });
             }}
           />
         ))}

@@ -1,11 +1,23 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams, type Href } from 'expo-router';
 
 import { encodeQuery } from '@/core/query/codec';
-import { ALL_ITEMS, withCondition, type ItemQuery } from '@/core/query/query';
+import { inGroup, type ItemQuery } from '@/core/query/query';
 import type { GroupKind } from '@/core/model';
 
 export function openItem(id: string): void {
   router.push({ pathname: '/item/[id]', params: { id } });
+}
+
+export const placePage = (id: string): Href => ({ pathname: '/place/[id]', params: { id } });
+
+export const openPlace = (id: string): void => router.push(placePage(id));
+
+/** "Add here" names a place, and each screen on the way to the editor hands it on. */
+export type PlaceParams = { place?: string };
+
+export function usePlaceParams(): PlaceParams {
+  const { place } = useLocalSearchParams<PlaceParams>();
+  return place ? { place } : {};
 }
 
 /** Shows the Item List on a query, from a tab or from any screen above the tabs. */
@@ -15,7 +27,6 @@ export function openList(query: ItemQuery): void {
   else router.navigate(href);
 }
 
-/** A null id lists the items that have no category, or no location. */
 export function openGroup(kind: GroupKind, id: string | null): void {
-  openList(withCondition(ALL_ITEMS, kind, { op: 'anyOf', values: [id] }));
+  openList(inGroup(kind, id));
 }

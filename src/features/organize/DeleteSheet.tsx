@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import type { ViewHandling } from '@/actions/queryRewrites';
 import { Refusal } from '@/core/refusal';
 import { useAction } from '@/hooks/useAction';
 import { useLiveRead } from '@/hooks/useLiveRead';
@@ -10,6 +11,7 @@ import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import type { Option } from '@/ui/ChoiceField';
 import { Column } from '@/ui/layout';
+import { CheckRow } from '@/ui/ListRow';
 import { Loaded } from '@/ui/Loaded';
 import { PickerField } from '@/ui/Picker';
 import { Sheet } from '@/ui/Sheet';
@@ -17,8 +19,8 @@ import { Sheet } from '@/ui/Sheet';
 interface DeleteSheetProps {
   target: DeleteTarget;
   childCount?: number;
-  successors: Option<string>[];
-  remove: (successorId: string | null) => Promise<void>;
+  successors: (Option<string> & { takesChildren?: boolean })[];
+  remove: (successorId: string | null, views?: ViewHandling) => Promise<void>;
   onClose: () => void;
 }
 
@@ -33,25 +35,28 @@ export function DeleteSheet({
   onClose,
 }: DeleteSheetProps): ReactElement {
   const [successorId, setSuccessorId] = useState<string | null>(null);
+  const [viewsFollow, setViewsFollow] = useState(true);
   const { run, errors } = useAction(['successor']);
   const impact = useLiveRead(readDeleteImpact, [target]);
+  const successor = successors.find(({ value }) => value === successorId);
+  const room = successor?.takesChildren ? successor.label : undefined;
 
   async function reassign(): Promise<void> {
     if (successorId === null) throw new Refusal(copy.chooseSuccessor, 'successor');
-    await remove(successorId);
+    await remove(successorId, viewsFollow ? 'follow' : 'stay');
   }
 
   return (
     <Sheet title={copy.title(target.name)} onClose={onClose}>
       <Loaded read={impact}>
-        {({ items, views }) => {
-          const inUse = items + views + childCount > 0;
+        {({ items, views, namingViews }) => {
+          const inUse = items + views.length + childCount > 0;
           return (
             <>
               <Column gap="sm">
                 <AppText>{items > 0 ? copy.used(items) : copy.unused}</AppText>
-                {childCount > 0 && <AppText>{copy.children(childCount)}</AppText>}
-                {views > 0 && <AppText>{copy.views(views)}</AppText>}
+                {childCount > 0 && <AppText>{copy.children(childCount, room)}</AppText>}
+                {views.length > 0 && <AppText>{copy.views(views)}</AppText>}
               </Column>
               {inUse && successors.length > 0 && (
                 <Column gap="sm">
@@ -62,6 +67,19 @@ export function DeleteSheet({
                     error={errors.successor}
                     onChange={setSuccessorId}
                   />
+                  {successor && namingViews.length > 0 && (
+                    <CheckRow
+                      bare
+                      title={copy.viewsFollow}
+                      subtitle={
+                        viewsFollow
+                          ? copy.following[target.kind](namingViews, successor.label)
+                          : copy.staying(namingViews, target.name)
+                      }
+                      checked={viewsFollow}
+                      onChange={setViewsFollow}
+                    />
+                  )}
                   <Button label={copy.reassign} onPress={() => void run(reassign)} />
                 </Column>
               )}

@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
 
 import { createGroupAtPath } from '@/actions/groups';
+import { findNamed, newPlacesFor, PATH_SEPARATOR } from '@/core/locations';
 import type { Group, GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { itemCopy } from '@/i18n/items';
 import type { Option } from '@/ui/ChoiceField';
-import { PickerField } from '@/ui/Picker';
+import { PickerField, type NewOption } from '@/ui/Picker';
 import { tileColorAt } from '@/ui/theme/palettes';
 
 export const groupOptions = (groups: readonly Group[]): Option<string>[] =>
   groups.map(({ id, path }) => ({ value: id, label: path }));
 
+const newCategoriesFor = (categories: readonly Group[], name: string): string[][] =>
+  name === '' || findNamed(categories, null, name) ? [] : [[name]];
+const NEW_GROUPS_FOR = { category: newCategoriesFor, location: newPlacesFor };
+
 /** What a picker needs to choose a category or location, or create one. */
 export function useGroupPicker(kind: GroupKind): {
   options: Option<string>[];
   noneLabel: string;
-  onCreate: (name: string) => Promise<string | undefined>;
+  newOptionsFor: (typed: string) => NewOption[];
 } {
   const app = useApp();
   const groups = useOwnerSetup().scope.catalog[kind];
@@ -25,7 +30,11 @@ export function useGroupPicker(kind: GroupKind): {
   return {
     options: groupOptions(groups),
     noneLabel: commonCopy.none,
-    onCreate: (path) => run(() => createGroupAtPath(app, kind, path, tileColorAt(groups.length))),
+    newOptionsFor: (typed) =>
+      NEW_GROUPS_FOR[kind](groups, typed).map((names) => ({
+        name: names.join(PATH_SEPARATOR),
+        create: () => run(() => createGroupAtPath(app, kind, names, tileColorAt(groups.length))),
+      })),
   };
 }
 

@@ -21,7 +21,10 @@ interface GroupSheetProps {
   kind: GroupKind;
   /** Absent for a new one. */
   group?: Group;
+  /** Where a new one starts out. */
+  parent?: Group;
   onClose: () => void;
+  onDeleted?: () => void;
 }
 
 const COLORS = Object.entries(TILE_COLORS).map(([label, color]) => ({
@@ -31,11 +34,22 @@ const COLORS = Object.entries(TILE_COLORS).map(([label, color]) => ({
 }));
 const { fields } = organizeCopy;
 
-export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElement {
+export function GroupSheet({
+  kind,
+  group,
+  parent,
+  onClose,
+  onDeleted = onClose,
+}: GroupSheetProps): ReactElement {
   const app = useApp();
   const others = useOwnerSetup().scope.catalog[kind].filter(({ id }) => id !== group?.id);
   const [start] = useState<Omit<Group, 'id' | 'path'>>(
-    group ?? { name: '', icon: null, color: tileColorAt(others.length), parentId: null },
+    group ?? {
+      name: '',
+      icon: null,
+      color: tileColorAt(others.length),
+      parentId: parent?.id ?? null,
+    },
   );
   const [draft, setDraft] = useState(start);
   const [deleting, setDeleting] = useState(false);
@@ -88,8 +102,14 @@ export function GroupSheet({ kind, group, onClose }: GroupSheetProps): ReactElem
         <DeleteSheet
           target={{ ...group, kind }}
           childCount={childrenOf(others, group.id).length}
-          successors={groupOptions(others)}
-          remove={(successorId) => deleteGroup(app, kind, group.id, successorId).then(onClose)}
+          successors={others.map((other) => ({
+            value: other.id,
+            label: other.path,
+            takesChildren: isTopLevel(other),
+          }))}
+          remove={(successorId, views) =>
+            deleteGroup(app, kind, group.id, successorId, views).then(onDeleted)
+          }
           onClose={() => setDeleting(false)}
         />
       )}

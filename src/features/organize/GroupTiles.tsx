@@ -1,27 +1,30 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { saveGroup } from '@/actions/groups';
-import { parentNameOf, withChildren } from '@/core/locations';
+import { childrenOf, isTopLevel, parentNameOf, withChildren } from '@/core/locations';
 import type { Group, GroupKind } from '@/core/model';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { organizeCopy } from '@/i18n/organize';
-import { DEFAULT_GROUP_ICON, GROUP_PRESETS } from '@/i18n/presets';
+import { GROUP_PRESETS } from '@/i18n/presets';
 import { countByGroup } from '@/repositories/groups';
 import { AppText, Emoji } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
+import { layout } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
+import { narrowOptions, SEARCHABLE_FROM } from '@/ui/Picker';
 import { Placeholder } from '@/ui/Placeholder';
+import { SearchBox } from '@/ui/SearchBox';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
-import { inkOn } from '@/ui/theme/color';
-import { TILE_COLORS, tileColorAt } from '@/ui/theme/palettes';
+import { tileColorAt } from '@/ui/theme/palettes';
 
-import { openGroup } from '../items/links';
+import { openGroup, openPlace } from '../items/links';
+import { paintOf } from './paint';
 import { Presets } from './Presets';
 
 interface GroupTilesProps {
@@ -33,20 +36,20 @@ function Tile({
   kind,
   group,
   count,
+  boxCount,
   onEdit,
-}: GroupTilesProps & { group: Group; count: number }): ReactElement {
+}: GroupTilesProps & { group: Group; count: number; boxCount: number }): ReactElement {
   const { radius } = useTheme();
-  const fill = group.color ?? TILE_COLORS.Slate;
-  const ink = inkOn(fill);
+  const { fill, ink, emoji } = paintOf(kind, group);
   const parent = parentNameOf(group);
   return (
     <View style={styles.cell}>
       <Tappable
         label={null}
-        onPress={() => openGroup(kind, group.id)}
+        onPress={() => (kind === 'location' ? openPlace(group.id) : openGroup(kind, group.id))}
         style={[styles.tile, { backgroundColor: fill, borderRadius: radius.card }]}
       >
-        <Emoji symbol={group.icon ?? DEFAULT_GROUP_ICON[kind]} size={34} />
+        <Emoji symbol={emoji} size={34} />
         <View>
           <AppText variant="heading" color={ink} numberOfLines={3}>
             {group.name}
@@ -55,6 +58,11 @@ function Tile({
             {commonCopy.items(count)}
             {parent && ` · ${organizeCopy.inside(parent)}`}
           </AppText>
+          {boxCount > 0 && (
+            <AppText variant="small" color={ink}>
+              {organizeCopy.holding(boxCount)}
+            </AppText>
+          )}
         </View>
       </Tappable>
       <View style={styles.edit}>
@@ -69,6 +77,7 @@ function Tile({
   );
 }
 
+/** Boxes are found by typing, or on their room's page. */
 export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const app = useApp();
   const { width, fontScale } = useWindowDimensions();
@@ -76,6 +85,14 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const direct = useLiveRead(countByGroup, [kind], {
     background: true,
   });
+  const [typed, setTyped] = useState('');
+  const isNarrowed = typed.trim() !== '';
+  const shown = isNarrowed
+    ? narrowOptions(
+        groups.map((group) => ({ ...group, label: group.path })),
+        typed,
+      )
+    : groups.filter(isTopLevel);
   const presets = (
     <Presets
       presets={GROUP_PRESETS[kind]}
@@ -84,25 +101,40 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
     />
   );
   return (
-    <Loaded read={direct}>
-      {(data) => {
-        const counts = withChildren(data, groups);
-        return (
-          <List
-            data={groups}
-            numColumns={width / fontScale < NARROWEST_FOR_TWO ? 1 : 2}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => (
-              <Tile kind={kind} group={item} count={counts[item.id] ?? 0} onEdit={onEdit} />
-            )}
-            contentContainerStyle={styles.list}
-            ListEmptyComponent={<Placeholder {...organizeCopy.empty[kind]} />}
-            ListFooterComponent={presets}
-            ListFooterComponentStyle={styles.footer}
-          />
-        );
-      }}
-    </Loaded>
+    <>
+      {(groups.length >= SEARCHABLE_FROM || typed !== '') && (
+        <View style={[layout.gutters, styles.search]}>
+          <SearchBox label={organizeCopy.find[kind]} value={typed} onChangeText={setTyped} />
+        </View>
+      )}
+      <Loaded read={direct}>
+        {(data) => {
+          const counts = withChildren(data, groups);
+          return (
+            <List<Group>
+              data={shown}
+              numColumns={width / fontScale < NARROWEST_FOR_TWO ? 1 : 2}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <Tile
+                  kind={kind}
+                  group={item}
+                  count={counts[item.id] ?? 0}
+                  boxCount={childrenOf(groups, item.id).length}
+                  onEdit={onEdit}
+                />
+              )}
+              contentContainerStyle={styles.list}
+              ListEmptyComponent={
+                <Placeholder {...(isNarrowed ? organizeCopy.notFound : organizeCopy.empty[kind])} />
+              }
+              ListFooterComponent={isNarrowed ? null : presets}
+              ListFooterComponentStyle={styles.footer}
+            />
+          );
+        }}
+      </Loaded>
+    </>
   );
 }
 
@@ -110,6 +142,7 @@ const NARROWEST_FOR_TWO = 280;
 const HALF_GAP = space.md / 2;
 
 const styles = StyleSheet.create({
+  search: { paddingVertical: HALF_GAP },
   list: { paddingHorizontal: space.lg - HALF_GAP },
   footer: { paddingHorizontal: HALF_GAP, paddingVertical: space.lg },
   cell: { flexGrow: 1, padding: HALF_GAP },

@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import {
   deleteProperty,
+  readChoicesInUse,
   saveProperty,
   ValuesAtRisk,
   type ValueAtRisk,
   type ValueDecisions,
 } from '@/actions/properties';
-import type { PropertyDef } from '@/core/model';
+import { choiceChanges } from '@/core/choices';
+import type { PropertyDef, PropertyType } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
@@ -37,7 +39,13 @@ export function PropertySheet({
   const [atRisk, setAtRisk] = useState<ValueAtRisk[] | null>(null);
   const [deleting, setDeleting] = useState(false);
   const { run, errors } = useAction(['name', 'choices']);
-  const change = (part: Partial<PropertyDef>): void => setDraft({ ...draft, ...part });
+  const change = (part: Partial<PropertyDef>): void =>
+    setDraft((current) => ({ ...current, ...part }));
+
+  function changeType(type: PropertyType): void {
+    if (!property || type !== 'choice' || draft.choices.length > 0) return change({ type });
+    void run(async () => change({ type, choices: await readChoicesInUse(app, property) }));
+  }
 
   const save = (decisions?: ValueDecisions): void =>
     void run(async () => {
@@ -68,13 +76,13 @@ export function PropertySheet({
         label={fields.type}
         options={optionsFrom(organizeCopy.types)}
         value={draft.type}
-        onChange={(type) => change({ type })}
+        onChange={changeType}
       />
       {draft.type === 'choice' && (
         <TextField
           multiline
           label={fields.choices}
-          hint={fields.choicesHint}
+          hint={fields.choicesHint(choiceChanges(start.choices, draft.choices))}
           error={errors.choices}
           value={draft.choices.join('\n')}
           onChangeText={(text) => change({ choices: text.split('\n') })}
@@ -94,7 +102,9 @@ export function PropertySheet({
           successors={properties
             .filter(({ id, type }) => id !== property.id && type === property.type)
             .map(({ id, name }) => ({ value: id, label: name }))}
-          remove={(successorId) => deleteProperty(app, property.id, successorId).then(onClose)}
+          remove={(successorId, views) =>
+            deleteProperty(app, property.id, successorId, views).then(onClose)
+          }
           onClose={() => setDeleting(false)}
         />
       )}

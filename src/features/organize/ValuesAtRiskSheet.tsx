@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import type { ValueAtRisk, ValueDecisions } from '@/actions/properties';
-import { cleanLine } from '@/core/text';
+import { distinctChoices } from '@/core/choices';
 import { organizeCopy } from '@/i18n/organize';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
@@ -28,9 +28,7 @@ export function ValuesAtRiskSheet({
   const [decisions, setDecisions] = useState<ValueDecisions>(
     new Map(values.map(({ value, becomes }) => [value, becomes ?? null])),
   );
-  const options = [...new Set(choices.map(cleanLine))]
-    .filter(Boolean)
-    .map((choice) => ({ value: choice, label: choice }));
+  const options = distinctChoices(choices).map((choice) => ({ value: choice, label: choice }));
   const cleared = values.reduce(
     (sum, { value, count }) => sum + (decisions.get(value) === null ? count : 0),
     0,

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { createGroupAtPath } from '@/actions/groups';
 import { buyPremium } from '@/actions/premium';
 import { changeSettings } from '@/actions/settings';
 import { openApp } from '@/providers/openApp';
@@ -20,7 +21,8 @@ beforeAll(async () => {
   await changeSettings(app, { onboarded: true });
   await buyPremium(app);
   const [item] = await fillGenerated(app, 12);
-  ids = { item, reminder: await addReminder(app, { itemId: item }) };
+  const place = await createGroupAtPath(app, 'location', 'House');
+  ids = { item, place, reminder: await addReminder(app, { itemId: item }) };
 });
 
 test.each(ROUTES)('%s draws, and its reads succeed', async (route) => {

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+
+import { deleteWithUndo } from '@/actions/deleting/deleteItems';
+import { duplicateItem } from '@/actions/items';
+import type { Item } from '@/core/model';
+import { useAction } from '@/hooks/useAction';
+import { useApp } from '@/hooks/useApp';
+import { commonCopy } from '@/i18n/common';
+import { deleteCopy } from '@/i18n/deleting';
+import { itemCopy } from '@/i18n/items';
+import { reportCopy } from '@/i18n/reports';
+import { shareCopy } from '@/i18n/share';
+import { Button } from '@/ui/Button';
+import { confirmDelete } from '@/ui/confirm';
+import { Card } from '@/ui/layout';
+import { ListRow } from '@/ui/ListRow';
+import { goBack } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
+import { showToast } from '@/ui/toast';
+
+import { announceDeletion } from '../items/announceDeletion';
+import { openExport } from '../items/openExport';
+
+const copy = itemCopy.detail;
+
+/** The button behind which an item's rarer actions wait. */
+export function MoreActions({ item }: { item: Item }): ReactElement {
+  const app = useApp();
+  const { run } = useAction();
+  const [sheet, setSheet] = useState<'menu' | null>(null);
+  const close = (): void => setSheet(null);
+  const { id, name } = item;
+
+  const share = (): void => router.push({ pathname: '/item/[id]/share', params: { id } });
+
+  async function duplicate(): Promise<void> {
+    router.replace({ pathname: '/item/[id]', params: { id: await duplicateItem(app, id) } });
+    showToast(copy.duplicated);
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await confirmDelete(copy.deleteTitle(name), deleteCopy.message(1)))) return;
+    const deletion = await deleteWithUndo(app, [id]);
+    goBack();
+    announceDeletion(copy.deleted(name), deletion);
+  }
+
+  const closeAnd = (act: () => void | Promise<void>) => (): void => {
+    close();
+    void run(async () => act());
+  };
+
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={Ellipsis}
+        label={copy.more}
+        onPress={() => setSheet('menu')}
+      />
+      {sheet === 'menu' && (
+        <Sheet title={copy.more} onClose={close}>
+          <Card flush>
+            <ListRow icon={Share2} title={shareCopy.title} onPress={closeAnd(share)} />
+            <ListRow
+              icon={FileText}
+              title={reportCopy.exportItem}
+              onPress={closeAnd(() => openExport([id]))}
+            />
+            <ListRow icon={Copy} title={copy.duplicate} onPress={closeAnd(duplicate)} />
+          </Card>
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={commonCopy.delete}
+            onPress={closeAnd(remove)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

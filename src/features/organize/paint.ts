@@ -1,0 +1,12 @@
+import type { Group, GroupKind } from '@/core/model';
+import { DEFAULT_GROUP_ICON } from '@/i18n/presets';
+import { inkOn } from '@/ui/theme/color';
+import { TILE_COLORS } from '@/ui/theme/palettes';
+
+export function paintOf(
+  kind: GroupKind,
+  { color, icon }: Group,
+): { fill: string; ink: string; emoji: string } {
+  const fill = color ?? TILE_COLORS.Slate;
+  return { fill, ink: inkOn(fill), emoji: icon ?? DEFAULT_GROUP_ICON[kind] };
+}
