@@ -16,6 +16,7 @@ const untranspiled = [
   '@expo',
   'standard-navigation',
   'gifted-charts-core',
+  '@exodus',
 ];
 
 const phone = (platform) => ({
@@ -37,7 +38,7 @@ module.exports = {
       roots: ['<rootDir>/src', '<rootDir>/server'],
       testEnvironment: 'node',
       testMatch: ['**/__tests__/**/*.test.ts'],
-      transformIgnorePatterns: ['node_modules/(?!expo|@expo)'],
+      transformIgnorePatterns: ['node_modules/(?!expo|@expo|@exodus)'],
       setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setupLogic.js'],
     },
     phone('ios'),

@@ -47,9 +47,10 @@ export function moneyFor(currency: string, locale: DeviceLocale): Money {
     });
   const display = formatter(locale.tag, 'symbol');
 
+  let signs: string[] | undefined;
   function isOwnSign(sign: string): boolean {
-    const signs = [display, formatter('en', 'symbol'), formatter('en', 'narrowSymbol')].map(
-      (each) => squeeze(toAsciiDigits(each.format(0)).replace(/[\d,٫]/g, '')),
+    signs ??= [display, formatter('en', 'symbol'), formatter('en', 'narrowSymbol')].map((each) =>
+      squeeze(toAsciiDigits(each.format(0)).replace(/[\d,٫]/g, '')),
     );
     return [currency, ...signs].includes(sign);
   }

@@ -18,14 +18,22 @@ export function readSelectionTotals(
     : findTotals(sql, selection.query, scope);
 }
 
+export function readSelectionSeqs(
+  sql: Reader,
+  selection: ReportSelection,
+  scope: QueryScope,
+): Promise<number[]> {
+  return 'ids' in selection
+    ? seqsOf(sql, [...new Set(selection.ids)])
+    : findAllSeqs(sql, selection.query, scope);
+}
+
 export async function readReportLines(
   sql: Reader,
   selection: ReportSelection,
   scope: QueryScope,
 ): Promise<ReportLine[]> {
-  const seqs = await ('ids' in selection
-    ? seqsOf(sql, [...new Set(selection.ids)])
-    : findAllSeqs(sql, selection.query, scope));
+  const seqs = await readSelectionSeqs(sql, selection, scope);
   const rows = await sql.all<{ id: string; totalMinor: number }>(
     `SELECT i.id, ${TOTAL_MINOR} AS totalMinor FROM items i WHERE i.seq IN ${JSON_LIST} GROUP BY i.seq`,
     [JSON.stringify(seqs)],

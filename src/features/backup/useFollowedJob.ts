@@ -1,10 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import type { RestorePreview, RestoreControls } from '@/actions/backup/restoring';
-import { Stopped, type StepProgress } from '@/core/backup/progress';
-import { useAction } from '@/hooks/useAction';
-import { useUnloadGuard } from '@/hooks/useUnloadGuard';
-import { showToast } from '@/ui/toast';
+import type { StepProgress } from '@/core/backup/progress';
+import { useJob } from '@/hooks/useJob';
 
 export interface Question extends RestorePreview {
   answer: (approved: boolean) => void;
@@ -20,32 +18,19 @@ export interface FollowedJob {
 
 /** Runs jobs one at a time, with their progress and their question. It needs no navigator. */
 export function useFollowedJob(): FollowedJob {
-  const action = useAction();
-  const running = useRef<AbortController>(null);
-  const [progress, setProgress] = useState<StepProgress | null>(null);
+  const { hideProgress, ...runner } = useJob();
   const [question, setQuestion] = useState<Question | null>(null);
 
-  useEffect(() => () => running.current?.abort(), []);
-  useUnloadGuard(progress !== null);
-
   const run: FollowedJob['run'] = (job) =>
-    void action.run(async () => {
-      const { signal } = (running.current = new AbortController());
+    runner.run((controls) => {
       const approve = (preview: RestorePreview): Promise<boolean> =>
         new Promise<boolean>((answer) => {
-          signal.addEventListener('abort', () => answer(false));
-          setProgress(null);
+          controls.signal.addEventListener('abort', () => answer(false));
+          hideProgress();
           setQuestion({ ...preview, answer });
         }).finally(() => setQuestion(null));
-      try {
-        await job({ signal, approve, onProgress: setProgress });
-      } catch (error) {
-        if (!(error instanceof Stopped)) throw error;
-        showToast(error.message);
-      } finally {
-        setProgress(null);
-      }
+      return job({ ...controls, approve });
     });
 
-  return { busy: action.busy, progress, question, run, stop: () => running.current?.abort() };
+  return { ...runner, question, run };
 }

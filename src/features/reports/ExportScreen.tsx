@@ -14,6 +14,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { reportCopy as copy } from '@/i18n/reports';
+import { sheetExportCopy } from '@/i18n/spreadsheet';
 import { readSelectionTotals } from '@/repositories/reports';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
@@ -29,6 +30,7 @@ import { showFailure } from '@/ui/toast';
 import { ClaimFields } from './ClaimFields';
 import { useHandedIds } from '../items/openExport';
 import { EVERYTHING, SelectionField } from './SelectionField';
+import { SpreadsheetFooter } from './SpreadsheetFooter';
 
 function SelectionTotals({ selection }: { selection: ReportSelection }): ReactElement {
   const { money, scope } = useOwnerSetup();
@@ -52,6 +54,7 @@ export function ExportScreen(): ReactElement {
     propertyIds: [],
     claim: BLANK_CLAIM,
   });
+  const [asSheet, setAsSheet] = useState(false);
   const { kind, selection, claim, propertyIds } = request;
   const change = (changes: Partial<ReportRequest>): void =>
     setRequest((current) => ({ ...current, ...changes }));
@@ -90,15 +93,32 @@ export function ExportScreen(): ReactElement {
     </>
   );
 
-  return (
-    <Screen title={copy.title} footer={footer}>
-      <Segments
+  const whatToExport = (
+    <>
+      <Segments<typeof kind | 'sheet'>
         label={copy.kind}
-        options={optionsFrom(copy.kinds)}
-        value={kind}
-        onChange={(next) => change({ kind: next })}
+        options={optionsFrom({ ...copy.kinds, sheet: sheetExportCopy.kind })}
+        value={asSheet ? 'sheet' : kind}
+        onChange={(next) => {
+          setAsSheet(next === 'sheet');
+          if (next !== 'sheet') change({ kind: next });
+        }}
       />
       <SelectionField value={selection} onChange={(next) => change({ selection: next })} />
+    </>
+  );
+  if (asSheet) {
+    return (
+      <Screen title={copy.title} footer={<SpreadsheetFooter selection={selection} />}>
+        {whatToExport}
+        <FieldNote hint={sheetExportCopy.holds} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen title={copy.title} footer={footer}>
+      {whatToExport}
       {kind === 'claim' && (
         <ClaimFields
           claim={claim}
