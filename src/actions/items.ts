@@ -11,7 +11,7 @@ import { GROUP_COLUMN } from '@/repositories/groups';
 import { readItem, seqsOf, setItemGroup, writeItems } from '@/repositories/items';
 import { listProperties } from '@/repositories/properties';
 import { indexItems } from '@/repositories/search/indexing';
-import { countItems, readTotals } from '@/repositories/totals';
+import { countItems, EVERY_ITEM, readTotals } from '@/repositories/totals';
 
 import type { AppContext } from './context';
 import { followItemChanges } from './derived';
@@ -19,7 +19,7 @@ import { releaseFiles } from './files/release';
 import { requireStorable } from './validation';
 
 export async function requireExactTotal(sql: Reader): Promise<void> {
-  const { totalMinor } = await readTotals(sql);
+  const { totalMinor } = await readTotals(sql, EVERY_ITEM);
   if (totalMinor > LIMITS.totalMinor) throw new Refusal(itemCopy.totalTooLarge);
 }
 

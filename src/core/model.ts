@@ -63,6 +63,7 @@ export interface ItemSummary {
   /** The value per piece that totals use. */
   valueMinor: number | null;
   expiryDate: Day | null;
+  goneReason: ItemFields['goneReason'];
   thumbPath: string | null;
   categoryName: string | null;
   categoryColor: string | null;

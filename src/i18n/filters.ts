@@ -4,6 +4,7 @@ import { perDeadlineKind, type BuiltInSubject } from '@/core/query/subjects';
 
 import { commonCopy, count, counted } from './common';
 import { DEADLINE_COPY } from './deadlines';
+import { ownershipCopy } from './ownership';
 
 const OFFSET_WORDS = { [-1]: 'Last', 0: 'This', 1: 'Next' };
 
@@ -17,6 +18,7 @@ const SUBJECT_NAMES: Record<BuiltInSubject, string> = {
   purchasePrice: 'Purchase price',
   purchaseDate: 'Purchase date',
   added: 'Date added',
+  gone: ownershipCopy.title,
   photo: 'Photo',
   invoice: 'Invoice',
 };

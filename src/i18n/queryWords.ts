@@ -1,6 +1,7 @@
 import type { Catalog, Day } from '@/core/model';
 import { toMinor, type Money } from '@/core/money';
 import { showNumber, type NumberMarks } from '@/core/numbers';
+import { GONE_REASONS, type GoneReason } from '@/core/ownership';
 import { YES } from '@/core/properties';
 import {
   isSearching,
@@ -14,6 +15,7 @@ import { flawOf, holdsDays, isBlocked, isBuiltIn, propertyOf, typeOf } from '@/c
 
 import { commonCopy } from './common';
 import { filterCopy } from './filters';
+import { ownershipCopy } from './ownership';
 import { showPropertyValue } from './propertyValues';
 
 /** What it takes to put a query into words. */
@@ -42,7 +44,9 @@ export function optionName(
   value: string | null,
   { catalog, formerNames }: Vocabulary,
 ): string {
-  if (value === null) return commonCopy.notSet;
+  if (value === null) return subject === 'gone' ? ownershipCopy.owned : commonCopy.notSet;
+  if (subject === 'gone')
+    return ownershipCopy.reasons[value as GoneReason] ?? missing.option(value);
   if (subject === 'category' || subject === 'location') {
     return (
       catalog[subject].find(({ id }) => id === value)?.path ?? missing.option(formerNames?.[value])
@@ -67,6 +71,11 @@ function listWords(
     );
   const rest = values.length > MOST_NAMED ? [`${values.length - MOST_NAMED} more`] : [];
   const list = [...named, ...rest].join(' or ');
+  if (subject === 'gone') {
+    if (op === 'noneOf') return `All but ${list}`;
+    const isEveryReason = values.length === GONE_REASONS.length && !values.includes(null);
+    return isEveryReason ? name : list;
+  }
   if (op === 'noneOf') return `${name} other than ${list}`;
   if (!isGroup) return `${name}: ${list}`;
   return values[0] === null

@@ -6,6 +6,7 @@ import { sumOf, type CategoryTotals } from '@/core/reports/bars';
 import type { FoundItem } from '@/core/search/results';
 import type { Reader } from '@/db/types';
 
+import { OWNED } from './owned';
 import { countMatches } from './query/counts';
 import { findPage } from './query/finding';
 import type { QueryScope } from './query/scope';
@@ -42,7 +43,7 @@ export async function readDiscovery(sql: Reader, scope: QueryScope): Promise<Dis
     (await findPage(sql, query, scope, 0, ITEMS_SHOWN)).rows;
   const categories = await sql.all<CategoryTotals>(
     `SELECT i.categoryId, count(*) AS count, ${TOTAL_MINOR} AS totalMinor
-     FROM items i GROUP BY i.categoryId ORDER BY totalMinor DESC, count DESC`,
+     FROM items i WHERE ${OWNED.sql} GROUP BY i.categoryId ORDER BY totalMinor DESC, count DESC`,
   );
   return {
     ...sumOf(categories),

@@ -3,7 +3,7 @@ import type { Group, GroupKind } from '@/core/model';
 import { fragment, listOf, trusted, upsertRows } from '@/db/statements';
 import type { Fragment, Reader, Writer } from '@/db/types';
 
-import { EVERY_ITEM } from './totals';
+import { OWNED } from './owned';
 
 export type GroupRow = Omit<Group, 'path'>;
 
@@ -50,7 +50,7 @@ export const UNSET_OPTION = '';
 export async function countByGroup(
   sql: Reader,
   kind: GroupKind,
-  where: Fragment = EVERY_ITEM,
+  where: Fragment = OWNED,
 ): Promise<Record<string, number>> {
   const column = `i.${GROUP_COLUMN[kind]}`;
   const rows = await sql.all<{ id: string | null; count: number }>(

@@ -43,6 +43,7 @@ function factsAbout(subject: Subject, { catalog }: QueryScope): (item: Item) => 
     purchasePrice: (item) => known(item.purchasePriceMinor),
     purchaseDate: (item) => known(item.purchaseDate),
     added: (item) => [dayAt(item.createdAt)],
+    gone: (item) => known(item.goneReason),
     photo: (item) => item.photos.map(({ filePath }) => filePath),
     invoice: (item) =>
       item.attachments.filter(({ kind }) => kind === 'invoice').map(({ filePath }) => filePath),
@@ -141,6 +142,9 @@ export function evaluateQuery(
     const [read, holds] = [factsAbout(condition.subject, scope), judge(condition, scope)];
     return (item: Item) => holds(read(item)) || (condition.subject === 'location' && isNamed(item));
   });
+  if (!query.conditions.some(({ subject }) => subject === 'gone')) {
+    checks.push((item) => item.goneReason === null);
+  }
   const matches = items.filter((item) => checks.every((check) => check(item)));
 
   const usable = query.sort && (query.sort.by === 'name' || typeOf(query.sort.by, scope.catalog));

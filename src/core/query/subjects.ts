@@ -6,6 +6,7 @@ import {
   type PropertyDef,
   type PropertyType,
 } from '../model';
+import { GONE_REASONS } from '../ownership';
 import { NO, YES } from '../properties';
 import { propertyIdOf, type Condition, type Operator, type Sort, type Subject } from './query';
 
@@ -49,6 +50,7 @@ export const BUILT_IN_SUBJECTS = {
   purchasePrice: 'amount',
   purchaseDate: 'itemDate',
   added: 'stamp',
+  gone: 'choice',
 } as const satisfies Record<string, SubjectType>;
 
 export type BuiltInSubject = keyof typeof BUILT_IN_SUBJECTS;
@@ -77,6 +79,7 @@ export function isSortLost(sort: Sort | null, catalog: Catalog): boolean {
 /** The values that "any of" can name: group ids, choices, or yes and no. */
 export function optionsOf(subject: Subject, catalog: Catalog): string[] {
   if (subject === 'category' || subject === 'location') return catalog[subject].map(({ id }) => id);
+  if (subject === 'gone') return [...GONE_REASONS];
   const property = propertyOf(subject, catalog);
   return property?.type === 'boolean' ? [YES, NO] : (property?.choices ?? []);
 }

@@ -5,6 +5,7 @@ import type { FoundItem, Span } from '@/core/search/results';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { DEADLINE_COPY } from '@/i18n/deadlines';
 import { itemCopy } from '@/i18n/items';
+import { ownershipCopy } from '@/i18n/ownership';
 import { AppText } from '@/ui/AppText';
 import { Column, Inline, layout, useCardStyle } from '@/ui/layout';
 import { CheckMark } from '@/ui/ListRow';
@@ -42,6 +43,9 @@ export const ItemCard = memo(function ItemCard({
   const { money, scope } = useOwnerSetup();
   const { colors } = useTheme();
   const hasExpired = item.expiryDate !== null && item.expiryDate < scope.today;
+  const status = item.goneReason
+    ? ownershipCopy.reasons[item.goneReason]
+    : hasExpired && DEADLINE_COPY.expiry.ended;
   const picking = selected !== undefined;
   const name = (
     <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
@@ -50,12 +54,11 @@ export const ItemCard = memo(function ItemCard({
   );
   const about = (
     <>
-      {' '}
-      {(hasExpired || item.categoryName || item.locationPath) && (
+      {(status || item.categoryName || item.locationPath) && (
         <Inline wrap style={styles.places}>
-          {hasExpired && (
+          {status && (
             <AppText variant="smallStrong" tone="danger">
-              {DEADLINE_COPY.expiry.ended}
+              {status}
             </AppText>
           )}
           {item.categoryName && (

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 
+import { EVER_OWNED } from '@/core/ownership';
 import { queryOf } from '@/core/query/query';
 import { useLivePages } from '@/hooks/useLivePages';
 import { itemCopy } from '@/i18n/items';
@@ -18,6 +19,8 @@ interface ItemPickerSheetProps {
   searchLabel: string;
   /** Set where several can be picked. */
   pickedIds?: readonly string[];
+  /** Also offers what is no longer owned, as a claim needs. */
+  withGone?: boolean;
   footer?: ReactNode;
   onPick: (id: string) => void;
   onClose: () => void;
@@ -28,11 +31,12 @@ const copy = itemCopy.picker;
 export function ItemPickerSheet({
   searchLabel,
   pickedIds,
+  withGone,
   onPick,
   ...sheet
 }: ItemPickerSheetProps): ReactElement {
   const [text, setText] = useState('');
-  const found = useLivePages(findPage, queryOf({ text }));
+  const found = useLivePages(findPage, queryOf({ text, conditions: withGone ? [EVER_OWNED] : [] }));
   const picked = useMemo(() => pickedIds && new Set(pickedIds), [pickedIds]);
   return (
     <Sheet

@@ -66,6 +66,7 @@ export function SelectionField({ value, onChange }: SelectionFieldProps): ReactE
       )}
       {picking && (
         <ItemPickerSheet
+          withGone
           title={copy.pick}
           searchLabel={copy.findItems}
           pickedIds={ids}

@@ -2,6 +2,7 @@ import { addDays, FIRST_DAY, LAST_DAY, startOfDay } from '@/core/days';
 import { idsWithChildren } from '@/core/locations';
 import { DEADLINE_FIELDS, type Day, type GroupKind, type PropertyDef } from '@/core/model';
 import { toMinor } from '@/core/money';
+import { asksAboutGone } from '@/core/ownership';
 import { daysOfPeriod } from '@/core/query/periods';
 import { isSearching, type Comparison, type Condition, type ItemQuery } from '@/core/query/query';
 import {
@@ -17,6 +18,7 @@ import type { Bindable, Fragment, Reader } from '@/db/types';
 
 import { GROUP_COLUMN } from '../groups';
 import { comparableForms, propertyKeys } from '../keys';
+import { OWNED } from '../owned';
 import { matchCondition } from '../search/matching';
 import { EVERY_ITEM } from '../totals';
 import type { QueryScope } from './scope';
@@ -173,6 +175,8 @@ const SUBJECT_SQL: Record<BuiltInSubject, Translator> = {
   purchasePrice: byAmount('i.purchasePriceMinor'),
   purchaseDate: byDay('i.purchaseDate'),
   added: (comparison, { today }) => addedBetween(daysOf(comparison, today)),
+  gone: (comparison) =>
+    compareOptions(comparison, (reasons) => fragment`i.goneReason IN ${listOf(reasons)}`, OWNED),
 };
 
 function conditionToSql(condition: Condition, scope: QueryScope): Fragment {
@@ -184,7 +188,9 @@ function conditionToSql(condition: Condition, scope: QueryScope): Fragment {
 
 /** The conditions alone, over items aliased `i`. */
 export function filterToSql(conditions: readonly Condition[], scope: QueryScope): Fragment {
-  return allOf(conditions.map((condition) => conditionToSql(condition, scope)));
+  if (conditions.length === 0) return OWNED;
+  const parts = conditions.map((condition) => conditionToSql(condition, scope));
+  return allOf(asksAboutGone(conditions) ? parts : [...parts, OWNED]);
 }
 
 /** The conditions and the search text, over items aliased `i`. Guesses never meet it. */

@@ -1,4 +1,5 @@
 import { withChildren } from '@/core/locations';
+import { GONE_REASONS } from '@/core/ownership';
 import { withCondition, type ItemQuery, type Subject } from '@/core/query/query';
 import { propertyOf } from '@/core/query/subjects';
 import { fragment } from '@/db/statements';
@@ -32,6 +33,19 @@ async function countByValue(
   return Object.fromEntries(rows.map(({ value, count }) => [value ?? UNSET_OPTION, count]));
 }
 
+async function countByOwnership(
+  sql: Reader,
+  query: ItemQuery,
+  scope: QueryScope,
+): Promise<OptionCounts> {
+  const counts: OptionCounts = {};
+  for (const reason of [...GONE_REASONS, null]) {
+    const withReason = withCondition(query, 'gone', { op: 'anyOf', values: [reason] });
+    counts[reason ?? UNSET_OPTION] = await countMatches(sql, withReason, scope);
+  }
+  return counts;
+}
+
 /** How many items each option of a subject would give, under the query's other conditions. */
 export async function countOptions(
   sql: Reader,
@@ -39,6 +53,7 @@ export async function countOptions(
   subject: Subject,
   scope: QueryScope,
 ): Promise<OptionCounts> {
+  if (subject === 'gone') return countByOwnership(sql, query, scope);
   const others = await queryToSql(sql, withCondition(query, subject, null), scope);
   if (subject === 'category' || subject === 'location') {
     return withChildren(await countByGroup(sql, subject, others), scope.catalog[subject]);

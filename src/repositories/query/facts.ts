@@ -20,6 +20,7 @@ const FACT_READERS: Record<Exclude<BuiltInSubject, 'deadline'>, FactReader | nul
   location: null,
   value: null,
   ...perDeadlineKind((kind) => (item: Item) => item[DEADLINE_FIELDS[kind]]),
+  gone: null,
   photo: null,
   invoice: null,
   brand: null,

@@ -10,7 +10,7 @@ import { isSortLost, propertyOf } from '@/core/query/subjects';
 import { fragment, joinFragments, trusted } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
-import { EVERY_ITEM } from '../totals';
+import { OWNED } from '../owned';
 import { namedWith } from './conditions';
 import type { QueryScope } from './scope';
 
@@ -105,7 +105,7 @@ export async function orderedSeqs(
   }
 
   // SQLite would gather and sort every match of a broad filter, though the first few will do.
-  const isPlainWalk = where.sql === EVERY_ITEM.sql && by in SORT_COLUMNS;
+  const isPlainWalk = where.sql === OWNED.sql && by in SORT_COLUMNS;
   if (indexed && limit > 0 && !isPlainWalk && !named) {
     const head = fragment`(${indexed} LIMIT ${(offset + limit) * HEAD_FACTOR})`;
     const page = await pageOf(fragment`${head} head CROSS JOIN items i ON i.seq = head.seq`);

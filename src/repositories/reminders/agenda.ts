@@ -4,11 +4,12 @@ import { deadlineDueAt } from '@/core/reminders/deadlines';
 import type { LocalTime, NamedReminder, Reminder } from '@/core/reminders/model';
 import type { Reader } from '@/db/types';
 
-import { selectReminders, SELF_TIMED } from './rows';
+import { OF_OWNED_ITEM } from '../owned';
+import { RENEWING, selectReminders, SELF_TIMED } from './rows';
 
 // SQLite uses a partial index only where its condition is repeated word for word.
 const OPEN_DEADLINES = `reminders INDEXED BY reminders_open_deadlines
-  WHERE done = 0 AND source <> 'custom'`;
+  WHERE done = 0 AND source <> 'custom' AND ${OF_OWNED_ITEM}`;
 
 /** Open custom reminders and snoozed deadlines. */
 export function readSelfTimed(sql: Reader): Promise<NamedReminder[]> {
@@ -20,7 +21,7 @@ export function readBeforeRenewals(sql: Reader): Promise<NamedReminder[]> {
   return selectReminders(
     sql,
     `WHERE r.lead ->> 'kind' = 'contract' AND r.itemId IN
-       (SELECT itemId FROM reminders INDEXED BY reminders_renewing WHERE term IS NOT NULL)`,
+       (SELECT itemId FROM reminders ${RENEWING})`,
   );
 }
 

@@ -11,6 +11,7 @@ import { DUE_GROUPS, spanOf, type DueGroup } from '@/core/reminders/dueGroups';
 import { fragment, joinFragments } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
+import { OF_OWNED_ITEM } from '../owned';
 import { selectReminders } from './rows';
 import { holdingWords } from './rowWords';
 
@@ -53,7 +54,8 @@ export async function listDueGroups(
     const limit = limits[group];
     const rows = await selectReminders(
       sql,
-      `WHERE ${where.sql} ORDER BY shownAt ${group === 'done' ? 'DESC' : 'ASC'} LIMIT ?`,
+      `WHERE ${where.sql} AND ${OF_OWNED_ITEM}
+       ORDER BY shownAt ${group === 'done' ? 'DESC' : 'ASC'} LIMIT ?`,
       [...where.params, limit + 1],
     );
     if (rows.length === 0) continue;
@@ -74,7 +76,7 @@ export async function listOpenDeadlines(
   const rows = await selectReminders(
     sql,
     `INDEXED BY reminders_open_deadlines WHERE done = 0 AND source <> 'custom'
-       AND dueAt BETWEEN ? AND ? ORDER BY dueAt LIMIT ?`,
+       AND dueAt BETWEEN ? AND ? AND ${OF_OWNED_ITEM} ORDER BY dueAt LIMIT ?`,
     [first, deadlineDueAt(last), limit],
   );
   return rows.filter(isDeadline);
@@ -83,7 +85,7 @@ export async function listOpenDeadlines(
 /** Overdue and today's reminders. */
 export async function countDue(sql: Reader, today: Day): Promise<number> {
   const row = await sql.first<{ count: number }>(
-    'SELECT count(*) AS count FROM reminders WHERE done = 0 AND shownAt <= ?',
+    `SELECT count(*) AS count FROM reminders WHERE done = 0 AND shownAt <= ? AND ${OF_OWNED_ITEM}`,
     [deadlineDueAt(today)],
   );
   return row?.count ?? 0;

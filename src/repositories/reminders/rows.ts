@@ -4,6 +4,8 @@ import { shownAt } from '@/core/reminders/progress';
 import { JSON_LIST, upsertRows } from '@/db/statements';
 import type { Bindable, Reader, Writer } from '@/db/types';
 
+import { OF_OWNED_ITEM } from '../owned';
+
 const PLAIN_COLUMNS = [
   'id',
   'itemId',
@@ -41,7 +43,9 @@ const AS_JSON = `json_object(${[
 
 /** Open custom reminders and snoozed deadlines, in the words of the index that holds them. */
 export const SELF_TIMED = `INDEXED BY reminders_self_timed
-  WHERE done = 0 AND (source = 'custom' OR snoozedUntil IS NOT NULL)`;
+  WHERE done = 0 AND (source = 'custom' OR snoozedUntil IS NOT NULL) AND ${OF_OWNED_ITEM}`;
+
+export const RENEWING = `INDEXED BY reminders_renewing WHERE term IS NOT NULL AND ${OF_OWNED_ITEM}`;
 
 /** Reminders, aliased `r`, chosen and ordered by the rest of a statement. */
 export async function selectReminders(
@@ -62,7 +66,7 @@ export async function readReminder(sql: Reader, id: string): Promise<NamedRemind
 
 /** The deadlines of contracts that renew. */
 export function readRenewing(sql: Reader): Promise<NamedReminder[]> {
-  return selectReminders(sql, 'INDEXED BY reminders_renewing WHERE term IS NOT NULL');
+  return selectReminders(sql, RENEWING);
 }
 
 function textKeyOf({ source, title, itemName, notes }: NamedReminder): string {

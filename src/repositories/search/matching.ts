@@ -4,6 +4,7 @@ import { parseTyped } from '@/core/search/typed';
 import { fragment, listOf } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
+import { OWNED } from '../owned';
 import type { Window } from '../query/ordering';
 import { countWhere } from '../totals';
 import { holdersOf } from './lookup';
@@ -32,14 +33,14 @@ export async function matchCondition(sql: Reader, text: string): Promise<Fragmen
   return among(allMatches(await ruleOf(sql, text)));
 }
 
-/** How many true matches the filter hides. */
+/** How many true matches that are still owned the filter hides. */
 export async function countMatchesOutside(
   sql: Reader,
   text: string,
   where: Fragment,
 ): Promise<number> {
   const seqs = allMatches(await ruleOf(sql, text));
-  return seqs.length - (await countWhere(sql, among(seqs, where)));
+  return countWhere(sql, among(seqs, fragment`${OWNED} AND NOT coalesce(${where}, 0)`));
 }
 
 /** Whether any item in the whole inventory is a true match for the text. */

@@ -2,6 +2,7 @@ import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactElement 
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
+import { asksAboutGone } from '@/core/ownership';
 import { canonicalForm, isNarrowed, isSearching } from '@/core/query/query';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { List } from '@/ui/List';
@@ -17,6 +18,7 @@ import { RelatedHeading, withRelated, type Cell } from '../../search/RelatedHead
 import type { ListMoves } from '../listState';
 import type { Selection } from '../selection/useSelection';
 import type { Found } from '../useFoundItems';
+import { GoneMatches } from './GoneMatches';
 import { Losses } from './Losses';
 import { AddSearched, NoResults } from './NoResults';
 import { OutsideFilters } from './OutsideFilters';
@@ -106,6 +108,9 @@ export const Results = memo(function Results({
                 query={query}
                 onShow={() => onChange((current) => ({ ...current, conditions: [] }))}
               />
+            )}
+            {(isSearching(query) || cells.length === 0) && !asksAboutGone(query.conditions) && (
+              <GoneMatches query={query} onChange={onChange} />
             )}
             {isUnmatched && (
               <GuessBanner

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { addDays } from '@/core/days';
+import { GONE_REASONS } from '@/core/ownership';
 import { decodeQuery, encodeQuery } from '@/core/query/codec';
 import { BUILT_IN_SORTS, propertySubject, queryOf, withCondition } from '@/core/query/query';
 import { BUILT_IN_SUBJECTS, OPERATORS, optionsOf, typeOf } from '@/core/query/subjects';
@@ -22,6 +23,7 @@ async function inventory(seed, size) {
   const seeds = generateSeeds(size, seed, '2027-01-06').map((each, n) => ({
     ...each,
     ...fileRows(n),
+    goneReason: GONE_REASONS[(n + 4) % 23] ?? null,
   }));
   const ids = [];
   // Added over several days, on both sides of midnight.

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { NO_LONGER_OWNED } from '@/core/ownership';
+import { isSearching, withCondition, type ItemQuery } from '@/core/query/query';
+import type { Reader } from '@/db/types';
+import { ownershipCopy as copy } from '@/i18n/ownership';
+import { countGone } from '@/repositories/owned';
+import { countMatches } from '@/repositories/query/counts';
+import type { QueryScope } from '@/repositories/query/scope';
+
+import type { ListMoves } from '../listState';
+import { useQueryRead } from '../useQueryRead';
+import { UnlistedLine } from './UnlistedLine';
+
+const amongGone = (query: ItemQuery): ItemQuery => withCondition(query, 'gone', NO_LONGER_OWNED);
+
+async function countGoneMatches(sql: Reader, query: ItemQuery, scope: QueryScope): Promise<number> {
+  return (await countGone(sql)) && countMatches(sql, amongGone(query), scope);
+}
+
+export function GoneMatches({
+  query,
+  onChange,
+}: {
+  query: ItemQuery;
+  onChange: ListMoves['change'];
+}): ReactNode {
+  const { data: count } = useQueryRead(countGoneMatches, query);
+  if (!count) return null;
+  return (
+    <UnlistedLine
+      text={isSearching(query) ? copy.matches(count) : copy.items(count)}
+      showLabel={copy.show}
+      onShow={() => onChange(amongGone)}
+    />
+  );
+}

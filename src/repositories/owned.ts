@@ -1,0 +1,15 @@
+import { trusted } from '@/db/statements';
+import type { Reader } from '@/db/types';
+
+/** The items, aliased `i`, that count. Every list, count and total starts from this. */
+export const OWNED = trusted('i.goneReason IS NULL');
+
+// The opposite, in the words of the small index that holds those items.
+const GONE = 'FROM items WHERE goneReason IS NOT NULL';
+
+/** The reminders that count. The others are kept, for when the mark is taken off. */
+export const OF_OWNED_ITEM = `(itemId IS NULL OR itemId NOT IN (SELECT id ${GONE}))`;
+
+export async function countGone(sql: Reader): Promise<number> {
+  return (await sql.first<{ count: number }>(`SELECT count(*) AS count ${GONE}`))?.count ?? 0;
+}
