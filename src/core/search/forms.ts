@@ -1,4 +1,5 @@
 import { isbn13Of } from '../barcode';
+import { keepingLatest } from './keepingLatest';
 
 /** A word and the other ways to write it, for stored text and for what is typed. */
 export function spellingsOf(word: string): string[] {
@@ -68,18 +69,20 @@ function articleFormsOf(word: string): string[] {
 }
 
 /** The singulars that a word may be another form of, and the plurals that it may have. */
-export function inflectionsOf(word: string): { singulars: string[]; plurals: string[] } {
-  const singulars = articleFormsOf(word);
-  const plurals: string[] = [];
-  for (const { 0: stem, 1: singular, 2: plural } of INFLECTIONS) {
-    if (word.endsWith(plural)) {
-      const rest = word.slice(0, -plural.length);
-      if (stem.test(rest)) singulars.push(rest + singular);
+export const inflectionsOf = keepingLatest(
+  (word): Record<'singulars' | 'plurals', readonly string[]> => {
+    const singulars = articleFormsOf(word);
+    const plurals: string[] = [];
+    for (const { 0: stem, 1: singular, 2: plural } of INFLECTIONS) {
+      if (word.endsWith(plural)) {
+        const rest = word.slice(0, -plural.length);
+        if (stem.test(rest)) singulars.push(rest + singular);
+      }
+      if (word.endsWith(singular)) {
+        const rest = word.slice(0, word.length - singular.length);
+        if (stem.test(rest)) plurals.push(rest + plural);
+      }
     }
-    if (word.endsWith(singular)) {
-      const rest = word.slice(0, word.length - singular.length);
-      if (stem.test(rest)) plurals.push(rest + plural);
-    }
-  }
-  return { singulars, plurals };
-}
+    return { singulars, plurals };
+  },
+);

@@ -1,5 +1,6 @@
 import { fold, NOT_ASCII } from './fold';
 import { inflectionsOf } from './forms';
+import { keepingLatest } from './keepingLatest';
 import { keyOf } from './lexicon/source';
 import type { MarkedText, Span } from './results';
 import { runsOf, type TypedWord } from './typed';
@@ -13,7 +14,7 @@ interface Folded {
 
 const LETTER_WITH_MARKS = /[^][\p{M}\uff9e\uff9f]*/gu;
 
-function foldInPlace(text: string): Folded {
+const foldInPlace = keepingLatest((text): Folded => {
   const whole = fold(text);
   if (whole.length === text.length && !(NOT_ASCII.test(text) && /[ßæœþ…]/i.test(text))) {
     return { text: blankSeparators(whole), origins: null };
@@ -27,7 +28,9 @@ function foldInPlace(text: string): Folded {
     return plain;
   });
   return { text: blankSeparators(folded), origins };
-}
+});
+
+const compiled = keepingLatest((source) => new RegExp(source, 'g'));
 
 const anyOf = (forms: readonly string[]): string =>
   `(?:${[...forms].sort((a, b) => b.length - a.length).join('|')})`;
@@ -40,7 +43,7 @@ function plainPattern({ text, spellings, reach }: TypedWord): RegExp {
   const whole = `${anyOf([...written, ...others])}(?![^ ])`;
   const unfinished = anyOf(written) + (reach === 'unit' ? '(?![\\d./])' : '');
   const word = reach === 'whole' ? whole : `${whole}|${unfinished}`;
-  return new RegExp(`(${reach === 'inside' ? '' : '^| '})(?:${word})`, 'g');
+  return compiled(`(${reach === 'inside' ? '' : '^| '})(?:${word})`);
 }
 
 /** Finds a word however it is spaced, punctuated or spelled, or as a part of joined words. */
@@ -59,7 +62,7 @@ function loosePattern(words: readonly TypedWord[], index: number): RegExp {
         ? pattern
         : `(?<![^ ])${pattern}`;
     });
-  return new RegExp(`()${anyOf(forms)}`, 'g');
+  return compiled(`()${anyOf(forms)}`);
 }
 
 const MOST_SPANS = 20;
@@ -81,28 +84,21 @@ export type WordFinder = (text: string, index: number, loosely: boolean) => Span
 export function wordFinder(words: readonly TypedWord[]): WordFinder {
   const plain = words.map(plainPattern);
   const loose: RegExp[] = [];
-  const foldedTexts = new Map<string, Folded>();
   return (text, index, loosely) => {
-    const folded = foldedTexts.get(text) ?? foldInPlace(text);
-    foldedTexts.set(text, folded);
     const pattern = loosely ? (loose[index] ??= loosePattern(words, index)) : plain[index];
-    return pattern ? spansIn(folded, pattern) : [];
+    return pattern ? spansIn(foldInPlace(text), pattern) : [];
   };
 }
 
-const namePatterns = new Map<string, RegExp>();
+const namePattern = keepingLatest((name) => {
+  const key = keyOf(name);
+  const forms = [key, `${key}s`, ...inflectionsOf(key).plurals];
+  return compiled(`(^| )${anyOf(forms.map((form) => [...form].join(' *')))}(?![^ ])`);
+});
 
 /** Finds a name of the lexicon, however it is spaced, and in the plural too. */
-export function spansOfName(text: string, name: string): Span[] {
-  let pattern = namePatterns.get(name);
-  if (!pattern) {
-    const key = keyOf(name);
-    const forms = [key, `${key}s`, ...inflectionsOf(key).plurals];
-    pattern = new RegExp(`(^| )${anyOf(forms.map((form) => [...form].join(' *')))}(?![^ ])`, 'g');
-    namePatterns.set(name, pattern);
-  }
-  return spansIn(foldInPlace(text), pattern);
-}
+export const spansOfName = (text: string, name: string): Span[] =>
+  spansIn(foldInPlace(text), namePattern(name));
 
 /** In order, with neighbours made one. */
 export function mergeSpans(spans: readonly Span[]): readonly Span[] {

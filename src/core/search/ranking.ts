@@ -79,7 +79,7 @@ export function holdingHalf(
   demands.slice().forEach((demand, index) => {
     const leads = index === head?.index;
     const lists = nouns.includes(index) ? headsAmong(demand.lists) : [];
-    if (lists.length > 0) {
+    if (lists.length > 0 && (leads || demand.share < half)) {
       demands.push({ lists, share: half, weight: leads ? Math.ceil(demand.weight / 2) : 1 });
     }
     if (leads) for (const at of head.modifiers) demand.weight += demands[at]?.weight ?? 0;

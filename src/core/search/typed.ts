@@ -1,5 +1,6 @@
 import { foldings } from './fold';
 import { spellingsOf } from './forms';
+import { keepingLatest } from './keepingLatest';
 import { isEverydayWord } from './lexicon/lookup';
 import { mentionsIn, type Mention } from './lexicon/mentions';
 import { CODE_END, LONGEST_TERM, LONGEST_UNSPACED_TERM, SHORTEST_INSIDE } from './terms';
@@ -115,8 +116,10 @@ export function parseTyped(typed: string): TypedWord[] {
     .map((word, index, all) => (index < all.length - 1 ? complete(word) : word));
 }
 
-export const mentionsOf = (words: readonly TypedWord[]): Mention[] =>
-  mentionsIn(words.map(({ text }) => text));
+const mentionsInTyped = keepingLatest((text) => mentionsIn(text.split(' ')));
+
+export const mentionsOf = (words: readonly TypedWord[]): readonly Mention[] =>
+  mentionsInTyped(words.map(({ text }) => text).join(' '));
 
 const LONGEST_RUN = 6;
 

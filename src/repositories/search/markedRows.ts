@@ -56,8 +56,9 @@ async function readHiddenTexts(
 /** Marks a word in one text, and tells whether it was there. */
 function mark(find: WordFinder, marking: Marking, word: number, loosely: boolean): boolean {
   const spans = marking.text === '' ? [] : find(marking.text, word, loosely);
-  marking.spans.push(...spans);
-  return spans.length > 0;
+  if (spans.length === 0) return false;
+  marking.spans = marking.spans.concat(spans);
+  return true;
 }
 
 const covers = ({ first, last }: Mention, word: number): boolean => first <= word && word <= last;
@@ -100,7 +101,7 @@ export async function readRowsMarking(
   const markAll = (texts: readonly Marking[], word: number, loosely: boolean): boolean =>
     texts.filter((text) => mark(find, text, word, loosely)).length > 0;
   const indexes = words.map((_, index) => index);
-  const typed = mentionsOf(words).sort((a, b) => Number(a.isInner) - Number(b.isInner));
+  const typed = [...mentionsOf(words)].sort((a, b) => Number(a.isInner) - Number(b.isInner));
   // Looking for a word that an item lacks would cost most of all, as every way is tried.
   const firstPartial = guess?.kind === 'close' ? 0 : firstRelated;
   const holding = holders.map((lists) => holdingAmong(lists, seqs.slice(firstPartial)));

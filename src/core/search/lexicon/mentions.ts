@@ -1,4 +1,5 @@
 import { fold } from '../fold';
+import { keepingLatest } from '../keepingLatest';
 import { fallsUnder, LANGUAGE, nameByKey } from './lookup';
 import type { Name } from './source';
 
@@ -86,13 +87,10 @@ export function mentionsIn(words: readonly string[]): Mention[] {
 const WORD_OR_MARK = /[a-z0-9\u00df-\u1fff]+(?:[.,]\d+[a-z]*)?|[,;:(|&+]/g;
 
 /** The names in what an item, a category or a location is called. */
-export function mentionsInName(text: string): Mention[] {
-  return mentionsIn(
-    fold(text)
-      .replace(/ [-–—] /g, ',')
-      .match(WORD_OR_MARK) ?? [],
-  );
-}
+export const mentionsInName = keepingLatest((text): readonly Mention[] => {
+  const clauses = fold(text).replace(/ [-–—] /g, ',');
+  return mentionsIn(clauses.match(WORD_OR_MARK) ?? []);
+});
 
 /** The mention that says best what the whole is. */
 export const headOf = (mentions: readonly Mention[]): Mention | undefined =>

@@ -27,11 +27,11 @@ export interface LexiconSource {
 export interface Thing {
   /** Its first name. */
   id: string;
-  names: Name[];
+  names: readonly Name[];
   /** What it is directly a kind of. */
-  kinds: Thing[];
+  kinds: readonly Thing[];
   /** The groups of near neighbours that it is in. */
-  groups: Thing[][];
+  groups: readonly Thing[][];
   hasMembers: boolean;
 }
 
@@ -40,7 +40,7 @@ export interface Name {
   /** Without spaces, since lawn mower and lawnmower are one name. */
   key: string;
   /** All that it may mean. */
-  things: Thing[];
+  things: readonly Thing[];
   isQuality: boolean;
 }
 
@@ -58,6 +58,9 @@ export const linesOf = (text: string): string[][] =>
     .split('\n')
     .map((line) => line.split(': '));
 
+// Lists grow by `concat`, since `push` would reserve room in each of twenty thousand short ones.
+const NONE = [] as const;
+
 /** Every name, by its key. */
 export function parseNames({ rooms, qualities }: LexiconSource): Map<string, Name> {
   const names = new Map<string, Name>();
@@ -65,18 +68,18 @@ export function parseNames({ rooms, qualities }: LexiconSource): Map<string, Nam
 
   function addName(thing: Thing, text: string): void {
     const key = keyOf(text);
-    let name = names.get(key);
-    if (!name) names.set(key, (name = { text, key, things: [], isQuality: false }));
-    else if (name.things.includes(thing)) return;
-    name.things.push(thing);
-    thing.names.push(name);
+    const name: Name = names.get(key) ?? { text, key, things: NONE, isQuality: false };
+    if (name.things.includes(thing)) return;
+    names.set(key, name);
+    name.things = name.things.concat(thing);
+    thing.names = thing.names.concat(name);
   }
   function thingOf(entry: string): Thing {
     const texts = entry.split('/');
     const id = texts[0] as string;
     let thing = things.get(id);
     if (!thing)
-      things.set(id, (thing = { id, names: [], kinds: [], groups: [], hasMembers: false }));
+      things.set(id, (thing = { id, names: NONE, kinds: NONE, groups: NONE, hasMembers: false }));
     for (let at = 0; at < texts.length; at += 1) addName(thing, texts[at] as string);
     return thing;
   }
@@ -87,8 +90,8 @@ export function parseNames({ rooms, qualities }: LexiconSource): Map<string, Nam
     members.split('; ').forEach((neighbours) => {
       const group = neighbours.split(', ').map(thingOf);
       group.forEach((thing) => {
-        thing.kinds.push(kind);
-        if (group.length > 1) thing.groups.push(group);
+        thing.kinds = thing.kinds.concat(kind);
+        if (group.length > 1) thing.groups = thing.groups.concat([group]);
       });
     });
   }
