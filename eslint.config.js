@@ -30,6 +30,7 @@ const FEATURES = [
   'search',
   'assistant',
   'reminders',
+  'lending',
   'places',
   'organize',
   'capture',

@@ -1,5 +1,6 @@
 import { parseBarcode } from './barcode';
 import { gtinIn } from './gs1';
+import { placeIdIn } from './labels';
 import { LIMITS } from './limits';
 import { parseLine } from './text';
 
@@ -14,13 +15,24 @@ export interface ScannedCode {
   doubt?: 'length' | 'checkDigit';
 }
 
+/** One of the app's own printed labels. */
+export interface PlaceCode {
+  kind: 'place';
+  text: string;
+  placeId: string;
+}
+
+export type UsableCode = ScannedCode | PlaceCode;
+
 export interface UnusableCode {
   kind: 'unusable';
   problem: 'empty' | 'tooLong';
 }
 
 /** Says what a scanned text is. `symbol` is what the camera saw it in, and is left out if typed. */
-export function identifyCode(scanned: string, symbol?: string): ScannedCode | UnusableCode {
+export function identifyCode(scanned: string, symbol?: string): UsableCode | UnusableCode {
+  const placeId = placeIdIn(scanned);
+  if (placeId) return { kind: 'place', text: scanned, placeId };
   const gtin = parseBarcode(gtinIn(scanned.trim()) ?? '');
   if (gtin.ok) return { kind: 'product', text: gtin.code };
   // One in ten serial numbers of the right length would pass for an EAN.
@@ -42,13 +54,13 @@ const OUT_OF_SIGHT_MS = 2000;
 
 export interface Sightings {
   /** A camera reports a code on every frame. True once for each time that it comes into view. */
-  see: (code: ScannedCode, now: number) => boolean;
+  see: (code: UsableCode, now: number) => boolean;
   /** As of the last code that was seen. */
-  inView: () => ScannedCode[];
+  inView: () => UsableCode[];
 }
 
 export function watchSightings(): Sightings {
-  const lastSeen = new Map<string, { code: ScannedCode; at: number }>();
+  const lastSeen = new Map<string, { code: UsableCode; at: number }>();
   return {
     see(code, now) {
       for (const [text, { at }] of lastSeen) if (now - at > OUT_OF_SIGHT_MS) lastSeen.delete(text);

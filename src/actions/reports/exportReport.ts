@@ -4,7 +4,6 @@ import {
   BLANK_CLAIM,
   MOST_REPORT_BYTES,
   MOST_REPORT_ITEMS,
-  paperFor,
   REPORT_PHOTOS,
   type Claim,
   type ReportRequest,
@@ -15,8 +14,8 @@ import { readScope } from '@/repositories/query/scope';
 import { readReportLines, readSelectionTotals } from '@/repositories/reports';
 
 import type { AppContext } from '../context';
+import { printDocument } from '../files/print';
 import { withFiles } from '../files/release';
-import { shareFile } from '../files/share';
 import { requireValid } from '../validation';
 import { inlinePhotos, type ReportControls } from './photos';
 
@@ -52,7 +51,7 @@ export async function exportReport(
 ): Promise<{ missingPhotos: number } | null> {
   const request = { ...typed, claim: checkedClaim(context, typed) };
   const content = await readContent(context, request);
-  const { locale, printer } = context;
+  const { locale } = context;
   const { kind } = request;
   const { signal } = controls;
   const { most } = REPORT_PHOTOS[kind];
@@ -64,13 +63,8 @@ export async function exportReport(
     const room = MOST_REPORT_BYTES - bytes;
     const photos = await inlinePhotos(context, { shown, kind, room }, controls);
     if (signal?.aborted) return null;
-    const uri = await printer.print(html(photos), paperFor(locale.region));
-    if (uri !== null) {
-      const path = await hold.adopt('temporary', 'pdf', uri);
-      if (signal?.aborted) return null;
-      const name = `${copy.kinds[kind]} ${content.scope.today}.pdf`;
-      await shareFile(context, { path, name, mime: 'application/pdf' });
-    }
+    const title = `${copy.kinds[kind]} ${content.scope.today}`;
+    if (!(await printDocument(context, { title, html: html(photos) }, signal))) return null;
     return { missingPhotos: [...photos.values()].filter((jpeg) => !jpeg).length };
   });
 }

@@ -72,3 +72,14 @@ test('a code counts once while it stays in view, even beside another', () => {
   see(b, 12_000);
   expect(inView()).toEqual([b]);
 });
+
+test('a label names its place, and no other link does', () => {
+  const placeId = '0b9f3c1e-7a52-4d18-9c3e-5f2a6d8b4e70';
+  const link = `personal-inventory:///place/${placeId}`;
+  expect(identifyCode(link, 'qr')).toMatchObject({ kind: 'place', placeId });
+  expect(identifyCode(` ${link.toUpperCase()}\n`)).toMatchObject({ kind: 'place', placeId });
+  for (const other of ['place/', 'place/../backup', 'place/1?x=1', 'item/1']) {
+    expect(identifyCode(`personal-inventory:///${other}`, 'qr').kind).toBe('other');
+  }
+  expect(identifyCode('https://tags.example/place/1', 'qr').kind).toBe('other');
+});

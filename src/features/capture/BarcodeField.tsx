@@ -2,11 +2,14 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { UsableCode } from '@/core/scanning';
 import { captureCopy } from '@/i18n/capture';
+import { labelCopy } from '@/i18n/places';
 import { IconButton } from '@/ui/Button';
 import { Column, Inline } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
+import { showFailure } from '@/ui/toast';
 
 import { CodeCamera } from './CodeCamera';
 
@@ -15,6 +18,13 @@ const { scan } = captureCopy.barcode;
 /** A scan here only fills the field. Nothing is looked up. */
 export function BarcodeField(field: TextFieldProps): ReactElement {
   const [scanning, setScanning] = useState(false);
+
+  function onCode({ kind, text }: UsableCode): void {
+    if (kind === 'place') return showFailure(labelCopy.notAnItemCode);
+    field.onChangeText(text);
+    setScanning(false);
+  }
+
   return (
     <Inline gap="xs" style={styles.row}>
       <Column grow>
@@ -23,12 +33,7 @@ export function BarcodeField(field: TextFieldProps): ReactElement {
       <IconButton icon={ScanBarcode} label={scan} onPress={() => setScanning(true)} />
       {scanning && (
         <Sheet title={scan} onClose={() => setScanning(false)}>
-          <CodeCamera
-            onCode={({ text }) => {
-              field.onChangeText(text);
-              setScanning(false);
-            }}
-          />
+          <CodeCamera onCode={onCode} />
         </Sheet>
       )}
     </Inline>

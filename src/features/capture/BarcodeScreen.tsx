@@ -5,7 +5,7 @@ import { captureCopy } from '@/i18n/capture';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 
-import { usePlaceParams } from '../items/links';
+import { placePage, usePlaceParams } from '../items/links';
 import { newItemWith } from './codeLinks';
 import { OwnedItems, type Scan } from './OwnedItems';
 import { Scanner } from './Scanner';
@@ -25,7 +25,7 @@ export function BarcodeScreen(): ReactElement {
 
   return (
     <Screen title={copy.screenTitle}>
-      <Scanner onScan={onScan}>
+      <Scanner onScan={onScan} onPlace={(id) => router.replace(placePage(id))}>
         {scan && (
           <OwnedItems
             scan={scan}

@@ -6,10 +6,11 @@ import {
   OTHER_SYMBOLS,
   RETAIL_SYMBOLS,
   watchSightings,
-  type ScannedCode,
+  type UsableCode,
 } from '@/core/scanning';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
+import { labelCopy } from '@/i18n/places';
 import { prepareScanner } from '@/services/camera';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
@@ -21,16 +22,17 @@ import { Viewfinder } from './Viewfinder';
 
 const copy = captureCopy.barcode;
 const SETTINGS: BarcodeSettings = { barcodeTypes: [...RETAIL_SYMBOLS, ...OTHER_SYMBOLS] };
-// A serial plate has several codes, and the camera may not read them all in one frame.
+// A serial plate or a shelf has several codes, and the camera may not read them all in one frame.
 const WAIT_FOR_NEIGHBOURS_MS = 400;
 
 /** Gives a code once each time that it comes into view. Among several, the owner chooses. */
-export function CodeCamera({ onCode }: { onCode: (code: ScannedCode) => void }): ReactElement {
+export function CodeCamera({ onCode }: { onCode: (code: UsableCode) => void }): ReactElement {
   const { clock } = useApp();
+  const places = useOwnerSetup().scope.catalog.location;
   const latest = useRef<typeof onCode | null>(null);
   const [sightings] = useState(watchSightings);
   const [prepared, setPrepared] = useState(false);
-  const [choices, setChoices] = useState<ScannedCode[]>([]);
+  const [choices, setChoices] = useState<UsableCode[]>([]);
   const [problem, setProblem] = useState<string | null>(null);
   useEffect(() => void prepareScanner().then(() => setPrepared(true), showError), []);
 
@@ -42,12 +44,12 @@ export function CodeCamera({ onCode }: { onCode: (code: ScannedCode) => void }):
     };
   });
 
-  function take(code: ScannedCode): void {
+  function take(code: UsableCode): void {
     setProblem(null);
     latest.current?.(code);
   }
 
-  function takeIfAlone(code: ScannedCode): void {
+  function takeIfAlone(code: UsableCode): void {
     const inView = sightings.inView();
     setChoices(inView.length > 1 ? inView : []);
     if (inView.length === 1) take(code);
@@ -57,8 +59,13 @@ export function CodeCamera({ onCode }: { onCode: (code: ScannedCode) => void }):
     const code = identifyCode(data, type);
     if (code.kind === 'unusable') return setProblem(copy.problems[code.problem]);
     if (!sightings.see(code, clock.now())) return;
-    if (code.kind === 'other') setTimeout(() => takeIfAlone(code), WAIT_FOR_NEIGHBOURS_MS);
-    else take(code);
+    if (code.kind === 'product') take(code);
+    else setTimeout(() => takeIfAlone(code), WAIT_FOR_NEIGHBOURS_MS);
+  }
+
+  function nameOf(code: UsableCode): string {
+    if (code.kind !== 'place') return code.text;
+    return places.find(({ id }) => id === code.placeId)?.path ?? labelCopy.unknown;
   }
 
   return (
@@ -76,7 +83,7 @@ export function CodeCamera({ onCode }: { onCode: (code: ScannedCode) => void }):
           <Banner>{copy.several}</Banner>
           <Card flush>
             {choices.map((code) => (
-              <ListRow key={code.text} title={code.text} onPress={() => take(code)} />
+              <ListRow key={code.text} title={nameOf(code)} onPress={() => take(code)} />
             ))}
           </Card>
         </Column>

@@ -7,7 +7,7 @@ import { captureCopy } from '@/i18n/capture';
 import { IconButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 
-import { openItem } from '../items/links';
+import { openItem, openPlace } from '../items/links';
 import { useItemAllowance } from '../premium/useItemAllowance';
 import { newItemWith } from './codeLinks';
 import { OwnedItems, type Scan } from './OwnedItems';
@@ -31,6 +31,11 @@ function ScanSheet({
     openItem(id);
   }
 
+  function visit(placeId: string): void {
+    onClose();
+    openPlace(placeId);
+  }
+
   function add(code: ScannedCode): void {
     onClose();
     router.push(isFull ? '/premium' : newItemWith(code));
@@ -49,7 +54,7 @@ function ScanSheet({
 
   return (
     <Sheet title={copy.findTitle} onClose={onClose}>
-      <Scanner onScan={onScan}>
+      <Scanner onScan={onScan} onPlace={visit}>
         {scan && (
           <OwnedItems
             scan={scan}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { identifyCode, type ScannedCode } from '@/core/scanning';
+import { identifyCode, type UsableCode } from '@/core/scanning';
 import { useApp } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
 import { itemsWithBarcode } from '@/repositories/barcodes';
@@ -17,12 +17,14 @@ const copy = captureCopy.barcode;
 
 interface ScannerProps {
   onScan: (scan: Scan) => void;
+  /** A place's label was read. */
+  onPlace: (id: string) => void;
   /** What the last code led to. */
   children: ReactNode;
 }
 
 /** Gives a code and its items, once for each time that it is seen or typed. */
-export function Scanner({ onScan, children }: ScannerProps): ReactElement {
+export function Scanner({ onScan, onPlace, children }: ScannerProps): ReactElement {
   const { db } = useApp();
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string | null>(null);
@@ -33,7 +35,8 @@ export function Scanner({ onScan, children }: ScannerProps): ReactElement {
     onError: (failure) => showError(failure),
   });
 
-  function onCode(code: ScannedCode): void {
+  function onCode(code: UsableCode): void {
+    if (code.kind === 'place') return onPlace(code.placeId);
     findItems(code.text, {
       onSuccess(items) {
         // Digits that no item has are more likely a mistyped barcode than a serial number.

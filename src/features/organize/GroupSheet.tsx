@@ -6,7 +6,7 @@ import type { Group, GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
-import { DEFAULT_GROUP_ICON, GROUP_ICONS } from '@/i18n/presets';
+import { GROUP_ICONS } from '@/i18n/presets';
 import { ChoiceField } from '@/ui/ChoiceField';
 import { PickerField } from '@/ui/Picker';
 import { Swatches } from '@/ui/Swatches';
@@ -16,6 +16,7 @@ import { TILE_COLORS, tileColorAt } from '@/ui/theme/palettes';
 import { DeleteSheet } from './DeleteSheet';
 import { FormSheet } from './FormSheet';
 import { groupOptions } from './GroupPicker';
+import { defaultIconOf } from './paint';
 
 interface GroupSheetProps {
   kind: GroupKind;
@@ -56,9 +57,13 @@ export function GroupSheet({
   const { run, errors } = useAction(['name', 'parentId']);
   const change = (part: Partial<Group>): void => setDraft({ ...draft, ...part });
   const save = (): void => void run(() => saveGroup(app, kind, draft).then(onClose));
+  const defaultIcon = defaultIconOf(kind, draft.parentId);
   const icons = [
-    { value: null, label: DEFAULT_GROUP_ICON[kind] },
-    ...GROUP_ICONS.map((icon) => ({ value: icon, label: icon })),
+    { value: null, label: defaultIcon },
+    ...GROUP_ICONS.filter((icon) => icon !== defaultIcon).map((icon) => ({
+      value: icon,
+      label: icon,
+    })),
   ];
 
   return (
@@ -95,7 +100,7 @@ export function GroupSheet({
       <ChoiceField
         label={fields.icon}
         options={icons}
-        value={draft.icon}
+        value={draft.icon === defaultIcon ? null : draft.icon}
         onChange={(icon) => change({ icon })}
       />
       {deleting && group && (

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { saveGroup } from '@/actions/groups';
@@ -13,12 +13,8 @@ import { GROUP_PRESETS } from '@/i18n/presets';
 import { countByGroup } from '@/repositories/groups';
 import { AppText, Emoji } from '@/ui/AppText';
 import { IconButton } from '@/ui/Button';
-import { layout } from '@/ui/layout';
 import { List } from '@/ui/List';
 import { Loaded } from '@/ui/Loaded';
-import { narrowOptions, SEARCHABLE_FROM } from '@/ui/Picker';
-import { Placeholder } from '@/ui/Placeholder';
-import { SearchBox } from '@/ui/SearchBox';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 import { tileColorAt } from '@/ui/theme/palettes';
@@ -26,6 +22,7 @@ import { tileColorAt } from '@/ui/theme/palettes';
 import { openGroup, openPlace } from '../items/links';
 import { paintOf } from './paint';
 import { Presets } from './Presets';
+import { useGroupSearch } from './useGroupSearch';
 
 interface GroupTilesProps {
   kind: GroupKind;
@@ -85,14 +82,7 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const direct = useLiveRead(countByGroup, [kind], {
     background: true,
   });
-  const [typed, setTyped] = useState('');
-  const isNarrowed = typed.trim() !== '';
-  const shown = isNarrowed
-    ? narrowOptions(
-        groups.map((group) => ({ ...group, label: group.path })),
-        typed,
-      )
-    : groups.filter(isTopLevel);
+  const { field, matches, placeholder } = useGroupSearch(kind);
   const presets = (
     <Presets
       presets={GROUP_PRESETS[kind]}
@@ -102,17 +92,13 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   );
   return (
     <>
-      {(groups.length >= SEARCHABLE_FROM || typed !== '') && (
-        <View style={[layout.gutters, styles.search]}>
-          <SearchBox label={organizeCopy.find[kind]} value={typed} onChangeText={setTyped} />
-        </View>
-      )}
+      {field}
       <Loaded read={direct}>
         {(data) => {
           const counts = withChildren(data, groups);
           return (
-            <List<Group>
-              data={shown}
+            <List
+              data={matches ?? groups.filter(isTopLevel)}
               numColumns={width / fontScale < NARROWEST_FOR_TWO ? 1 : 2}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
@@ -125,10 +111,8 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
                 />
               )}
               contentContainerStyle={styles.list}
-              ListEmptyComponent={
-                <Placeholder {...(isNarrowed ? organizeCopy.notFound : organizeCopy.empty[kind])} />
-              }
-              ListFooterComponent={isNarrowed ? null : presets}
+              ListEmptyComponent={placeholder}
+              ListFooterComponent={matches ? null : presets}
               ListFooterComponentStyle={styles.footer}
             />
           );
@@ -142,7 +126,6 @@ const NARROWEST_FOR_TWO = 280;
 const HALF_GAP = space.md / 2;
 
 const styles = StyleSheet.create({
-  search: { paddingVertical: HALF_GAP },
   list: { paddingHorizontal: space.lg - HALF_GAP },
   footer: { paddingHorizontal: HALF_GAP, paddingVertical: space.lg },
   cell: { flexGrow: 1, padding: HALF_GAP },

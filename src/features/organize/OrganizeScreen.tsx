@@ -12,6 +12,7 @@ import { Segments } from '@/ui/Segments';
 
 import { GroupSheet } from './GroupSheet';
 import { GroupTiles } from './GroupTiles';
+import { LabelsButton } from './LabelsButton';
 import { PropertyList } from './PropertyList';
 import { PropertySheet } from './PropertySheet';
 
@@ -30,6 +31,7 @@ export function OrganizeScreen(): ReactElement {
       tab
       scroll={false}
       title={organizeCopy.title}
+      actions={tab === 'location' && catalog.location.length > 0 && <LabelsButton />}
       footer={<Button icon={Plus} label={organizeCopy.add[tab]} onPress={() => setEditing({})} />}
     >
       <View style={layout.gutters}>

@@ -10,7 +10,7 @@ import { useLivePages } from '@/hooks/useLivePages';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { placeCopy as copy } from '@/i18n/places';
 import { countInPlaces } from '@/repositories/groups';
-import { findPage } from '@/repositories/query/finding';
+import { findPage, findTotals } from '@/repositories/query/finding';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Inline, layout } from '@/ui/layout';
@@ -29,6 +29,7 @@ interface PlaceContentsProps {
   onAddBox: () => void;
 }
 
+const AFTER_ROWS = { background: true, keepPrevious: true };
 const THINGS_HEADING = { id: 'things' };
 type Entry = Group | ItemSummary | typeof THINGS_HEADING;
 
@@ -45,13 +46,12 @@ function Heading({ title, children }: { title: string; children: ReactElement })
 
 /** A room's boxes, and then its things with those in the boxes. */
 export function PlaceContents({ place, onAddBox }: PlaceContentsProps): ReactElement {
-  const boxes = childrenOf(useOwnerSetup().scope.catalog.location, place.id);
-  const read = useLivePages(findPage, inGroup('location', place.id));
-  const { data: counts } = useLiveRead(countInPlaces, [boxes.map(({ id }) => id)], {
-    enabled: boxes.length > 0,
-    background: true,
-    keepPrevious: true,
-  });
+  const { scope } = useOwnerSetup();
+  const boxes = childrenOf(scope.catalog.location, place.id);
+  const query = inGroup('location', place.id);
+  const read = useLivePages(findPage, query);
+  const totals = useLiveRead(findTotals, [query, scope], AFTER_ROWS);
+  const counts = useLiveRead(countInPlaces, [boxes.map(({ id }) => id)], AFTER_ROWS).data;
   const things = read.data?.pages.flatMap(({ rows }) => rows) ?? [];
 
   function draw(entry: Entry): ReactElement {
@@ -78,7 +78,7 @@ export function PlaceContents({ place, onAddBox }: PlaceContentsProps): ReactEle
       ListHeaderComponentStyle={styles.cell}
       ListHeaderComponent={
         <>
-          <PlaceSummary place={place} />
+          <PlaceSummary place={place} totals={totals} />
           {isTopLevel(place) && (
             <Heading title={copy.inside}>
               <Button variant="plain" icon={Plus} label={copy.addInside} onPress={onAddBox} />

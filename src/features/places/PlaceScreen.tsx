@@ -13,6 +13,7 @@ import { goBack, Screen } from '@/ui/Screen';
 
 import { AddChooser } from '../items/AddChooser';
 import { GroupSheet } from '../organize/GroupSheet';
+import { LabelsButton } from '../organize/LabelsButton';
 import { useItemAllowance } from '../premium/useItemAllowance';
 import { PlaceContents } from './PlaceContents';
 
@@ -23,6 +24,7 @@ function PlacePage({ place }: { place: Group }): ReactElement {
   const addItem = (): void => (isFull ? router.push('/premium') : setSheet('addItem'));
   const actions = (
     <>
+      <LabelsButton place={place.id} />
       <IconButton
         icon={Pencil}
         label={organizeCopy.edit(place.path)}

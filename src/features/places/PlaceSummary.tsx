@@ -3,30 +3,32 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { parentNameOf } from '@/core/locations';
-import type { Group } from '@/core/model';
-import { inGroup } from '@/core/query/query';
+import type { Group, Totals } from '@/core/model';
 import { useOwnerSetup } from '@/hooks/useApp';
-import { useLiveRead } from '@/hooks/useLiveRead';
 import { placeCopy } from '@/i18n/places';
 import { describeError } from '@/i18n/problems';
 import { reportCopy } from '@/i18n/reports';
-import { findTotals } from '@/repositories/query/finding';
 import { AppText, Emoji } from '@/ui/AppText';
 import { Column, Inline, layout } from '@/ui/layout';
+import type { Loadable } from '@/ui/Loaded';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
 import { openPlace } from '../items/links';
 import { paintOf } from '../organize/paint';
 
+interface PlaceSummaryProps {
+  place: Group;
+  totals: Loadable<Totals>;
+}
+
 /** The place's tile, grown wide: what it holds, and the room that it is in. */
-export function PlaceSummary({ place }: { place: Group }): ReactElement {
-  const { money, scope } = useOwnerSetup();
+export function PlaceSummary({
+  place,
+  totals: { data: totals, error },
+}: PlaceSummaryProps): ReactElement {
+  const { money } = useOwnerSetup();
   const { radius } = useTheme();
-  const { data: totals, error } = useLiveRead(findTotals, [inGroup('location', place.id), scope], {
-    background: true,
-    keepPrevious: true,
-  });
   const { fill, ink, emoji } = paintOf('location', place);
   const { name, parentId } = place;
   const summary = totals && reportCopy.summary(totals.count, money.format(totals.totalMinor));

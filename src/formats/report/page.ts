@@ -15,6 +15,7 @@ import { showPropertyValue } from '@/i18n/propertyValues';
 import { reportCopy } from '@/i18n/reports';
 import type { QueryScope } from '@/repositories/query/scope';
 
+import { printable } from '../printable';
 import { pageStyle } from './pageStyle';
 
 export interface ReportContent {
@@ -132,10 +133,7 @@ ${pictured && isClaim && markup`<tr><td></td><td colspan="5">${pictures}</td></t
   const { claim } = request;
   const title = reportCopy.kinds[request.kind];
   const figures = [copy.purchased, copy.value, copy.quantity, copy.lineTotal];
-  return markup`<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
-<title>${title} ${today}</title><style>${pageStyle(paperFor(locale.region))}</style></head><body>
-<h1>${title}</h1>
+  const body = markup`<h1>${title}</h1>
 <p class="quiet">${copy.created(formatDay(today))} · ${reportCopy.summary(totals.count, format(totals.totalMinor))}</p>
 ${isClaim && claimant({ ...claim, incidentDate: claim.incidentDate && formatDay(claim.incidentDate) })}
 <table><thead><tr><th class="figure">${copy.number}</th><th>${copy.item}</th>${figures.map((name) => markup`<th class="figure">${name}</th>`)}</tr></thead>
@@ -143,5 +141,6 @@ ${lines.map(row)}</table>
 <footer><div class="total"><span>${copy.total(totals.count)}</span> <span>${format(totals.totalMinor)}</span></div>
 ${note(copy.basis(currency))}
 ${isClaim && markup`<div class="signing quiet"><div>${copy.signedAt}</div><div>${copy.signature}</div></div>`}
-</footer></body></html>`.source;
+</footer>`;
+  return printable(`${title} ${today}`, pageStyle(paperFor(locale.region)), body);
 }
