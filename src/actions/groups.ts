@@ -58,6 +58,7 @@ export async function createGroupAtPath(
   kind: GroupKind,
   path: string | readonly string[],
   color: string | null = null,
+  iconOf?: (kind: GroupKind, name: string) => string | null,
 ): Promise<string> {
   const [top = '', ...inside] =
     kind === 'location' && typeof path === 'string' ? splitPath(path) : [path].flat();
@@ -66,8 +67,9 @@ export async function createGroupAtPath(
   let id = '';
   for (const name of names) {
     const parentId = id || null;
+    const icon = iconOf?.(kind, name);
     const twin = findNamed(groups, parentId, name);
-    id = twin?.id ?? (await saveGroup(context, kind, { name, parentId, color }));
+    id = twin?.id ?? (await saveGroup(context, kind, { name, parentId, color, icon }));
   }
   return id;
 }

@@ -31,6 +31,10 @@ export function addDays(day: Day, days: number): Day {
   return moment.utc(day, DAY_FORMAT).add(days, 'days').format(DAY_FORMAT);
 }
 
+export function addYears(day: Day, years: number): Day {
+  return moment.utc(day, DAY_FORMAT).add(years, 'years').format(DAY_FORMAT);
+}
+
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

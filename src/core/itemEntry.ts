@@ -8,7 +8,7 @@ import {
   type FieldsWith,
   type ItemFields,
 } from './itemFields';
-import type { DeviceLocale, ItemInput, PropertyDef } from './model';
+import type { DeviceLocale, ItemInput, PhotoFile, PropertyDef } from './model';
 import type { Money } from './money';
 import { parseWholeNumber } from './numbers';
 import { accept, optional, reject, type Parsed, type Problem } from './parsed';
@@ -27,6 +27,8 @@ export type ItemEntry = Record<TypedField, string> &
   Pick<ItemInput, StoredField | 'properties' | 'photos' | 'attachments'> & {
     /** The name of an accepted category that does not exist until the item is saved. */
     newCategory?: string;
+    /** Photos that each become an item after this one. */
+    waitingPhotos?: PhotoFile[];
   };
 
 export interface EntryRules {

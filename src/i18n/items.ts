@@ -1,7 +1,7 @@
 import type { TypedField } from '@/core/itemEntry';
 import { DEADLINE_FIELDS, DEADLINE_KINDS, type DeadlineField, type GroupKind } from '@/core/model';
 
-import { count } from './common';
+import { count, counted } from './common';
 import { DEADLINE_COPY } from './deadlines';
 
 const DEADLINE_LABELS = Object.fromEntries(
@@ -53,10 +53,20 @@ export const itemCopy = {
     deadlines: 'Deadlines',
     noticeUnit: 'Unit of the notice period',
     properties: 'Your properties',
+    addProperty: 'Add a property',
+    today: 'Today',
+    years: (n: number): string => counted(n, 'year'),
+    saveAndNext: 'Save and name the next',
     saveAndAddAnother: 'Save and add another',
     saved: (name: string): string => `Saved “${name}”`,
     fixFields: (labels: (string | undefined)[]): string =>
       `Not saved yet. Check ${labels.join(', ')}.`,
+  },
+  photoQueue: {
+    question: 'Do these photos show different things?',
+    split: 'One item for each photo',
+    waiting: (n: number): string => `${counted(n, 'more photo')} to name after this one.`,
+    skip: 'Skip this photo',
   },
   detail: {
     title: 'Item',

@@ -1,4 +1,5 @@
 import type { GroupKind, PropertyDef } from '@/core/model';
+import { isSameName } from '@/core/text';
 
 export const GROUP_PRESETS: Record<GroupKind, { name: string; icon: string }[]> = {
   category: [
@@ -21,6 +22,9 @@ export const GROUP_PRESETS: Record<GroupKind, { name: string; icon: string }[]> 
   ],
 };
 
+export const presetIconOf = (kind: GroupKind, name: string): string | null =>
+  GROUP_PRESETS[kind].find((preset) => isSameName(preset.name, name))?.icon ?? null;
+
 /** What the editor may offer for a name that fits none of the owner's categories. */
 export const OFFERED_CATEGORIES = [
   ...GROUP_PRESETS.category.map(({ name }) => name),
@@ -29,8 +33,14 @@ export const OFFERED_CATEGORIES = [
   ...['Documents', 'Safety', 'Collectibles'],
 ];
 
+export const SERIAL_NUMBER: Omit<PropertyDef, 'id'> = {
+  name: 'Serial number',
+  type: 'text',
+  choices: [],
+};
+
 export const PROPERTY_PRESETS: Omit<PropertyDef, 'id'>[] = [
-  { name: 'Serial number', type: 'text', choices: [] },
+  SERIAL_NUMBER,
   { name: 'Model', type: 'text', choices: [] },
   { name: 'Condition', type: 'choice', choices: ['Mint', 'Good', 'Worn', 'Broken'] },
   { name: 'Year', type: 'number', choices: [] },

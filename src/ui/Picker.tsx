@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { fold } from '@/core/search/fold';
 import { cleanLine } from '@/core/text';
@@ -19,7 +19,13 @@ import { Sheet } from './Sheet';
 export const SEARCHABLE_FROM = 9;
 const MOST_SHOWN = 60;
 
-export function narrowOptions<Entry extends { label: string }>(
+interface Findable {
+  label: string;
+  /** What else it is found by. */
+  keywords?: () => string;
+}
+
+export function narrowOptions<Entry extends Findable>(
   options: readonly Entry[],
   typed: string,
 ): readonly Entry[] {
@@ -28,8 +34,8 @@ export function narrowOptions<Entry extends { label: string }>(
     .split(/[\s>›]+/)
     .filter(Boolean);
   if (words.length === 0) return options;
-  return options.filter(({ label }) => {
-    const folded = fold(label);
+  return options.filter(({ label, keywords }) => {
+    const folded = fold(keywords ? `${label} ${keywords()}` : label);
     return words.every((word) => folded.includes(word));
   });
 }
@@ -41,8 +47,8 @@ export interface NewOption {
   create: () => Promise<string | undefined>;
 }
 
-interface PickerProps {
-  options: readonly Option<string>[];
+export interface PickerProps {
+  options: readonly (Option<string> & Findable)[];
   /** Undefined where nothing is chosen yet, not even "none". */
   value: string | null | undefined;
   onChange: (value: string | null) => void;
@@ -50,6 +56,8 @@ interface PickerProps {
   noneLabel?: string;
   /** What can be created from the typed text. */
   newOptionsFor?: (typed: string) => NewOption[];
+  /** Drawn beneath the options, with the way to choose. */
+  suggest?: (typed: string, choose: (value: string) => void) => ReactNode;
 }
 
 export function PickerSheet({
@@ -59,6 +67,7 @@ export function PickerSheet({
   onChange,
   noneLabel,
   newOptionsFor,
+  suggest,
   onClose,
 }: PickerProps & { title: string; onClose: () => void }): ReactElement {
   const [typed, setTyped] = useState('');
@@ -115,6 +124,7 @@ export function PickerSheet({
       {matching.length > MOST_SHOWN && (
         <AppText tone="muted">{commonCopy.moreOptions(matching.length - MOST_SHOWN)}</AppText>
       )}
+      {suggest?.(name, choose)}
       {rows.length === 0 && !newOptionsFor && (
         <AppText tone="muted">{commonCopy.nothingFound}</AppText>
       )}

@@ -1,5 +1,6 @@
 import type { ItemInput } from '@/core/model';
 import { isSameName } from '@/core/text';
+import { presetIconOf } from '@/i18n/presets';
 import { listGroups } from '@/repositories/groups';
 import { tileColorAt } from '@/ui/theme/palettes';
 
@@ -22,7 +23,8 @@ export async function saveWithNewCategory(
   const madeMeanwhile = categories.find((category) => isSameName(category.name, name));
   if (madeMeanwhile) return saveIn(madeMeanwhile.id);
   const color = tileColorAt(categories.length);
-  const categoryId = await saveGroup(context, 'category', { name, color });
+  const icon = presetIconOf('category', name);
+  const categoryId = await saveGroup(context, 'category', { name, color, icon });
   try {
     return await saveIn(categoryId);
   } catch (error) {

@@ -21,6 +21,7 @@ import { ItemPlace } from '../places/ItemPlace';
 import { ItemReminders } from '../reminders/ItemReminders';
 import { ItemFacts } from './ItemFacts';
 import { MoreActions } from './MoreActions';
+import { GoneBanner } from './Ownership';
 
 const copy = itemCopy.detail;
 
@@ -37,6 +38,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
   );
   return (
     <Screen title={name} footer={footer}>
+      <GoneBanner item={item} />
       <ItemPhotos item={item} />
       <Column gap="sm">
         <AppText variant="title" selectable>
@@ -58,7 +60,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
       </Column>
       <ItemFacts item={item} />
       <ItemAttachments item={item} />
-      <ItemReminders item={item} />
+      {!item.goneReason && <ItemReminders item={item} />}
     </Screen>
   );
 }

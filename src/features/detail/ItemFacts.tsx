@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { dayAt } from '@/core/days';
 import type { TypedField } from '@/core/itemEntry';
 import { LIMITS } from '@/core/limits';
-import type { Day, Item } from '@/core/model';
+import { DEADLINE_FIELDS, DEADLINE_KINDS, type Day, type Item } from '@/core/model';
 import type { DatedItem } from '@/core/reminders/renewal';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { count } from '@/i18n/common';
@@ -84,6 +84,15 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
   return (
     <>
       <Facts title={detail.details} facts={Object.values(details)} />
+      {item.goneReason && (
+        <Facts
+          title={editor.deadlines}
+          facts={DEADLINE_KINDS.map((kind) => [
+            DEADLINE_COPY[kind].name,
+            day(item[DEADLINE_FIELDS[kind]]),
+          ])}
+        />
+      )}
       <Facts title={DEADLINE_COPY.contract.name} facts={renewalFacts(item)} />
       <Facts
         title={editor.properties}

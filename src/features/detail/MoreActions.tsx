@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
@@ -14,6 +15,7 @@ import { useApp } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { deleteCopy } from '@/i18n/deleting';
 import { itemCopy } from '@/i18n/items';
+import { ownershipCopy } from '@/i18n/ownership';
 import { reportCopy } from '@/i18n/reports';
 import { shareCopy } from '@/i18n/share';
 import { Button } from '@/ui/Button';
@@ -26,6 +28,7 @@ import { showToast } from '@/ui/toast';
 
 import { announceDeletion } from '../items/announceDeletion';
 import { openExport } from '../items/openExport';
+import { GoneSheet } from './Ownership';
 
 const copy = itemCopy.detail;
 
@@ -33,7 +36,7 @@ const copy = itemCopy.detail;
 export function MoreActions({ item }: { item: Item }): ReactElement {
   const app = useApp();
   const { run } = useAction();
-  const [sheet, setSheet] = useState<'menu' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'gone' | null>(null);
   const close = (): void => setSheet(null);
   const { id, name } = item;
 
@@ -74,6 +77,13 @@ export function MoreActions({ item }: { item: Item }): ReactElement {
               onPress={closeAnd(() => openExport([id]))}
             />
             <ListRow icon={Copy} title={copy.duplicate} onPress={closeAnd(duplicate)} />
+            {!item.goneReason && (
+              <ListRow
+                icon={PackageMinus}
+                title={ownershipCopy.title}
+                onPress={() => setSheet('gone')}
+              />
+            )}
           </Card>
           <Button
             variant="danger"
@@ -83,6 +93,7 @@ export function MoreActions({ item }: { item: Item }): ReactElement {
           />
         </Sheet>
       )}
+      {sheet === 'gone' && <GoneSheet item={item} onClose={close} />}
     </>
   );
 }

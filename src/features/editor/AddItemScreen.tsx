@@ -14,6 +14,7 @@ import { useProductLookup } from '../capture/useProductLookup';
 import { usePlaceParams } from '../items/links';
 import { Editor } from './Editor';
 import { useEntry } from '../entry/useEntry';
+import { oneAtATime, PhotoQueue } from './PhotoQueue';
 
 export function AddItemScreen(): ReactElement {
   const app = useApp();
@@ -30,18 +31,32 @@ export function AddItemScreen(): ReactElement {
   });
   const lookup = useProductLookup(code, form);
   useHandedPhotos(form);
+
+  const { waitingPhotos = [] } = form.entry;
+  function startOnNextPhoto(): void {
+    form.restart({ ...BLANK_ITEM, locationId: form.entry.locationId });
+    form.onChange(oneAtATime(waitingPhotos));
+  }
+
   return (
     <Editor
       title={itemCopy.editor.newTitle}
       form={form}
-      banner={code && <ProductBanner code={code} {...lookup} />}
+      banner={
+        code ? (
+          <ProductBanner code={code} {...lookup} />
+        ) : (
+          <PhotoQueue {...form} onSkip={startOnNextPhoto} />
+        )
+      }
       startExpanded={scanned !== null}
       save={(item) => lookup.followSave(addItem(app, item))}
       onSaved={(id) => router.replace({ pathname: '/item/[id]', params: { id } })}
       onAnother={({ name: savedName, categoryId, locationId }) => {
         showToast(itemCopy.editor.saved(savedName));
         setCode(null);
-        form.restart({ ...BLANK_ITEM, categoryId, locationId });
+        if (waitingPhotos.length > 0) startOnNextPhoto();
+        else form.restart({ ...BLANK_ITEM, categoryId, locationId });
       }}
     />
   );

@@ -86,9 +86,10 @@ export function Editor({
     }
   }
 
+  const hasNext = Boolean(entry.waitingPhotos?.length);
   const footer = (
     <Inline wrap>
-      {onAnother && (
+      {onAnother && !hasNext && (
         <Button
           variant="secondary"
           label={itemCopy.editor.saveAndAddAnother}
@@ -98,9 +99,9 @@ export function Editor({
       )}
       <Button
         grow
-        label={commonCopy.save}
+        label={hasNext ? itemCopy.editor.saveAndNext : commonCopy.save}
         disabled={waiting}
-        onPress={() => void run(() => submit(false))}
+        onPress={() => void run(() => submit(hasNext))}
       />
     </Inline>
   );

@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { TypedField } from '@/core/itemEntry';
 import { DEADLINE_FIELDS } from '@/core/model';
@@ -6,7 +7,7 @@ import type { DatedItem } from '@/core/reminders/renewal';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { itemCopy } from '@/i18n/items';
 import { DateField } from '@/ui/DateField';
-import { Column, Section } from '@/ui/layout';
+import { Column, Inline, Section } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 
 import { AttachmentsField } from '../capture/AttachmentsField';
@@ -14,18 +15,24 @@ import { BarcodeField } from '../capture/BarcodeField';
 import { GroupPickerField } from '../organize/GroupPicker';
 import { bind } from './bind';
 import { CategoryOffer } from './CategoryOffer';
-import { RenewalFields, ReturnChoices } from './DeadlineExtras';
-import { PropertyField } from './PropertyField';
+import { DayShortcuts } from './DayShortcuts';
+import { PropertyFields } from './PropertyFields';
+import { RenewalFields } from './RenewalFields';
 import type { EntryFieldsProps } from '../entry/types';
 
-const MAIN_FIELDS = ['name', 'currentValue'] as const;
+const MAIN_FIELDS = ['name', 'purchasePrice', 'currentValue'] as const;
 type FoldedField = Exclude<TypedField, (typeof MAIN_FIELDS)[number] | keyof DatedItem>;
 
 export const isMainField = (key: string): boolean => MAIN_FIELDS.some((field) => field === key);
 
 function DayInput({ form, field }: { form: EntryFieldsProps; field: TypedField }): ReactElement {
   const { label, value, error, onChangeText } = bind(form, field);
-  return <DateField label={label} value={value} error={error} onChange={onChangeText} />;
+  return (
+    <Column gap="none">
+      <DateField label={label} value={value} error={error} onChange={onChangeText} />
+      <DayShortcuts {...form} field={field} />
+    </Column>
+  );
 }
 
 export function MainFields({
@@ -33,7 +40,7 @@ export function MainFields({
   ...form
 }: EntryFieldsProps & { autoFocus: boolean }): ReactElement {
   const { entry, onChange } = form;
-  const { money } = useOwnerSetup();
+  const perPiece = itemCopy.editor.perPiece(useOwnerSetup().money.currency);
   return (
     <>
       <TextField {...bind(form, 'name')} autoFocus={autoFocus} />
@@ -53,33 +60,30 @@ export function MainFields({
         value={entry.locationId}
         onChange={(locationId) => onChange({ locationId })}
       />
-      <TextField
-        {...bind(form, 'currentValue')}
-        onChangeText={(currentValue) =>
-          onChange({ currentValue, valueSource: 'manual', valueNote: null })
-        }
-        inputMode="decimal"
-        hint={entry.valueNote ?? itemCopy.editor.perPiece(money.currency)}
-      />
+      <Inline wrap gap="md" style={styles.amounts}>
+        <Column style={styles.amount}>
+          <TextField {...bind(form, 'purchasePrice')} inputMode="decimal" hint={perPiece} />
+        </Column>
+        <Column style={styles.amount}>
+          <TextField
+            {...bind(form, 'currentValue')}
+            onChangeText={(currentValue) =>
+              onChange({ currentValue, valueSource: 'manual', valueNote: null })
+            }
+            inputMode="decimal"
+            hint={entry.valueNote ?? perPiece}
+          />
+        </Column>
+      </Inline>
     </>
   );
 }
 
 export function MoreFields(form: EntryFieldsProps): ReactElement {
-  const { entry, onChange, errorOf } = form;
-  const { money, scope } = useOwnerSetup();
-  const { properties } = scope.catalog;
   const inputs: Record<FoldedField, ReactNode> = {
     brand: <TextField {...bind(form, 'brand')} autoCapitalize="words" />,
     quantity: <TextField {...bind(form, 'quantity')} inputMode="numeric" selectTextOnFocus />,
     purchaseDate: <DayInput form={form} field="purchaseDate" />,
-    purchasePrice: (
-      <TextField
-        {...bind(form, 'purchasePrice')}
-        inputMode="decimal"
-        hint={itemCopy.editor.perPiece(money.currency)}
-      />
-    ),
     barcode: <BarcodeField {...bind(form, 'barcode')} />,
     notes: <TextField {...bind(form, 'notes')} multiline />,
   };
@@ -94,31 +98,17 @@ export function MoreFields(form: EntryFieldsProps): ReactElement {
             <Column key={field} gap="sm">
               <DayInput form={form} field={field} />
               {field === 'contractEnd' && <RenewalFields {...form} />}
-              {field === 'returnBy' && <ReturnChoices {...form} />}
             </Column>
           ))}
         </Column>
       </Section>
-      {properties.length > 0 && (
-        <Section title={itemCopy.editor.properties}>
-          <Column gap="lg">
-            {properties.map((property) => (
-              <PropertyField
-                key={property.id}
-                property={property}
-                value={entry.properties[property.id] ?? ''}
-                error={errorOf(property.id)}
-                onChange={(text) =>
-                  onChange((current) => ({
-                    properties: { ...current.properties, [property.id]: text },
-                  }))
-                }
-              />
-            ))}
-          </Column>
-        </Section>
-      )}
+      <PropertyFields {...form} />
       <AttachmentsField {...form} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  amounts: { alignItems: 'flex-start' },
+  amount: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -12,6 +12,7 @@ interface PropertyFieldProps {
   property: PropertyDef;
   value: string;
   error?: string;
+  autoFocus?: boolean;
   onChange: (text: string) => void;
 }
 
@@ -21,11 +22,18 @@ const YES_OR_NO = [
   { value: '', label: commonCopy.notSet },
 ];
 
-export function PropertyField({ property, onChange, ...state }: PropertyFieldProps): ReactElement {
+export function PropertyField({
+  property,
+  onChange,
+  autoFocus,
+  ...state
+}: PropertyFieldProps): ReactElement {
   const field = { ...state, label: property.name };
   switch (property.type) {
     case 'text':
-      return <TextField {...field} onChangeText={onChange} autoCorrect={false} />;
+      return (
+        <TextField {...field} onChangeText={onChange} autoCorrect={false} autoFocus={autoFocus} />
+      );
     case 'number':
       return <TextField {...field} onChangeText={onChange} keyboardType={SIGNED_KEYPAD} />;
     case 'date':

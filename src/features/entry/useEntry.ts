@@ -17,6 +17,11 @@ export interface EntryState extends EntryFieldsProps {
   restart: (item: ItemInput) => void;
 }
 
+const pathsInEntry = (entry: ItemEntry): string[] => [
+  ...pathsOf(entry),
+  ...pathsOf({ photos: entry.waitingPhotos }),
+];
+
 const ifAmong = (groups: readonly { id: string }[], id: string | null): string | null =>
   groups.some((group) => group.id === id) ? id : null;
 
@@ -34,7 +39,7 @@ export function useEntry(item: ItemInput & { id?: string }): EntryState {
     recordId: item.id ?? null,
     start,
     nameOf: ({ name }) => name,
-    pathsOf,
+    pathsOf: pathsInEntry,
     mend: (resumed) => ({
       ...resumed,
       categoryId: ifAmong(scope.catalog.category, resumed.categoryId),
@@ -42,7 +47,7 @@ export function useEntry(item: ItemInput & { id?: string }): EntryState {
     }),
   });
   const [checked, setChecked] = useState(false);
-  const draft = useDraftFiles([...pathsOf(item), ...pathsOf(entry)]);
+  const draft = useDraftFiles([...pathsOf(item), ...pathsInEntry(entry)]);
   const parsed = checked ? parseEntry(entry, rules) : null;
 
   const onChange = useCallback(

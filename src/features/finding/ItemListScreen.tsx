@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 
 import { LIMITS } from '@/core/limits';
-import { isChanged } from '@/core/query/query';
+import { isChanged, isNarrowed } from '@/core/query/query';
 import { useKeyboardOpen } from '@/hooks/useKeyboardOpen';
 import { selectionCopy } from '@/i18n/filters';
 import { itemCopy } from '@/i18n/items';
@@ -40,6 +40,9 @@ export function ItemListScreen(): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const [focus, setFocus] = useState<SheetFocus | null>(null);
   const openPremium = (): void => router.push('/premium');
+  const hasAnyToNarrow =
+    isNarrowed(found.data?.query ?? query) ||
+    Boolean(found.data?.rows.length || view || found.error);
 
   const frame = selection.ids
     ? {
@@ -75,7 +78,7 @@ export function ItemListScreen(): ReactElement {
   return (
     <Screen tab scroll={false} {...frame}>
       <SearchField text={typed.query.text} onChange={type} />
-      <QueryBar onFilter={setFocus} />
+      {hasAnyToNarrow && <QueryBar onFilter={setFocus} />}
       <Loaded read={found}>
         {(data) => (
           <Results

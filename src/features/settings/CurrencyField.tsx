@@ -1,16 +1,17 @@
-import { data as currencies } from 'currency-codes';
 import type { ReactElement } from 'react';
 
 import { changeCurrency, previewCurrencyChange } from '@/actions/settings';
+import { CURRENCIES, symbolOf } from '@/core/currencies';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { settingsCopy } from '@/i18n/settings';
 import { confirm } from '@/ui/confirm';
 import { PickerField } from '@/ui/Picker';
 
-const OPTIONS = currencies.map(({ code, currency }) => ({
+const OPTIONS = CURRENCIES.map(({ code, name, countries }) => ({
   value: code,
-  label: `${code} – ${currency}`,
+  label: `${code} – ${name}`,
+  keywords: () => `${symbolOf(code)} ${countries}`,
 }));
 
 export function CurrencyField(): ReactElement {

@@ -77,7 +77,7 @@ export function NoResults({ query }: { query: ItemQuery }): ReactElement {
       {WAYS_TO_ADD.map(({ href, icon, button }) => (
         <Button
           key={href}
-          variant="secondary"
+          variant="plain"
           icon={icon}
           label={button}
           onPress={() => router.push(href)}
