@@ -39,6 +39,7 @@ test.each([
   ['Topf 2,5 l', '2.5l', '2,5 l'],
   ['Socket 1/2 inch', '½', '1/2'],
   ['Chainsaw', 'saw', 'saw'],
+  ['iPhone 13', 'phone', 'Phone'],
   ['Gold earrings', 'ring', 'ring'],
   ['Gummihammer', 'hammer', 'hammer'],
   ['Akkuschrauber', 'schraub', 'schraub'],

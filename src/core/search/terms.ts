@@ -49,7 +49,7 @@ function insideTerms(word: string, firstStart: number): string[] {
 
 /** Without a word list for its language, any end of a word may be a compound's last part. */
 function compoundTerms(word: string): string[] {
-  if (word.length < 2 * SHORTEST_PART) return [];
+  if (word.length <= SHORTEST_INSIDE) return [];
   const terms = isEverydayWord(word) ? [] : insideTerms(word, SHORTEST_PART);
   const part = word.length <= LONGEST_TERM && lastPartOf(word);
   return part ? [...terms, PART + part] : terms;

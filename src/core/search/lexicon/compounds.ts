@@ -6,6 +6,7 @@ function isCompound(front: string, end: string): boolean {
   const word = front + end;
   const [whole, part] = [nameOfWord(word), nameOfWord(end)];
   if (whole && part && fallsUnder(whole, part)) return true;
+  if (front.length < SHORTEST_PART) return false;
   if (LANGUAGE.fronts.includes(front)) return true;
   // Two short words meet by chance: car-pet.
   if (word.length < (word.endsWith('s') ? 8 : 7)) return false;
@@ -18,7 +19,7 @@ function isCompound(front: string, end: string): boolean {
 
 /** The everyday word that a real compound ends in: the saw of chainsaw, but no oven in woven. */
 export function lastPartOf(word: string): string | null {
-  for (let cut = SHORTEST_PART; cut <= word.length - SHORTEST_PART; cut += 1) {
+  for (let cut = 1; cut <= word.length - SHORTEST_PART; cut += 1) {
     const end = word.slice(cut);
     if (isEverydayWord(end) && isCompound(word.slice(0, cut), end)) return end;
   }

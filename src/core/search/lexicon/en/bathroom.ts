@@ -68,7 +68,7 @@ supplement: vitamin, multivitamin; fish oil/omega 3, probiotic, melatonin; prote
 mobility aid: wheelchair, mobility scooter
   cane/walking stick/walking cane, crutch, walker/walking frame/zimmer frame, rollator; stairlift
 lab equipment: test tube, petri dish, lab flask, beaker; bunsen burner; microscope; centrifuge
-cleaning supply/cleaning/cleaning equipment/cleaning tool: vacuum cleaner/vacuum/hoover/vac/vacuum machine/sweeper, carpet sweeper
+cleaning supply/cleaning/cleaning equipment/cleaning tool: vacuum cleaner/vacuum/hoover/vac/vacuum machine, carpet sweeper
   cleaning product/cleaner; mop/floor mop, broom/sweeping brush/besom, dustpan
   steam cleaner, steam mop, carpet cleaner/carpet shampooer; duster/feather duster; squeegee
   sponge, scourer/scouring pad, steel wool/wire wool, scrub brush

@@ -102,9 +102,10 @@ charger: phone charger, laptop charger, usb charger, wall charger, wireless char
 adapter/adaptor: power adapter; travel adapter/plug adapter/travel plug; dongle, converter, splitter
 battery: aa battery, aaa battery, 9v battery, rechargeable battery; button cell/coin cell/watch battery; car battery
   power bank/portable charger/battery pack/battery bank/portable battery/external battery, power station
+  battery cell/cell
 electrical/electrical supply: cable; adapter; battery; plug, outlet/power outlet/wall socket/socket
   light switch/switch, dimmer; fuse, circuit breaker/breaker, fuse box/breaker box/consumer unit; junction box
-  transformer, inverter; generator/genset, solar panel; light bulb; motor; sensor
+  transformer, inverter; generator/genset, solar panel, solar cell; light bulb; motor; sensor
   resistor, capacitor, transistor, diode
 office supply/stationery/school supply: writing instrument/writing utensil/writing tool; paper
   notebook/notepad/jotter/writing pad, exercise book, diary/journal, sketchbook/sketch pad

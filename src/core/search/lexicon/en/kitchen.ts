@@ -19,10 +19,10 @@ small appliance: kettle/tea kettle/electric kettle/water boiler/water kettle/ele
   blender/liquidiser/liquidizer, food processor, mixer/food mixer, juicer/juice extractor/juice maker, food chopper/chopper
   slow cooker/crock pot, pressure cooker, multicooker/instant pot, rice cooker; egg cooker/egg boiler; fryer/frier
   bread maker/bread machine; ice cream maker/ice cream machine, yogurt maker/yoghurt maker
-  waffle maker/waffle iron/waffle machine, sandwich maker/toastie maker/sandwich toaster, panini press, crepe maker
+  waffle maker/waffle iron/waffle machine, sandwich maker/toastie maker/sandwich toaster, panini press/panini grill, crepe maker
   popcorn maker/popcorn machine/popcorn popper; soda maker/sodastream; dehydrator; sous vide, vacuum sealer
   meat grinder/mincer, meat slicer/slicer; pasta maker/pasta machine; food steamer/steamer; soup maker
-  fondue set/fondue pot, raclette; electric grill, griddle; coffee urn/tea urn, tea maker
+  fondue set/fondue pot, raclette; electric grill/contact grill/health grill/table grill, griddle; coffee urn/tea urn, tea maker
   plate warmer, warming tray, mug warmer; electric knife; electric skillet; chocolate fountain, cotton candy machine
   grain mill/flour mill; thermomix; ice crusher; bottle warmer
 blender: immersion blender/hand blender/stick blender/wand blender, smoothie maker, nutribullet, vitamix
