@@ -1,7 +1,8 @@
 import { isStoredValue, itemRecord } from '@/core/backup/records';
 import { instantAt } from '@/core/days';
 import { LIMITS } from '@/core/limits';
-import type { GroupKind, Item, ItemInput } from '@/core/model';
+import { loanOf, NO_LOAN } from '@/core/loan';
+import type { GroupKind, Item, ItemFields, ItemInput } from '@/core/model';
 import { PremiumNeeded, Refusal } from '@/core/refusal';
 import type { Reader, Writer } from '@/db/types';
 import { itemCopy } from '@/i18n/items';
@@ -80,11 +81,28 @@ export async function addItem(context: AppContext, input: ItemInput): Promise<st
 
 export function duplicateItem(context: AppContext, id: string): Promise<string> {
   return context.db.write(async (sql) => {
-    const [copyId = ''] = await insert(context, sql, [await requireItem(sql, id)]);
+    const copy = { ...(await requireItem(sql, id)), ...NO_LOAN, goneReason: null, goneOn: null };
+    const [copyId = ''] = await insert(context, sql, [copy]);
     return copyId;
   });
 }
 
+/** Changes some fields, and gives the item as it was. */
+export function amendItem(
+  context: AppContext,
+  id: string,
+  fields: Partial<ItemFields>,
+): Promise<Item> {
+  return context.db.write(async (sql) => {
+    const before = await requireItem(sql, id);
+    await store(context, sql, [
+      { ...before, ...fields, updatedAt: instantAt(context.clock.now()) },
+    ]);
+    return before;
+  });
+}
+
+/** Leaves the loan as it is, which may have ended while the editor was open. */
 export async function editItem(context: AppContext, id: string, input: ItemInput): Promise<void> {
   const formerFiles = await context.db.write(async (sql) => {
     const before = await requireItem(sql, id);
@@ -97,6 +115,7 @@ export async function editItem(context: AppContext, id: string, input: ItemInput
     await store(context, sql, [
       {
         ...input,
+        ...loanOf(before),
         id,
         createdAt: before.createdAt,
         updatedAt: now,

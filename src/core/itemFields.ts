@@ -43,6 +43,8 @@ export const ITEM_FIELDS = {
     asStored: true,
   },
   returnBy: { type: 'day', deadline: 'return', alertDays: [3, 1] },
+  lentTo: { type: 'line', limit: LIMITS.nameLength, asStored: true },
+  dueBack: { type: 'day', deadline: 'loan', alertDays: [3, 1], asStored: true },
   /** Set for what is no longer owned. */
   goneReason: {
     type: 'option',

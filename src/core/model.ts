@@ -64,6 +64,7 @@ export interface ItemSummary {
   valueMinor: number | null;
   expiryDate: Day | null;
   goneReason: ItemFields['goneReason'];
+  lentTo: string | null;
   thumbPath: string | null;
   categoryName: string | null;
   categoryColor: string | null;

@@ -5,6 +5,7 @@ import { COUNTED_ALERTS } from './schema/countedAlerts';
 import { DEADLINE_TERMS } from './schema/deadlineTerms';
 import { GONE_ITEMS } from './schema/goneItems';
 import { INVENTORY_TABLES } from './schema/inventory';
+import { LOANS } from './schema/loans';
 import { PRICE_AND_BRAND_INDEXES } from './schema/questions';
 import { RECOVERY_TABLES } from './schema/recovery';
 import { REMINDER_RULES } from './schema/reminderRules';
@@ -30,6 +31,7 @@ export const MIGRATIONS: readonly string[] = [
   COUNTED_ALERTS,
   PRICE_AND_BRAND_INDEXES,
   GONE_ITEMS,
+  LOANS,
 ];
 
 export class NewerDatabaseError extends Error {}

@@ -45,6 +45,13 @@ export const DEADLINE_COPY: Record<DeadlineKind, KindCopy> = {
     ended: 'Return period ended',
     event: 'the return period ends',
   },
+  loan: {
+    name: 'Loan',
+    field: 'Due back',
+    ends: 'Due back',
+    ended: 'Was due back',
+    event: 'it is due back',
+  },
 };
 
 export const CANCEL_COPY = { ends: 'Last day to cancel', ended: 'Last day to cancel was' };

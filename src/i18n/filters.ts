@@ -4,6 +4,7 @@ import { perDeadlineKind, type BuiltInSubject } from '@/core/query/subjects';
 
 import { commonCopy, count, counted } from './common';
 import { DEADLINE_COPY } from './deadlines';
+import { lendingCopy } from './lending';
 import { ownershipCopy } from './ownership';
 
 const OFFSET_WORDS = { [-1]: 'Last', 0: 'This', 1: 'Next' };
@@ -14,6 +15,7 @@ const SUBJECT_NAMES: Record<BuiltInSubject, string> = {
   value: 'Value',
   deadline: 'Deadline',
   ...perDeadlineKind((kind) => DEADLINE_COPY[kind].name),
+  lentTo: lendingCopy.lentTo,
   brand: 'Brand',
   purchasePrice: 'Purchase price',
   purchaseDate: 'Purchase date',

@@ -15,6 +15,7 @@ import { flawOf, holdsDays, isBlocked, isBuiltIn, propertyOf, typeOf } from '@/c
 
 import { commonCopy } from './common';
 import { filterCopy } from './filters';
+import { lendingCopy } from './lending';
 import { ownershipCopy } from './ownership';
 import { showPropertyValue } from './propertyValues';
 
@@ -90,6 +91,9 @@ export function conditionWords(condition: Condition, words: Vocabulary): string 
   const type = typeOf(condition.subject, words.catalog);
   const flaw = flawOf(condition, words.catalog);
   if (flaw && flaw.kind !== 'optionsGone') return name;
+  if (condition.subject === 'lentTo' && (condition.op === 'set' || condition.op === 'unset')) {
+    return lendingCopy.conditions[condition.op];
+  }
 
   const isDay = holdsDays(type);
   function operand(value: string): string {

@@ -16,6 +16,7 @@ export const COLUMN_LABELS: Record<ColumnUse, string> = {
   valueNote: 'Note on the value',
   noticeUnit: itemCopy.editor.noticeUnit,
   goneReason: 'No longer mine',
+  lentTo: 'Lent to',
   goneOn: 'No longer mine since',
   valueUpdatedAt: 'Valued at (UTC)',
   createdAt: 'Added to inventory (UTC)',

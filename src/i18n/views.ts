@@ -33,6 +33,7 @@ export const SUGGESTED_VIEWS = [
       sort: { by: 'deadline', descending: false },
     }),
   },
+  { name: 'Lent out', query: queryOf({ conditions: [{ subject: 'lentTo', op: 'set' }] }) },
   { name: 'No invoice', query: queryOf({ conditions: [{ subject: 'invoice', op: 'unset' }] }) },
   { name: 'No photo', query: queryOf({ conditions: [{ subject: 'photo', op: 'unset' }] }) },
   {

@@ -3,7 +3,7 @@ import type { AttachmentFile, InvoiceFacts, Item, PhotoFile } from '@/core/model
 import { insertRows, JSON_LIST, upsertRows } from '@/db/statements';
 import type { Fragment, Reader, Writer } from '@/db/types';
 
-import { itemKeys, propertyKeys } from './keys';
+import { itemKeys, KEY_COLUMNS, propertyKeys } from './keys';
 import { listProperties, PROPERTY_VALUE_COLUMNS } from './properties';
 
 export const ITEM_COLUMNS = [
@@ -93,7 +93,7 @@ export async function writeItems(
   await upsertRows(
     sql,
     'items',
-    [...ITEM_COLUMNS, 'nameKey', 'brandKey'],
+    [...ITEM_COLUMNS, ...KEY_COLUMNS],
     items.map((item) => ({ ...item, ...itemKeys(item) })),
   );
   const seqs = await seqsOf(

@@ -7,12 +7,21 @@ import { alphabetNumber, sortKey } from '@/core/sortKey';
 /** Names the rules that keys and the index are made by. The thousands are the device's alphabet. */
 export const rulesVersion = (): number => alphabetNumber() * 1000 + INDEX_VERSION;
 
+export const KEYED_FIELDS = ['name', 'brand', 'lentTo'] as const;
+export const KEY_COLUMNS = KEYED_FIELDS.map((field) => `${field}Key` as const);
+export type KeyedFields = Pick<ItemFields, (typeof KEYED_FIELDS)[number]>;
+
 /** Stored beside an item, so that SQL can sort and compare in ways that only our code knows. */
-export function itemKeys({ name, brand }: Pick<ItemFields, 'name' | 'brand'>): {
-  nameKey: string;
-  brandKey: string | null;
-} {
-  return { nameKey: sortKey(name), brandKey: brand === null ? null : comparableText(brand) };
+export function itemKeys({
+  name,
+  brand,
+  lentTo,
+}: KeyedFields): Record<(typeof KEY_COLUMNS)[number], string | null> {
+  return {
+    nameKey: sortKey(name),
+    brandKey: brand && comparableText(brand),
+    lentToKey: lentTo && comparableText(lentTo),
+  };
 }
 
 export function propertyKeys(

@@ -10,7 +10,7 @@ export interface SummaryRow extends ItemSummary {
 export async function readSummaries(sql: Reader, seqs: readonly number[]): Promise<SummaryRow[]> {
   if (seqs.length === 0) return [];
   return sql.all<SummaryRow>(
-    `SELECT i.seq, i.id, i.name, i.quantity, i.valueMinor, i.expiryDate, i.goneReason,
+    `SELECT i.seq, i.id, i.name, i.quantity, i.valueMinor, i.expiryDate, i.goneReason, i.lentTo,
        (SELECT thumbPath FROM photos WHERE itemSeq = i.seq AND sortOrder = 0) AS thumbPath,
        c.name AS categoryName, c.color AS categoryColor, c.icon AS categoryIcon,
        coalesce(parent.name || '${PATH_SEPARATOR}', '') || l.name AS locationPath

@@ -36,6 +36,7 @@ function factsAbout(subject: Subject, { catalog }: QueryScope): (item: Item) => 
   const readers: Record<BuiltInSubject, (item: Item) => Fact[]> = {
     category: (item) => known(item.categoryId),
     location: (item) => known(item.locationId, parents.get(item.locationId ?? '')),
+    lentTo: (item) => known(item.lentTo),
     brand: (item) => known(item.brand),
     value: (item) => known(worth(item)),
     deadline: (item) => known(...DEADLINE_KINDS.map((kind) => item[DEADLINE_FIELDS[kind]])),

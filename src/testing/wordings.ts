@@ -174,6 +174,13 @@ export const WORDINGS: Record<string, string> = {
   'Deadline within 30 days':
     'due soon; upcoming deadlines; what ends soon; deadlines in the next 30 days',
 
+  'Lent out': 'lent out; on loan; what have I lent; what is out on loan; things I loaned out',
+  'Not lent': 'not lent out; things not on loan',
+  'Tools · Lent out': 'tools on loan; lent tools',
+  '“Anna” · Lent out': 'lent to Anna; what did I lend to Anna?; what has Anna borrowed',
+  '“drill” · Lent out': 'who borrowed my drill; who did I lend the drill to',
+  'Loan this month': 'due back this month',
+  'Loan already past': 'overdue loans',
   'No location': `no location; without a location; items with no location; things that have no location;
     location not set; missing location; location missing; unplaced; unknown location; what has no location?;
     items that don't have a location; no location set; not in any location; location is empty; without a place;

@@ -44,6 +44,7 @@ export const BUILT_IN_SUBJECTS = {
   value: 'amount',
   deadline: 'deadline',
   ...perDeadlineKind(() => 'deadline' as const),
+  lentTo: 'text',
   photo: 'file',
   invoice: 'file',
   brand: 'text',

@@ -93,7 +93,7 @@ export function followItemDate(
   if (before && [entered, fresh].map(originOf).includes(originOf(before))) {
     return asOf(before, today);
   }
-  // A date that is past when it is entered is a record, not something to do.
-  const isPast = !fresh.term && day < today;
+  // A date that is past when it is entered is a record, not something to do. A loan is overdue.
+  const isPast = !fresh.term && day < today && kind !== 'loan';
   return asOf({ ...fresh, done: isPast, pastWhenEntered: isPast }, today);
 }

@@ -25,6 +25,7 @@ export interface MatchMarks {
   name: readonly Span[];
   categoryName: readonly Span[];
   locationPath: readonly Span[];
+  lentTo?: readonly Span[];
   /** What the card would not show by itself. */
   others: Reason[];
 }

@@ -16,6 +16,7 @@ import { ItemAttachments } from '../capture/ItemAttachments';
 import { ItemPhotos } from '../capture/ItemPhotos';
 import { openGroup } from '../items/links';
 import { WithItem } from '../items/WithItem';
+import { ItemLoan } from '../lending/ItemLoan';
 import { GROUP_GLYPHS } from '../organize/glyphs';
 import { ItemPlace } from '../places/ItemPlace';
 import { ItemReminders } from '../reminders/ItemReminders';
@@ -46,6 +47,7 @@ function ItemDetail({ item }: { item: Item }): ReactElement {
         </AppText>
         <Card flush>
           <ItemPlace item={item} />
+          <ItemLoan item={item} />
         </Card>
         {category && (
           <ChipCloud>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileText from 'lucide-react-native/icons/file-text';
+import Handshake from 'lucide-react-native/icons/handshake';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,6 +16,7 @@ import { useApp } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
 import { deleteCopy } from '@/i18n/deleting';
 import { itemCopy } from '@/i18n/items';
+import { lendingCopy } from '@/i18n/lending';
 import { ownershipCopy } from '@/i18n/ownership';
 import { reportCopy } from '@/i18n/reports';
 import { shareCopy } from '@/i18n/share';
@@ -28,6 +30,7 @@ import { showToast } from '@/ui/toast';
 
 import { announceDeletion } from '../items/announceDeletion';
 import { openExport } from '../items/openExport';
+import { LendSheet } from '../lending/LendSheet';
 import { GoneSheet } from './Ownership';
 
 const copy = itemCopy.detail;
@@ -36,7 +39,7 @@ const copy = itemCopy.detail;
 export function MoreActions({ item }: { item: Item }): ReactElement {
   const app = useApp();
   const { run } = useAction();
-  const [sheet, setSheet] = useState<'menu' | 'gone' | null>(null);
+  const [sheet, setSheet] = useState<'menu' | 'lend' | 'gone' | null>(null);
   const close = (): void => setSheet(null);
   const { id, name } = item;
 
@@ -70,6 +73,9 @@ export function MoreActions({ item }: { item: Item }): ReactElement {
       {sheet === 'menu' && (
         <Sheet title={copy.more} onClose={close}>
           <Card flush>
+            {!item.lentTo && !item.goneReason && (
+              <ListRow icon={Handshake} title={lendingCopy.lend} onPress={() => setSheet('lend')} />
+            )}
             <ListRow icon={Share2} title={shareCopy.title} onPress={closeAnd(share)} />
             <ListRow
               icon={FileText}
@@ -93,6 +99,7 @@ export function MoreActions({ item }: { item: Item }): ReactElement {
           />
         </Sheet>
       )}
+      {sheet === 'lend' && <LendSheet item={item} onClose={close} />}
       {sheet === 'gone' && <GoneSheet item={item} onClose={close} />}
     </>
   );

@@ -22,6 +22,8 @@ import type { EntryFieldsProps } from '../entry/types';
 
 const MAIN_FIELDS = ['name', 'purchasePrice', 'currentValue'] as const;
 type FoldedField = Exclude<TypedField, (typeof MAIN_FIELDS)[number] | keyof DatedItem>;
+// A loan's day is set where the item is lent.
+const TYPED_DEADLINES = Object.values(DEADLINE_FIELDS).filter((field) => field !== 'dueBack');
 
 export const isMainField = (key: string): boolean => MAIN_FIELDS.some((field) => field === key);
 
@@ -94,7 +96,7 @@ export function MoreFields(form: EntryFieldsProps): ReactElement {
       ))}
       <Section title={itemCopy.editor.deadlines}>
         <Column gap="lg">
-          {Object.values(DEADLINE_FIELDS).map((field) => (
+          {TYPED_DEADLINES.map((field) => (
             <Column key={field} gap="sm">
               <DayInput form={form} field={field} />
               {field === 'contractEnd' && <RenewalFields {...form} />}

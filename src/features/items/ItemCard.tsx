@@ -5,6 +5,7 @@ import type { FoundItem, Span } from '@/core/search/results';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { DEADLINE_COPY } from '@/i18n/deadlines';
 import { itemCopy } from '@/i18n/items';
+import { lendingCopy } from '@/i18n/lending';
 import { ownershipCopy } from '@/i18n/ownership';
 import { AppText } from '@/ui/AppText';
 import { Column, Inline, layout, useCardStyle } from '@/ui/layout';
@@ -78,6 +79,15 @@ export const ItemCard = memo(function ItemCard({
           )}
         </Inline>
       )}
+      {item.lentTo ? (
+        <AppText
+          variant="smallStrong"
+          tone="warning"
+          numberOfLines={linesFor(1, item.marks?.lentTo)}
+        >
+          {lendingCopy.lentTo} <Highlighted text={item.lentTo} spans={item.marks?.lentTo} />
+        </AppText>
+      ) : null}
       {item.marks && <HiddenMatches matches={item.marks.others} />}
     </>
   );

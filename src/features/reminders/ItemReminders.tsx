@@ -19,11 +19,13 @@ export function ItemReminders({ item: { id } }: { item: Item }): ReactElement {
   const [chosen, setChosen] = useState<NamedReminder | null>(null);
   const read = useLiveRead(listItemReminders, [id]);
   const reminders = read.data ?? [];
+  // A loan's day stands under the item's name.
+  const listed = reminders.filter(({ source }) => source !== 'loan');
   return (
     <Section title={reminderCopy.title}>
       {read.error && <ReadFailure error={read.error} refetch={read.refetch} />}
       {reminders.some(({ done }) => !done) && <DeliveryWarning />}
-      {reminders.map((reminder) => (
+      {listed.map((reminder) => (
         <ReminderRow
           key={reminder.id}
           besideItem

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import FileX from 'lucide-react-native/icons/file-x';
+import Handshake from 'lucide-react-native/icons/handshake';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 
@@ -17,12 +18,14 @@ import { isCancellable } from '@/core/reminders/renewal';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
+import { lendingCopy } from '@/i18n/lending';
 import { reminderCopy as copy } from '@/i18n/reminders';
 import { Button } from '@/ui/Button';
 import { FieldNote } from '@/ui/Field';
 import { Column, Inline } from '@/ui/layout';
 import { showError, showToast } from '@/ui/toast';
 
+import { takeBack } from '../lending/takeBack';
 import { announceChange, type Step } from './announce';
 import { DoneEarlier } from './DoneEarlier';
 import { SnoozeChoices } from './SnoozeChoices';
@@ -37,7 +40,7 @@ export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactE
   const app = useApp();
   const { premium, formatDay } = useOwnerSetup();
   const { run, errors } = useAction(['until', 'doneOn']);
-  const { id, source, done, repeat, term } = reminder;
+  const { id, itemId, source, done, repeat, term } = reminder;
   const isOpenCustom = !done && source === 'custom';
 
   function take(step: Step, job: () => Promise<Change>): void {
@@ -83,6 +86,15 @@ export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactE
               icon={SkipForward}
               label={copy.skip}
               onPress={() => take('skipped', () => skipOccurrence(app, reminder))}
+            />
+          )}
+          {source === 'loan' && itemId && (
+            <Button
+              grow
+              variant="secondary"
+              icon={Handshake}
+              label={lendingCopy.returned}
+              onPress={() => void run(() => takeBack(app, itemId).then(onClose))}
             />
           )}
           {isCancellable(reminder) && (

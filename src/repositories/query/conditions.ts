@@ -171,6 +171,7 @@ const SUBJECT_SQL: Record<BuiltInSubject, Translator> = {
   ...perDeadlineKind((kind) => byDay(`i.${DEADLINE_FIELDS[kind]}`)),
   photo: byOwning('SELECT itemSeq FROM photos'),
   invoice: byOwning("SELECT itemSeq FROM attachments WHERE kind = 'invoice'"),
+  lentTo: (comparison) => compareText('i.lentToKey', comparison),
   brand: (comparison) => compareText('i.brandKey', comparison),
   purchasePrice: byAmount('i.purchasePriceMinor'),
   purchaseDate: byDay('i.purchaseDate'),

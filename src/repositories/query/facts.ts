@@ -23,6 +23,7 @@ const FACT_READERS: Record<Exclude<BuiltInSubject, 'deadline'>, FactReader | nul
   gone: null,
   photo: null,
   invoice: null,
+  lentTo: null,
   brand: null,
   purchasePrice: (item) => item.purchasePriceMinor?.toString(),
   purchaseDate: (item) => item.purchaseDate,

@@ -17,7 +17,7 @@ export const PROPERTY_TEXT = `iif(p.type = 'boolean', iif(v.value = '${YES}', p.
 /** What each field holds for the item `i`, with the tables of `ITEM_WITH_GROUPS`. */
 const FIELD_TEXT: Record<Field, string> = {
   name: 'i.name',
-  codes: `concat_ws(char(10), i.brand, i.barcode,
+  codes: `concat_ws(char(10), i.brand, i.barcode, i.lentTo,
     (SELECT group_concat(${PROPERTY_TEXT}, char(10))
      FROM property_values v CROSS JOIN property_defs p ON p.id = v.propertyId
      WHERE v.itemSeq = i.seq))`,

@@ -107,10 +107,12 @@ export async function readRowsMarking(
   const holding = holders.map((lists) => holdingAmong(lists, seqs.slice(firstPartial)));
 
   const cards = (await readSummaries(sql, seqs)).map((row, index) => {
-    const shown = [row.name, row.categoryName, row.locationPath].map((text): Marking => ({
-      text: text ?? '',
-      spans: [],
-    }));
+    const shown = [row.name, row.categoryName, row.locationPath, row.lentTo].map(
+      (text): Marking => ({
+        text: text ?? '',
+        spans: [],
+      }),
+    );
     const held =
       index < firstPartial ? indexes : indexes.filter((word) => holding[word]?.has(row.seq));
     const unmarked = held.filter((word) => !markAll(shown, word, false));
@@ -133,12 +135,15 @@ export async function readRowsMarking(
       if (hidden.some((text) => mark(find, text, word, false))) continue;
       if (!markAll(shown, word, true)) hidden.some((text) => mark(find, text, word, true));
     }
-    const [name = [], categoryName = [], locationPath = []] = shown.map(({ spans }) =>
+    const [name = [], categoryName = [], locationPath = [], lentTo = []] = shown.map(({ spans }) =>
       mergeSpans(spans),
     );
     const others = hidden
       .filter(({ spans }) => spans.length > 0)
       .map((each) => ({ ...each, ...excerpt({ text: each.text, spans: mergeSpans(each.spans) }) }));
-    return { ...row, marks: { name, categoryName, locationPath, others: [...reasons, ...others] } };
+    return {
+      ...row,
+      marks: { name, categoryName, locationPath, lentTo, others: [...reasons, ...others] },
+    };
   });
 }

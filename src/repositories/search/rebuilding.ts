@@ -1,7 +1,14 @@
 import type { PropertyType } from '@/core/model';
 import type { Reader, Writer } from '@/db/types';
 
-import { itemKeys, propertyKeys, rulesVersion } from '../keys';
+import {
+  itemKeys,
+  KEY_COLUMNS,
+  KEYED_FIELDS,
+  propertyKeys,
+  rulesVersion,
+  type KeyedFields,
+} from '../keys';
 import { refreshReminderKeys } from '../reminders/rows';
 import { clearIndex, indexItems } from './indexing';
 
@@ -47,13 +54,13 @@ async function refreshValueKeys(sql: Writer, after: number, last: number): Promi
 export async function rebuildStep(sql: Writer): Promise<number> {
   const after = await resumePoint(sql);
   if (after === null) return 1;
-  const items = await sql.all<{ seq: number; name: string; brand: string | null }>(
-    'SELECT seq, name, brand FROM items WHERE seq > ? ORDER BY seq LIMIT ?',
+  const items = await sql.all<KeyedFields & { seq: number }>(
+    `SELECT seq, ${KEYED_FIELDS.join()} FROM items WHERE seq > ? ORDER BY seq LIMIT ?`,
     [after, ITEMS_PER_STEP],
   );
   const last = items.at(-1)?.seq ?? after;
   await sql.run(
-    `UPDATE items SET nameKey = fresh.value ->> 'nameKey', brandKey = fresh.value ->> 'brandKey'
+    `UPDATE items SET ${KEY_COLUMNS.map((key) => `${key} = fresh.value ->> '${key}'`).join()}
      FROM json_each(?) fresh WHERE seq = fresh.value ->> 'seq'`,
     [JSON.stringify(items.map((item) => ({ seq: item.seq, ...itemKeys(item) })))],
   );

@@ -78,6 +78,8 @@ export const TOPICS = {
     manufacturer|manufacturers|factory|extended ${WARRANTY}`,
   expiry: 'expiry|expiration date|dates?, use|sell|best by|before date|dates?, shelf life',
   contract: 'contract|contracts|subscription|subscriptions|lease|leases date?, contract end date',
+  loan: 'loan|loans, due back',
+  lentTo: 'lent|lend|lended|loaned|borrowed|borrow out? to|by?, on loan to?, out on loan to?',
   deadline: 'deadline|deadlines, due|end date|dates',
   photo: 'photo|photos|picture|pictures|image|images|pic|pics|photograph|photographs|photographed',
   invoice:

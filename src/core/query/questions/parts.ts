@@ -129,7 +129,8 @@ function readMeaning(cursor: Cursor, home: Home, previous: Part | undefined): Me
     () => {
       const topic = cursor.choose(TOPICS);
       cursor.take(GLUE.set);
-      return topic && { topic };
+      // "Lent" needs no "with" to say that there is a borrower.
+      return topic && { topic, ...(topic === 'lentTo' && { isOwned: true }) };
     },
     () => readNamed(cursor, home.names),
     () => {

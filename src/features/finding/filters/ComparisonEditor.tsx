@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { operandFormat } from '@/core/query/operands';
 import { PERIODS } from '@/core/query/periods';
-import type { Operator } from '@/core/query/query';
+import type { Operator, Subject } from '@/core/query/query';
 import { holdsDays, OPERATORS, type SubjectType } from '@/core/query/subjects';
 import {
   parseTypedComparison,
@@ -13,6 +13,7 @@ import {
 } from '@/core/query/typedComparison';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { filterCopy } from '@/i18n/filters';
+import { lendingCopy } from '@/i18n/lending';
 import { describeProblem } from '@/i18n/problems';
 import { ChoiceField, Choices } from '@/ui/ChoiceField';
 import { DateField } from '@/ui/DateField';
@@ -33,7 +34,8 @@ const PERIOD_OPTIONS = PERIODS.map((period, value) => ({
 }));
 const KEYPADS = { amount: 'decimal-pad', number: SIGNED_KEYPAD } as const;
 
-function operatorName(op: Operator, type: SubjectType): string {
+function operatorName(op: Operator, type: SubjectType, subject: Subject): string {
+  if (subject === 'lentTo' && (op === 'set' || op === 'unset')) return lendingCopy.operators[op];
   if (type === 'file') return op === 'set' ? filterCopy.has : filterCopy.hasNot;
   return type === 'amount' && op === 'unset' ? filterCopy.noValue : filterCopy.operators[op];
 }
@@ -91,7 +93,10 @@ export function ComparisonEditor({
     <>
       <Modes<Operator | null>
         label={filterCopy.match(name)}
-        options={OPERATORS[type].map((value) => ({ value, label: operatorName(value, type) }))}
+        options={OPERATORS[type].map((value) => ({
+          value,
+          label: operatorName(value, type, subject),
+        }))}
         // With no operand to leave blank, "no condition" shows as no operator.
         value={type === 'file' && !comparison ? null : op}
         onChange={(chosen) => chosen && update({ op: chosen })}

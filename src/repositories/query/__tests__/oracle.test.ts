@@ -23,6 +23,8 @@ async function inventory(seed, size) {
   const seeds = generateSeeds(size, seed, '2027-01-06').map((each, n) => ({
     ...each,
     ...fileRows(n),
+    lentTo: n % 4 === 0 ? (each.brand ?? 'Zoë') : null,
+    dueBack: n % 8 === 0 ? addDays('2027-01-06', n - 30) : null,
     goneReason: GONE_REASONS[(n + 4) % 23] ?? null,
   }));
   const ids = [];
