@@ -103,6 +103,8 @@ export function laterTermsAlerted(
       let term = occurrenceFrom(contract, toWall(contract.dueAt) + 1);
       for (const { day, end } of dates) {
         const due = end + lead * DAY;
+        // A step is cheaper than a search, and is usually enough.
+        if (term && term.wall < due) term = term.next();
         if (term && term.wall < due) term = occurrenceFrom(contract, due);
         if (term?.wall === due) alerted.push({ day, term: { ...contract, dueAt: fromWall(due) } });
       }
