@@ -25,6 +25,7 @@ const FEATURES = [
   'recovery',
   'backup',
   'discover',
+  'importing',
   'reports',
   'finding',
   'search',

@@ -39,7 +39,7 @@ export const parentNameOf = ({ path, name }: Group): string =>
   path.slice(0, -(PATH_SEPARATOR + name).length);
 
 /** Keeps every name within one level: House, Garage, Shelf become House and Garage Shelf. */
-const inOneLevel = ([room, ...rest]: readonly string[]): string[] =>
+export const inOneLevel = ([room, ...rest]: readonly string[]): string[] =>
   [room ?? '', rest.join(' ')].filter(Boolean);
 
 /** The one or two names that a typed path, such as "House > Garage", stands for. */

@@ -5,6 +5,7 @@ export const IMPORT_LIMITS = {
   fileBytes: 100e6,
   /** The parts of an .xlsx that are read, with its shared texts written out. */
   unpackedBytes: 300e6,
+  styleBytes: 20e6,
   rows: 250_000,
   columns: 1000,
   cells: 10e6,
@@ -71,3 +72,19 @@ export interface SheetColumn {
 
 /** Counts work as done, and lets the screen draw. */
 export type Advance = (amount: number) => Promise<void>;
+
+/** Places are joined into a path, and notes into lines. */
+export const takesSeveralColumns = (use: ColumnUse): boolean =>
+  use === 'locationId' || use === 'notes' || use === 'property' || use === 'leftOut';
+
+/** A column that loses its field to the changed one becomes a property. */
+export function withColumnChanged(
+  columns: readonly SheetColumn[],
+  changed: SheetColumn,
+): SheetColumn[] {
+  return columns.map((column) => {
+    if (column.index === changed.index) return changed;
+    const isOusted = column.use === changed.use && !takesSeveralColumns(column.use);
+    return isOusted ? { ...column, use: 'property' } : column;
+  });
+}

@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import FileText from 'lucide-react-native/icons/file-text';
 import Star from 'lucide-react-native/icons/star';
+import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 
 import { useOwnerSetup } from '@/hooks/useApp';
+import { importCopy } from '@/i18n/importing';
 import { premiumCopy } from '@/i18n/premium';
 import { settingsCopy } from '@/i18n/settings';
 import { Card } from '@/ui/layout';
@@ -32,6 +34,7 @@ export function SettingsScreen(): ReactElement {
           title={settingsCopy.backup}
           onPress={() => router.push('/backup')}
         />
+        <ListRow icon={Table} title={importCopy.title} onPress={() => router.push('/import')} />
         <ListRow
           icon={FileText}
           title={settingsCopy.export}

@@ -6,6 +6,7 @@ import { LIMITS } from '@/core/limits';
 import { conditionOn, isNarrowed, isSearching, type ItemQuery } from '@/core/query/query';
 import { clipLine } from '@/core/text';
 import { filterCopy } from '@/i18n/filters';
+import { importCopy } from '@/i18n/importing';
 import { itemCopy } from '@/i18n/items';
 import { conditionWords } from '@/i18n/queryWords';
 import { findWiderQueries, type WiderQuery } from '@/repositories/query/counts';
@@ -83,6 +84,7 @@ export function NoResults({ query }: { query: ItemQuery }): ReactElement {
           onPress={() => router.push(href)}
         />
       ))}
+      <Button variant="plain" label={importCopy.title} onPress={() => router.push('/import')} />
     </Placeholder>
   );
 }

@@ -1,0 +1,86 @@
+import { looksLikeDay } from '@/core/spreadsheet/dayCells';
+import {
+  COLUMN_SPECS,
+  isField,
+  takesSeveralColumns,
+  type Cell,
+  type SheetColumn,
+  type SheetRow,
+} from '@/core/spreadsheet/model';
+import { COLUMN_LABELS } from '@/i18n/spreadsheet';
+import { NAMING_HEADINGS, VAGUE_HEADINGS } from '@/i18n/spreadsheetHeadings';
+
+import { candidatesFor, keyOf, keysOf, type Candidate } from './headings';
+import { declaredProperty } from './properties';
+import { visitPaced } from './rows';
+
+const SAMPLE_ROWS = 100;
+const VAGUE = keysOf(VAGUE_HEADINGS);
+const NAMING = keysOf(NAMING_HEADINGS);
+const HOMEBOX_LINK = /^hb\.url$/i;
+
+type BareColumn = Pick<SheetColumn, 'index' | 'heading' | 'example'>;
+
+export const hasLetters = (cell: Cell | undefined): boolean =>
+  typeof cell === 'string' && /\p{L}/u.test(cell);
+
+export const isOwnExport = (columns: readonly BareColumn[]): boolean =>
+  columns.some(({ heading }) => keyOf(heading) === keyOf(COLUMN_LABELS.id));
+
+/** The columns that can stand in for a missing name, best first. */
+export function namingColumns(columns: readonly SheetColumn[]): SheetColumn[] {
+  const place = ({ heading }: SheetColumn): number => NAMING.indexOf(keyOf(heading));
+  return columns.filter((column) => place(column) >= 0).sort((a, b) => place(a) - place(b));
+}
+
+/** Whether the cells bear out a heading with two meanings. "Nombre" is a name, or a count. */
+function fitsCells({ use }: Candidate, heading: string, cells: readonly Cell[]): boolean {
+  const isShared = candidatesFor(heading).some((other) => other.use !== use);
+  if (use === 'name' && isShared) return cells.some(hasLetters);
+  if (use === 'quantity' && isShared) return !cells.some(hasLetters);
+  if (!isField(use) || !VAGUE.includes(keyOf(heading))) return true;
+  return (COLUMN_SPECS[use].type === 'day') === cells.some(looksLikeDay);
+}
+
+/** Gives each field the column that fits it best. Any other column with values is a property. */
+export async function guessUses(
+  bare: readonly BareColumn[],
+  rows: readonly SheetRow[],
+): Promise<{ columns: SheetColumn[]; guessedName?: string }> {
+  const columns = bare.map((column): SheetColumn => ({
+    ...column,
+    use: column.example ? 'property' : 'leftOut',
+    rank: 0,
+  }));
+  const filled = columns.filter(({ example }) => example !== '');
+  const sampleOf = ({ index, example }: SheetColumn): Cell[] => [
+    example,
+    ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[index] ?? ''),
+  ];
+  const isOwn = isOwnExport(bare);
+  const isSortly = bare.some(({ heading }) => keyOf(heading) === 'entryname');
+
+  const claims: (Candidate & { column: SheetColumn })[] = [];
+  await visitPaced(filled, (column) => {
+    const { heading } = column;
+    if (HOMEBOX_LINK.test(heading)) claims.push({ column, use: 'rowKind', rank: 0 });
+    // Sortly's Value is the price times the quantity.
+    if ((isOwn && declaredProperty(heading)) || (isSortly && keyOf(heading) === 'value')) return;
+    for (const candidate of candidatesFor(heading)) {
+      if (fitsCells(candidate, heading, sampleOf(column))) claims.push({ ...candidate, column });
+    }
+  });
+  const isTaken = (use: SheetColumn['use']): boolean => columns.some((other) => other.use === use);
+  for (const { column, use, rank } of claims.sort((a, b) => a.rank - b.rank)) {
+    if (column.use === 'property' && (takesSeveralColumns(use) || !isTaken(use))) {
+      Object.assign(column, { use, rank });
+    }
+  }
+  if (isTaken('name')) return { columns };
+
+  const spare = filled.filter(({ use }) => use === 'property');
+  const worded = spare.filter((column) => sampleOf(column).some(hasLetters));
+  const [named] = [...namingColumns(filled), ...worded, ...spare, ...filled];
+  if (named) named.use = 'name';
+  return { columns, guessedName: named?.heading };
+}
