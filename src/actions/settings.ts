@@ -7,17 +7,18 @@ import { sortInLanguage } from '@/core/sortKey';
 import type { Writer } from '@/db/types';
 import { settingsCopy } from '@/i18n/settings';
 import { countRoundedAmounts, largestAmount, shiftAmounts } from '@/repositories/amounts';
-import { createSettings, readSettings, writeSettings } from '@/repositories/settings';
+import { createSettings, hasSettings, readSettings, writeSettings } from '@/repositories/settings';
 import { countItems } from '@/repositories/totals';
 
 import type { AppContext } from './context';
 import { requireExactTotal } from './items';
 import { requireStorable } from './validation';
 
-/** Gives a new database its currency and device id. Later launches change nothing. */
-export function prepareSettings({ db, locale, newId }: AppContext): Promise<void> {
+/** For each launch. Only a new database is written to: it gets its currency and device id. */
+export async function prepareSettings({ db, locale, newId }: AppContext): Promise<void> {
   sortInLanguage(locale.tag);
-  return db.write((sql) => createSettings(sql, { currency: locale.currency, deviceId: newId() }));
+  if (await db.read(hasSettings)) return;
+  await db.write((sql) => createSettings(sql, { currency: locale.currency, deviceId: newId() }));
 }
 
 async function storeSettings(sql: Writer, changes: Partial<Settings>): Promise<void> {

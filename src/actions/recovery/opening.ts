@@ -54,8 +54,8 @@ export async function openInventory(
     if (!(await context.db.read(hasSettings))) {
       await takeOverReplacement(app, driver);
       await setAsideUnknownFiles(context);
-      await prepareSettings(context);
     }
+    await prepareSettings(context);
   } catch (error) {
     await context.db.close();
     throw error;

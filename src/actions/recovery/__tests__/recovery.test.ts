@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { BLANK_ITEM } from '@/core/item';
+import { sortByName } from '@/core/sortKey';
 import { DamagedDatabaseError } from '@/db/damage';
 import { listSetAside } from '@/repositories/setAside';
 import { DRILL, furnish } from '@/testing/backup/household';
@@ -72,6 +73,13 @@ async function expectKept(context, files, damaged) {
   const copy = await context.files.bytes(paths.find((path) => path.endsWith('.db')));
   expect(copy.equals(damaged)).toBe(true);
 }
+
+test('each launch sorts in the phone’s language, not only the first', async () => {
+  const { app, launch } = await installed();
+  app.locale = { ...app.locale, tag: 'sv-SE' };
+  await launch();
+  expect(sortByName(['Åsna', 'Zebra'], String)).toEqual(['Zebra', 'Åsna']);
+});
 
 describe('a lost database', () => {
   test.each([
