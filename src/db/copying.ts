@@ -44,6 +44,7 @@ export async function copyTables(
       'DEFERRED',
     );
   } finally {
-    await driver.exec('DETACH source');
+    // A full storage may have cost the connection, and this must not hide that cause.
+    await driver.exec('DETACH source').catch(() => undefined);
   }
 }

@@ -12,6 +12,7 @@ export const recoveryCopy = {
   },
   repaired: 'Your inventory was repaired. Check your last change.',
   notKept: 'The damaged file couldn’t be put aside, so nothing was changed.',
+  takeoverDue: 'Your inventory has already been recovered. Free some space, then tap Retry.',
   startEmpty: {
     title: 'Start with an empty inventory?',
     message:

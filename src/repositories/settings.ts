@@ -30,8 +30,8 @@ export async function createSettings(
   );
 }
 
-export async function hasSettings(sql: Reader): Promise<boolean> {
-  return (await sql.first('SELECT 1 FROM settings')) !== null;
+export async function hasSettings(sql: Pick<Reader, 'all'>): Promise<boolean> {
+  return (await sql.all('SELECT 1 FROM settings')).length > 0;
 }
 
 export async function readSettings(sql: Reader): Promise<Settings> {

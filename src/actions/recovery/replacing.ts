@@ -1,11 +1,13 @@
 import type { Manifest } from '@/core/backup/format';
 import { Refusal } from '@/core/refusal';
+import { isStorageFull } from '@/core/storageFull';
 import { copyTables } from '@/db/copying';
 import { openDatabase } from '@/db/database';
 import { migrate, MIGRATIONS, readVersion } from '@/db/migrations';
 import type { Driver } from '@/db/types';
 import { recoveryCopy } from '@/i18n/recovery';
 import { isIndexTable, markIndexStale } from '@/repositories/search/outdating';
+import { hasSettings } from '@/repositories/settings';
 
 import { restoreFromFile } from '../backup/local';
 import type { RestoreControls } from '../backup/restoring';
@@ -43,13 +45,24 @@ async function retireInventory(app: ClosedApp): Promise<void> {
   await removeDatabase(app, INVENTORY);
 }
 
+const isFilled = (app: ClosedApp, name: string): Promise<boolean> =>
+  withDriver(app, name, async (driver) => (await readVersion(driver)) > 0 && hasSettings(driver));
+
+/** Whether a new inventory has yet to take over the replacement, which alone has the rows. */
+async function isTakeoverDue(app: ClosedApp): Promise<boolean> {
+  if (!(await isFilled(app, REPLACEMENT).catch(() => false))) return false;
+  return isFilled(app, INVENTORY).then((filled) => !filled, isStorageFull);
+}
+
 /** Leaves the inventory as it is unless `fill` succeeds with something other than null. */
 async function replaceInventory<T>(
   app: ClosedApp,
   fill: (replacement: Driver) => Promise<T>,
 ): Promise<T> {
+  if (await isTakeoverDue(app)) throw new Refusal(recoveryCopy.takeoverDue);
   const dropReplacement = (): Promise<void> => removeDatabase(app, REPLACEMENT);
   await dropReplacement();
+  await app.files.reserve.spend();
   const result = await withDriver(app, REPLACEMENT, fill).catch(async (error: unknown) => {
     await dropReplacement();
     throw error;
@@ -58,9 +71,18 @@ async function replaceInventory<T>(
   return result;
 }
 
-async function copyIfReadable(replacement: Driver, tables: readonly string[]): Promise<void> {
+async function copyIfReadable(
+  { files }: ClosedApp,
+  replacement: Driver,
+  tables: readonly string[],
+): Promise<void> {
   for (const table of tables) {
-    await copyTables(replacement, INVENTORY, (name) => name === table).catch(() => undefined);
+    try {
+      await copyTables(replacement, INVENTORY, (name) => name === table);
+    } catch (error) {
+      // SQLite words a failed read like a full storage.
+      if (isStorageFull(error) && !(await files.reserve.hasRoomBeside())) throw error;
+    }
   }
 }
 
@@ -68,7 +90,7 @@ async function beginEmpty(app: ClosedApp, replacement: Driver): Promise<AppConte
   const context = { ...app, db: await openDatabase(replacement) };
   // This makes SQLite read what is left of a file that is cut short.
   await replacement.exec('PRAGMA writable_schema = ON');
-  await copyIfReadable(replacement, DEVICE_TABLES);
+  await copyIfReadable(app, replacement, DEVICE_TABLES);
   await replacement.exec('PRAGMA writable_schema = OFF');
   await setAsideUnknownFiles(context);
   await prepareSettings(context);
@@ -86,7 +108,7 @@ export async function repairInventory(app: ClosedApp): Promise<void> {
       INVENTORY,
       (table) => !isIndexTable(table) && !DISPENSABLE_TABLES.includes(table),
     );
-    await copyIfReadable(replacement, DISPENSABLE_TABLES);
+    await copyIfReadable(app, replacement, DISPENSABLE_TABLES);
     await (await openDatabase(replacement)).write(markIndexStale);
   });
 }

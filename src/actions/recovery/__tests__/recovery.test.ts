@@ -238,6 +238,56 @@ describe('a repair', () => {
     await expectKept(context, [], damaged);
   });
 
+  /** Makes the statements that match fail, until the result is called. */
+  function fillStorageAt(app, pattern) {
+    const { open } = app.databaseFiles;
+    app.files.freeBytes = 0;
+    app.databaseFiles.open = async (name) => {
+      const driver = await open(name);
+      async function exec(script) {
+        if (!pattern.test(script)) return driver.exec(script);
+        // As in a browser, which goes on with a new connection.
+        await driver.exec('ROLLBACK; DETACH source').catch(() => undefined);
+        throw new Error('QuotaExceededError');
+      }
+      return { ...driver, exec };
+    };
+    return () => {
+      app.databaseFiles.open = open;
+      app.files.freeBytes = Infinity;
+    };
+  }
+
+  test.each([
+    ['items', repairInventory],
+    ['drafts', repairInventory],
+    ['entitlement', startEmpty],
+  ])('a storage that is too full for the %s costs nothing', async (table, remedy) => {
+    const { app, launch, before, damage } = await installed();
+    damage(overwriting('search_*'));
+    const makeRoom = fillStorageAt(app, new RegExp(`INSERT INTO main.${table} `));
+    const hold = jest.spyOn(app.files, 'hold');
+    await expect(remedy(app)).rejects.toThrow('QuotaExceeded');
+    expect(hold).not.toHaveBeenCalled();
+    makeRoom();
+    await repairInventory(app);
+    await expectWhole(await launch(), before);
+  });
+
+  test.each([/CREATE TABLE/, /INSERT INTO main.items /])(
+    'outlasts a cancelled restore after the storage filled at %s',
+    async (statement) => {
+      const { app, launch, before, damage } = await installed();
+      damage(overwriting('search_*'));
+      await repairInventory(app);
+      const makeRoom = fillStorageAt(app, statement);
+      await expect(launch()).rejects.toThrow('QuotaExceeded');
+      await expect(restoreToNewFile(app, YES)).rejects.toThrow('already been recovered');
+      makeRoom();
+      await expectWhole(await launch(), before);
+    },
+  );
+
   test('also brings a format 1 database up to date', async () => {
     const { app, launch, damage } = await installed();
     const released = fs.readFileSync('src/actions/backup/__tests__/fixtures/format-1.db');
