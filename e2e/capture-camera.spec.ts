@@ -52,25 +52,43 @@ test('acceptance 6: a scan prefills name and brand online, and only the barcode 
   expect(asked).toEqual([`/api/v2/product/${CODE}.json`]);
 });
 
+/** Gives the function that lets the picture arrive. */
+async function saveBeforePicture(page: Page, save: string) {
+  await openApp(page);
+  const { buffer } = await jpeg(page, 300, 400);
+  const asked = new Promise<Route>((resolve) => void page.route(PICTURE, resolve));
+  await page.route(PRODUCTS, (route) =>
+    route.fulfill({ json: { ...HIT, product: { ...HIT.product, image_url: PICTURE } } }),
+  );
+  await scanToAdd(page);
+  await expect(text(page, 'Fetching the picture')).toBeVisible();
+  await button(page, save).click();
+  await expect(text(page, 'Fetching the picture')).toBeHidden();
+  return async () => (await asked).fulfill({ body: buffer });
+}
+
 for (const save of ['Save', 'Save and add another']) {
   test(`a product’s picture that arrives after “${save}” goes to the saved item`, async ({
     page,
   }) => {
-    await openApp(page);
-    const { buffer } = await jpeg(page, 300, 400);
-    const asked = new Promise<Route>((resolve) => void page.route(PICTURE, resolve));
-    await page.route(PRODUCTS, (route) =>
-      route.fulfill({ json: { ...HIT, product: { ...HIT.product, image_url: PICTURE } } }),
-    );
-    await scanToAdd(page);
-    await expect(text(page, 'Fetching the picture')).toBeVisible();
-    await button(page, save).click();
-    await expect(text(page, 'Fetching the picture')).toBeHidden();
-    await (await asked).fulfill({ body: buffer });
+    const sendPicture = await saveBeforePicture(page, save);
+    await sendPicture();
     await button(page, 'Back').click();
     await expect(cards(page).locator('img')).toHaveJSProperty('naturalWidth', 240);
   });
 }
+
+test('a product’s picture that arrives during an edit outlasts its Save', async ({ page }) => {
+  const sendPicture = await saveBeforePicture(page, 'Save');
+  await button(page, 'Edit').click();
+  await field(page, 'Name').fill('My jar');
+  await sendPicture();
+  await expect(text(page, 'Photos · 1 / 10')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'My jar' })).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(cards(page).locator('img')).toHaveJSProperty('naturalWidth', 240);
+});
 
 test('a refused lookup can be retried, and its late answer never overwrites typing', async ({
   page,

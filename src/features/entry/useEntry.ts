@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react';
 
+import { changedFields, withFields } from '@/core/drafts';
 import { pathsOf } from '@/core/files';
 import { parseEntry, toEntry, type ItemEntry } from '@/core/itemEntry';
 import type { ItemInput } from '@/core/model';
@@ -46,6 +47,14 @@ export function useEntry(item: ItemInput & { id?: string }): EntryState {
       locationId: ifAmong(scope.catalog.location, resumed.locationId),
     }),
   });
+  const [followed, setFollowed] = useState(item);
+  // Save must not undo what was stored meanwhile, such as a product's late picture.
+  if (item.id && item !== followed) {
+    const stored = toEntry(item, rules);
+    setFollowed(item);
+    setStart(stored);
+    setEntry((current) => withFields(stored, changedFields(start, current)));
+  }
   const [checked, setChecked] = useState(false);
   const draft = useDraftFiles([...pathsOf(item), ...pathsInEntry(entry)]);
   const parsed = checked ? parseEntry(entry, rules) : null;
