@@ -10,6 +10,7 @@ import {
   type Manifest,
 } from '@/core/backup/format';
 import type { JobControls } from '@/core/backup/progress';
+import { aFewAtOnce } from '@/core/concurrency';
 import { instantAt } from '@/core/days';
 import { localTimeAt } from '@/core/reminders/localTime';
 import {
@@ -18,13 +19,15 @@ import {
   requireManifestFits,
   requireTotalFits,
 } from '@/formats/backupRefusals';
-import { CHUNK_BYTES, zipInto, type ZipWriter } from '@/formats/zip/writer';
+import { zipInto, type ZipWriter } from '@/formats/zip/writer';
 import { backupCopy } from '@/i18n/backup';
-import type { FileHold, FileReader, FileWriter } from '@/services/files/types';
+import type { FileHold, FileWriter } from '@/services/files/types';
+import { FILES_AT_ONCE } from '@/services/pacing';
 
 import type { AppContext } from '../context';
 import { withFiles } from '../files/release';
-import { startStep, type Meter } from './meter';
+import { eachReadAhead, packFile } from './fileEntries';
+import { startStep } from './meter';
 import { atOneMoment, writeSnapshot, type Snapshot } from './snapshot';
 
 export interface PackedBackup {
@@ -40,24 +43,6 @@ interface BegunBackup {
   finish: () => Promise<PackedBackup>;
 }
 
-/** Adds the file as an entry, and closes it. */
-export async function packFile(
-  zip: ZipWriter,
-  entryPath: string,
-  file: FileReader,
-  advance: Meter,
-): Promise<void> {
-  await zip
-    .add(entryPath, async (append) => {
-      for (let at = 0; at < file.size; at += CHUNK_BYTES) {
-        const chunk = await file.read(at, Math.min(CHUNK_BYTES, file.size - at));
-        await append(chunk);
-        await advance(chunk.length);
-      }
-    })
-    .finally(file.close);
-}
-
 /** Gives the names of the files that are lost. Refuses what is past the limits before copying any. */
 async function addFiles(
   { files }: AppContext,
@@ -66,23 +51,24 @@ async function addFiles(
   controls: JobControls,
 ): Promise<string[]> {
   requireAtMost(backupCopy.refusals.files, fileNames.size, BACKUP_LIMITS.files);
-  const present: string[] = [];
-  const missing: string[] = [];
+  const missing = new Set<string>();
   let fileBytes = 0;
   const stillSizing = startStep(controls, 'packing', 1);
-  for (const name of fileNames) {
+  await aFewAtOnce([...fileNames], FILES_AT_ONCE, async (name) => {
     const size = await files.size(name);
-    (size === null ? missing : present).push(name);
+    if (size === null) missing.add(name);
     requireFileFits(size ?? 0);
     fileBytes += size ?? 0;
     await stillSizing(0);
-  }
+  });
   requireTotalFits(dataBytes + fileBytes);
 
+  const present = [...fileNames].filter((name) => !missing.has(name));
   const advance = startStep(controls, 'packing', fileBytes);
-  for (const name of present)
-    await packFile(zip, filePathInBackup(name), await files.open(name), advance);
-  return missing;
+  await eachReadAhead(files, present, (name, file) =>
+    packFile(zip, filePathInBackup(name), file, advance),
+  );
+  return [...missing];
 }
 
 async function begin(

@@ -4,8 +4,8 @@ import { zipInto } from '@/formats/zip/writer';
 import { unnamedPaths } from '@/repositories/filePaths';
 import { addSetAside, removeSetAside } from '@/repositories/setAside';
 
+import { eachReadAhead, packFile } from '../backup/fileEntries';
 import { startStep } from '../backup/meter';
-import { packFile } from '../backup/packing';
 import { writeNewFile } from '../backup/staging';
 import type { AppContext } from '../context';
 import { releaseFiles, withFiles } from '../files/release';
@@ -28,13 +28,17 @@ export function saveSetAside(
   const { files } = context;
   return withFiles(context, async (hold) => {
     const advance = startStep(controls, 'packing', paths.length);
+    const present: string[] = [];
+    for (const path of paths) {
+      if (await files.size(path)) present.push(path);
+      await advance(0);
+    }
     const packed = await writeNewFile(hold, 'temporary', 'zip', async (file) => {
       const zip = zipInto(file);
-      for (const path of paths) {
-        if (await files.size(path))
-          await packFile(zip, path, await files.open(path), () => advance(0));
+      await eachReadAhead(files, present, async (path, begun) => {
+        await packFile(zip, path, begun, () => advance(0));
         await advance(1);
-      }
+      });
       await zip.end();
     });
     await shareFile(context, { path: packed.path, name, mime: BACKUP_MIME });
