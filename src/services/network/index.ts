@@ -2,9 +2,15 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import type { Connection, Network } from './types';
 
-function connectionOf({ isConnected, details }: NetInfoState): Connection {
-  if (isConnected === false) return 'none';
-  return details?.isConnectionExpensive ? 'metered' : 'unmetered';
+/** On iOS, NetInfo calls only mobile data expensive. An iPhone's hotspot is 172.20.10.0/28. */
+const isPersonalHotspot = ({ type, details }: NetInfoState): boolean =>
+  type === 'wifi' &&
+  details.subnet === '255.255.255.240' &&
+  details.ipAddress?.startsWith('172.20.10.') === true;
+
+function connectionOf(state: NetInfoState): Connection {
+  if (state.isConnected === false) return 'none';
+  return state.details?.isConnectionExpensive || isPersonalHotspot(state) ? 'metered' : 'unmetered';
 }
 
 export function createNetwork(): Network {
