@@ -216,21 +216,37 @@ test('leaving asks first while a call is under way, or its answer is not reviewe
 test.describe('over a poor connection', () => {
   test.use({ expectedErrors: /Failed to load resource/ });
 
+  const loseAnswers = (page: Page, server: { url: string }, times: number) =>
+    page.route(
+      '**/v1/assist',
+      async (route) => {
+        await route.fetch({ url: `${server.url}/v1/assist` });
+        await route.abort('connectionreset');
+      },
+      { times },
+    );
+
+  test('two answers that are lost in a row cost two credits', async ({ page, server }) => {
+    await editLamp(page);
+    await loseAnswers(page, server, 2);
+    await button(page, 'Recognize').click();
+    await expect(text(page, 'The answer to “Recognize”')).toBeVisible();
+    await button(page, 'Estimate value').click();
+    for (const task of ['Estimate value', 'Recognize']) {
+      await expect(text(page, `The answer to “${task}”`)).toBeVisible();
+      await button(page, 'Get the answer again').click();
+      await button(page, 'Done').click();
+    }
+    await expect(text(page, 'Balance: 8 credits')).toBeVisible();
+  });
+
   test('a lost answer is fetched again uncharged, also after the last credit', async ({
     page,
     server,
-    site,
   }) => {
     await editLamp(page);
     await spendAllButOne(page, server);
-    await page.route(
-      '**/v1/assist',
-      async (route) => {
-        await route.fetch({ url: route.request().url().replace(site, server.url) });
-        await route.abort('connectionreset');
-      },
-      { times: 1 },
-    );
+    await loseAnswers(page, server, 1);
     await button(page, 'Estimate value').click();
     await expect(text(page, 'Balance: 0 credits')).toBeVisible();
     await expect(button(page, 'Estimate value')).toBeDisabled();

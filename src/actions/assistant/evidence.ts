@@ -18,6 +18,9 @@ export interface Errand {
   invoice?: AttachmentFile;
 }
 
+export const isSameErrand = (a: Errand, b?: Errand): boolean =>
+  a.task === b?.task && a.invoice?.filePath === b.invoice?.filePath;
+
 async function imageAt(
   context: AppContext,
   path: string,

@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, type ReactElement } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
-import type { Errand } from '@/actions/assistant/evidence';
+import { isSameErrand, type Errand } from '@/actions/assistant/evidence';
 import type { AttachmentFile } from '@/core/model';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { assistantCopy } from '@/i18n/assistant';
@@ -33,9 +33,6 @@ function errandsFor(attachments: readonly AttachmentFile[]): (Errand & { label: 
     ).map((errand) => ({ ...errand, task: 'invoice' as const })),
   ];
 }
-
-const isSameErrand = (a: Errand, b?: Errand): boolean =>
-  a.task === b?.task && a.invoice?.filePath === b.invoice?.filePath;
 
 interface PanelProps extends EntryProps {
   consultation: Consultation;

@@ -7,7 +7,7 @@ import {
   sendInquiry,
   type Inquiry,
 } from '@/actions/assistant/ask';
-import type { Errand } from '@/actions/assistant/evidence';
+import { isSameErrand, type Errand } from '@/actions/assistant/evidence';
 import type { Answer } from '@/core/assist/wire';
 import type { ItemEntry } from '@/core/itemEntry';
 import { useAction } from '@/hooks/useAction';
@@ -29,7 +29,7 @@ export interface Consultation {
   /** The errand whose call is under way. */
   calling?: Errand;
   review?: Review;
-  /** An inquiry whose answer never came, while it can be sent again. */
+  /** The latest inquiry whose answer never came, and which can still be sent again. */
   lost?: Inquiry;
   ask: (errand: Errand, entry: ItemEntry) => void;
   askAgain: (inquiry: Inquiry) => void;
@@ -49,8 +49,9 @@ export function useConsultation(): Consultation {
   const running = useRef<AbortController>(null);
   const [calling, setCalling] = useState<Errand>();
   const [review, setReview] = useState<Review>();
-  const [lost, setLost] = useState<Inquiry>();
-  const canRepeat = useClock((now) => lost !== undefined && now < lost.lapsesAt);
+  /** At most one for each errand, the latest first. */
+  const [lost, setLost] = useState<readonly Inquiry[]>([]);
+  const repeatable = useClock((now) => lost.findIndex(({ lapsesAt }) => now < lapsesAt));
   useEffect(() => () => running.current?.abort(), []);
 
   async function call(
@@ -58,16 +59,17 @@ export function useConsultation(): Consultation {
     send: (signal: AbortSignal) => Promise<Answer>,
   ): Promise<void> {
     const { signal } = (running.current = new AbortController());
+    const others = lost.filter((inquiry) => !isSameErrand(errand, inquiry.errand));
     setCalling(errand);
     try {
       const answer = await send(signal);
       if (signal.aborted) return;
       setReview({ errand, answer, accepted: [] });
-      if (lost?.errand.task === errand.task) setLost(undefined);
+      setLost(others);
     } catch (error) {
       if (signal.aborted) return;
-      if (error instanceof AnswerLost) setLost(error.inquiry);
-      if (error instanceof InquiryClosed) setLost(undefined);
+      if (error instanceof AnswerLost) setLost([error.inquiry, ...others]);
+      if (error instanceof InquiryClosed) setLost(others);
       throw error;
     } finally {
       setCalling(undefined);
@@ -81,9 +83,13 @@ export function useConsultation(): Consultation {
   return {
     calling,
     review,
-    lost: canRepeat ? lost : undefined,
-    ask: (errand, entry) =>
-      void run(() => call(errand, (signal) => askAssistant(app, errand, entry, { lost, signal }))),
+    lost: lost[repeatable],
+    ask(errand, entry) {
+      const earlier = lost.find((inquiry) => isSameErrand(errand, inquiry.errand));
+      void run(() =>
+        call(errand, (signal) => askAssistant(app, errand, entry, { lost: earlier, signal })),
+      );
+    },
     askAgain: (inquiry) =>
       void run(() => call(inquiry.errand, (signal) => sendInquiry(app, inquiry, signal))),
     noteAccepted: (labels) =>
@@ -92,7 +98,7 @@ export function useConsultation(): Consultation {
     reset() {
       running.current?.abort();
       setReview(undefined);
-      setLost(undefined);
+      setLost([]);
     },
     isAtStake,
     confirmLeave: (unsaved) =>
