@@ -6,7 +6,7 @@ import type { Group, GroupKind } from '@/core/model';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
-import { GROUP_ICONS } from '@/i18n/presets';
+import { GROUP_ICONS, presetIconOf } from '@/i18n/presets';
 import { ChoiceField } from '@/ui/ChoiceField';
 import { PickerField } from '@/ui/Picker';
 import { Swatches } from '@/ui/Swatches';
@@ -56,7 +56,12 @@ export function GroupSheet({
   const [deleting, setDeleting] = useState(false);
   const { run, errors } = useAction(['name', 'parentId']);
   const change = (part: Partial<Group>): void => setDraft({ ...draft, ...part });
-  const save = (): void => void run(() => saveGroup(app, kind, draft).then(onClose));
+  const save = (): void =>
+    void run(() =>
+      saveGroup(app, kind, { ...draft, icon: draft.icon ?? presetIconOf(kind, draft.name) }).then(
+        onClose,
+      ),
+    );
   const defaultIcon = defaultIconOf(kind, draft.parentId);
   const icons = [
     { value: null, label: defaultIcon },
