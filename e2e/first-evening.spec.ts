@@ -155,10 +155,7 @@ test('a stolen item leaves the list, can be found and claimed, and comes back in
   await openTab(page, 'Items');
   await expect(cards(page)).toHaveText([/Bike pump/]);
   await expect(text(page, '2 / 100')).toBeVisible();
-  await page
-    .getByLabel(/^Search/)
-    .first()
-    .fill('bike');
+  await field(page, 'Search').fill('bike');
   await expect(text(page, '1 match is no longer yours')).toBeVisible();
   await expect(page.getByTestId('list-totals')).toContainText('1 item');
   await button(page, 'Show what is no longer yours').click();

@@ -12,7 +12,7 @@ import { requireValid } from './validation';
 async function changeOwnership(context: AppContext, item: Item): Promise<void> {
   await editItem(context, item.id, item);
   // Its reminders' rows stay as they are, so no change of theirs starts a pass.
-  await syncNotifications(context);
+  void syncNotifications(context);
 }
 
 export async function markAsGone(
