@@ -1,23 +1,11 @@
 import type { Page } from '@playwright/test';
-import { extractText, getDocumentProxy } from 'unpdf';
 
 import { button, cards, expect, field, openApp, openTab, test, text, visit } from './fixtures';
+import { saveView } from './listSteps';
+import { printPdf } from './printPdf';
 
 const ODD_NAME = `<img src=x> & "5'"`;
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
-
-/** Presses Create PDF, and prints what the app sent to the print dialog as a real PDF. */
-async function printPdf(page: Page, path: string) {
-  const printing = await page.evaluateHandle(() => ({ html: testTools.reports.nextPrint() }));
-  await button(page, 'Create PDF').click();
-  const paper = await page.context().newPage();
-  await paper.setContent(await printing.evaluate(({ html }) => html));
-  const photos = await paper.locator('img').count();
-  const pdf = await paper.pdf({ path, preferCSSPageSize: true });
-  await paper.close();
-  const { text: pages } = await extractText(await getDocumentProxy(new Uint8Array(pdf)));
-  return { pages, all: pages.join('\n'), photos };
-}
 
 test('acceptance 9: a claim for three selected items lists them with their total', async ({
   page,
@@ -46,9 +34,9 @@ test('acceptance 9: a claim for three selected items lists them with their total
   await field(page, 'Claimant').fill('The Owner');
   await field(page, 'Incident date').fill('2025-02-03');
   await field(page, 'What happened').fill('A pipe burst.');
-  await page.getByRole('checkbox', { name: 'Serial' }).click();
+  await expect(page.getByRole('checkbox', { name: 'Serial' })).toBeChecked();
 
-  const { all, photos } = await printPdf(page, info.outputPath('claim.pdf'));
+  const { all, images } = await printPdf(page, info.outputPath('claim.pdf'));
   for (const part of [
     'Camera',
     'Lumo',
@@ -66,7 +54,7 @@ test('acceptance 9: a claim for three selected items lists them with their total
   }
   expect(all).toMatch(/Total for 3 items\s+\$27\.00/);
   expect(all).not.toMatch(/Sofa|Safe/);
-  expect(photos).toBe(1);
+  expect(images).toHaveLength(1);
   await expect(page.locator('iframe')).toHaveCount(0);
 });
 
@@ -123,4 +111,25 @@ test('Export offers the current filter and its own picker', async ({ page }) => 
   await page.getByRole('checkbox', { name: /Sofa/ }).click();
   await button(page, 'Done, 1 picked').click();
   await expect(totals).toHaveText('1 item · $5.00');
+  await expect(text(page, 'There are no items to export')).toBeHidden();
+});
+
+test('a report takes the name of a saved view, unless the view was changed', async ({ page }) => {
+  async function headingOfFilter() {
+    await button(page, 'Settings').click();
+    await button(page, /^Export/).click();
+    await radio(page, 'Current filter').click();
+    const { all } = await printPdf(page);
+    await button(page, 'Back').click();
+    await button(page, 'Back').click();
+    return /Inventory report.*/.exec(all)?.[0];
+  }
+  await openApp(page);
+  await page.evaluate(() => testTools.fill([{ name: 'Red drill' }, { name: 'Blue drill' }]));
+  await field(page, 'Search').fill('drill');
+  await saveView(page, 'Workshop');
+  expect(await headingOfFilter()).toBe('Inventory report – Workshop');
+  await field(page, 'Search').fill('red drill');
+  await expect(cards(page).first()).toContainText('Red drill');
+  expect(await headingOfFilter()).toBe('Inventory report');
 });

@@ -65,6 +65,10 @@ export const captureCopy = {
     addPhoto: 'Attach a photo',
     cameraTitle: 'Photograph a document',
     kindOf: (name: string): string => `Kind of ${name}`,
+    photographed: { invoice: 'Receipt', document: 'Document' },
+    rename: 'Rename',
+    renameOne: (name: string): string => `Rename ${name}`,
+    name: 'Attachment name',
     share: 'Share',
   },
   barcode: {

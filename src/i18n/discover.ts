@@ -8,6 +8,7 @@ export const discoverCopy = {
     action: 'Go to items',
   },
   valuable: 'Most valuable',
+  byThePiece: 'Ranked by the value of one piece, whatever the quantity.',
   noValues: 'Give an item a value or a purchase price to see it here.',
   allByValue: 'All items by value',
   deadlines: (days: number): string => `Deadlines in the next ${days} days`,
@@ -15,9 +16,20 @@ export const discoverCopy = {
   expired: (n: number): string => `${commonCopy.items(n)} ${n === 1 ? 'has' : 'have'} expired`,
   daysLeft: (days: number): string => ['Today', 'Tomorrow'][days] ?? `In ${counted(days, 'day')}`,
   allDeadlines: (n: number): string => `Show ${commonCopy.items(n)} in the list`,
-  byCategory: 'Value by category',
-  uncategorized: 'No category',
-  otherCategories: (n: number): string => counted(n, 'other category', 'other categories'),
+  chartBy: 'Show value by',
+  chartKinds: { category: 'Category', location: 'Room' },
+  chart: {
+    category: {
+      title: 'Value by category',
+      none: 'No category',
+      others: (n: number): string => counted(n, 'other category', 'other categories'),
+    },
+    location: {
+      title: 'Value by room',
+      none: 'No location',
+      others: (n: number): string => counted(n, 'other room'),
+    },
+  },
   recent: 'Recently added',
   allByAdded: 'All items, newest first',
 };

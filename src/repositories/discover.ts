@@ -1,11 +1,12 @@
 import { addDays } from '@/core/days';
-import type { Totals } from '@/core/model';
+import type { GroupKind, Totals } from '@/core/model';
 import { NEWEST_FIRST, queryOf, type ItemQuery } from '@/core/query/query';
 import type { Deadline } from '@/core/reminders/model';
-import { sumOf, type CategoryTotals } from '@/core/reports/bars';
+import { barsOf, sumOf, type Bar, type GroupTotals } from '@/core/reports/bars';
 import type { FoundItem } from '@/core/search/results';
 import type { Reader } from '@/db/types';
 
+import { GROUP_COLUMN } from './groups';
 import { OWNED } from './owned';
 import { countMatches } from './query/counts';
 import { findPage } from './query/finding';
@@ -29,7 +30,7 @@ export const DISCOVER_QUERIES = {
 };
 
 export interface Discovery extends Totals {
-  categories: CategoryTotals[];
+  chart: { kind: GroupKind; bars: Bar[] };
   valuable: FoundItem[];
   recent: FoundItem[];
   /** The nearest ones that are not done. */
@@ -38,16 +39,20 @@ export interface Discovery extends Totals {
   expiredItems: number;
 }
 
-export async function readDiscovery(sql: Reader, scope: QueryScope): Promise<Discovery> {
+export async function readDiscovery(
+  sql: Reader,
+  scope: QueryScope,
+  kind: GroupKind = 'category',
+): Promise<Discovery> {
   const head = async (query: ItemQuery): Promise<FoundItem[]> =>
     (await findPage(sql, query, scope, 0, ITEMS_SHOWN)).rows;
-  const categories = await sql.all<CategoryTotals>(
-    `SELECT i.categoryId, count(*) AS count, ${TOTAL_MINOR} AS totalMinor
-     FROM items i WHERE ${OWNED.sql} GROUP BY i.categoryId ORDER BY totalMinor DESC, count DESC`,
+  const totals = await sql.all<GroupTotals>(
+    `SELECT i.${GROUP_COLUMN[kind]} AS groupId, count(*) AS count, ${TOTAL_MINOR} AS totalMinor
+     FROM items i WHERE ${OWNED.sql} GROUP BY groupId`,
   );
   return {
-    ...sumOf(categories),
-    categories,
+    ...sumOf(totals),
+    chart: { kind, bars: barsOf(kind, totals, scope.catalog[kind]) },
     valuable: (await head(DISCOVER_QUERIES.valuable)).filter(({ valueMinor }) => valueMinor),
     recent: await head(DISCOVER_QUERIES.recent),
     deadlines: await listOpenDeadlines(

@@ -4,7 +4,6 @@ import {
   BLANK_CLAIM,
   MOST_REPORT_BYTES,
   MOST_REPORT_ITEMS,
-  REPORT_PHOTOS,
   type Claim,
   type ReportRequest,
 } from '@/core/reports/model';
@@ -17,7 +16,7 @@ import type { AppContext } from '../context';
 import { printDocument } from '../files/print';
 import { withFiles } from '../files/release';
 import { requireValid } from '../validation';
-import { inlinePhotos, type ReportControls } from './photos';
+import { inlinePictures, type ReportControls } from './pictures';
 
 function checkedClaim({ clock }: AppContext, { kind, claim }: ReportRequest): Claim {
   if (kind !== 'claim') return BLANK_CLAIM;
@@ -54,17 +53,14 @@ export async function exportReport(
   const { locale } = context;
   const { kind } = request;
   const { signal } = controls;
-  const { most } = REPORT_PHOTOS[kind];
-  const { shown, bytes, html } = reportPage(request, content, locale);
-  if (shown.length > most) throw new Refusal(copy.tooManyPhotos(shown.length, most), 'selection');
+  const { title, pictures, bytes, html } = reportPage(request, content, locale);
 
   return withFiles(context, async (hold) => {
-    hold.keep(shown);
+    hold.keep(pictures.map(({ path }) => path));
     const room = MOST_REPORT_BYTES - bytes;
-    const photos = await inlinePhotos(context, { shown, kind, room }, controls);
+    const jpegs = await inlinePictures(context, { pictures, kind, room }, controls);
     if (signal?.aborted) return null;
-    const title = `${copy.kinds[kind]} ${content.scope.today}`;
-    if (!(await printDocument(context, { title, html: html(photos) }, signal))) return null;
-    return { missingPhotos: [...photos.values()].filter((jpeg) => !jpeg).length };
+    if (!(await printDocument(context, { title, html: html(jpegs) }, signal))) return null;
+    return { missingPhotos: [...jpegs.values()].filter((jpeg) => !jpeg).length };
   });
 }

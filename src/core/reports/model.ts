@@ -2,6 +2,7 @@ import type { Item } from '../model';
 import type { ItemQuery } from '../query/query';
 
 export type ReportKind = 'inventory' | 'claim';
+export type LossKind = 'theft' | 'fire' | 'water' | 'other';
 export type ReportSelection = { query: ItemQuery } | { ids: readonly string[] };
 
 /** Filled in at export and never stored. What is left empty prints as a line to write on. */
@@ -11,16 +12,28 @@ export const BLANK_CLAIM = {
   contact: '',
   insurer: '',
   policy: '',
+  lossKind: '' as LossKind | '',
   incidentDate: '',
+  policeReference: '',
   description: '',
 };
 export type Claim = typeof BLANK_CLAIM;
 
-export interface ReportRequest {
+/** What a PDF holds unless the owner says otherwise. Only a claim takes attachments. */
+export const USUAL_PARTS = {
+  photos: true,
+  attachments: true,
+  barcodes: false,
+  notes: false,
+  locations: false,
+};
+export type ReportParts = typeof USUAL_PARTS;
+
+export interface ReportRequest extends ReportParts {
   kind: ReportKind;
   selection: ReportSelection;
-  photos: boolean;
-  locations: boolean;
+  /** Set where the selection is a saved view. */
+  viewName?: string;
   /** The custom properties to print. */
   propertyIds: readonly string[];
   claim: Claim;
@@ -35,18 +48,21 @@ export interface ReportLine {
 export const MOST_REPORT_ITEMS = 10_000;
 /** Android prints blank pages once the HTML passes about 15.5 MB. */
 export const MOST_REPORT_BYTES = 14_000_000;
-/** Photos shrink to fit those bytes, but to no less than `leastEdge`, which prints at 144 dpi. */
-export const REPORT_PHOTOS = {
-  inventory: { most: 2000, longEdge: 200, leastEdge: 84 },
-  claim: { most: 500, longEdge: 640, leastEdge: 224 },
+export const MOST_COVERS = 2000;
+/** Long edges, but a document's short one. The least cover still prints at 144 dpi. */
+export const PRINTED_PIXELS = {
+  cover: 200,
+  leastCover: 84,
+  photo: 640,
+  documentAcross: 1000,
 } as const;
 
-/** An inventory shows each item's first photo, small. A claim shows all of them. */
-export function photoPathsOf({ photos }: Item, { kind, photos: wanted }: ReportRequest): string[] {
-  if (!wanted) return [];
-  return kind === 'claim'
-    ? photos.map(({ filePath }) => filePath)
-    : photos.slice(0, 1).map(({ thumbPath }) => thumbPath);
+/** An inventory shows each item's cover. A claim shows all photos and photographed documents. */
+export interface Picture {
+  path: string;
+  use: 'cover' | 'photo' | 'document';
+  /** The first item that needs it, counted from 1. */
+  itemNumber: number;
 }
 
 /** In points. */

@@ -2,6 +2,7 @@ import FileImage from 'lucide-react-native/icons/file-image';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
 
+import { fileNameOf } from '@/actions/capture/attachmentNames';
 import { openAttachment } from '@/actions/capture/attachments';
 import { shareFile } from '@/actions/files/share';
 import type { AttachmentFile } from '@/core/model';
@@ -26,7 +27,8 @@ export function AttachmentRow({
   const [viewing, setViewing] = useState(false);
   const { name, filePath: path, mime } = attachment;
   const isImage = mime.startsWith('image/');
-  const share = (): void => void run(() => shareFile(app, { path, name, mime }));
+  const share = (): void =>
+    void run(() => shareFile(app, { path, name: fileNameOf(attachment), mime }));
   return (
     <>
       <ListRow

@@ -1,8 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Paperclip from 'lucide-react-native/icons/paperclip';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FROM_FILES, takeInAttachments } from '@/actions/capture/attachments';
 import type { Source } from '@/actions/capture/intake';
@@ -11,22 +9,18 @@ import { LIMITS } from '@/core/limits';
 import type { AttachmentFile } from '@/core/model';
 import { useApp } from '@/hooks/useApp';
 import { captureCopy } from '@/i18n/capture';
-import { commonCopy } from '@/i18n/common';
-import { Button, IconButton } from '@/ui/Button';
-import { Choices, optionsFrom } from '@/ui/ChoiceField';
+import { Button } from '@/ui/Button';
 import { FieldNote } from '@/ui/Field';
-import { Card, Inline, Section } from '@/ui/layout';
-import { space } from '@/ui/theme';
+import { Inline, Section } from '@/ui/layout';
 
 import type { EntryFilesProps } from '../entry/types';
-import { AttachmentRow } from './AttachmentRow';
+import { AttachmentCard } from './AttachmentCard';
 import { CameraSheet } from './PhotoTaker';
 
 const copy = captureCopy.attachments;
-const KINDS = optionsFrom(captureCopy.kinds);
 
 export function AttachmentsField({
-  entry: { attachments },
+  entry: { name, attachments },
   onChange,
   draft,
 }: EntryFilesProps): ReactElement {
@@ -34,7 +28,7 @@ export function AttachmentsField({
   const [shooting, setShooting] = useState(false);
 
   async function add(source: Source): Promise<boolean> {
-    const added = await draft.takeIn((hold) => takeInAttachments(app, hold, source));
+    const added = await draft.takeIn((hold) => takeInAttachments(app, hold, source, name));
     onChange((current) => ({ attachments: [...current.attachments, ...added] }));
     return added.length > 0;
   }
@@ -46,26 +40,12 @@ export function AttachmentsField({
   return (
     <Section title={copy.title}>
       {attachments.map((attachment) => (
-        <Card flush key={attachment.filePath}>
-          <AttachmentRow
-            attachment={attachment}
-            subtitle={attachment.extracted?.seller ?? undefined}
-          />
-          <Inline wrap style={styles.controls}>
-            <Choices
-              label={copy.kindOf(attachment.name)}
-              options={KINDS}
-              value={attachment.kind}
-              onChange={(kind) => replace(attachment, [{ ...attachment, kind }])}
-            />
-            <IconButton
-              icon={Trash}
-              tone="muted"
-              label={commonCopy.remove(attachment.name)}
-              onPress={() => replace(attachment, [])}
-            />
-          </Inline>
-        </Card>
+        <AttachmentCard
+          key={attachment.filePath}
+          attachment={attachment}
+          onChange={(changed) => replace(attachment, [changed])}
+          onRemove={() => replace(attachment, [])}
+        />
       ))}
       <Inline wrap>
         <Button
@@ -94,7 +74,3 @@ export function AttachmentsField({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { justifyContent: 'space-between', paddingLeft: space.lg, paddingRight: space.xs },
-});

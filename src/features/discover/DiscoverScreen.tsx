@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { daysBetween } from '@/core/days';
+import type { GroupKind } from '@/core/model';
 import { ALL_ITEMS, type ItemQuery } from '@/core/query/query';
 import { dayOf } from '@/core/reminders/localTime';
 import type { FoundItem } from '@/core/search/results';
@@ -20,17 +21,19 @@ import {
 } from '@/repositories/discover';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
+import { optionsFrom } from '@/ui/ChoiceField';
 import { Card, layout, Section } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
 import { Loaded } from '@/ui/Loaded';
 import { Placeholder } from '@/ui/Placeholder';
 import { Screen } from '@/ui/Screen';
+import { Segments } from '@/ui/Segments';
 import { Tappable } from '@/ui/Tappable';
 import { useTheme } from '@/ui/theme';
 
 import { ItemCard } from '../items/ItemCard';
 import { openItem, openList } from '../items/links';
-import { CategoryChart } from './CategoryChart';
+import { ValueChart } from './ValueChart';
 
 function Total({ count, totalMinor }: Discovery): ReactElement {
   const { money } = useOwnerSetup();
@@ -82,7 +85,13 @@ function ListLink({ label, query }: { label: string; query: ItemQuery }): ReactE
 const cardsOf = (items: FoundItem[]): ReactElement[] =>
   items.map((item) => <ItemCard key={item.id} item={item} onPress={openItem} />);
 
-function Summary(found: Discovery): ReactElement {
+function Summary({
+  found,
+  chartSwitch,
+}: {
+  found: Discovery;
+  chartSwitch: ReactElement;
+}): ReactElement {
   if (found.count === 0) {
     return (
       <Placeholder emoji="📊" title={copy.empty.title} body={copy.empty.body}>
@@ -105,6 +114,11 @@ function Summary(found: Discovery): ReactElement {
         )}
       </Section>
       <Section title={copy.valuable}>
+        {found.valuable.length > 0 && (
+          <AppText variant="small" tone="muted">
+            {copy.byThePiece}
+          </AppText>
+        )}
         {cardsOf(found.valuable)}
         {found.valuable.length > 0 ? (
           <ListLink label={copy.allByValue} query={DISCOVER_QUERIES.valuable} />
@@ -112,8 +126,9 @@ function Summary(found: Discovery): ReactElement {
           <AppText tone="muted">{copy.noValues}</AppText>
         )}
       </Section>
-      <Section title={copy.byCategory}>
-        <CategoryChart rows={found.categories} />
+      <Section title={copy.chart[found.chart.kind].title}>
+        {chartSwitch}
+        <ValueChart {...found.chart} />
       </Section>
       <Section title={copy.recent}>
         {cardsOf(found.recent)}
@@ -125,18 +140,27 @@ function Summary(found: Discovery): ReactElement {
 
 export function DiscoverScreen(): ReactElement {
   const { scope } = useOwnerSetup();
+  const [chartKind, setChartKind] = useState<GroupKind>('category');
   // The tab stays mounted while hidden, and must not hold up other screens' reads then.
-  const read = useLiveRead(readDiscovery, [scope], {
+  const read = useLiveRead(readDiscovery, [scope, chartKind], {
     enabled: useIsFocused(),
     keepPrevious: true,
   });
+  const chartSwitch = (
+    <Segments
+      label={copy.chartBy}
+      options={optionsFrom(copy.chartKinds)}
+      value={chartKind}
+      onChange={setChartKind}
+    />
+  );
   return (
     <Screen tab title={shellCopy.tabs.discover}>
       <Loaded read={read}>
         {(found) => (
           <>
             <Total {...found} />
-            <Summary {...found} />
+            <Summary found={found} chartSwitch={chartSwitch} />
           </>
         )}
       </Loaded>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Claim } from '@/core/reports/model';
 import { reportCopy as copy } from '@/i18n/reports';
+import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
 import { DateField } from '@/ui/DateField';
 import { FieldNote } from '@/ui/Field';
 import { Section } from '@/ui/layout';
@@ -27,12 +28,19 @@ export function ClaimFields({ claim, onChange, dateError }: ClaimFieldsProps): R
       <TextField {...field('contact')} autoCapitalize="none" autoCorrect={false} />
       <TextField {...field('insurer')} />
       <TextField {...field('policy')} autoCapitalize="characters" autoCorrect={false} />
+      <ChoiceField<Claim['lossKind']>
+        label={copy.claim.lossKind}
+        options={optionsFrom(copy.lossKinds)}
+        value={claim.lossKind}
+        onChange={(lossKind) => onChange({ ...claim, lossKind })}
+      />
       <DateField
         label={copy.claim.incidentDate}
         value={claim.incidentDate}
         error={dateError}
         onChange={(incidentDate) => onChange({ ...claim, incidentDate })}
       />
+      <TextField {...field('policeReference')} autoCapitalize="characters" autoCorrect={false} />
       <TextField {...field('description')} multiline />
     </Section>
   );

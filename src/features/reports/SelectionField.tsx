@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { ALL_ITEMS, isNarrowed, type ItemQuery } from '@/core/query/query';
-import type { ReportSelection } from '@/core/reports/model';
+import { isNarrowed } from '@/core/query/query';
 import { conditionWords } from '@/i18n/queryWords';
 import { reportCopy as copy } from '@/i18n/reports';
 import { Button } from '@/ui/Button';
@@ -11,25 +10,18 @@ import { CheckRow } from '@/ui/ListRow';
 import { useCurrentQuery } from '../finding/listState';
 import { useVocabulary } from '../finding/useVocabulary';
 import { ItemPickerSheet } from '../items/ItemPickerSheet';
-
-export const EVERYTHING = {
-  query: { ...ALL_ITEMS, sort: { by: 'name', descending: false } },
-} satisfies {
-  query: ItemQuery;
-};
+import type { ItemChoice } from './useExportForm';
 
 interface SelectionFieldProps {
-  value: ReportSelection;
-  onChange: (selection: ReportSelection) => void;
+  value: ItemChoice;
+  onChange: (choice: ItemChoice) => void;
 }
 
 export function SelectionField({ value, onChange }: SelectionFieldProps): ReactElement {
   const query = useCurrentQuery();
   const vocabulary = useVocabulary(query);
-  // Kept here too, so that a look at another choice does not lose them.
-  const [ids, setIds] = useState('ids' in value ? value.ids : []);
   const [picking, setPicking] = useState(false);
-  const chosen = 'ids' in value ? 'picked' : isNarrowed(value.query) ? 'filter' : 'all';
+  const { scope: chosen, ids } = value;
   const filterWords = [
     query.text.trim(),
     ...query.conditions.map((condition) => conditionWords(condition, vocabulary)),
@@ -39,24 +31,23 @@ export function SelectionField({ value, onChange }: SelectionFieldProps): ReactE
 
   function toggle(id: string): void {
     const next = ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
-    setIds(next);
-    onChange({ ids: next });
+    onChange({ scope: 'picked', ids: next });
   }
 
   return (
     <Section title={copy.items}>
       <Card flush role="radiogroup" aria-label={copy.items}>
-        <CheckRow {...choice('all')} onChange={() => onChange(EVERYTHING)} />
+        <CheckRow {...choice('all')} onChange={() => onChange({ scope: 'all', ids })} />
         <CheckRow
           {...choice('filter')}
           subtitle={filterWords.filter(Boolean).join(' · ') || copy.noFilter}
           disabled={!isNarrowed(query)}
-          onChange={() => onChange({ query })}
+          onChange={() => onChange({ scope: 'filter', ids })}
         />
         <CheckRow
           {...choice('picked')}
           onChange={() => {
-            onChange({ ids });
+            onChange({ scope: 'picked', ids });
             setPicking(ids.length === 0);
           }}
         />

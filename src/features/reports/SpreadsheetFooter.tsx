@@ -12,7 +12,12 @@ import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Progress } from '@/ui/Progress';
 
-export function SpreadsheetFooter({ selection }: { selection: ReportSelection }): ReactElement {
+interface SpreadsheetFooterProps {
+  selection: ReportSelection;
+  onMade: () => void;
+}
+
+export function SpreadsheetFooter({ selection, onMade }: SpreadsheetFooterProps): ReactElement {
   const app = useApp();
   const { data: count } = useLiveRead(countSheetItems, [selection, useOwnerSetup().scope]);
   const { busy, progress, run, stop } = useJob();
@@ -28,7 +33,7 @@ export function SpreadsheetFooter({ selection }: { selection: ReportSelection })
       </AppText>
       <Button
         label={copy.create}
-        onPress={() => run((controls) => exportSpreadsheet(app, selection, controls))}
+        onPress={() => run((controls) => exportSpreadsheet(app, selection, controls).then(onMade))}
       />
     </>
   );

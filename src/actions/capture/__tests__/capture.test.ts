@@ -12,6 +12,7 @@ import { scratchFile } from '@/testing/standIns/files';
 import { fakeImage } from '@/testing/standIns/images';
 
 import { endHold } from '../../files/release';
+import { withKind, withName } from '../attachmentNames';
 import { FROM_FILES, openAttachment, takeInAttachments } from '../attachments';
 import { takeInPhotos } from '../intake';
 import { LARGEST_IMAGE_BYTES } from '../originals';
@@ -84,6 +85,29 @@ describe('attachments', () => {
     context.files.nextPick = scratchFile(name, bytes);
     return takeInAttachments(context, context.files.hold(), FROM_FILES);
   }
+
+  async function photograph(itemName) {
+    const source = { from: 'camera', uri: scratchFile('shot.jpg', image(900, 1200)) };
+    return (await takeInAttachments(context, context.files.hold(), source, itemName)).added[0];
+  }
+
+  test('from the camera are named after their kind, their item and the day', async () => {
+    const receipt = await photograph(' Laptop ');
+    expect(receipt.name).toBe('Receipt, Laptop, Jan 6, 2027');
+    expect(withKind(receipt, 'document').name).toBe('Document, Laptop, Jan 6, 2027');
+    expect((await photograph('')).name).toBe('Receipt, Jan 6, 2027');
+    expect((await photograph('x'.repeat(500))).name).toMatch(/^Receipt, x{60}, Jan 6, 2027$/);
+  });
+
+  test('keep a name that the owner gave, and leave the app with an extension', async () => {
+    const renamed = withName(await photograph('Laptop'), ' Bill  no. 5 ');
+    expect(withKind(renamed, 'document')).toMatchObject({ kind: 'document', name: 'Bill no. 5' });
+    await openAttachment(context, renamed);
+    expect(context.sharing.opened).toMatchObject([{ name: 'Bill no. 5.jpg' }]);
+    for (const typed of [' ', 'x'.repeat(121)]) {
+      expect(() => withName(renamed, typed)).toThrow(expect.objectContaining({ field: 'name' }));
+    }
+  });
 
   test('keep a PDF as it is, whatever its name, and open under that name', async () => {
     const { added } = await attach('Invoice 12.2026', '\n%PDF-1.7 body');

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { addDays } from '@/core/days';
 import { ALL_ITEMS, queryOf } from '@/core/query/query';
-import { barsOf, sumOf } from '@/core/reports/bars';
-import { BLANK_CLAIM, paperFor, type ReportRequest } from '@/core/reports/model';
+import { sumOf } from '@/core/reports/bars';
+import { BLANK_CLAIM, paperFor, USUAL_PARTS, type ReportRequest } from '@/core/reports/model';
 import { readDiscovery } from '@/repositories/discover';
 import { findTotals } from '@/repositories/query/finding';
 import { readScope } from '@/repositories/query/scope';
@@ -17,8 +17,7 @@ import { exportReport } from '../exportReport';
 const CLAIM: ReportRequest = {
   kind: 'claim',
   selection: { query: ALL_ITEMS },
-  photos: true,
-  locations: false,
+  ...USUAL_PARTS,
   propertyIds: [],
   claim: BLANK_CLAIM,
 };
@@ -29,30 +28,37 @@ async function htmlOf(context: TestContext, changes: Partial<ReportRequest> = {}
   return context.printer.printed.at(-1)!.html;
 }
 
-const discover = ({ db, clock }: TestContext) =>
-  db.read(async (sql) => readDiscovery(sql, await readScope(sql, clock.now())));
+const discover = ({ db, clock }: TestContext, kind?) =>
+  db.read(async (sql) => readDiscovery(sql, await readScope(sql, clock.now()), kind));
 
 test('Discover, its bars, their lists and the PDF agree on any inventory', () => {
   const amount = fc.option(fc.nat(10_000_000));
   const seed = fc.record({
     name: fc.constant('Thing'),
     category: fc.option(fc.constantFrom(...'ABCDEFGHIJKL'), { nil: undefined }),
+    location: fc.option(
+      fc.constantFrom(...[...'ABCDEFGHIJ'].flatMap((room) => [room, `${room} › Box`])),
+      { nil: undefined },
+    ),
     quantity: fc.integer({ min: 1, max: 9 }),
     currentValueMinor: amount,
     purchasePriceMinor: amount,
   });
   const agrees = fc.asyncProperty(
     fc.array(seed, { minLength: 1, maxLength: 40, size: 'max' }),
-    async (seeds) => {
+    fc.constantFrom('category', 'location'),
+    async (seeds, kind) => {
       const context = await createTestContext();
-      await fill(context, seeds);
+      await fill(context, [...seeds, { ...seeds[0], goneReason: 'sold', goneOn: '2026-05-01' }]);
       const totalMinor = seeds.reduce(
         (sum, each) =>
           sum + (each.currentValueMinor ?? each.purchasePriceMinor ?? 0) * each.quantity,
         0,
       );
-      const found = await discover(context);
-      const bars = barsOf(found.categories);
+      const found = await discover(context, kind);
+      const { bars } = found.chart;
+      const tops = new Set(seeds.map((each) => each[kind]?.[0]));
+      expect(bars.flatMap(({ groupIds }) => groupIds)).toHaveLength(tops.size);
       expect(found.totalMinor).toBe(totalMinor);
       expect(sumOf(bars)).toEqual({ count: seeds.length, totalMinor });
       for (const bar of bars) {
@@ -84,7 +90,7 @@ test('deadlines run from today to the 30th day, nearest first', async () => {
   });
 });
 
-test('locations and properties print only where ticked, and text stays text', async () => {
+test('locations, properties, barcodes and notes print only where ticked, and text stays text', async () => {
   const context = await createTestContext();
   const attachments = [
     {
@@ -100,18 +106,21 @@ test('locations and properties print only where ticked, and text stays text', as
       name: '<x>Ring',
       brand: '<x>',
       location: '<x>Safe',
-      notes: 'Under the bed',
+      notes: '<x>Under the bed',
+      barcode: 'QR-55',
       attachments,
       values: { Serial: '<x>SN1', Code: 'Secret' },
     },
   ]);
-  expect(await htmlOf(context)).not.toMatch(/Safe|SN1|Secret|bed/);
+  expect(await htmlOf(context)).not.toMatch(/Safe|SN1|Secret|bed|QR-55/);
   const html = await htmlOf(context, {
     locations: true,
+    barcodes: true,
+    notes: true,
     propertyIds: [(await idsByName(context)).Serial!],
     claim: { ...BLANK_CLAIM, name: '<x>Owner' },
   });
-  expect(html).toMatch(/Owner.*Ring.*Safe.*SN1.*Bill/s);
+  expect(html).toMatch(/Owner.*Ring.*Safe.*SN1.*QR-55.*Bill.*Under the bed/s);
   expect(html).not.toMatch(/<x>|Secret/);
 });
 
@@ -128,14 +137,66 @@ test('photos are downscaled, unreadable ones are marked, and no file stays', asy
   expect(await context.files.list('temporary')).toEqual([]);
 });
 
+describe('attachments', () => {
+  async function household() {
+    const context = await createTestContext();
+    const scan = async (kind, name, size) => {
+      const filePath = await context.files.put('jpg', fakeImage(size, name));
+      return { kind, name, filePath, mime: 'image/jpeg', extracted: null };
+    };
+    const roll = await scan('invoice', 'Roll', { width: 1100, height: 5500 });
+    const deed = await scan('document', 'Deed', { width: 2800, height: 2000 });
+    const pdf = { ...deed, name: 'Valuation.pdf', filePath: 'a.pdf', mime: 'application/pdf' };
+    const ids = await fill(context, [
+      { name: 'Ring', attachments: [roll, pdf] },
+      { name: 'Watch', attachments: [deed, roll], goneReason: 'lost', goneOn: '2027-01-02' },
+    ]);
+    return (changes = {}) => htmlOf(context, { selection: { ids }, ...changes });
+  }
+
+  test('are numbered once, cited by each item, and appended 1,000 px across', async () => {
+    const html = await (await household())();
+    expect(html).toMatch(
+      /Ring.*Appendix 1.*Enclosure 1.*Watch.*Lost or stolen, Jan 2.*Appendix 2.*Appendix 1.*Signature/s,
+    );
+    expect(html).toMatch(
+      /Enclosure 1: Valuation.pdf.*Appendix 1: Roll.*Invoice for items 1, 2.*Appendix 2: Deed.*Document for item 2, Watch/s,
+    );
+    expect([...html.matchAll(/base64,([^"]+)/g)].map(([, jpeg]) => atob(jpeg))).toEqual([
+      'image 1000x5000 Roll',
+      'image 1400x1000 Deed',
+    ]);
+  });
+
+  test.each([{ attachments: false }, { kind: 'inventory' }])(
+    'are only named, and only invoices, with %j',
+    async (changes) => {
+      const html = await (await household())(changes);
+      expect(html).toContain('Invoice: Roll');
+      expect(html).not.toMatch(/Deed|Valuation|Appendix|<img/);
+    },
+  );
+});
+
+test('a view gives its name to the heading and the file', async () => {
+  const context = await createTestContext();
+  await fill(context, [{ name: 'Drill' }]);
+  const html = await htmlOf(context, { kind: 'inventory', viewName: 'Tools' });
+  expect(html).toContain('<h1>Inventory report – Tools</h1>');
+  expect(context.sharing.shared).toMatchObject([
+    { name: 'Inventory report – Tools 2027-01-06.pdf' },
+  ]);
+});
+
 test('what cannot be printed is refused with its cause, and a stop prints nothing', async () => {
   const context = await createTestContext();
-  const photos = Array.from({ length: 10 }, (_, n) => photoAt(`${n}.jpg`));
-  await fill(
+  const [lamp] = await fill(
     context,
-    Array.from({ length: 51 }, () => ({ name: 'Lamp', photos })),
+    Array.from({ length: 2001 }, () => ({ name: 'Lamp', photos: [photoAt('lamp.jpg')] })),
   );
-  await expect(htmlOf(context)).rejects.toThrow(/up to 500 photos, and this has 510. Filter/);
+  await expect(htmlOf(context, { kind: 'inventory' })).rejects.toThrow(
+    /up to 2,000 photos, and this has 2,001. Filter/,
+  );
   // Search's guesses are not matches.
   await expect(
     htmlOf(context, { selection: { query: queryOf({ text: 'lmap' }) } }),
@@ -145,7 +206,9 @@ test('what cannot be printed is refused with its cause, and a stop prints nothin
   ).rejects.toThrow(/future/);
   const stop = new AbortController();
   const controls = { signal: stop.signal, onProgress: () => stop.abort() };
-  expect(await exportReport(context, { ...CLAIM, kind: 'inventory' }, controls)).toBeNull();
+  expect(
+    await exportReport(context, { ...CLAIM, selection: { ids: [lamp] } }, controls),
+  ).toBeNull();
   expect(context.printer.printed).toEqual([]);
 });
 

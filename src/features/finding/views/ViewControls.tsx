@@ -6,9 +6,9 @@ import { useAction } from '@/hooks/useAction';
 import { useApp } from '@/hooks/useApp';
 import { viewCopy } from '@/i18n/views';
 
+import { NameSheet } from '../../items/NameSheet';
 import { LineButton } from '../LineButton';
 import { useListState } from '../listState';
-import { ViewNameSheet } from './ViewNameSheet';
 
 /** Keeps what the list asks as a view. Of a question, that is the reading and not the wording. */
 export function ViewControls(): ReactElement {
@@ -33,8 +33,9 @@ export function ViewControls(): ReactElement {
         </>
       )}
       {naming && (
-        <ViewNameSheet
+        <NameSheet
           title={viewCopy.save}
+          label={viewCopy.name}
           save={async (name) => openView(await addView(app, name, query), query)}
           onClose={() => setNaming(false)}
         />

@@ -22,11 +22,11 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 import { space } from '@/ui/theme';
 
+import { NameSheet } from '../../items/NameSheet';
 import { Presets } from '../../organize/Presets';
 import { useListState } from '../listState';
 import { useQueryRead } from '../useQueryRead';
 import { useVocabulary } from '../useVocabulary';
-import { ViewNameSheet } from './ViewNameSheet';
 
 function ViewTools({ view }: { view: SavedView }): ReactElement {
   const app = useApp();
@@ -70,8 +70,9 @@ function ViewTools({ view }: { view: SavedView }): ReactElement {
         />
       </Inline>
       {renaming && (
-        <ViewNameSheet
+        <NameSheet
           title={viewCopy.rename}
+          label={viewCopy.name}
           initialName={name}
           save={(typed) => renameView(app, id, typed)}
           onClose={() => setRenaming(false)}

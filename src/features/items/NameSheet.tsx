@@ -2,24 +2,25 @@ import { useState, type ReactElement } from 'react';
 
 import { useAction } from '@/hooks/useAction';
 import { commonCopy } from '@/i18n/common';
-import { viewCopy } from '@/i18n/views';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 
-interface ViewNameSheetProps {
+interface NameSheetProps {
   title: string;
+  label: string;
   initialName?: string;
   save: (name: string) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function ViewNameSheet({
+export function NameSheet({
   title,
+  label,
   initialName = '',
   save,
   onClose,
-}: ViewNameSheetProps): ReactElement {
+}: NameSheetProps): ReactElement {
   const [name, setName] = useState(initialName);
   const { run, errors } = useAction(['name']);
   const submit = (): void => void run(() => save(name).then(onClose));
@@ -33,7 +34,7 @@ export function ViewNameSheet({
       <TextField
         autoFocus
         selectTextOnFocus
-        label={viewCopy.name}
+        label={label}
         value={name}
         error={errors.name}
         onChangeText={setName}
