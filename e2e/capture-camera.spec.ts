@@ -157,5 +157,5 @@ test('the camera photographs a new item and its invoice', async ({ page }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Save').click();
   await expect(button(page, 'View the cover photo')).toBeVisible();
-  await expect(button(page, 'Photo.jpg')).toContainText('Invoice');
+  await expect(button(page, /^Receipt, Kettle, /)).toContainText('Invoice');
 });

@@ -36,6 +36,7 @@ test('Discover catches up on changes, and each bar opens its items', async ({ pa
   );
   await openTab(page, 'Discover');
   await expect(page.getByTestId('discover-total')).toHaveText('$27.00');
+  await expect(text(page, 'Ranked by the value of one piece')).toBeVisible();
   await expect(button(page, 'Tools, 1 item, $2.00')).toBeVisible();
   await button(page, 'No category, 1 item, $25.00').click();
   await expect(cards(page)).toHaveText([/Mug/]);

@@ -8,7 +8,7 @@ export const discoverCopy = {
     action: 'Go to items',
   },
   valuable: 'Most valuable',
-  byThePiece: 'Ranked by the value of one piece, whatever the quantity.',
+  byThePiece: 'Ranked by the value of one piece.',
   noValues: 'Give an item a value or a purchase price to see it here.',
   allByValue: 'All items by value',
   deadlines: (days: number): string => `Deadlines in the next ${days} days`,

@@ -53,7 +53,7 @@ function Columns({ bars }: { bars: readonly LabelledBar[] }): ReactElement {
           height={CHART_HEIGHT}
           barWidth={barWidth}
           spacing={slot - barWidth}
-          initialSpacing={(slot - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={6}
           barBorderTopRightRadius={6}

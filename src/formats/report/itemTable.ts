@@ -41,7 +41,7 @@ const fact = (label: string, value?: string | null | false): Markup | null =>
   note(value ? commonCopy.fieldValue(label, value) : null);
 
 const wideRow = (content: Markup | null): Markup =>
-  markup`<tr><td></td><td colspan="5">${content}</td></tr>`;
+  markup`<tr><td></td><td class="wide" colspan="5">${content}</td></tr>`;
 
 function factsWriter(setting: TableSetting): (item: Item) => (Markup | null)[] {
   const { request, catalog, exhibits, locale, formatDay } = setting;

@@ -21,19 +21,20 @@ table { width: 100%; border-collapse: collapse }
 thead { display: table-header-group }
 thead, .lead, .lead tr, .more, .more tr, .ending, .closing, li, .appendix { break-inside: avoid; page-break-inside: avoid }
 .notes { break-before: avoid; page-break-before: avoid }
-.prose { white-space: pre-wrap; margin-top: -5pt }
+.prose { white-space: pre-wrap }
 th, td { padding: 5pt; text-align: left; vertical-align: top }
 th { border-bottom: 1.2pt solid #111; font-size: 8.5pt; white-space: nowrap }
 .lead { border-top: .5pt solid #bbb }
 .citation { color: #111; white-space: nowrap }
 .figure { text-align: right; white-space: nowrap }
 .item { width: 100% }
+.wide { padding-top: 0 }
 .cover { float: left; margin-right: 7pt }
 .photo { display: block; object-fit: contain; background: #f3f3f3 }
 .cover .photo { width: 42pt; height: 42pt }
-.pair { display: flex; justify-content: space-between }
+.pair { display: flex; gap: 10pt }
 figure { margin: 0 }
-figure .photo { width: 232pt; height: 174pt }
+figure .photo { width: 208pt; height: 156pt }
 .enclosures { margin-top: 20pt }
 ul { margin: 0; padding: 0; list-style: none }
 li { margin-top: 4pt }
