@@ -15,7 +15,7 @@ const LAMP = {
   recordId: null,
   name: 'Lamp',
   paths: [],
-  fields: { name: 'Lamp' },
+  fields: changedFields({}, { name: 'Lamp' }),
 };
 
 test('a draft keeps its files through a sweep and a restore, until it is dropped', async () => {
@@ -54,12 +54,27 @@ test('the draft of something that is gone is dropped with its files', async () =
 
 test('a draft fits a form that has gained a field', () => {
   const form = { name: '', tags: [], serial: 'blank', categoryId: 'tools', locationId: null };
-  expect(withFields(form, { name: 'Lamp', categoryId: null, locationId: 'attic' })).toEqual({
+  const fields = changedFields({}, { name: 'Lamp', categoryId: null, locationId: 'attic' });
+  expect(withFields(form, fields)).toEqual({
     name: 'Lamp',
     tags: [],
     serial: 'blank',
     categoryId: null,
     locationId: 'attic',
+  });
+});
+
+test('a resumed edit keeps the photos and property values that were saved since', () => {
+  const [kept, mine, theirs, dropped, gone] = [...'abcde'].map((filePath) => ({ filePath }));
+  const before = { photos: [kept, dropped, gone], properties: { colour: 'Red', size: 'S' } };
+  const edited = { photos: [mine, kept, gone], properties: { colour: '', size: 'S' } };
+  const saved = {
+    photos: [kept, dropped, theirs],
+    properties: { colour: 'Red', size: 'M', serial: '4711' },
+  };
+  expect(withFields(saved, changedFields(before, edited))).toEqual({
+    photos: [mine, kept, theirs],
+    properties: { colour: '', size: 'M', serial: '4711' },
   });
 });
 
@@ -78,6 +93,7 @@ test('stored changes give the form back as it was', () => {
     fc.property(form, form, (start, state) => {
       const stored = JSON.parse(JSON.stringify(changedFields(start, state)));
       expect(withFields(start, stored)).toEqual(state);
+      expect(withFields(state, stored)).toEqual(state);
     }),
   );
 });
