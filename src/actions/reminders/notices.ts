@@ -46,6 +46,17 @@ function deadlineContent(deadline: DeadlineBrief, formats: TimeFormats): Content
   };
 }
 
+/** Formatting is slow, and a full home's alerts name each day several times. */
+function withDaysKept(formats: TimeFormats): TimeFormats {
+  const known = new Map<Day, string>();
+  function day(date: Day): string {
+    const text = known.get(date) ?? formats.day(date);
+    known.set(date, text);
+    return text;
+  }
+  return { ...formats, day };
+}
+
 const nearestFirst = (a: DeadlineBrief, b: DeadlineBrief): number =>
   Number(a.dueAt > b.dueAt) - Number(a.dueAt < b.dueAt);
 
@@ -114,11 +125,12 @@ export async function readWantedNotices(
   const { alerts, ...unarmed } = planAlerts(agenda, armed, room);
   const days = alerts.filter(({ reminder }) => !reminder).map(({ moment }) => dayOf(moment));
   const deadlines = await readDeadlinesByDay(sql, days, agenda);
+  const groupFormats = withDaysKept(formats);
   const notices = alerts.map((alert): Notice => {
     const { id, at, moment, repeats, reminder } = alert;
     const { title, body, subject } = reminder
       ? reminderContent(reminder, alert, formats)
-      : groupContent(deadlines.get(dayOf(moment)) ?? [], formats);
+      : groupContent(deadlines.get(dayOf(moment)) ?? [], groupFormats);
     return { id, at, moment, repeats, title, body, subject };
   });
   return { notices, ...unarmed };

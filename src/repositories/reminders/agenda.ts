@@ -37,12 +37,16 @@ export async function readAlertDates(
   from: Day,
   limit: number,
 ): Promise<Day[]> {
+  // Each lead hops from one day to the next, so the number of deadlines on a day costs nothing.
+  const firstAfter = (time: string): string =>
+    `(SELECT dueAt FROM ${OPEN_OF_LEAD} AND dueAt > ${time} ORDER BY dueAt LIMIT 1)`;
   const rows = await sql.all<{ day: Day }>(
-    `WITH ${LEADS}
-     SELECT DISTINCT date(due.value, '-' || span) AS day
-     FROM leads, json_each((SELECT json_group_array(dueAt) FROM (
-       SELECT DISTINCT dueAt FROM ${OPEN_OF_LEAD} AND dueAt >= date(?, span)
-       ORDER BY dueAt LIMIT ${limit}))) due
+    `WITH RECURSIVE ${LEADS}, hops (due, span, kinds, taken) AS (
+       SELECT ${firstAfter('date(?, span)')}, span, kinds, 1 FROM leads
+       UNION ALL
+       SELECT ${firstAfter('due')}, span, kinds, taken + 1 FROM hops
+       WHERE due IS NOT NULL AND taken < ${limit})
+     SELECT DISTINCT date(due, '-' || span) AS day FROM hops WHERE due IS NOT NULL
      ORDER BY day LIMIT ${limit}`,
     [JSON.stringify(leads), from],
   );
@@ -84,7 +88,7 @@ export interface AlertedDeadlines {
   first: DeadlineBrief[];
 }
 
-/** One entry for each of the days and leads for which any open deadline has an alert. */
+/** For each of the days. The deadlines are named in the order of the leads. */
 export async function readAlertedDeadlines(
   sql: Reader,
   leads: readonly AlertLead[],
@@ -92,16 +96,17 @@ export async function readAlertedDeadlines(
   named: number,
 ): Promise<AlertedDeadlines[]> {
   if (days.length === 0) return [];
+  const alerted = `leads CROSS JOIN ${OPEN_OF_LEAD}
+    AND dueAt = date(alert.value, span) || '${deadlineDueAt('')}'`;
   const rows = await sql.all<{ day: Day; count: number; first: string }>(
-    `WITH ${LEADS}, alerts AS MATERIALIZED (
-       SELECT value AS day, date(value, span) || ? AS due, kinds FROM json_each(?), leads)
-     SELECT day, (SELECT count(*) FROM ${OPEN_OF_LEAD} AND dueAt = due) AS count,
+    `WITH ${LEADS}
+     SELECT alert.value AS day, (SELECT count(*) FROM ${alerted}) AS count,
        (SELECT json_group_array(
            json_object('id', id, 'source', source, 'title', title, 'dueAt', dueAt,
              'snoozedUntil', snoozedUntil, 'term', json(term), 'noticePeriod', json(noticePeriod)))
-        FROM (SELECT * FROM ${OPEN_OF_LEAD} AND dueAt = due LIMIT ${named})) AS first
-     FROM alerts WHERE EXISTS (SELECT 1 FROM ${OPEN_OF_LEAD} AND dueAt = due)`,
-    [JSON.stringify(leads), deadlineDueAt(''), JSON.stringify(days)],
+        FROM (SELECT * FROM ${alerted} LIMIT ${named})) AS first
+     FROM json_each(?) alert`,
+    [JSON.stringify(leads), JSON.stringify(days)],
   );
   return rows.map((row) => ({ ...row, first: JSON.parse(row.first) as DeadlineBrief[] }));
 }
