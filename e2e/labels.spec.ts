@@ -13,6 +13,11 @@ test.use({ launchOptions: WITH_FAKE_CAMERA, permissions: ['camera'] });
 const wasm = readFileSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm');
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
 
+// PDF.js cuts its fonts' buffers to length with this, which Node has only from version 21.
+ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
+  return this.slice(0, length);
+};
+
 /** Prints a real PDF, and reads each page's words and codes back from it. */
 async function print(page, count, path) {
   const printing = await page.evaluateHandle(() => ({ html: testTools.reports.nextPrint() }));

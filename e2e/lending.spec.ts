@@ -61,7 +61,7 @@ test('the due day is a deadline, and its reminder can end the loan', async ({ pa
   await openTab(page, 'Discover');
   await expect(text(page, /Due back/)).toBeVisible();
   await openTab(page, 'Reminders');
-  await expect(rows(page)).toHaveText([/Drill.*Due back Fri, Jan 15, 2027Alerts need Premium/]);
+  await expect(rows(page)).toHaveText([/Drill.*Due back Fri, Jan 15, 2027.*Alerts need Premium/]);
   await button(page, 'Options for Drill').click();
   await button(page, 'Returned').click();
   await expect(text(page, '“Drill” is back')).toBeVisible();

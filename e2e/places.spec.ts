@@ -103,6 +103,7 @@ for (const width of [320, 390]) {
       await field(page, 'Find a location').fill('BOX 47');
       await button(page, 'Box 47 4 items · in Room 11').click();
       await expect(totals(page)).toHaveText('4 items · $40.00');
+      await expect(cards(page)).toHaveCount(4);
       await shoot('box');
       await button(page, 'In Room 11').click();
       await expect(totals(page)).toHaveText('20 items · $200.00');

@@ -18,12 +18,19 @@ import { usePlaceParams } from '../items/links';
 import { useGroupSearch } from '../organize/useGroupSearch';
 import { PrintButton } from './PrintButton';
 
+/** Puts a place's room and all its boxes first, so that what starts out chosen is in sight. */
+function startingAt(places: readonly Group[], id: string | null): Group[] {
+  const roomId = places.find((place) => place.id === id)?.parentId ?? id;
+  const isThere = (place: Group): boolean => (place.parentId ?? place.id) === roomId;
+  return [...places.filter(isThere), ...places.filter((place) => !isThere(place))];
+}
+
 export function LabelsScreen(): ReactElement {
   const places = useOwnerSetup().scope.catalog.location;
   const { place: openedFrom = null } = usePlaceParams();
   const [chosen, setChosen] = useState(() => new Set(idsWithChildren(places, [openedFrom])));
   const { field, matches, placeholder } = useGroupSearch('location');
-  const shown = matches ?? places;
+  const shown = matches ?? startingAt(places, openedFrom);
   const areAllChosen = shown.every(({ id }) => chosen.has(id));
 
   function choose(some: readonly Group[], isWanted: boolean): void {
