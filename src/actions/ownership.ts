@@ -5,12 +5,16 @@ import { Refusal } from '@/core/refusal';
 import { ownershipCopy } from '@/i18n/ownership';
 
 import type { AppContext } from './context';
-import { editItem } from './items';
+import { amendItem } from './items';
 import { syncNotifications } from './reminders/syncing';
 import { requireValid } from './validation';
 
-async function changeOwnership(context: AppContext, item: Item): Promise<void> {
-  await editItem(context, item.id, item);
+async function changeOwnership(
+  context: AppContext,
+  { id }: Item,
+  mark: Pick<Item, 'goneReason' | 'goneOn'>,
+): Promise<void> {
+  await amendItem(context, id, mark);
   // Its reminders' rows stay as they are, so no change of theirs starts a pass.
   void syncNotifications(context);
 }
@@ -23,9 +27,9 @@ export async function markAsGone(
 ): Promise<void> {
   const goneOn = requireValid(parseDay(typedDay), 'goneOn');
   if (goneOn > dayAt(context.clock.now())) throw new Refusal(ownershipCopy.future, 'goneOn');
-  await changeOwnership(context, { ...item, goneReason, goneOn });
+  await changeOwnership(context, item, { goneReason, goneOn });
 }
 
 export function markAsOwned(context: AppContext, item: Item): Promise<void> {
-  return changeOwnership(context, { ...item, goneReason: null, goneOn: null });
+  return changeOwnership(context, item, { goneReason: null, goneOn: null });
 }

@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,7 @@ import { commonCopy } from '@/i18n/common';
 import { AppText, Emoji } from '@/ui/AppText';
 import { layout, useCardStyle } from '@/ui/layout';
 import { Tappable } from '@/ui/Tappable';
-import { space, useTheme } from '@/ui/theme';
+import { space } from '@/ui/theme';
 
 import { openPlace } from '../items/links';
 import { paintOf } from '../organize/paint';
@@ -20,7 +19,6 @@ export const BoxCard = memo(function BoxCard({
   /** Undefined until it has been read. */
   count: number | undefined;
 }): ReactElement {
-  const { colors } = useTheme();
   return (
     <Tappable
       label={null}
@@ -37,7 +35,6 @@ export const BoxCard = memo(function BoxCard({
           {count !== undefined && commonCopy.items(count)}
         </AppText>
       </View>
-      <ChevronRight size={20} color={colors.muted} />
     </Tappable>
   );
 });
