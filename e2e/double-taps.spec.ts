@@ -162,7 +162,9 @@ test.describe('in the editor', () => {
   });
 });
 
-test('Duplicate makes one copy', async ({ page }) => {
+test('Duplicate makes one copy, and presses nothing on it', async ({ page }) => {
+  // At this height the copy has a button where Duplicate was.
+  await page.setViewportSize({ width: 390, height: 470 });
   await openApp(page);
   await page.evaluate(() => testTools.fill([{ name: 'Vase' }]));
   let vases = 1;
@@ -175,8 +177,11 @@ test('Duplicate makes one copy', async ({ page }) => {
       await press(page, 'More');
     },
     first: button(page, 'Duplicate'),
-    second: page.locator('body'),
-    expectOneTap: () => expect(page).not.toHaveURL(original),
+    second: button(page, /^Add reminder/),
+    async expectOneTap() {
+      await expect(page).not.toHaveURL(original);
+      await expect(button(page, 'More')).toBeVisible();
+    },
     async after() {
       vases += 1;
       await visit(page);
