@@ -69,6 +69,27 @@ test('a browser that may clear the data says so, until there is a backup', async
   await expect(warning).toBeHidden();
 });
 
+test('the warning comes with the first rows, and moves none of them', async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => false;
+    globalThis.warningBesideRows = new Set();
+    new MutationObserver(() => {
+      if (document.querySelector('[data-testid=item-card]'))
+        warningBesideRows.add(document.body.textContent.includes('may clear your data'));
+    }).observe(document, { childList: true, subtree: true });
+  });
+  await openApp(page);
+  await expect(text(page, 'No items yet')).toBeVisible();
+  for (const showRows of [
+    () => page.evaluate(() => testTools.fill([{ name: 'Lamp' }])),
+    () => visit(page),
+  ]) {
+    await showRows();
+    await expect(cards(page)).toHaveText(['Lamp']);
+    expect(await page.evaluate(() => [...warningBesideRows])).toEqual([true]);
+  }
+});
+
 test('a browser that promises to keep the data gets no warning', async ({ page }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => true));
   await openApp(page);

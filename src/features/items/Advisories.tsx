@@ -18,6 +18,8 @@ interface AdvisoryProps {
   /** Fits one line. The details and the remedy are where `onPress` leads. */
   title: string;
   tone?: 'accent' | 'warning';
+  /** Comes and goes with the list's rows, in the same frame, so that it never moves them. */
+  onlyAboveItems?: boolean;
   onPress: () => void;
 }
 
@@ -34,11 +36,11 @@ export function Advisory(props: AdvisoryProps): null {
   return null;
 }
 
-export function Advisories(): ReactElement | null {
+export function Advisories({ hasItems }: { hasItems: boolean }): ReactElement | null {
   const { colors, radius } = useTheme();
-  const lines = [...posted.useValue()].sort(
-    ([, a], [, b]) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind),
-  );
+  const lines = [...posted.useValue()]
+    .filter(([, { onlyAboveItems }]) => hasItems || !onlyAboveItems)
+    .sort(([, a], [, b]) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind));
   if (lines.length === 0) return null;
   return (
     <Column gap="sm" style={styles.lines}>

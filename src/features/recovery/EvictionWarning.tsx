@@ -29,12 +29,13 @@ export function EvictionWarning(): ReactElement | null {
   );
   const isAtRisk = !isLasting && !isBackedUp;
   const hasData = useLiveRead(hasAnythingToLose, [], { enabled: isAtRisk, background: true }).data;
-  if (!isAtRisk || !hasData) return null;
+  if (!isAtRisk) return null;
   return (
     <Advisory
       kind="storage"
       icon={HardDrive}
       title={recoveryCopy.eviction.title}
+      onlyAboveItems={!hasData}
       onPress={offerBackup}
     />
   );

@@ -99,7 +99,7 @@ export const Results = memo(function Results({
       ListHeaderComponent={
         isSelection ? null : (
           <>
-            {!isNarrowed(query) && <Advisories />}
+            {!isNarrowed(query) && <Advisories hasItems={rows.length > 0} />}
             <Suggestions found={found} />
             <SummaryLine found={found} selection={selection} />
             <Losses query={query} />
