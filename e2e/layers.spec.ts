@@ -1,4 +1,4 @@
-import { button, expect, field, openApp, test, text } from './fixtures';
+import { button, cards, expect, field, openApp, test, text, visit } from './fixtures';
 
 const focusIsIn = (dialog) => dialog.evaluate((frame) => frame.contains(document.activeElement));
 
@@ -6,6 +6,14 @@ const focusIsIn = (dialog) => dialog.evaluate((frame) => frame.contains(document
 async function clearance(page, message, control) {
   const toast = await page.getByRole('alert').filter({ hasText: message }).boundingBox();
   return Math.round((await control.boundingBox()).y - toast.y - toast.height);
+}
+
+async function openMore(page, action) {
+  await openApp(page);
+  await page.evaluate(() => testTools.fill([{ name: 'Vase' }]));
+  await cards(page).click();
+  await button(page, 'More').click();
+  await button(page, action).click();
 }
 
 test('the keyboard stays in the top layer, and Escape closes one layer at a time', async ({
@@ -30,6 +38,22 @@ test('the keyboard stays in the top layer, and Escape closes one layer at a time
   await page.mouse.click(5, 5);
   await button(page, 'Discard').click();
   await expect(button(page, 'New category')).toBeFocused();
+});
+
+test('a sheet with choices that are not saved asks before it closes', async ({ page }) => {
+  async function discardAfter(choice) {
+    await choice.click();
+    await button(page, 'Close').click();
+    await button(page, 'Discard').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+  await openMore(page, 'No longer mine');
+  await discardAfter(page.getByRole('radio', { name: 'Given away' }));
+
+  await page.evaluate(() => testTools.buyPremium());
+  await visit(page, '/settings');
+  await button(page, 'Return alerts').click();
+  await discardAfter(page.getByRole('checkbox', { name: '7 days' }));
 });
 
 test('typing in the middle of a sheet’s field keeps the caret there', async ({ page }) => {

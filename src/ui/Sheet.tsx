@@ -18,8 +18,9 @@ import { ToastFloor } from './ToastFloor';
 interface SheetProps {
   title: string;
   onClose: () => void;
-  /** Asks before it closes, since that would lose what was typed. */
+  /** Asks `confirmLoss` before it closes, since that would lose what was typed or begun. */
   unsaved?: boolean;
+  confirmLoss?: () => Promise<boolean>;
   /** Asks before a notification or a link closes it, where that would stop a job. */
   confirmInterrupt?: () => Promise<boolean>;
   /** Buttons before the title and before Close. */
@@ -44,6 +45,7 @@ export function Sheet({
   title,
   onClose,
   unsaved,
+  confirmLoss = confirmDiscard,
   confirmInterrupt,
   start,
   actions,
@@ -65,7 +67,7 @@ export function Sheet({
     paddingBottom: bottom,
   };
 
-  async function close(ask = unsaved ? confirmDiscard : undefined): Promise<boolean> {
+  async function close(ask = unsaved ? confirmLoss : undefined): Promise<boolean> {
     if (ask && !(await ask())) return false;
     onClose();
     return true;

@@ -5,26 +5,28 @@ import type { Item } from '@/core/model';
 import type { GoneReason } from '@/core/ownership';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
-import { commonCopy } from '@/i18n/common';
 import { ownershipCopy as copy } from '@/i18n/ownership';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
-import { Button } from '@/ui/Button';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
 import { DateField } from '@/ui/DateField';
-import { Sheet } from '@/ui/Sheet';
+import { FormSheet } from '@/ui/FormSheet';
+
+const USUAL_REASON = 'sold';
 
 export function GoneSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactElement {
   const app = useApp();
-  const [reason, setReason] = useState<GoneReason>('sold');
-  const [day, setDay] = useState(useOwnerSetup().scope.today);
+  const { today } = useOwnerSetup().scope;
+  const [reason, setReason] = useState<GoneReason>(USUAL_REASON);
+  const [day, setDay] = useState(today);
   const { run, errors } = useAction(['goneOn']);
   const save = (): void => void run(() => markAsGone(app, item, reason, day).then(onClose));
   return (
-    <Sheet
+    <FormSheet
       title={copy.title}
+      unsaved={reason !== USUAL_REASON || day !== today}
+      onSave={save}
       onClose={onClose}
-      footer={<Button label={commonCopy.save} onPress={save} />}
     >
       <ChoiceField
         label={copy.reason}
@@ -36,7 +38,7 @@ export function GoneSheet({ item, onClose }: { item: Item; onClose: () => void }
       <AppText variant="small" tone="muted">
         {copy.effect}
       </AppText>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -9,10 +9,9 @@ import { DEADLINE_COPY } from '@/i18n/deadlines';
 import { lendingCopy as copy } from '@/i18n/lending';
 import { Chip, ChipCloud } from '@/ui/Chip';
 import { DateField } from '@/ui/DateField';
+import { FormSheet } from '@/ui/FormSheet';
 import { Column } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
-
-import { FormSheet } from '../organize/FormSheet';
 
 const USUAL_WEEKS = [1, 2, 4];
 

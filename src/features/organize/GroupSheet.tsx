@@ -8,13 +8,13 @@ import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { GROUP_ICONS, presetIconOf } from '@/i18n/presets';
 import { ChoiceField } from '@/ui/ChoiceField';
+import { FormSheet } from '@/ui/FormSheet';
 import { PickerField } from '@/ui/Picker';
 import { Swatches } from '@/ui/Swatches';
 import { TextField } from '@/ui/TextField';
 import { TILE_COLORS, tileColorAt } from '@/ui/theme/palettes';
 
 import { DeleteSheet } from './DeleteSheet';
-import { FormSheet } from './FormSheet';
 import { groupOptions } from './GroupPicker';
 import { defaultIconOf } from './paint';
 

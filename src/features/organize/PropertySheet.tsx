@@ -14,10 +14,10 @@ import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { organizeCopy } from '@/i18n/organize';
 import { ChoiceField, optionsFrom } from '@/ui/ChoiceField';
+import { FormSheet } from '@/ui/FormSheet';
 import { TextField } from '@/ui/TextField';
 
 import { DeleteSheet } from './DeleteSheet';
-import { FormSheet } from './FormSheet';
 import { ValuesAtRiskSheet } from './ValuesAtRiskSheet';
 
 const { fields } = organizeCopy;

@@ -15,6 +15,7 @@ import { confirmDelete } from '@/ui/confirm';
 import { Card, Column, Inline } from '@/ui/layout';
 import { Sheet } from '@/ui/Sheet';
 
+import { confirmStop } from '../backup/confirmStop';
 import { JobProgress } from '../backup/JobProgress';
 import { useFollowedJob, type FollowedJob } from '../backup/useFollowedJob';
 import { Advisory } from '../items/Advisories';
@@ -67,7 +68,13 @@ function FileGroup({ kind, paths, job }: FileGroupProps): ReactElement | null {
 function SetAsideSheet({ paths, onClose }: { paths: string[]; onClose: () => void }): ReactElement {
   const job = useFollowedJob();
   return (
-    <Sheet title={copy.title} onClose={onClose} footer={job.progress && <JobProgress job={job} />}>
+    <Sheet
+      title={copy.title}
+      unsaved={job.progress !== null}
+      confirmLoss={confirmStop}
+      onClose={onClose}
+      footer={job.progress && <JobProgress job={job} />}
+    >
       <FileGroup kind="files" paths={paths.filter((path) => !isDamagedCopy(path))} job={job} />
       <FileGroup kind="database" paths={paths.filter(isDamagedCopy)} job={job} />
     </Sheet>

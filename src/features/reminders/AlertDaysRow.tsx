@@ -32,6 +32,7 @@ function AlertDaysSheet({
   return (
     <Sheet
       title={copy.title(kind)}
+      unsaved={offered.some((days) => chosen.includes(days) !== stored.includes(days))}
       onClose={onClose}
       footer={<Button label={commonCopy.save} busy={busy} onPress={() => void run(save)} />}
     >

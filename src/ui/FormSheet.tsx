@@ -2,9 +2,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
 import { commonCopy } from '@/i18n/common';
-import { Button } from '@/ui/Button';
-import { Inline } from '@/ui/layout';
-import { Sheet } from '@/ui/Sheet';
+
+import { Button } from './Button';
+import { Inline } from './layout';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;
