@@ -56,6 +56,32 @@ test('a sheet with choices that are not saved asks before it closes', async ({ p
   await discardAfter(page.getByRole('checkbox', { name: '7 days' }));
 });
 
+test('the browser’s Back closes one layer at a time, and loses no typing', async ({ page }) => {
+  await openMore(page, /^Lend/);
+  const itemUrl = page.url();
+  async function goBackTo(shown) {
+    await page.goBack();
+    await expect(shown).toBeVisible();
+    await expect(page).toHaveURL(itemUrl);
+  }
+  const asksBeforeReload = () =>
+    page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+
+  await field(page, 'Lent to').fill('Ann');
+  await expect.poll(asksBeforeReload).toBe(true);
+  await goBackTo(button(page, 'Discard'));
+  await goBackTo(button(page, 'Save'));
+  await expect(field(page, 'Lent to')).toHaveValue('Ann');
+  await button(page, 'Save').click();
+
+  await button(page, 'More').click();
+  await expect(button(page, 'Duplicate')).toBeVisible();
+  expect(await asksBeforeReload()).toBe(false);
+  await goBackTo(button(page, 'Edit'));
+  await page.goBack();
+  await expect(cards(page)).toHaveCount(1);
+});
+
 test('typing in the middle of a sheet’s field keeps the caret there', async ({ page }) => {
   await openApp(page, '/organize');
   await button(page, 'New category').click();

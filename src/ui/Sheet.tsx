@@ -77,6 +77,7 @@ export function Sheet({
   return (
     <Overlay
       label={title}
+      unsaved={unsaved}
       onClose={askToClose}
       onInterrupt={() => close(confirmInterrupt)}
       style={[styles.bottom, { paddingTop: top + space.xxl }]}

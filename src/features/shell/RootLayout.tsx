@@ -21,6 +21,7 @@ import { RecoveryScreen } from '../recovery/RecoveryScreen';
 import { SetAsideFiles } from '../recovery/SetAsideFiles';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
+import { LayerGuard } from './LayerGuard';
 import { LongWriteProgress } from './LongWriteProgress';
 import { screenLayout, STACK_OPTIONS } from './navigation';
 import { Onboarding } from './Onboarding';
@@ -50,6 +51,7 @@ function App(): ReactElement {
           <Onboarding />
         )}
       </LayerHost>
+      <LayerGuard />
       <LongWriteProgress />
     </>
   );

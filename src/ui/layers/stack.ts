@@ -8,6 +8,8 @@ export interface LayerProps {
   onClose: () => void;
   /** Takes the place of `onClose` for a notification or a link. Resolves to whether it closed. */
   onInterrupt?: () => Promise<boolean>;
+  /** Closing it would lose something. */
+  unsaved?: boolean;
   children: ReactNode;
 }
 
