@@ -199,3 +199,15 @@ test('deadlines follow the alert time, fold away when done, and say when they st
   await page.evaluate(() => testTools.lapsePremium());
   await expect(text(page, /Notifications have stopped/)).toBeVisible();
 });
+
+test('a tick stays with its reminder when a row arrives above it', async ({ page }) => {
+  await start(page, 'granted');
+  const add = (title, day) => page.evaluate((it) => testTools.reminders.add(it), { title, day });
+  await add('Descale', '2090-01-15');
+  await openTab(page, 'Reminders');
+  const tick = page.getByRole('checkbox', { name: 'Done: Descale' });
+  await tick.focus();
+  await add('Oil', '2090-01-14');
+  await expect(rows(page)).toHaveText([/Oil/, /Descale/]);
+  await expect(tick).toBeFocused();
+});

@@ -100,7 +100,6 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
             <List
               data={matches ?? groups.filter(isTopLevel)}
               numColumns={width / fontScale < NARROWEST_FOR_TWO ? 1 : 2}
-              keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
                 <Tile
                   kind={kind}

@@ -13,12 +13,12 @@ const SCROLLING = Platform.select({
   default: { windowSize: 7, keyboardDismissMode: 'on-drag' as const },
 });
 
-// By place, so that new results update the rows on screen and do not replace them.
 const placeOf = (_: unknown, index: number): string => String(index);
 
 export function List<Entry>({
   ref,
   renderItem,
+  keyExtractor,
   numColumns = 1,
   ...props
 }: ListProps<Entry>): ReactElement {
@@ -34,7 +34,7 @@ export function List<Entry>({
       {...props}
       ref={ref as Ref<FlatList<Entry>>}
       numColumns={numColumns}
-      keyExtractor={placeOf}
+      keyExtractor={keyExtractor ?? placeOf}
       renderItem={renderCell}
       initialNumToRender={7}
       {...SCROLLING}

@@ -5,11 +5,14 @@ export interface ListHandle {
   scrollToOffset: (to: { offset: number; animated: boolean }) => void;
 }
 
-/** A virtualized list. Its rows are reused for other entries, so they must keep no state. */
 export interface ListProps<Entry> {
   data: readonly Entry[];
   renderItem: (row: { item: Entry }) => ReactElement | null;
-  keyExtractor: (entry: Entry) => string;
+  /**
+   * Keeps a row, with its state and focus, with its entry. Without it rows go by their place and
+   * are reused for other entries, which is quicker where each typed key brings new ones.
+   */
+  keyExtractor?: (entry: Entry) => string;
   numColumns?: number;
   onEndReached?: () => void;
   contentContainerStyle?: StyleProp<ViewStyle>;

@@ -33,7 +33,6 @@ interface ResultsProps {
 }
 
 const NARROWEST_TILE = 170;
-const idOf = (cell: Cell): string => (typeof cell === 'string' ? cell : cell.id);
 
 export const Results = memo(function Results({
   found,
@@ -91,7 +90,6 @@ export const Results = memo(function Results({
       ref={list}
       data={cells}
       numColumns={columns}
-      keyExtractor={idOf}
       renderItem={renderItem}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
