@@ -3,6 +3,8 @@ const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const typescript = require('typescript-eslint');
 
+const noBareText = require('./scripts/lint/noBareText');
+
 // Top to bottom. A layer imports from its own line and from those below it.
 const LAYERS = [
   ['features'],
@@ -41,7 +43,8 @@ const FEATURES = [
   'items',
 ];
 const WITHOUT_REACT = ['actions', 'formats', 'repositories', 'db', 'i18n', 'core'];
-const TESTS = ['**/__tests__/**', 'e2e/**'];
+const SHIPPED = ['app/**', 'src/**', 'server/**'];
+const NOT_SHIPPED = ['**/__tests__/**', 'src/testing/**'];
 
 const EVERYWHERE = [
   {
@@ -52,29 +55,34 @@ const EVERYWHERE = [
   { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web.' },
 ];
 
-function imports(files, forbiddenFolders, packages = [], patterns = []) {
-  const folders = [...forbiddenFolders, 'testing'].join('|');
-  const upwards = { regex: `^@/(${folders})(/|$)`, message: 'Imports point down the layers.' };
-  return {
-    files,
-    ignores: TESTS,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { paths: [...EVERYWHERE, ...packages], patterns: [upwards, ...patterns] },
-      ],
-    },
-  };
-}
+const refusePackages = (files, packages) => ({
+  files,
+  ignores: NOT_SHIPPED,
+  rules: { 'no-restricted-imports': ['error', ...packages] },
+});
 
-function featureImports(folder) {
+/** Closes to each folder the lines above its own. */
+const zonesOf = (root, lines, message) =>
+  lines.slice(1).map((line, index) => ({
+    target: line.map((folder) => `${root}/${folder}`),
+    from: lines.slice(0, index + 1).flatMap((above) => above.map((folder) => `${root}/${folder}`)),
+    message,
+  }));
+
+const ZONES = [
+  ...zonesOf('src', LAYERS, 'Imports point down the layers.'),
+  ...zonesOf(
+    'src/features',
+    FEATURES.map((folder) => [folder]),
+    'Imports point down the list of feature folders.',
+  ),
+  { target: ['app', 'src'], from: 'src/testing', message: 'No release build may contain it.' },
+  { target: 'server', from: 'src', except: ['./core'], message: 'The server shares only core.' },
+];
+
+for (const folder of readdirSync(`${__dirname}/src/features`)) {
   if (!FEATURES.includes(folder))
     throw new Error(`Give src/features/${folder} a place in FEATURES.`);
-  const above = FEATURES.slice(0, FEATURES.indexOf(folder)).map((name) => ({
-    regex: `^(@/features/|(\\.\\./)+)${name}/`,
-    message: 'Imports point down the list of feature folders.',
-  }));
-  return imports([`src/features/${folder}/**`], [], [], above);
 }
 
 const missingFromHermes = (selector) => ({ selector, message: 'Hermes lacks this.' });
@@ -107,21 +115,24 @@ module.exports = [
     // That rule is for code that Metro bundles.
     rules: { 'expo/no-env-var-destructuring': 'off' },
   },
-  ...LAYERS.flatMap((line, index) =>
-    line.map((layer) =>
-      imports(
-        [`src/${layer}/**`],
-        LAYERS.slice(0, index).flat(),
-        WITHOUT_REACT.includes(layer) ? [{ name: 'react' }] : [],
-      ),
-    ),
+  refusePackages(SHIPPED, EVERYWHERE),
+  refusePackages(
+    WITHOUT_REACT.map((layer) => `src/${layer}/**`),
+    [...EVERYWHERE, { name: 'react' }],
   ),
-  ...readdirSync(`${__dirname}/src/features`).map(featureImports),
-  imports(['app/**'], []),
-  imports(['server/**'], LAYERS.slice(0, -1).flat()),
+  {
+    files: SHIPPED,
+    ignores: NOT_SHIPPED,
+    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: ZONES }] },
+  },
+  {
+    files: ['**/*.tsx'],
+    plugins: { phone: { rules: { 'no-bare-text': noBareText } } },
+    rules: { 'phone/no-bare-text': 'error' },
+  },
   {
     files: ['app/**', 'src/**'],
-    ignores: [...TESTS, '**/*.web.*', 'src/testing/**'],
+    ignores: [...NOT_SHIPPED, '**/*.web.*'],
     rules: {
       'no-restricted-globals': ['error', 'crypto', 'WebAssembly', 'document', 'window'],
       'no-restricted-syntax': [
