@@ -86,6 +86,20 @@ for (const [how, lose] of Object.entries({
   });
 }
 
+test('closing the sheet asks before it stops a ZIP that is being made', async ({ page }) => {
+  await furnish(page);
+  await removeDatabase(page);
+  await visit(page);
+  await passOnboarding(page);
+  await button(page, /set aside$/).click();
+  await page.evaluate(() => void (testTools.context.files.open = () => new Promise(() => {})));
+  await button(page, 'Save as ZIP: photos and documents').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await button(page, 'Close').click();
+  await button(page, 'Keep going').click();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+});
+
 test('a database that is cut in half is restored from a file, and kept', async ({ page }) => {
   const files = await furnish(page);
   const damaged = await damageDatabase(page, cutInHalf);
