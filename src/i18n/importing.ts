@@ -42,8 +42,8 @@ export const importCopy = {
   newItems: (n: number): string => (n === 0 ? 'Nothing new to add' : counted(n, 'new item')),
   alreadyThere: (n: number): string =>
     `${counted(n, 'row is', 'rows are')} already in your inventory, and will not be added again.`,
-  gone: (n: number): string =>
-    `${items(n)} would arrive as no longer yours, and stay out of the list and the totals. If that is wrong, leave out the column that says so.`,
+  gone: (n: number, headings: string[]): string =>
+    `${items(n)} would arrive as no longer yours, and stay out of the list and the totals. If that is wrong, leave out ${headings.map(quoted).join(' and ')} under Columns.`,
   fitting: (fit: number, all: number): string =>
     `The free version has room for ${count(fit)} of these ${count(all)}. Import the file again later to add the rest.`,
   getPremium: 'Get Premium',
@@ -59,6 +59,7 @@ export const importCopy = {
   remarks: {
     cell: (row: number, heading: string, cell: string, cause: string): string =>
       `Row ${row}: ${heading} ${quoted(cell)} goes into the notes. ${cause}`,
+    noBorrower: 'The row doesn’t say who has the item.',
     notesCut: (row: number, limit: number): string =>
       `Row ${row}: the notes are cut after ${count(limit)} characters.`,
     borrowedName: (row: number, name: string): string =>

@@ -98,4 +98,4 @@ export const GONE_WORDS: Record<NonNullable<ItemFields['goneReason']>, string> =
 };
 
 export const TOTAL_LABEL =
-  /^(?:grand|sub|sous|zwischen|gesamt|end)?[ -]?(?:total(?:s|es)?|totaux|sum(?:me|a)?|somme|(?:ins)?gesamt|ergebnis) ?(?:(?:estimated |inventory )?value|cost|price|amount|items|wert|preis|betrag|g[eé]n[eé]ral|totale?)? ?:?$/i;
+  /^(?:grand|sub|sous|zwischen|gesamt|end)?[ -]?(?:total(?:s|es)?|totaux|sum(?:me|a)?|somme|(?:ins)?gesamt|ergebnis) ?(?:(?:estimated|inventory|purchase|current|replacement) )?(?:value|cost|price|amount|items|wert|preis|betrag|g[eé]n[eé]ral|totale?)? ?:?$/i;

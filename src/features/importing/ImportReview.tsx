@@ -78,6 +78,9 @@ export function ImportReview({
   ...choices
 }: ReviewProps & { onPick: () => void }): ReactElement {
   const { source, items, newCount, knownCount, goneCount, made, remarks } = choices.preview;
+  const goneHeadings = source.table.columns
+    .filter(({ use }) => use === 'goneReason' || use === 'goneOn')
+    .map(({ heading }) => heading);
   const premium = { label: copy.getPremium, onPress: () => router.push('/premium') };
   return (
     <>
@@ -93,7 +96,7 @@ export function ImportReview({
           {copy.fitting(items.length, newCount)}
         </Banner>
       )}
-      {goneCount > 0 && <Banner tone="warning">{copy.gone(goneCount)}</Banner>}
+      {goneCount > 0 && <Banner tone="warning">{copy.gone(goneCount, goneHeadings)}</Banner>}
       <SheetQuestions {...choices} />
       {items.length > 0 && <FirstItems {...choices.preview} />}
       <Lines title={copy.toCheck(remarks.length)} lines={remarks} />

@@ -12,7 +12,8 @@ const DECIMAL_MARKS: readonly Notation[] = ['point', 'comma'];
 /** What a column's cells show of its notation. */
 export interface Survey {
   options: readonly Notation[];
-  shown: Set<Notation>;
+  /** How many different cells show each. */
+  shown: Map<Notation, number>;
   /** A cell that can be read both ways. */
   open?: { cell: string; likely?: Notation };
 }
@@ -33,10 +34,11 @@ export async function surveyOf(
   const hasThreeDecimals = type === 'number' || (type === 'amount' && minorDigits(currency) === 3);
   const clueOf = (cell: Cell): Clue =>
     type === 'day' ? dayOrderClue(cell) : decimalMarkClue(cell, hasThreeDecimals);
-  const survey: Survey = { options: type === 'day' ? DAY_ORDERS : DECIMAL_MARKS, shown: new Set() };
+  const survey: Survey = { options: type === 'day' ? DAY_ORDERS : DECIMAL_MARKS, shown: new Map() };
   await visitPaced(await cellsOf(), (cell) => {
     const clue = clueOf(cell);
-    if (clue && 'shows' in clue) survey.shown.add(clue.shows);
+    if (clue && 'shows' in clue)
+      survey.shown.set(clue.shows, 1 + (survey.shown.get(clue.shows) ?? 0));
     else if (clue) survey.open ??= { cell: String(cell), likely: clue.likely };
   });
   return survey;
@@ -54,18 +56,19 @@ export function settleNotation(
   { surveys, isOwn }: { surveys: readonly (Survey | null)[]; isOwn: boolean },
   { locale }: ReadingRules,
 ): { notation?: Notation; question?: NotationQuestion } {
-  const decided = onlyOne(shown);
-  if (decided || !open) return { notation: decided };
+  const commonest = [...shown].sort(([, a], [, b]) => b - a)[0]?.[0];
+  if (shown.size === 1 || !open) return { notation: commonest };
   // Our own export groups no thousands.
   if (isOwn && options === DECIMAL_MARKS && !open.likely) {
     return { notation: open.cell.includes(',') ? 'comma' : 'point' };
   }
   const elsewhere = surveys.flatMap((other) =>
-    other?.options === options ? [...other.shown] : [],
+    other?.options === options ? [...other.shown.keys()] : [],
   );
   const ofDevice = locale.decimalMark === ',' ? 'comma' : 'point';
   const taken =
     options.find((option) => option === column.notation) ??
+    commonest ??
     open.likely ??
     onlyOne(elsewhere) ??
     (options === DAY_ORDERS ? dayOrderOf(locale.tag) : ofDevice);

@@ -2,7 +2,6 @@ import { BLANK_ITEM } from '@/core/item';
 import { LIMITS } from '@/core/limits';
 import type { Catalog, Instant, Item } from '@/core/model';
 import { moneyFor } from '@/core/money';
-import type { Problem } from '@/core/parsed';
 import type { ColumnUse, SheetColumn, SheetRow, Advance } from '@/core/spreadsheet/model';
 import { cleanText, clipLine, parseText } from '@/core/text';
 import { commonCopy } from '@/i18n/common';
@@ -50,9 +49,8 @@ function currencyRemarks(
 ): string[] {
   const money = moneyFor(currency, locale);
   return values.flatMap(({ spec, column: { heading } }) => {
-    const parsed = money.parse(
-      `1 ${spec.type === 'amount' ? (CURRENCY_SIGN.exec(heading) ?? '') : ''}`,
-    );
+    if (spec.type !== 'amount') return [];
+    const parsed = money.parse(`1 ${CURRENCY_SIGN.exec(heading)?.[0] ?? ''}`);
     const isForeign = !parsed.ok && parsed.problem.kind === 'otherCurrency';
     return isForeign ? say.otherCurrency(heading, currency) : [];
   });
@@ -113,9 +111,9 @@ export async function itemsOf(
     const stamps = { createdAt: now, updatedAt: now, valueUpdatedAt: now };
     const item: Item = { ...BLANK_ITEM, ...stamps, id: '', name: '', properties: {} };
     const notes = textsIn(row, noteColumns);
-    function keepInNotes(heading: string, text: string, problem: Problem): void {
+    function keepInNotes(heading: string, text: string, cause: string): void {
       notes.push(commonCopy.fieldValue(heading, text));
-      remarks.push(say.cell(row.number, heading, text, describeProblem(problem)));
+      remarks.push(say.cell(row.number, heading, text, cause));
     }
 
     for (const { column, property, read } of values) {
@@ -123,8 +121,9 @@ export async function itemsOf(
       if (cell === '') continue;
       const parsed = read(cell);
       if (!parsed.ok) {
-        if (parsed.problem.kind !== 'required')
-          keepInNotes(column.heading, `${cell}`, parsed.problem);
+        const { problem } = parsed;
+        if (problem.kind === 'required') continue;
+        keepInNotes(column.heading, String(cell), describeProblem(problem));
       } else if (parsed.value !== null) {
         if (property) item.properties[property.id] = String(parsed.value);
         else Reflect.set(item, column.use, parsed.value);
@@ -135,11 +134,13 @@ export async function itemsOf(
       const { id, isCut } = finder.find(texts);
       item[field] = id;
       if (isCut) {
-        keepInNotes(COLUMN_LABELS[field], texts.join(' / '), {
-          kind: 'tooLong',
-          limit: LIMITS.labelLength,
-        });
+        const cause = describeProblem({ kind: 'tooLong', limit: LIMITS.labelLength });
+        keepInNotes(COLUMN_LABELS[field], texts.join(' / '), cause);
       }
+    }
+    if (item.dueBack !== null && item.lentTo === null) {
+      keepInNotes(COLUMN_LABELS.dueBack, item.dueBack, say.noBorrower);
+      item.dueBack = null;
     }
     item.name ||= clipLine(name, LIMITS.nameLength);
     item.notes = notesFrom(notes, row);

@@ -22,7 +22,7 @@ const FRAME = /^xl\/(?:workbook\.xml|_rels\/workbook\.xml\.rels|styles[^/]*\.xml
 const PIECE_LENGTH = 48_000;
 const TAG_PREFIX = /<(\/?)\w+:/g;
 const SHARED_CELL = / t=["']s["']([^<>]{0,200})>\s*<v>(\d+)<\/v>/g;
-const ADDRESS = /(<c\b[^<>]{0,200}? r=["'])([A-Z]+)(\d+)/g;
+const ADDRESS = /(<c\b[^<>]{0,200}? r=["'])([A-Z]+)(\d+)(?=([^<>]{0,200}))/g;
 
 const { refusals } = importCopy;
 
@@ -38,7 +38,7 @@ async function unpack(file: FileReader, entry: ZipEntry, append: Append): Promis
   if (!(await readEntry(file, entry, append))) throw new SheetRefusal(refusals.damaged);
 }
 
-/** Gives the XML before each closing `tag`. */
+/** Gives what each element of this `tag` holds. */
 async function eachElement(
   file: FileReader,
   entry: ZipEntry,
@@ -46,13 +46,17 @@ async function eachElement(
   take: (elements: string[], packedBytes: number) => Promise<void>,
 ): Promise<void> {
   const decoder = new TextDecoder();
+  const opening = new RegExp(`<${tag}\\b[^<>]*>`);
+  const empty = new RegExp(`<${tag}\\b[^<>]*/>`, 'g');
   let rest = '';
   await unpack(file, entry, (chunk) => {
     const xml = rest + decoder.decode(chunk, { stream: true });
-    const elements = xml.replace(TAG_PREFIX, '<$1').split(`</${tag}>`);
-    rest = elements.pop() ?? '';
+    const elements = xml.replace(TAG_PREFIX, '<$1').replace(empty, `</${tag}>`).split(`</${tag}>`);
+    const last = elements.pop() ?? '';
+    rest = last.slice(opening.exec(last)?.index ?? last.lastIndexOf('<'));
     requireWithin('rowLength', rest.length);
-    return take(elements, (chunk.length * entry.packedSize) / entry.size);
+    const contents = elements.map((element) => element.split(opening)[1] ?? '');
+    return take(contents, (chunk.length * entry.packedSize) / entry.size);
   });
 }
 
@@ -65,8 +69,8 @@ function standAlone(
   let number = 0;
   let length = 0;
   const cells = xml
-    .slice(xml.search(/<c[\s>]/))
-    .replace(ADDRESS, (_, start: string, column: string, row: string) => {
+    .replace(ADDRESS, (_, start: string, column: string, row: string, rest: string) => {
+      if (column.length > 2 && !rest.endsWith('/')) requireWithin('columns', columnNumber(column));
       number = Number(row);
       return start + column + place;
     })
@@ -77,9 +81,6 @@ function standAlone(
       return ` t="inlineStr"${attributes}><is>${text}</is>`;
     })
     .replaceAll(' t="e"', ' t="str"');
-  for (const [, column = ''] of cells.matchAll(/ r=["']([A-Z]{3,})\d+["'][^<>/]{0,200}><[fvi]/g)) {
-    requireWithin('columns', columnNumber(column));
-  }
   return { number, xml: `<row r="${place}">${cells}</row>` };
 }
 
@@ -120,7 +121,7 @@ async function readSheets(file: FileReader, advance: Advance): Promise<Worksheet
   const texts: string[] = [];
   for (const entry of entries(SHARED_TEXTS)) {
     await eachElement(file, entry, 'si', (elements, packedBytes) => {
-      for (const element of elements) texts.push(...element.split(/<si\s*\/?>/).slice(1));
+      for (const element of elements) texts.push(element);
       requireWithin('cells', texts.length);
       return advance(packedBytes);
     });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 
 import { withColumnChanged } from '@/core/spreadsheet/model';
@@ -165,6 +165,7 @@ test.each([
   ['Purchase date', '23-févr'],
   ['Purchase date', '2023-02-30'],
   ['Price', '12 €'],
+  ['Due back', '2027-02-01'],
   ['Brand', 'b'.repeat(130)],
   ['Location', 'r'.repeat(70)],
 ])('an unreadable %s is named, and kept in the notes', async (heading, cell) => {
@@ -244,6 +245,20 @@ test('an .xlsx gives its likeliest sheet, with its days, numbers and errors', as
     { name: 'Tape', notes: 'Price: #DIV/0!' },
   ]);
   expect(remarks).toEqual([expect.stringContaining('Row 5')]);
+});
+
+test('an .xlsx may have megabytes of formatted empty rows and of links', async () => {
+  const parts = unzipSync(xlsxOf({ A: [['Name'], ['Lamp']] }));
+  const path = 'xl/worksheets/sheet0.xml';
+  const filler = `${'<row ht="20"/>'.repeat(2e5)}</sheetData>${'<hyperlink/>'.repeat(2e5)}`;
+  parts[path] = strToU8(strFromU8(parts[path]).replace('</sheetData>', filler));
+  expect((await read(zipSync(parts))).items).toMatchObject([{ name: 'Lamp' }]);
+});
+
+test('one slip does not turn a column’s days around', async () => {
+  const { items, remarks } = await read('Name,Date\nA,11/25/21\nB,12/31/21\nC,13/1/21');
+  expect(items.map((item) => item.purchaseDate)).toEqual(['2021-11-25', '2021-12-31', null]);
+  expect(remarks).toEqual([expect.stringContaining('Row 4')]);
 });
 
 function declaring(size) {

@@ -88,6 +88,7 @@ test('an export, imported into an empty app of any region, gives the same items'
           locationId: locations[item.locationId] ?? null,
           valueSource: item.currentValueMinor === null ? null : (item.valueSource ?? 'manual'),
           goneOn: item.goneReason && item.goneOn,
+          dueBack: item.lentTo && item.dueBack,
           values: Object.fromEntries(
             Object.entries(held).map(([type, value]) => [nameOf(type), value]),
           ),
