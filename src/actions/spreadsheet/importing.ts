@@ -8,6 +8,7 @@ import { readCounts } from '@/repositories/backup/inventory';
 import { writeGroups } from '@/repositories/groups';
 import { writeItems } from '@/repositories/items';
 import { writeProperties } from '@/repositories/properties';
+import { batchesOf } from '@/repositories/search/indexing';
 import { deleteUnused } from '@/repositories/spreadsheet';
 import { yieldToScreen } from '@/services/pacing';
 
@@ -19,9 +20,6 @@ import { requireExactTotal } from '../items';
 import { requireStorable } from '../validation';
 import { ITEMS_PER_STEP } from './matching';
 import { readPreview, readStamp, type ImportPreview } from './previewing';
-
-// The search index is written once for each step, so small ones would multiply the work.
-const ITEMS_PER_INDEXING = 1000;
 
 /** What an import added. */
 export interface ImportReceipt {
@@ -69,7 +67,8 @@ export function importItems(
       await advance(part.length);
     }
     await requireExactTotal(sql);
-    for (const part of partsOfLength(seqs, ITEMS_PER_INDEXING)) {
+    // The index's own batches, since cutting across them would write its terms twice.
+    for (const part of batchesOf(seqs)) {
       await followItemChanges(context, sql, part);
       await advance(part.length);
     }

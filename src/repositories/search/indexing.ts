@@ -35,7 +35,7 @@ const ITEMS_PER_BATCH = 512;
 const CHARACTERS_PER_PATCH = 500_000;
 
 /** Groups of items that each lie in one block. */
-function batchesOf(seqs: readonly number[]): number[][] {
+export function batchesOf(seqs: readonly number[]): number[][] {
   const batches = new Map<number, number[]>();
   for (const seq of seqs) {
     const key = Math.floor(seq / ITEMS_PER_BATCH);
