@@ -7,8 +7,8 @@ import { Client } from 'pg';
 import { MIGRATIONS } from '../ledger/migrations';
 import { clockAt, onEachLedger, open } from './harness';
 
-// Release 1.0.0 wrote both fixtures on 2027-01-07: three answers to one device and ten to another.
-const FIXTURE = join(__dirname, 'fixtures', 'format-1');
+// Each fixture was written by the release that brought its format. It holds three answers to one
+// device and ten to another, all on 2027-01-07.
 const LIGHT_USER = '11111111-1111-4111-8111-111111111111';
 const HEAVY_USER = '22222222-2222-4222-8222-222222222222';
 const CHARGED = '00000000-0000-4000-8000-000000000001';
@@ -33,10 +33,11 @@ const rowsOf = async (storage) => [
 ];
 
 onEachLedger((newStorage) => {
-  async function format1() {
+  async function ledgerOf(format) {
+    const fixture = join(__dirname, `fixtures/format-${format}`);
     const storage = await newStorage();
-    if (storage.DATABASE_URL) await query(storage, readFileSync(`${FIXTURE}.postgres.sql`, 'utf8'));
-    else copyFileSync(`${FIXTURE}.sqlite`, join(storage.DATA_DIR, 'credits.sqlite'));
+    if (storage.DATABASE_URL) await query(storage, readFileSync(`${fixture}.postgres.sql`, 'utf8'));
+    else copyFileSync(`${fixture}.sqlite`, join(storage.DATA_DIR, 'credits.sqlite'));
     return { storage, before: await rowsOf(storage) };
   }
 
@@ -56,10 +57,12 @@ onEachLedger((newStorage) => {
     }
   }
 
-  it('opens a format 1 ledger whole', async () => expectWhole(await format1()));
+  it.each([1, 2])('opens a format %i ledger whole', async (format) =>
+    expectWhole(await ledgerOf(format)),
+  );
 
   it('loses nothing if the upgrade breaks off, and finishes it at the next start', async () => {
-    const ledger = await format1();
+    const ledger = await ledgerOf(1);
     const migration = MIGRATIONS['002-repeats'];
     const { up } = migration;
     jest.spyOn(migration, 'up').mockImplementationOnce(async (db) => {
