@@ -5,7 +5,7 @@ import type { ColumnField } from '@/core/spreadsheet/model';
 // Letter case, accents, word order and the words of `LINKING_WORDS` do not matter.
 
 /** Besides the field's own label. Where two columns fit, the earlier wins; places go outside in. */
-export const KNOWN_HEADINGS: Record<ColumnField | 'rowKind', string> = {
+export const KNOWN_HEADINGS: Partial<Record<ColumnField | 'rowKind', string>> = {
   name: `name, item name, entry name, asset name, product name, title, item, items, product, asset,
     object, thing, what, article, bezeichnung, gegenstand, artikel, artikelname, artikelbezeichnung,
     produkt, produktname, titel, objekt, nom, désignation, objet, produit, libellé, intitulé, titre,
@@ -35,8 +35,6 @@ export const KNOWN_HEADINGS: Record<ColumnField | 'rowKind', string> = {
   currentValueMinor: `current value, value, valuation, worth, market value, resale value, zeitwert,
     wert, schätzwert, marktwert, valeur, estimation, valor, replacement value, replacement cost,
     wiederbeschaffungswert, neuwert, valeur de remplacement, valor de reposición`,
-  valueSource: '',
-  valueNote: '',
   barcode: `barcode, ean, ean 13, barcode ean 13, ean code, upc, gtin, isbn 13, isbn,
     barcode/qr1-data, strichcode, code-barres, code-barre, código de barras`,
   notes: `description, beschreibung, descriptif, descripción, details, notes, note, comments,
@@ -50,18 +48,12 @@ export const KNOWN_HEADINGS: Record<ColumnField | 'rowKind', string> = {
   expiryDate: `expiry, expiration, expires, best before, use by, ablaufdatum, haltbar bis, mhd,
     mindesthaltbarkeitsdatum, verfallsdatum, péremption, dlc, caducidad, vencimiento`,
   contractEnd: 'contract ends, contract until, vertragsende, fin de contrat, fin de contrato',
-  renewalMonths: '',
-  noticeAmount: '',
-  noticeUnit: '',
   returnBy: 'return deadline, rückgabe bis, à retourner avant, devolver antes de',
   lentTo: 'loaned to, borrowed by, borrower, verliehen an, prêté à, prestado a',
   dueBack: 'zurück bis',
   goneReason: 'sold, verkauft, vendu, vendido',
   goneOn: `sold date, sold time, sold on, sale date, verkauft am, verkaufsdatum, date de vente,
     fecha de venta, sold, verkauft, vendu, vendido`,
-  valueUpdatedAt: '',
-  createdAt: '',
-  id: '',
   rowKind: 'entry type',
 };
 

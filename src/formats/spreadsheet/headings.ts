@@ -1,6 +1,6 @@
 import { isKnownCurrency } from '@/core/money';
 import { fold, foldings } from '@/core/search/fold';
-import { IMPORT_LIMITS, type Cell, type ColumnUse } from '@/core/spreadsheet/model';
+import { COLUMN_FIELDS, IMPORT_LIMITS, type Cell, type ColumnUse } from '@/core/spreadsheet/model';
 import { COLUMN_LABELS } from '@/i18n/spreadsheet';
 import { KNOWN_HEADINGS, LINKING_WORDS, QUALIFYING_WORDS } from '@/i18n/spreadsheetHeadings';
 
@@ -38,7 +38,8 @@ const spellings = (words: readonly string[]): Set<string> =>
   new Set([words.join(''), [...words].sort().join('')].filter(Boolean));
 
 const CANDIDATES = new Map<string, Candidate[]>();
-for (const [use, list] of Object.entries(KNOWN_HEADINGS) as [ColumnUse, string][]) {
+for (const use of [...COLUMN_FIELDS, 'rowKind'] as const) {
+  const list = KNOWN_HEADINGS[use] ?? '';
   const headings = list.split(',');
   if (!keysOf(list).includes(keyOf(COLUMN_LABELS[use]))) headings.unshift(COLUMN_LABELS[use]);
   for (const [rank, heading] of headings.entries()) {
