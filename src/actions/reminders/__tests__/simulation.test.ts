@@ -1,12 +1,12 @@
 import { HOUR, MINUTE } from '@/core/reminders/localTime';
+import { FIRST_SEED } from '@/testing/jest/seed';
 import { unarmedShare } from '@/testing/reminders/audit';
 import { simulateOwners } from '@/testing/reminders/simulation';
 
 /** Among so few, one owner who stays away weighs much. The benchmark holds the targets. */
 const MOST_UNARMED = 0.5;
 
-const first = Number(process.env.SEED ?? 0);
-const owners = (count) => Array.from({ length: count }, (_, index) => first + index);
+const owners = (count) => Array.from({ length: count }, (_, index) => FIRST_SEED + index);
 
 test.each(['plain', 'everyRule'])(
   'over a year of edits, journeys and crashes nothing is doubled or missed unannounced (%s)',

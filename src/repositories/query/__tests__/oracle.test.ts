@@ -11,6 +11,7 @@ import { createTestContext } from '@/testing/context';
 import { evaluateQuery } from '@/testing/evaluateQuery';
 import { fill } from '@/testing/fill';
 import { fileRows, GENERATED_PROPERTIES, generateSeeds } from '@/testing/generate';
+import { FIRST_SEED } from '@/testing/jest/seed';
 
 import { countOptions } from '../counts';
 import { findAllSeqs, findPage, findTotals } from '../finding';
@@ -20,7 +21,7 @@ const HOUR = 3_600_000;
 
 async function inventory(seed, size) {
   const context = await createTestContext({ now: '2027-01-01T23:30:00' });
-  const seeds = generateSeeds(size, seed, '2027-01-06').map((each, n) => ({
+  const seeds = generateSeeds(size, FIRST_SEED + seed, '2027-01-06').map((each, n) => ({
     ...each,
     ...fileRows(n),
     lentTo: n % 4 === 0 ? (each.brand ?? 'Zoë') : null,
