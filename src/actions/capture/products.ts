@@ -2,14 +2,14 @@ import { lookupForms } from '@/core/barcode';
 import type { PhotoFile } from '@/core/model';
 import { readItem, writeItems } from '@/repositories/items';
 import type { FileHold } from '@/services/files/types';
-import type { LookupAnswer } from '@/services/productLookup/types';
+import type { LookupOutcome } from '@/services/productLookup/types';
 
 import type { AppContext } from '../context';
 import { followItemChanges } from '../derived';
 import { storePhoto } from '../files/images';
 import { withFiles } from '../files/release';
 
-export type Lookup = LookupAnswer | { outcome: 'offline' };
+export type Lookup = LookupOutcome | { outcome: 'offline' };
 
 export async function lookUpBarcode(
   { network, productLookup }: AppContext,

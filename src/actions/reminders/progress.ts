@@ -111,12 +111,12 @@ export function undoChange({ db }: AppContext, { before, after }: Change): Promi
 interface ResponseOutcome {
   /** Null if it has been deleted, or the notification was about no single one. */
   reminder: NamedReminder | null;
-  /** Null if the answer only opens it, or came too late to apply. */
+  /** Null if the response only opens it, or came too late to apply. */
   change: Change | null;
 }
 
-/** Applying an answer makes it stale, so it takes effect once however often it is reported. */
-export async function answerNotification(
+/** Applying a response makes it stale, so it takes effect once however often it is reported. */
+export async function applyResponse(
   context: AppContext,
   { action, notice }: NoticeResponse,
 ): Promise<ResponseOutcome> {

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { AppContext } from '@/actions/context';
-import { answerNotification } from '@/actions/reminders/progress';
+import { applyResponse } from '@/actions/reminders/progress';
 import { keepNotificationsInSync, syncNotifications } from '@/actions/reminders/syncing';
 import { noteSeen } from '@/actions/reminders/unseen';
 import { MINUTE } from '@/core/reminders/localTime';
@@ -19,16 +19,16 @@ import { announceChange } from './announce';
 import { useNotificationStatus } from './hooks';
 import { openReminder, openReminderTab } from './links';
 
-async function respond(app: AppContext, answer: NoticeResponse): Promise<void> {
-  const { reminder, change } = await answerNotification(app, answer);
-  if (answer.action === 'open' && !(await closeLayers())) return;
+async function respond(app: AppContext, response: NoticeResponse): Promise<void> {
+  const { reminder, change } = await applyResponse(app, response);
+  if (response.action === 'open' && !(await closeLayers())) return;
   if (change) {
-    announceChange(app, answer.action === 'done' ? 'done' : 'snoozed', change);
-  } else if (answer.action !== 'open') {
+    announceChange(app, response.action === 'done' ? 'done' : 'snoozed', change);
+  } else if (response.action !== 'open') {
     showToast(reminder ? reminderCopy.stale : reminderCopy.gone);
   } else if (!reminder) {
     openReminderTab();
-    if (answer.notice.subject) showToast(reminderCopy.gone);
+    if (response.notice.subject) showToast(reminderCopy.gone);
   } else if (reminder.source !== 'custom' && reminder.itemId) {
     openItem(reminder.itemId);
   } else {
@@ -36,7 +36,7 @@ async function respond(app: AppContext, answer: NoticeResponse): Promise<void> {
   }
 }
 
-/** Keeps notifications armed while the app is open, and takes the answers to them. */
+/** Keeps notifications armed while the app is open, and takes the responses to them. */
 export function ReminderRuntime(): null {
   const app = useApp();
   const { premium, scope } = useOwnerSetup();
@@ -53,7 +53,7 @@ export function ReminderRuntime(): null {
   useEffect(
     () =>
       app.notifier.listen({
-        onAnswer: (answer) => void respond(app, answer).catch(showError),
+        onResponse: (response) => void respond(app, response).catch(showError),
         onSeen: (notice) => void noteSeen(app, notice).catch(showError),
         onChange: () => void syncNotifications(app),
       }),

@@ -31,7 +31,7 @@ export function createNotifier(): Notifier {
     shown.onclick = () => {
       window.focus();
       shown.close();
-      listeners.forEach(({ onAnswer }) => onAnswer({ action: 'open', notice }));
+      listeners.forEach(({ onResponse }) => onResponse({ action: 'open', notice }));
     };
     if (!document.hidden) listeners.forEach(({ onSeen }) => onSeen(notice));
     tellOfChange();

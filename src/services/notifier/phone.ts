@@ -131,7 +131,7 @@ export function createPhoneNotifier(
   }
 
   const answered = new Set<string>();
-  function answerOf({
+  function responseOf({
     notification,
     actionIdentifier,
   }: Expo.NotificationResponse): NoticeResponse | null {
@@ -181,11 +181,11 @@ export function createPhoneNotifier(
       const inTray = await api.getPresentedNotificationsAsync();
       return [...inTray.map(deliveredNotice), ...reported.values()];
     },
-    listen({ onAnswer, onSeen, onChange }) {
-      function report(response: Expo.NotificationResponse | null): void {
-        const answer = response && answerOf(response);
-        if (!answer) return;
-        onAnswer(answer);
+    listen({ onResponse, onSeen, onChange }) {
+      function report(given: Expo.NotificationResponse | null): void {
+        const response = given && responseOf(given);
+        if (!response) return;
+        onResponse(response);
         onChange();
       }
       const subscriptions = [

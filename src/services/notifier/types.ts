@@ -6,7 +6,7 @@ export type Permission = 'granted' | 'askable' | 'denied' | 'unsupported';
 export type SystemPage = 'notifications' | 'exactAlarms' | 'unusedApps';
 
 export interface NotifierListener {
-  onAnswer: (answer: NoticeResponse) => void;
+  onResponse: (response: NoticeResponse) => void;
   /** A notification was shown while the owner had the app in front of them. */
   onSeen: (notice: Notice) => void;
   /** What is waiting has changed, or the permission has. */
@@ -28,7 +28,7 @@ export interface Notifier {
   pending: () => Promise<Notice[]>;
   /** Those known to have been delivered, each as its occurrence. One swiped away may be missing. */
   shown: () => Promise<Notice[]>;
-  /** Also reports the answer that started the app. Returns the way to stop. */
+  /** Also reports the response that started the app. Returns the way to stop. */
   listen: (listener: NotifierListener) => () => void;
   /** The system settings that bear on delivery, and the way to open each. */
   systemPages: Partial<Record<SystemPage, () => Promise<void>>>;

@@ -3,7 +3,7 @@ import * as z from 'zod/mini';
 import { LIMITS } from '@/core/limits';
 import { clipLine } from '@/core/text';
 
-import type { LookupAnswer } from './types';
+import type { LookupOutcome } from './types';
 
 // Volunteers enter the data, and one odd field must not cost the others.
 const text = z.catch(z.string(), '');
@@ -22,7 +22,7 @@ const REPLY = z.union([
 const line = (value: string): string | null => clipLine(value, LIMITS.nameLength) || null;
 
 /** Reads the body of an Open Food Facts product reply. */
-export function readReply(body: unknown): LookupAnswer {
+export function readReply(body: unknown): LookupOutcome {
   const { data } = REPLY.safeParse(body);
   if (!data) return { outcome: 'noAnswer' };
   if (data.status === 0) return { outcome: 'unknown' };

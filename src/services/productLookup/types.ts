@@ -5,13 +5,13 @@ export interface Product {
   imageUrl: string | null;
 }
 
-export type LookupAnswer =
+export type LookupOutcome =
   { outcome: 'found'; product: Product } | { outcome: 'unknown' | 'busy' | 'noAnswer' };
 
 /** Neither call throws. */
 export interface ProductLookup {
   /** True for made-up products, which the screen must say. */
   isStandIn: boolean;
-  find: (code: string, signal: AbortSignal) => Promise<LookupAnswer>;
+  find: (code: string, signal: AbortSignal) => Promise<LookupOutcome>;
   image: (url: string, signal: AbortSignal) => Promise<Uint8Array | null>;
 }

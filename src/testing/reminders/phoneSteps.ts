@@ -1,4 +1,4 @@
-import { answerNotification, type Change } from '@/actions/reminders/progress';
+import { applyResponse, type Change } from '@/actions/reminders/progress';
 import { syncNotifications } from '@/actions/reminders/syncing';
 import { localTimeAt } from '@/core/reminders/localTime';
 import type { Notice, NoticeResponse } from '@/core/reminders/notice';
@@ -6,18 +6,22 @@ import type { Notice, NoticeResponse } from '@/core/reminders/notice';
 import type { Delivery } from './alarms';
 import type { TestPhone } from './testPhone';
 
-/** Taps a notification, or one of its buttons, and applies each answer that the driver reports. */
+/** Taps a notification, or one of its buttons, and applies each response that the driver reports. */
 export async function press(
   { app, system }: TestPhone,
   delivery: Delivery,
   button?: 'done' | 'snooze',
 ): Promise<{ notice: Notice; change: Change | null }[]> {
-  const answers: NoticeResponse[] = [];
+  const responses: NoticeResponse[] = [];
   system.respond(delivery, button);
-  app.notifier.listen({ onAnswer: (answer) => answers.push(answer), onSeen() {}, onChange() {} })();
+  app.notifier.listen({
+    onResponse: (response) => responses.push(response),
+    onSeen() {},
+    onChange() {},
+  })();
   const outcomes = [];
-  for (const answer of answers) {
-    outcomes.push({ ...(await answerNotification(app, answer)), notice: answer.notice });
+  for (const response of responses) {
+    outcomes.push({ ...(await applyResponse(app, response)), notice: response.notice });
   }
   return outcomes;
 }

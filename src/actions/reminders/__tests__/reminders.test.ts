@@ -21,7 +21,7 @@ import { addReminder } from '@/testing/reminders/fill';
 
 import { deleteReminder, saveReminder } from '../editing';
 import {
-  answerNotification,
+  applyResponse,
   completeReminder,
   skipOccurrence,
   snoozeReminder,
@@ -258,8 +258,7 @@ describe('custom reminders', () => {
 });
 
 describe('answers to a notification', () => {
-  const answer = async (action, notice) =>
-    (await answerNotification(app, { action, notice })).change;
+  const answer = async (action, notice) => (await applyResponse(app, { action, notice })).change;
 
   test('each applies once, to the occurrence that it was sent for', async () => {
     const id = await addReminder(app, { repeat: 'daily' });
@@ -281,7 +280,7 @@ describe('answers to a notification', () => {
     await edit(id, { day: '2027-02-01' });
     expect(await answer('done', notice)).toBeNull();
     await deleteReminder(app, id);
-    expect(await answerNotification(app, { action: 'open', notice })).toEqual({
+    expect(await applyResponse(app, { action: 'open', notice })).toEqual({
       reminder: null,
       change: null,
     });

@@ -9,7 +9,7 @@ import { readReminder } from '@/repositories/reminders/rows';
 import { createTestPhone } from '@/testing/reminders/testPhone';
 import { setZone } from '@/testing/reminders/zone';
 
-import { answerNotification, dismissAlert, snoozeReminder } from '../progress';
+import { applyResponse, dismissAlert, snoozeReminder } from '../progress';
 import { syncNotifications } from '../syncing';
 import { noteSeen } from '../unseen';
 
@@ -78,7 +78,7 @@ test('a tap clears those that its notification spoke of, and no other', async ()
   await launchAt('2027-01-11T08:00');
   expect(await overdue()).toEqual(['Drill', 'Lamp', 'Saw']);
   const { notice } = phone.system.delivered[0];
-  await answerNotification(phone.app, { action: 'open', notice });
+  await applyResponse(phone.app, { action: 'open', notice });
   expect(await overdue()).toEqual(['Lamp']);
 });
 
@@ -87,7 +87,7 @@ describe.each([
   ['the owner flies west', () => setZone('America/New_York')],
 ])('when %s', (_, change) => {
   const tap = () =>
-    answerNotification(phone.app, { action: 'open', notice: phone.system.delivered[0].notice });
+    applyResponse(phone.app, { action: 'open', notice: phone.system.delivered[0].notice });
 
   test.each([
     ['tapped', tap],
@@ -184,7 +184,7 @@ test('Snooze on an alert that comes during a longer snooze applies, once', async
   await sync();
   await phone.waitUntil('2027-02-07T09:10');
   const answer = { action: 'snooze', notice: phone.system.delivered.at(-1).notice };
-  const { change } = await answerNotification(phone.app, answer);
+  const { change } = await applyResponse(phone.app, answer);
   expect(change.after.snoozedUntil).toBe('2027-02-07T10:10');
-  expect((await answerNotification(phone.app, answer)).change).toBeNull();
+  expect((await applyResponse(phone.app, answer)).change).toBeNull();
 });

@@ -150,13 +150,13 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     await phone.waitUntil('2027-01-08');
     phone.relaunch();
     system.respond(system.delivered[0], 'done');
-    const listener = { onAnswer: jest.fn(), onChange() {} };
+    const listener = { onResponse: jest.fn(), onChange() {} };
     phone.app.notifier.listen(listener);
     system.respond(system.delivered[0], 'done');
     phone.relaunch();
     phone.app.notifier.listen(listener);
     const { notice } = system.delivered[0];
-    expect(listener.onAnswer.mock.calls).toEqual([[{ action: 'done', notice }]]);
+    expect(listener.onResponse.mock.calls).toEqual([[{ action: 'done', notice }]]);
     expect(system.dismissed).toEqual([notice.id]);
   });
 });
