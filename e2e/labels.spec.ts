@@ -14,6 +14,7 @@ const wasm = readFileSync('node_modules/zxing-wasm/dist/reader/zxing_reader.wasm
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
 
 // PDF.js cuts its fonts' buffers to length with this, which Node has only from version 21.
+// eslint-disable-next-line no-extend-native
 ArrayBuffer.prototype.transferToFixedLength ??= function (length) {
   return this.slice(0, length);
 };

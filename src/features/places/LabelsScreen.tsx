@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import { idsWithChildren, isTopLevel } from '@/core/locations';
 import type { Group } from '@/core/model';
 import { useOwnerSetup } from '@/hooks/useApp';
-import { organizeCopy } from '@/i18n/organize';
 import { labelCopy as copy } from '@/i18n/places';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
