@@ -24,7 +24,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/__tests__/**/*.test.tsx'],
-  resolver: 'react-native-worklets/jest/resolver.js',
+  resolver: '<rootDir>/src/testing/jest/resolvePhone.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/jest/setupPhone.js'],
   transformIgnorePatterns: [`node_modules/(?!${untranspiled.join('|')})`],
 });

@@ -1,1 +1,3 @@
-export { BackupScreen as default } from '@/features/backup/BackupScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('backup');

@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/features/reports/ExportScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('export');

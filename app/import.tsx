@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/features/importing/ImportScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('import');

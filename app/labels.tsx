@@ -1,1 +1,3 @@
-export { LabelsScreen as default } from '@/features/places/LabelsScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('labels');

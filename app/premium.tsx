@@ -1,1 +1,3 @@
-export { PremiumScreen as default } from '@/features/premium/PremiumScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('premium');

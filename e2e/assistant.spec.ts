@@ -6,6 +6,7 @@ import type { AssistRequest } from '@/core/assist/wire';
 import { startCreditServer } from '../server/src';
 import { tapTwice } from './doubleTap';
 import { button, expect, field, openApp, openTab, test as base, text, visit } from './fixtures';
+import { goOffline } from './offline';
 
 const BUTTONS = ['Recognize', 'Evaluate invoice', 'Estimate value'];
 const UNREADABLE = "Couldn't read this, try again";
@@ -271,7 +272,7 @@ test.describe('without a usable answer', () => {
     await button(page, 'Estimate value').click();
     await expect(text(page, UNREADABLE)).toBeVisible();
 
-    await context.setOffline(true);
+    await goOffline(page);
     await button(page, 'Estimate value').click();
     await expect(text(page, 'Needs internet')).toBeVisible();
     await context.setOffline(false);

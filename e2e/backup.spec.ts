@@ -5,6 +5,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { PHONE } from '@/testing/browser/chromium';
 
 import { button, cards, expect, field, guard, openApp, test, text, visit } from './fixtures';
+import { goOffline } from './offline';
 
 async function createBackup(page, path) {
   const downloading = page.waitForEvent('download');
@@ -161,7 +162,7 @@ test('the Drive stand-in backs up, restores, and runs weekly at launch', async (
   await button(page, 'Connect Google Drive').click();
   await expect(text(page, 'No backups in your Drive yet')).toBeVisible();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await button(page, 'Back up now').click();
   await expect(text(page, /failed\. Needs internet/)).toBeVisible();
   await context.setOffline(false);

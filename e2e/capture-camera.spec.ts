@@ -4,6 +4,7 @@ import { showToCamera, WITH_FAKE_CAMERA } from '@/testing/browser/fakeCamera';
 import { jpeg } from '@/testing/browser/photos';
 
 import { button, cards, expect, field, openApp, test, text, visit } from './fixtures';
+import { goOffline } from './offline';
 
 const CODE = '2000000000015';
 const PRODUCTS = 'https://world.openfoodfacts.org/api/v2/product/**';
@@ -43,7 +44,7 @@ test('acceptance 6: a scan prefills name and brand online, and only the barcode 
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
 
-  await context.setOffline(true);
+  await goOffline(page);
   await scanToAdd(page);
   await expect(text(page, 'Needs internet')).toBeVisible();
   await expect(field(page, 'Barcode')).toHaveValue(CODE);

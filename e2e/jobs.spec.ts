@@ -4,6 +4,7 @@ import { PHONE } from '@/testing/browser/chromium';
 import { jpeg, upload } from '@/testing/browser/photos';
 
 import { button, cards, expect, field, guard, openTab, test, text, visit } from './fixtures';
+import { goOffline } from './offline';
 
 const INVOICE = {
   name: 'Invoice 7.pdf',
@@ -23,7 +24,7 @@ async function install(page) {
   await button(page, 'Next').click();
   await button(page, 'Get started').click();
   await expect(text(page, 'No items yet')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
 }
 
 test('a new owner does the five jobs offline', async ({

@@ -1,1 +1,3 @@
-export { DiscoverScreen as default } from '@/features/discover/DiscoverScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('discover');

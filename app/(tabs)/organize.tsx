@@ -1,1 +1,3 @@
-export { OrganizeScreen as default } from '@/features/organize/OrganizeScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('organize');

@@ -1,1 +1,3 @@
-export { RemindersScreen as default } from '@/features/reminders/RemindersScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('reminders');

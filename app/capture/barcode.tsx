@@ -1,1 +1,3 @@
-export { BarcodeScreen as default } from '@/features/capture/BarcodeScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('barcode');

@@ -1,1 +1,3 @@
-export { PhotoScreen as default } from '@/features/capture/PhotoScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('photo');

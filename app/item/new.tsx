@@ -1,1 +1,3 @@
-export { AddItemScreen as default } from '@/features/editor/AddItemScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('addItem');

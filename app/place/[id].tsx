@@ -1,1 +1,3 @@
-export { PlaceScreen as default } from '@/features/places/PlaceScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('place');

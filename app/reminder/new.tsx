@@ -1,1 +1,3 @@
-export { NewReminderScreen as default } from '@/features/reminders/form/ReminderEditor';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('newReminder');

@@ -37,6 +37,8 @@ export const commonCopy = {
   nameTaken: (name: string): string => `“${name}” already exists. Choose another name.`,
   diskFull: 'The device’s storage is full. Free some space and try again.',
   failed: (cause: string): string => `That didn’t work: ${cause}`,
+  notFetched:
+    'Part of the app couldn’t be downloaded. Check your connection, then try again or reload.',
   readFailed: 'Couldn’t load this',
   discard: {
     title: 'Discard your changes?',

@@ -41,5 +41,6 @@ export function describeProblem(problem: Problem): string {
 export function describeError(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (isStorageFull(error)) return commonCopy.diskFull;
+  if (error instanceof Error && error.name === 'AsyncRequireError') return commonCopy.notFetched;
   return commonCopy.failed(error instanceof Error ? error.message : String(error));
 }

@@ -1,1 +1,3 @@
-export { EditSavedItemScreen as default } from '@/features/editor/EditSavedItemScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('editSavedItem');

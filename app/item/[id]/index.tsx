@@ -1,1 +1,3 @@
-export { ItemDetailScreen as default } from '@/features/detail/ItemDetailScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('itemDetail');

@@ -1,1 +1,3 @@
-export { ShareScreen as default } from '@/features/share/ShareScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('share');

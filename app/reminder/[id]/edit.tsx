@@ -1,1 +1,3 @@
-export { EditReminderScreen as default } from '@/features/reminders/form/ReminderEditor';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('editReminder');

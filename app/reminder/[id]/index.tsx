@@ -1,1 +1,3 @@
-export { ReminderScreen as default } from '@/features/reminders/ReminderScreen';
+import { deferredScreen } from '@/features/shell/deferredScreen';
+
+export default deferredScreen('reminder');

@@ -4,6 +4,7 @@ import type { JobControls } from '@/core/backup/progress';
 import { partsOfLength } from '@/core/parts';
 import { Refusal } from '@/core/refusal';
 import type { ReportSelection } from '@/core/reports/model';
+import { csvWriter } from '@/formats/spreadsheet/writeCsv';
 import { reportCopy } from '@/i18n/reports';
 import { sheetExportCopy } from '@/i18n/spreadsheet';
 import { readItems } from '@/repositories/items';
@@ -25,7 +26,6 @@ export async function exportSpreadsheet(
   controls: JobControls = {},
 ): Promise<void> {
   const { db, clock, locale } = context;
-  const { csvWriter } = await import('@/formats/spreadsheet');
   await withFiles(context, async (hold) => {
     const { path, result: day } = await writeNewFile(hold, 'temporary', 'csv', (file) =>
       db.read(async (sql) => {

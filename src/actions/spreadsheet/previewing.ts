@@ -8,8 +8,9 @@ import { Refusal } from '@/core/refusal';
 import type { Worksheet } from '@/core/spreadsheet/model';
 import type { Reader } from '@/db/types';
 import type { NotationQuestion } from '@/formats/spreadsheet/notations';
-import type { SheetItems } from '@/formats/spreadsheet/readItems';
-import type { Table } from '@/formats/spreadsheet/table';
+import { readWorksheets } from '@/formats/spreadsheet/readFile';
+import { itemsOf, type SheetItems } from '@/formats/spreadsheet/readItems';
+import { findHeadings, tableOf, type Table } from '@/formats/spreadsheet/table';
 import { importCopy } from '@/i18n/importing';
 import { itemCopy } from '@/i18n/items';
 import { hasPremium } from '@/repositories/entitlement';
@@ -46,15 +47,12 @@ export interface ImportPreview {
   stamp: string;
 }
 
-const loadFormat = (): Promise<typeof import('@/formats/spreadsheet')> =>
-  import('@/formats/spreadsheet');
-
 export async function withSheet(
   source: Pick<ImportSource, 'fileName' | 'sheets'>,
   sheet: Worksheet,
   hasHeadings?: boolean,
 ): Promise<ImportSource> {
-  return { ...source, sheet, table: await (await loadFormat()).tableOf(sheet, hasHeadings) };
+  return { ...source, sheet, table: await tableOf(sheet, hasHeadings) };
 }
 
 /** Reads a file, and takes the sheet that looks most like an inventory. Null if none is picked. */
@@ -67,7 +65,6 @@ export function pickSpreadsheet(
     const picked = await hold.pick(['*/*']);
     if (!picked) return null;
     const advance = startStep(controls, 'reading', picked.size);
-    const { readWorksheets, findHeadings } = await loadFormat();
     const file = await context.files.open(picked.path);
     const sheets = await readWorksheets(file, advance).finally(file.close);
 
@@ -119,7 +116,7 @@ export async function readPreview(
   const count = await countItems(sql);
   const advance = startStep(controls, 'checking', table.rows.length + count);
   const rules = { ...(await readScope(sql, now)), locale, newId, now: instantAt(now) };
-  const read = await (await loadFormat()).itemsOf(table, rules, advance);
+  const read = await itemsOf(table, rules, advance);
   const fields = FIELD_NAMES.filter((field) => table.columns.some(({ use }) => use === field));
   const fresh = await withoutKnown(sql, read.items, { ...read, fields }, advance);
 

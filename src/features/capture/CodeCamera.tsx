@@ -14,9 +14,10 @@ import { labelCopy } from '@/i18n/places';
 import { prepareScanner } from '@/services/camera';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
+import { defer } from '@/ui/deferred';
 import { Card, Column } from '@/ui/layout';
 import { ListRow } from '@/ui/ListRow';
-import { showError } from '@/ui/toast';
+import { ReadFailure } from '@/ui/Loaded';
 
 import { Viewfinder } from './Viewfinder';
 
@@ -25,16 +26,17 @@ const SETTINGS: BarcodeSettings = { barcodeTypes: [...RETAIL_SYMBOLS, ...OTHER_S
 // A serial plate or a shelf has several codes, and the camera may not read them all in one frame.
 const WAIT_FOR_NEIGHBOURS_MS = 400;
 
+const scannerCode = defer(() => prepareScanner().then(() => true));
+
 /** Gives a code once each time that it comes into view. Among several, the owner chooses. */
 export function CodeCamera({ onCode }: { onCode: (code: UsableCode) => void }): ReactElement {
   const { clock } = useApp();
   const places = useOwnerSetup().scope.catalog.location;
   const latest = useRef<typeof onCode | null>(null);
   const [sightings] = useState(watchSightings);
-  const [prepared, setPrepared] = useState(false);
+  const { data: isPrepared, ...failure } = scannerCode.useLoaded();
   const [choices, setChoices] = useState<UsableCode[]>([]);
   const [problem, setProblem] = useState<string | null>(null);
-  useEffect(() => void prepareScanner().then(() => setPrepared(true), showError), []);
 
   // A browser's camera keeps its first listener, and may report once more after the screen closed.
   useEffect(() => {
@@ -68,11 +70,12 @@ export function CodeCamera({ onCode }: { onCode: (code: UsableCode) => void }): 
     return places.find(({ id }) => id === code.placeId)?.path ?? labelCopy.unknown;
   }
 
+  if (failure.error) return <ReadFailure {...failure} />;
   return (
     <Viewfinder
       purpose="barcode"
       barcodeScannerSettings={SETTINGS}
-      onBarcodeScanned={prepared ? onScanned : undefined}
+      onBarcodeScanned={isPrepared ? onScanned : undefined}
     >
       <AppText variant="small" tone="muted" centered>
         {copy.aim}

@@ -3,7 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactElement } from 'react';
 
 import { isDamagedCopy } from '@/actions/recovery/replacing';
-import { deleteSetAside, saveSetAside } from '@/actions/recovery/setAside';
+import { saveSetAside } from '@/actions/recovery/savingSetAside';
+import { deleteSetAside } from '@/actions/recovery/setAside';
 import { useApp } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';

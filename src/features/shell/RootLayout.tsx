@@ -7,20 +7,19 @@ import '@/hooks/useUnloadGuard';
 import { shellCopy } from '@/i18n/shell';
 import { OwnerSetupContext } from '@/providers/contexts';
 import { GateFailure } from '@/providers/GateFailure';
-import { ReadinessGate } from '@/providers/ReadinessGate';
+import { ReadinessGate, type FailureProps } from '@/providers/ReadinessGate';
+import { Themed } from '@/providers/Themed';
 import { LayerHost } from '@/ui/layers/LayerHost';
 
-import { BackupRuntime } from '../backup/BackupRuntime';
 import { FileSweep } from '../capture/FileSweep';
 import { ListStateContext } from '../finding/listState';
 import { DraftOffers } from '../drafts/DraftOffers';
 import { ListStateProvider } from '../finding/ListStateProvider';
 import { EntitlementCheck } from '../premium/EntitlementCheck';
 import { EvictionWarning } from '../recovery/EvictionWarning';
-import { RecoveryScreen } from '../recovery/RecoveryScreen';
-import { SetAsideFiles } from '../recovery/SetAsideFiles';
 import { ReminderRuntime } from '../reminders/ReminderRuntime';
 import { SearchIndexGate } from '../search/SearchIndexGate';
+import { DeferredSafekeeping, deferredScreen, useFetchAhead } from './deferredScreen';
 import { LayerGuard } from './LayerGuard';
 import { LongWriteProgress } from './LongWriteProgress';
 import { screenLayout, STACK_OPTIONS } from './navigation';
@@ -31,6 +30,7 @@ void preventAutoHideAsync();
 function App(): ReactElement {
   const { settings } = useOwnerSetup();
   useEffect(() => hideSplash(), []);
+  useFetchAhead();
   return (
     <>
       <LayerHost contexts={[OwnerSetupContext, ListStateContext]}>
@@ -41,10 +41,9 @@ function App(): ReactElement {
             </ListStateProvider>
             <EntitlementCheck />
             <ReminderRuntime />
-            <BackupRuntime />
+            <DeferredSafekeeping />
             <FileSweep />
             <DraftOffers />
-            <SetAsideFiles />
             <EvictionWarning />
           </SearchIndexGate>
         ) : (
@@ -57,9 +56,19 @@ function App(): ReactElement {
   );
 }
 
+const RecoveryScreen = deferredScreen<FailureProps>('recovery');
+
+function Recovery(props: FailureProps): ReactElement {
+  return (
+    <Themed>
+      <RecoveryScreen {...props} />
+    </Themed>
+  );
+}
+
 export function RootLayout(): ReactElement {
   return (
-    <ReadinessGate failure={RecoveryScreen}>
+    <ReadinessGate failure={Recovery}>
       <App />
     </ReadinessGate>
   );

@@ -1,6 +1,5 @@
 import type { NumberMarks } from '@/core/numbers';
 import { isSearching, queryOf, type ItemQuery } from '@/core/query/query';
-import { readQuestion } from '@/core/query/questions/question';
 import { withinFilters, withReading, type TypedQuery } from '@/core/query/reading';
 import type { FoundPage } from '@/core/search/results';
 import { wordsOf } from '@/core/search/words';
@@ -54,6 +53,7 @@ async function readTyped(
   if (readAs === 'words') return null;
   if (typeof readAs === 'object') return { query: readAs, isApplied: true };
   const { text } = own;
+  const { readQuestion } = await import('@/core/query/questions/question');
   let question = readQuestion(text, { ...scope, marks });
   if (question && isSearching(question.query)) {
     const brands = await brandsIn(sql, text);

@@ -1,5 +1,6 @@
 import { partsByWeight } from '@/core/parts';
 import { YES } from '@/core/properties';
+import { loadLexicon } from '@/core/search/lexicon/loading';
 import { charactersIn, patchFor, type TextChange } from '@/core/search/patches';
 import { blockOf, FIELDS, type Field } from '@/core/search/postings';
 import { fragment, JSON_LIST, listOf } from '@/db/statements';
@@ -74,6 +75,7 @@ async function changeTerms(
   texts: readonly (readonly [Field, string])[],
   store: string,
 ): Promise<void> {
+  await loadLexicon();
   let done = 0;
   for (const batch of batchesOf(seqs)) {
     const parts = partsByWeight(

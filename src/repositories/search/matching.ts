@@ -1,3 +1,4 @@
+import { loadLexicon } from '@/core/search/lexicon/loading';
 import { best, hasMatch, holdingAll, matchesByBlock, type Rule } from '@/core/search/ranking';
 import type { FoundPage } from '@/core/search/results';
 import { parseTyped } from '@/core/search/typed';
@@ -25,8 +26,10 @@ const allMatches = (rule: Rule): number[] => ([] as number[]).concat(...matchesB
 const among = (seqs: readonly number[], where?: Fragment | null): Fragment =>
   where ? fragment`i.seq IN ${listOf(seqs)} AND (${where})` : fragment`i.seq IN ${listOf(seqs)}`;
 
-const ruleOf = async (sql: Reader, text: string): Promise<Rule> =>
-  holdingAll(await holdersOf(sql, parseTyped(text)));
+async function ruleOf(sql: Reader, text: string): Promise<Rule> {
+  await loadLexicon();
+  return holdingAll(await holdersOf(sql, parseTyped(text)));
+}
 
 /** The condition, over items aliased `i`, that true matches meet. Guesses never do. */
 export async function matchCondition(sql: Reader, text: string): Promise<Fragment> {
@@ -107,6 +110,7 @@ async function relatedAfter(
 export async function searchPage(sql: Reader, request: SearchRequest): Promise<FoundPage> {
   const { text, where, inOrder, offset, limit } = request;
   const end = offset + limit + 1;
+  await loadLexicon();
   const found = await outcomeOf(sql, text, end * (where ? SURPLUS : 1));
   const ranked = await sift(sql, found, where, end);
   const related = ranked.length < end ? await relatedAfter(sql, found, ranked, request, end) : [];

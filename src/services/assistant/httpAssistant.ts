@@ -1,4 +1,3 @@
-import axios from 'axios';
 import type { ZodMiniType } from 'zod/mini';
 
 import {
@@ -31,6 +30,7 @@ export function createHttpAssistant(
     if (signal?.aborted) hangUp();
     signal?.addEventListener('abort', hangUp);
     try {
+      const { default: axios } = await import('axios');
       const options = { baseURL, signal: deadline.signal, validateStatus: null };
       const { status, data } = await axios.post<unknown>(url, body, options);
       const parsed = status === 200 ? schema.safeParse(data) : failureSchema.safeParse(data);

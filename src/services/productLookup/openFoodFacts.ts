@@ -1,4 +1,4 @@
-import axios from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import { readReply } from './reply';
 import type { ProductLookup } from './types';
@@ -19,23 +19,23 @@ export function createOpenFoodFacts({
   userAgent,
   timeoutMs = 8000,
 }: Options): ProductLookup {
-  const client = axios.create({
-    baseURL: baseUrl,
-    timeout: timeoutMs,
-    headers: userAgent ? { 'User-Agent': userAgent } : {},
-  });
+  const headers = userAgent ? { 'User-Agent': userAgent } : {};
+  const get = <T>(url: string, request: AxiosRequestConfig): Promise<AxiosResponse<T> | null> =>
+    import('axios')
+      .then(({ default: axios }) =>
+        axios.get<T>(url, { baseURL: baseUrl, timeout: timeoutMs, headers, ...request }),
+      )
+      .catch(() => null);
   return {
     isStandIn: false,
 
     async find(code, signal) {
-      const reply = await client
-        .get<unknown>(`/api/v2/product/${code}.json`, {
-          // `all` also finds cosmetics, pet food and other goods, through a redirect.
-          params: { fields: 'product_name,brands,image_url', product_type: 'all' },
-          validateStatus: null,
-          signal,
-        })
-        .catch(() => null);
+      const reply = await get<unknown>(`/api/v2/product/${code}.json`, {
+        // `all` also finds cosmetics, pet food and other goods, through a redirect.
+        params: { fields: 'product_name,brands,image_url', product_type: 'all' },
+        validateStatus: null,
+        signal,
+      });
       if (!reply) return { outcome: 'noAnswer' };
       if (reply.status === 404) return { outcome: 'unknown' };
       return BUSY_STATUSES.includes(reply.status) ? { outcome: 'busy' } : readReply(reply.data);
@@ -43,9 +43,7 @@ export function createOpenFoodFacts({
 
     async image(url, signal) {
       if (!url.startsWith('https://') && !url.startsWith(`${baseUrl}/`)) return null;
-      const reply = await client
-        .get<ArrayBuffer>(url, { responseType: 'arraybuffer', signal })
-        .catch(() => null);
+      const reply = await get<ArrayBuffer>(url, { responseType: 'arraybuffer', signal });
       return reply && reply.data.byteLength <= LARGEST_PICTURE_BYTES
         ? new Uint8Array(reply.data)
         : null;

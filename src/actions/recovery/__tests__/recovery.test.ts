@@ -22,7 +22,8 @@ import { buyPremium } from '../../premium';
 import { updateSearchIndex } from '../../search';
 import { INVENTORY, openInventory } from '../opening';
 import { isDamagedCopy, repairInventory, restoreToNewFile, startEmpty } from '../replacing';
-import { deleteSetAside, saveSetAside } from '../setAside';
+import { saveSetAside } from '../savingSetAside';
+import { deleteSetAside } from '../setAside';
 
 const YES = { approve: async () => true };
 

@@ -11,15 +11,12 @@ import { blankReminderInput, inputOf, type ReminderInput } from '@/core/reminder
 import type { Reminder } from '@/core/reminders/model';
 import type { readSentence } from '@/core/reminders/sentence';
 import { useApp } from '@/hooks/useApp';
+import { showError } from '@/ui/toast';
 
 import { useDraftedState } from '../../drafts/useDraftedState';
 
-/** In a browser that has lost its connection before this loads, every title stays plain. */
-const loadReader = (): Promise<typeof readSentence> =>
-  import('@/core/reminders/sentence').then(
-    (sentences) => sentences.readSentence,
-    () => () => null,
-  );
+const loadReader = async (): Promise<typeof readSentence> =>
+  (await import('@/core/reminders/sentence')).readSentence;
 
 interface DraftState {
   draft: ReminderDraft;
@@ -45,7 +42,7 @@ export function useReminderDraft(before: Reminder | null, itemId: string | null)
     start,
     nameOf: ({ title }) => title,
   });
-  useEffect(() => void loadReader(), []);
+  useEffect(() => void loadReader().catch(showError), []);
 
   async function titleReader(): Promise<(title: string) => Reading | null> {
     const read = await loadReader();
@@ -58,7 +55,7 @@ export function useReminderDraft(before: Reminder | null, itemId: string | null)
     change(changes) {
       setDraft((current) => ({ ...current, ...changes }));
       if (changes.title === undefined) return;
-      void titleReader().then((read) => setDraft((current) => followTitle(current, read)));
+      titleReader().then((read) => setDraft((current) => followTitle(current, read)), showError);
     },
     undo: () => setDraft(undoReading),
     settled: async () => followTitle(draft, await titleReader()),

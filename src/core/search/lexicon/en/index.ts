@@ -1,13 +1,5 @@
+import { loadedRooms } from '../loading';
 import type { LexiconSource } from '../source';
-import { BATHROOM } from './bathroom';
-import { ELECTRONICS } from './electronics';
-import { GARDEN } from './garden';
-import { KITCHEN } from './kitchen';
-import { LEISURE } from './leisure';
-import { LIVING_ROOM } from './livingRoom';
-import { PANTRY } from './pantry';
-import { WARDROBE } from './wardrobe';
-import { WORKSHOP } from './workshop';
 
 const QUALITIES = `
 gray/grey, color/colour, colored/coloured, orange, olive, lime, lemon, mint, peach, plum, cherry, rose
@@ -101,7 +93,9 @@ function singularsOf(word: string): string[] {
 }
 
 export const ENGLISH: LexiconSource = {
-  rooms: [LIVING_ROOM, KITCHEN, PANTRY, ELECTRONICS, WARDROBE, BATHROOM, WORKSHOP, GARDEN, LEISURE],
+  get rooms() {
+    return loadedRooms();
+  },
   qualities: QUALITIES,
   categories: CATEGORIES,
   vagueHeads: VAGUE_HEADS.split(' '),
