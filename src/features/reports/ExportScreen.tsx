@@ -7,10 +7,9 @@ import { useApp } from '@/hooks/useApp';
 import { reportCopy as copy } from '@/i18n/reports';
 import { sheetExportCopy } from '@/i18n/spreadsheet';
 import { Button } from '@/ui/Button';
-import { optionsFrom } from '@/ui/ChoiceField';
+import { Choices, optionsFrom } from '@/ui/ChoiceField';
 import { FieldNote } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
-import { Segments } from '@/ui/Segments';
 import { showFailure } from '@/ui/toast';
 
 import { ClaimFields } from './ClaimFields';
@@ -60,7 +59,7 @@ export function ExportScreen(): ReactElement {
       actions={startOver && <Button variant="plain" label={copy.startOver} onPress={startOver} />}
       footer={footer}
     >
-      <Segments<typeof kind | 'sheet'>
+      <Choices<typeof kind | 'sheet'>
         label={copy.kind}
         options={optionsFrom({ ...copy.kinds, sheet: sheetExportCopy.kind })}
         value={asSheet ? 'sheet' : kind}

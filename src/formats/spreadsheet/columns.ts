@@ -79,8 +79,13 @@ export async function guessUses(
   if (isTaken('name')) return { columns };
 
   const spare = filled.filter(({ use }) => use === 'property');
-  const worded = spare.filter((column) => sampleOf(column).some(hasLetters));
-  const [named] = [...namingColumns(filled), ...worded, ...spare, ...filled];
+  const isWorded = (column: SheetColumn): boolean => sampleOf(column).some(hasLetters);
+  const [named] = [
+    ...namingColumns(filled),
+    ...spare.filter(isWorded),
+    ...filled.filter(isWorded),
+    ...spare,
+  ];
   if (named) named.use = 'name';
   return { columns, guessedName: named?.heading };
 }

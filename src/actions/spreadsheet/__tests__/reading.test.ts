@@ -176,13 +176,13 @@ test.each([
 
 test('no row goes unmentioned for its name', async () => {
   const long = 'n'.repeat(130);
-  const { items, remarks } = await read(`Name,Qty,Model\nLamp,2\n${long}\n,1,X200\n,3`);
+  const { items, remarks } = await read(`Name,Qty,Model\nLamp,2\n${long}\n,1,X200\n,3\n-----`);
   expect(items).toMatchObject([
     { name: 'Lamp', quantity: 2, notes: null },
     { name: long.slice(0, 120), notes: `Name: ${long}` },
     { name: 'X200' },
   ]);
-  expect(remarks.map((remark) => remark.slice(0, 5))).toEqual(['Row 3', 'Row 4', 'Row 5']);
+  expect(remarks.map((remark) => remark.slice(0, 5))).toEqual(['Row 3', 'Row 4', 'Row 5', 'Row 6']);
 });
 
 test('a list without headings keeps its first row once the owner says so', async () => {
