@@ -43,28 +43,31 @@ function Columns({ bars }: { bars: readonly LabelledBar[] }): ReactElement {
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <BarChart
-          data={bars.map(({ totalMinor, color }) => ({
-            value: (totalMinor / highest) * 100,
-            frontColor: color,
-          }))}
-          maxValue={100}
-          width={width}
-          height={CHART_HEIGHT}
-          barWidth={barWidth}
-          spacing={slot - barWidth}
-          initialSpacing={0}
-          endSpacing={0}
-          barBorderTopLeftRadius={6}
-          barBorderTopRightRadius={6}
-          yAxisThickness={0}
-          yAxisLabelWidth={0}
-          xAxisColor={colors.border}
-          hideYAxisText
-          hideRules
-          disableScroll
-          disablePress
-        />
+        // In place of `initialSpacing`, which a browser applies twice.
+        <View style={{ marginStart: (slot - barWidth) / 2 }}>
+          <BarChart
+            data={bars.map(({ totalMinor, color }) => ({
+              value: (totalMinor / highest) * 100,
+              frontColor: color,
+            }))}
+            maxValue={100}
+            width={width}
+            height={CHART_HEIGHT}
+            barWidth={barWidth}
+            spacing={slot - barWidth}
+            initialSpacing={0}
+            endSpacing={0}
+            barBorderTopLeftRadius={6}
+            barBorderTopRightRadius={6}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            xAxisColor={colors.border}
+            hideYAxisText
+            hideRules
+            disableScroll
+            disablePress
+          />
+        </View>
       )}
       {/* Whole columns, since a low bar is too small to hit. */}
       <View style={[StyleSheet.absoluteFill, styles.columns]}>

@@ -87,8 +87,12 @@ export const disk: Disk = {
     const blob = await blobAt(place);
     return {
       size: blob.size,
-      read: async (offset, length) =>
-        new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+      async read(offset, length) {
+        // A slice costs a trip to another process.
+        const isWhole = offset === 0 && length >= blob.size;
+        const part = isWhole ? blob : blob.slice(offset, offset + length);
+        return new Uint8Array(await part.arrayBuffer());
+      },
       close: async () => undefined,
     };
   },

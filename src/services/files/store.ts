@@ -82,7 +82,11 @@ export function storeOn(disk: Disk, newId: () => string): FileStore {
     unheld: (paths) => paths.filter(isFree),
     uri: (path) => ask(path, disk.uri),
     size: (path) => ask(path, disk.size),
-    open: async (path) => disk.open(await existing(path)),
+    async open(path) {
+      // Looking for the file first would double the cost of reading many small ones.
+      const opened = await ask(path, disk.open).catch(() => null);
+      return opened ?? disk.open(await existing(path));
+    },
     list: async (lifetime) => (await disk.list(lifetime)).map((name) => pathAt(lifetime, name)),
     remove: async (path) => void (await ask(path, disk.remove)),
     handOut: async (path, name) =>
