@@ -20,6 +20,7 @@ import { valueColumnsOf, type ValueColumn } from './valueColumns';
 
 // Sortly's Entry Type, and Homebox's link.
 const PLACE_ROW = /^folder$|\/location\//i;
+const DRAWN_LINE = /^[-=_*~`]{3,}$/;
 const CURRENCY_SIGN = /\p{Sc}|\b[A-Z]{3}\b/u;
 
 const { remarks: say } = importCopy;
@@ -90,7 +91,8 @@ export async function itemsOf(
 
   function nameOf(row: SheetRow): string {
     const [name = ''] = textsIn(row, nameColumns);
-    if (/[^\s\p{Cc}]/u.test(name)) return name;
+    const isDrawnLine = row.cells.every((cell) => DRAWN_LINE.test(String(cell)));
+    if (!isDrawnLine && /[^\s\p{Cc}]/u.test(name)) return name;
     const borrowed = clipLine(textsIn(row, otherNames).find(hasLetters) ?? '', LIMITS.nameLength);
     remarks.push(
       borrowed ? say.borrowedName(row.number, borrowed) : leftOutRemark(row, 'nameless'),

@@ -11,7 +11,6 @@ import { visitPaced } from './rows';
 export const HEADING_SEARCH_ROWS = 30;
 
 const FIGURE = /^\D{0,4}\d[\d.,'’\s]*\D{0,8}$/;
-const DRAWN_LINE = /^[-=_*~`]{3,}$/;
 // What Homebox writes for a price, a date or a number that is not set.
 const HOMEBOX_COLUMN = /^hb\.(?:\w+_(?:price|date|time|expires)|asset_id)$/i;
 const HOMEBOX_BLANK = /^(?:0(?:[.,]0+)?$|000-000$|0001-)/;
@@ -63,9 +62,6 @@ export async function tableOf(sheet: Worksheet, hasHeadings = true): Promise<Tab
 
   await visitPaced(sheet.rows.slice(hasHeadings ? at + 1 : 0), (row) => {
     const { cells, number } = row;
-    if (cells.every((cell) => DRAWN_LINE.test(String(cell)))) {
-      return remarks.push(leftOutRemark(row, 'nameless'));
-    }
     if (isTotal(cells)) return remarks.push(leftOutRemark(row, 'total'));
     if (headings.length > 1 && headings.every((heading, index) => heading === cells[index])) {
       return remarks.push(leftOutRemark(row, 'headingsAgain'));
