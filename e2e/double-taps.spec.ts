@@ -124,7 +124,12 @@ test.describe('in the editor', () => {
     await openWithTools(page, '/item/new');
     await field(page, 'Name').fill('Hose');
     await tapTwice({
-      before: () => press(page, /^Category: /),
+      // Typing takes away the presets beneath the options.
+      async before() {
+        await press(page, /^Category: /);
+        await sheet(page, 'Category').locator('input').fill('Yard');
+        await expect(sheet(page, 'Category').getByRole('radio')).toHaveCount(1);
+      },
       first: radio(page, /Yard/),
       second: button(page, 'Save and add another'),
       expectOneTap: () => expect(field(page, 'Name')).toHaveValue('Hose'),
