@@ -11,7 +11,7 @@ const IGNORED =
 const PLAIN_LETTERS = new Map(
   (
     "ßss æae œoe øo łl đd ðd þth ıi ħh ŧt ŋn ĸk əe ɛe ɔo ɓb ɗd ƙk ʼ' ʻ' ’' ‘' " +
-    'ςσ ґг ךכ םמ ןנ ףפ ץצ ةه ىي یي کك ٱا ँं ⁄/ ٫.'
+    'ςσ ґг ךכ םמ ןנ ףפ ץצ ةه ىي یي کك ٱا ँं ⁄/ ×x ٫.'
   )
     .split(' ')
     .map((entry) => [entry.charAt(0), entry.slice(1)]),

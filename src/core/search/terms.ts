@@ -56,12 +56,14 @@ function compoundTerms(word: string): string[] {
 }
 
 const MEASURE = /^(?:\d{1,3}0{0,3}(?=\D)|\d+[./]\d+)(\D*)$/;
+const DIMENSIONS = /^\d{1,4}(?:x\d{1,4})+[a-z]{0,4}$/;
+const SPACED_DIMENSIONS = /(?<![\w.,/])\d[\d.,]{0,6}(?: x ?\d[\d.,]{0,6}){1,2}(?: ?[a-z]{1,4}\b)?/g;
 
 function codeTerms(code: string): string[] {
   // 250gb does not hold 50gb.
   const unit = MEASURE.exec(code)?.[1];
   if (unit !== undefined) return unit.length < SHORTEST_PART ? [] : [PART + clip(unit)];
-  if (hasMark(code)) {
+  if (hasMark(code) || DIMENSIONS.test(code)) {
     return [...code.matchAll(/[a-z](?=\d)/g)].map(
       ({ index }) => INSIDE + clip(code.slice(index + 1)),
     );
@@ -143,6 +145,7 @@ export function piecesOf(text: string, field: Field): string[] {
       }
     }
     if (unspaced) pieces.push(unspaced);
+    for (const size of line.match(SPACED_DIMENSIONS) ?? []) pieces.push(wordsOf(size).join(''));
     // Codes are often written in groups.
     const grouped = field === 'codes' ? /^(?=.*\d)(?=.* )[ -~]{1,64}$/ : /\d(?: ?\d){7,}/g;
     for (const code of line.match(grouped) ?? []) pieces.push(wordsOf(code).join(' '));
