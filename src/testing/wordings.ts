@@ -4,7 +4,8 @@ export const WORDINGS: Record<string, string> = {
     over ear headphones; non stick pan; chanel no 5; calendar 2021; lens 18-55; 3 in 1 oil; warranty card;
     under armour shirt; monitor over 27 inch; usb a to usb c; can opener; price gun; first aid kit; box 99;
     active speaker; tools over; black and decker; place mats; may flowers; lord of the rings; the; my;
-    $10 gift card; 10 pound dumbbell; rs-232 cable; latest iphone`,
+    $10 gift card; 10 pound dumbbell; rs-232 cable; latest iphone; go pro; i pad; us adapter; pull up bar;
+    in ear headphones; left glove; lost keys; lounge; loft`,
   Everything: 'what do I own; show me everything; where is the',
   '“drill”': `where is the drill; where's my drill?; Where’s the drill; wheres the drill; where did I put the drill;
     where do we keep the drill; where have I left my drill; where can I find the drill; find drill; find me a drill;
@@ -17,7 +18,16 @@ export const WORDINGS: Record<string, string> = {
     which box is the drill in; which room has the drill; what box did I put the drill in;
     where is my drill located; location of the drill; find the drill for me;
     do I have a drill at home; where are we keeping the drill; where might the drill be; did I buy a drill; where did the drill go; don't I have a drill somewhere; drill, where is it?;
-    I'm trying to find the drill; what happened to the drill`,
+    I'm trying to find the drill; what happened to the drill; drill location; drill where; remind me where the drill is;
+    where do I usually keep the drill; can't remember where I put the drill; I forgot where the drill is; need a drill;
+    track down my drill; where was the drill last seen; where the hell is the drill; I lost my drill; who has my drill;
+    where should I look for the drill; anyone know where the drill is; where did my wife put the drill`,
+  '“go pro”': 'where is my go pro',
+  '“US adapter”': 'do I have a US adapter',
+  '“usb-a cable”': 'do I have a usb-a cable',
+  '“vitamin a”': 'do we have vitamin a; are we out of vitamin a',
+  '“chicken run” · Value $100 or more': 'chicken run over 100',
+  '“will”': 'where is my will; do I have a will?',
   '“hdmi cable”': 'do I have an hdmi cable?; any hdmi cable; do I own any hdmi cable',
   '“can opener”': 'where is the can opener; find can opener; can you find my can opener',
   '“office chair”': 'where is the office chair; do I have an office chair',
@@ -34,14 +44,15 @@ export const WORDINGS: Record<string, string> = {
     value > 1000; things with a value of at least 1000; anything exceeding 1000; no less than 1000;
     what do I own that's worth over 1000?; which of my things are worth 1000 or more; value greater than 1000; stuff worth 1000 plus; worth upwards of 1000; over USD 1000; over 1,000.00;
     more than $1k; things over 1000$; what's worth more than $1,000 each; anything pricier than 1000;
-    1000 or higher; what have I got over 1000; valuables over 1000`,
+    1000 or higher; what have I got over 1000; valuables over 1000; over1000; worth over 1000 today`,
   'Tools · Value $100 or more': `tools over 100; tools above $100; Tools worth more than 100; tools > 100;
     which tools are worth over 100; show me all my tools over 100 bucks; over 100 tools; tools 100+;
     tools that are more expensive than 100; tools valued at 100 or more; tool over 100€; tools from 100;
     any tools worth at least a hundred dollars?; over 100 in tools; how many tools over 100 do I have;
     tools with value over 100; tools whose value exceeds 100; list tools that are above 100 euros;
     do I have any tools over 100; are there tools worth over 100; tools (over $100); tools: over 100;
-    category tools value over 100; my tools north of 100; tools that are 100 or more`,
+    category tools value over 100; my tools north of 100; tools that are 100 or more; tools that run over 100;
+    tools above the 100 mark; tools that exceed 100 in value; an overview of tools of mine over 100`,
   'Value $200 or less · Brand is “Makita”': `makita under 200; Makita below $200; makita less than 200;
     makita stuff cheaper than 200; anything by makita under 200; makita <200; makita up to 200; under 200 makita;
     things from Makita worth 200 or less; makita not more than 200; makita items not worth more than 200;
@@ -179,6 +190,18 @@ export const WORDINGS: Record<string, string> = {
   'Tools · Lent out': 'tools on loan; lent tools',
   '“Anna” · Lent out': 'lent to Anna; what did I lend to Anna?; what has Anna borrowed',
   '“drill” · Lent out': 'who borrowed my drill; who did I lend the drill to',
+  Sold: 'sold; what did I sell; things we have sold; sold items',
+  'Tools · Lost or stolen':
+    'stolen tools; tools I lost; lost or stolen tools; which tools were stolen',
+  'Lost or stolen': 'what have I lost; what did we lose; lost things',
+  'Given away or Thrown out': 'given away or thrown out; donated or binned',
+  'No longer mine': 'no longer mine; what do I no longer own; what did I get rid of',
+  '“bike” · Sold': 'did I sell the bike',
+  '“last year” · Sold': 'sold last year',
+  'Purchase date 2023-01-01 to 2024-12-31': 'bought in 2023 or 2024; bought in 2024 and 2023',
+  '“or 2024” · Purchase date 2021-01-01 to 2021-12-31': 'bought in 2021 or 2024',
+  'Furniture · Location other than Attic': `furniture not in the loft;
+    furniture not counting the attic; furniture, leaving out the loft`,
   'Loan this month': 'due back this month',
   'Loan already past': 'overdue loans',
   'No location': `no location; without a location; items with no location; things that have no location;
@@ -247,7 +270,8 @@ export const WORDINGS: Record<string, string> = {
   'In Under stairs': 'under stairs; what is in under stairs; what is under the stairs',
   'In Küche': 'küche; kueche; what is in the KUCHE',
   'In Kid’s room': "kids room; what's in the kid's room",
-  'In Living room': 'livingroom; living room stuff; things in the living room',
+  'In Living room':
+    'livingroom; living room stuff; things in the living room; what is in the lounge; sitting room inventory',
 
   'Electronics · Value: High to low': `most expensive electronics; my most valuable electronics; priciest electronics;
     what are my most expensive electronics?; electronics by value; electronics sorted by value; highest value electronics;

@@ -1,6 +1,6 @@
 import { LIMITS } from '../../limits';
 import { parseNumber, type NumberMarks } from '../../numbers';
-import { AMOUNTS, GLUE, MULTIPLES, NUMBER_WORDS, UNITS, VAGUE_COUNTS } from './english';
+import { AMOUNTS, GLUE, MULTIPLES, NUMBER_WORDS, TIMES, UNITS, VAGUE_COUNTS } from './english';
 import type { Cursor } from './tokens';
 
 export interface AmountRange {
@@ -63,6 +63,10 @@ const AROUND = 0.1;
 /** "Over 100", "$50 or less", "between 700 and 1,000". Both ends count, as in the filter sheet. */
 export function readAmountRange(cursor: Cursor, marks: NumberMarks): AmountRange | null {
   const sum = (): Sum | null => readSum(cursor, marks);
+  const bound = (): Sum | null => {
+    cursor.take(TIMES.article);
+    return sum();
+  };
   const from = (end: Sum | null) => end && { min: end.size, max: null, isBare: false };
   const upTo = (end: Sum | null) => end && { min: null, max: end.size, isBare: false };
 
@@ -92,8 +96,8 @@ export function readAmountRange(cursor: Cursor, marks: NumberMarks): AmountRange
   const isPaid = cursor.take(AMOUNTS.paidFor);
   const range = cursor.longest<AmountRange>(
     spread,
-    () => cursor.take(AMOUNTS.more) && from(sum()),
-    () => cursor.take(AMOUNTS.less) && upTo(sum()),
+    () => cursor.take(AMOUNTS.more) && from(bound()),
+    () => cursor.take(AMOUNTS.less) && upTo(bound()),
     single,
   );
   return range && { ...range, isPaid };

@@ -1,5 +1,6 @@
 import { addDays } from '../../days';
 import type { Day } from '../../model';
+import { GONE_REASONS } from '../../ownership';
 import { conditionOn, firstSortBy, withCondition, type Comparison, type ItemQuery } from '../query';
 import { BUILT_IN_SUBJECTS, type BuiltInSubject, type SubjectType } from '../subjects';
 import { isAboutMoney, isPlain, type Part, type Topic } from './parts';
@@ -110,7 +111,8 @@ export const readTimes: Clause = (parts, start, today) =>
       // In "under warranty from last year" the warranty has been spoken for.
       (parts[parts.indexOf(each) - 1]?.state !== 'running' || isVerb(each));
     const anchor = nearest(parts, at, (each) => isDated(each) || isVerb(each));
-    if (part.time.isBare && !anchor) return query;
+    // "Sold last year" says nothing of the purchase.
+    if (!anchor && (part.time.isBare || parts.some(({ parting }) => parting))) return query;
 
     const [subject, topic] = anchor?.state
       ? deadlineOf(parts, anchor)
@@ -122,7 +124,9 @@ export const readTimes: Clause = (parts, start, today) =>
       today,
     );
     const comparison = (part.isNegated ?? anchor?.isNegated) ? opposite(said) : said;
-    if (!comparison) return query;
+    const isBound = comparison?.op === 'range' && !(comparison.min && comparison.max);
+    // One condition cannot say "in 2021 or in 2024".
+    if (!comparison || (part.isJoined && !isBound && conditionOn(query, subject))) return query;
     // The time says all that "ends", "valid" or "left" would.
     const states = parts.filter(
       (each) => isDeadline && each.state && deadlineOf(parts, each)[0] === subject,
@@ -190,6 +194,22 @@ export const readPresence: Clause = (parts, start) => {
     markRead(part, denial);
     return withCondition(query, part.topic, comparison);
   }, start);
+};
+
+/** "What did I sell", "stolen tools", "no longer mine". */
+export const readPartings: Clause = (parts, query) => {
+  // Whoever types "lost keys" is looking for them.
+  const isSought = ({ glue, to }: Part): boolean =>
+    glue === 'lacking' && parts.some((next) => next.from === to && !next.isJoined && isPlain(next));
+  const said = parts.filter(
+    (part) => part.parting && !part.isRead && !part.isNegated && !part.named && !isSought(part),
+  );
+  if (said.length === 0) return query;
+  markRead(...said);
+  const values = GONE_REASONS.filter((reason) =>
+    said.some(({ parting }) => parting === reason || parting === 'any'),
+  );
+  return withCondition(query, 'gone', { op: 'anyOf', values });
 };
 
 export const readSorts: Clause = (parts, query) => {

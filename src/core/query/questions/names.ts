@@ -2,6 +2,8 @@ import { isTopLevel } from '../../locations';
 import type { Catalog, GroupKind } from '../../model';
 import { foldings } from '../../search/fold';
 import { inflectionsOf } from '../../search/forms';
+import { nameByKey } from '../../search/lexicon/lookup';
+import { mainSenseOf } from '../../search/lexicon/source';
 import { CATEGORY_NAMES, GLUE, NUMBER_WORDS } from './english';
 import { tokensOf, type Cursor, type Token } from './tokens';
 
@@ -12,6 +14,8 @@ export interface Named {
   id: string;
   name: string;
   parentId: string | null;
+  /** It is meant by another name than its own, as the Attic is by "loft". */
+  isByOtherName?: boolean;
 }
 
 export type NameIndex = ReadonlyMap<string, Named[]>;
@@ -52,6 +56,11 @@ function otherFormsOf(key: string): string[] {
   return [...singulars, ...plurals, ...(others ?? [])];
 }
 
+function otherNamesOf(key: string): string[] {
+  const name = nameByKey(key);
+  return (name && mainSenseOf(name))?.names.map((other) => other.key) ?? [];
+}
+
 const indexes = new WeakMap<Catalog, NameIndex>();
 
 /** Built at the first key press after a change to the catalog. */
@@ -67,6 +76,13 @@ export function indexGroups(catalog: Catalog): NameIndex {
     const named = { ...group, subject: 'location' as const };
     enter(index, group.name, named);
     if (!isTopLevel(group)) enter(index, group.path, named);
+  }
+  for (const [key, named] of [...index]) {
+    const places = named
+      .filter(({ subject }) => subject === 'location')
+      .map((place) => ({ ...place, isByOtherName: true }));
+    if (places.length === 0) continue;
+    for (const other of otherNamesOf(key)) if (!index.has(other)) index.set(other, places);
   }
   indexes.set(catalog, index);
   return index;

@@ -2,7 +2,17 @@ import type { Day } from '../../model';
 import type { NumberMarks } from '../../numbers';
 import { firstSortBy, type Sort } from '../query';
 import { readAmountRange, readSpelledNumber, type AmountRange } from './amounts';
-import { DIRECTIONS, GLUE, LACKS, ORDERING, RANKINGS, SORT_KEYS, STATES, TOPICS } from './english';
+import {
+  DIRECTIONS,
+  GLUE,
+  LACKS,
+  ORDERING,
+  PARTINGS,
+  RANKINGS,
+  SORT_KEYS,
+  STATES,
+  TOPICS,
+} from './english';
 import { readName, type Named, type NameIndex } from './names';
 import { readTime, type Time } from './times';
 import type { Cursor } from './tokens';
@@ -13,6 +23,7 @@ export type Topic = keyof typeof TOPICS;
 interface Meaning {
   topic?: Topic;
   state?: keyof typeof STATES;
+  parting?: keyof typeof PARTINGS;
   amount?: AmountRange;
   time?: Time;
   sort?: Sort;
@@ -137,6 +148,12 @@ function readMeaning(cursor: Cursor, home: Home, previous: Part | undefined): Me
       const topic = cursor.choose(LACKS);
       return topic && { topic, isNegated: true };
     },
+    () => {
+      const mayLack = cursor.sees(GLUE.lacking);
+      const parting = cursor.choose(PARTINGS);
+      // What is lost may as well be the receipt.
+      return parting && { parting, ...(mayLack && { glue: 'lacking' as const }) };
+    },
     as('state', () => cursor.choose(STATES)),
     as('isSoonest', () => cursor.take(ORDERING.soonest)),
     as('glue', () => cursor.choose(GLUES)),
@@ -153,6 +170,8 @@ function readPart(cursor: Cursor, home: Home, previous: Part | undefined): Part 
   const meaning = readMeaning(cursor, home, previous);
   if (!meaning) cursor.at += 1;
   const to = cursor.at;
+  if (fillerEnd === to && !named && cursor.tokens[to - 1]?.isInName)
+    return { from, to, isFiller: false, isIdle: false };
   // A category may be called "Photos", and a box "2021".
   return {
     named: nameEnd === to ? named : undefined,

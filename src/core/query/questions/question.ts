@@ -6,12 +6,14 @@ import {
   markRead,
   readAmounts,
   readEnquiry,
+  readPartings,
   readPresence,
   readSorts,
   readStates,
   readTimes,
 } from './clauses';
-import * as english from './english';
+import { GLUE, OPENERS, ORDERING } from './english';
+import { holdsKnownWord, markNames } from './knownWords';
 import { readMentions } from './mentions';
 import { indexBrands, indexGroups, namedBy, type Named } from './names';
 import { isPlain, readParts, type Part } from './parts';
@@ -40,19 +42,6 @@ const LONGEST_QUESTION = 200;
 // More plain words than this are a product's title that happens to hold an "up to".
 const MOST_PLAIN_WORDS = 5;
 
-let knownWords: Set<string> | undefined;
-
-/** Most of what is typed holds no word of the grammar, and is turned away by this alone. */
-function holdsKnownWord(tokens: readonly Token[]): boolean {
-  const words = (knownWords ??= new Set(
-    Object.values(english)
-      .flatMap((table) => Object.values(table))
-      .join()
-      .split(/[\s,|?]+/),
-  ));
-  return tokens.some(({ word }) => words.has(word) || /^\p{Sc}/u.test(word));
-}
-
 function placeQuestion(places: readonly Named[], placeName: string | undefined): Question {
   const values = [...new Set(places.map(({ id }) => id))];
   const query = queryOf({ conditions: [{ subject: 'location', op: 'anyOf', values }] });
@@ -60,10 +49,12 @@ function placeQuestion(places: readonly Named[], placeName: string | undefined):
 }
 
 /** Moves past "can you tell me where I put the". */
-function readOpeners(cursor: Cursor): Set<keyof typeof english.OPENERS> {
-  const { OPENERS, GLUE, ORDERING } = english;
+function readOpeners(cursor: Cursor): Set<keyof typeof OPENERS> {
   const openers = new Set<keyof typeof OPENERS>();
-  for (let opener = cursor.choose(OPENERS); opener; opener = cursor.choose(OPENERS)) {
+  const isAtName = (): boolean => cursor.tokens[cursor.at]?.isInName ?? false;
+  while (!isAtName()) {
+    const opener = cursor.choose(OPENERS);
+    if (!opener) break;
     openers.add(opener);
     if (!cursor.sees(OPENERS.seeking)) cursor.take(GLUE.auxiliary);
   }
@@ -105,15 +96,17 @@ export function readQuestion(text: string, scope: QuestionScope): Question | nul
   const typed = toAsciiDigits(text);
   const tokens = tokensOf(typed);
   const groups = indexGroups(catalog);
-  const places = namedBy(tokens, [groups]).filter(({ subject }) => subject === 'location');
+  const places = namedBy(tokens, [groups]).filter(
+    ({ subject, isByOtherName }) => subject === 'location' && !isByOtherName,
+  );
   if (places.length > 0) return placeQuestion(places, places[0]?.name);
   if (!holdsKnownWord(tokens)) return null;
 
-  const cursor = new Cursor(tokens);
+  const cursor = new Cursor(markNames(tokens));
   const openers = readOpeners(cursor);
   const opened = cursor.at;
   const parts = readParts(cursor, { today, marks, names: [groups, indexBrands(brands)] });
-  const clauses = [readAmounts, readTimes, readStates, readPresence, readSorts];
+  const clauses = [readAmounts, readTimes, readStates, readPresence, readPartings, readSorts];
   const said = [...(openers.has('enquiring') ? [readEnquiry] : []), ...clauses].reduce(
     (query, clause) => clause(parts, query, today),
     ALL_ITEMS,
@@ -124,7 +117,8 @@ export function readQuestion(text: string, scope: QuestionScope): Question | nul
 
   const first = parts.find((part) => part.isRead ?? !part.isFiller);
   const trailing = tokens.length - (parts.at(-1)?.to ?? 0);
-  const isFramed = first ? first.from > 0 || trailing > 1 : opened > 1;
+  const isClosed = tokens.length > 1 && GLUE.closing.split('|').includes(tokens.at(-1)?.word ?? '');
+  const isFramed = first ? first.from > 0 || trailing > 1 || isClosed : opened > 1;
   const saysMore =
     said !== ALL_ITEMS || parts.some((part) => part.isRead && (part.isLed ?? part.isNegated));
   if (!(isFramed || saysMore) || (opened === 0 && plain.length > MOST_PLAIN_WORDS)) return null;

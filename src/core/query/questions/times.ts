@@ -148,7 +148,9 @@ function readStretch(cursor: Cursor, today: Day): Stretch | null {
     () => cursor.take(TIMES.yearBeforeLast) && at({ count: -2, unit: 'year' }),
     () => {
       const offset = cursor.choose(NEAR_DAYS);
-      return at(offset && { count: Number(offset), unit: 'day' });
+      const day = at(offset && { count: Number(offset), unit: 'day' });
+      // "Worth over 100 today" says nothing of the purchase.
+      return day && { ...day, isBare: offset === '0' };
     },
     () => {
       const age = readDuration(cursor);
@@ -170,6 +172,11 @@ const BOUNDED: Record<keyof typeof BOUNDS, (first: Day, last: Day) => Comparison
   until: (_, last) => range(null, last),
 };
 
+function areAdjacent(one: Stretch, other: Stretch, today: Day): boolean {
+  const [, end, start] = [...one.days(false, today), ...other.days(false, today)].sort();
+  return end !== undefined && addDays(end, 1) === start;
+}
+
 /** "In 2021", "before last March", "2019 or earlier", "from March to June 2026". */
 function readCalendarTime(cursor: Cursor, today: Day): Time | null {
   const stretch = (): Stretch | null => readStretch(cursor, today);
@@ -186,6 +193,10 @@ function readCalendarTime(cursor: Cursor, today: Day): Time | null {
   if (cursor.take(TIMES.orEarlier)) return bounded('until', first);
   const last = cursor.longest(
     () => (cursor.take(AMOUNTS.to) || (isBetween && cursor.take(GLUE.and))) && stretch(),
+    () => {
+      const other = (cursor.take(GLUE.or) || cursor.take(GLUE.and)) && stretch();
+      return other && areAdjacent(first, other, today) && other;
+    },
   );
   return {
     isBare: !isLed && first.isBare,

@@ -6,6 +6,8 @@ export interface Token {
   /** Offsets into the text. */
   start: number;
   end: number;
+  /** It belongs to a thing's name, whatever the grammar makes of it elsewhere. */
+  isInName?: boolean;
 }
 
 const LETTERS = '[\\p{L}\\p{M}\\p{N}]+';
@@ -13,6 +15,7 @@ const TOKEN = new RegExp(
   [
     '[<>]=?|[≤≥+&=\\p{Sc}\\p{So}]',
     '\\d{4}-[01]\\d(?:-[0-3]\\d)?(?!\\d)',
+    '(?:[oO]ver|[uU]nder)(?=\\d)',
     `${LETTERS}(?:(?:['’]|(?<=\\d)[.,/](?=\\d))${LETTERS})*`,
     // A dash is a word only between numbers, where it means "to".
     '(?<=\\dk? ?)[-–](?= ?[\\d\\p{Sc}])',

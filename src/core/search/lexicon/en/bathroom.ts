@@ -36,7 +36,7 @@ skin care: moisturizer/moisturiser, lotion/body lotion, face cream, hand cream, 
   cleanser/face wash, face mask, exfoliator; sunscreen/sun cream/sunblock/suntan lotion/sun lotion, after sun
   lip balm/chapstick/lip salve, petroleum jelly/vaseline; eye cream, night cream, foot cream, body butter
   body oil, massage oil, baby oil; body scrub; micellar water, facial toner; self tanner/fake tan
-cosmetics/cosmetic/makeup/beauty product: lipstick, lip gloss, lip liner; mascara, eyeliner, eyeshadow, eyebrow pencil
+cosmetics/cosmetic/makeup/beauty product: lipstick, lip gloss, lip liner; mascara, eyeliner, eyeshadow/eyeshadow palette, eyebrow pencil
   foundation, concealer, face powder, blush/blusher/rouge, bronzer; nail polish/nail varnish, nail polish remover
   makeup brush, powder puff; eyelash curler, false eyelashes; makeup remover
 brush: hairbrush; toothbrush; paintbrush; scrub brush/scrubbing brush, dish brush, wire brush; toilet brush
@@ -64,6 +64,7 @@ medicine: painkiller/pain reliever/pain relief/analgesic/pain medicine/pain medi
   vapor rub/vapour rub; diaper cream/nappy cream
 painkiller: ibuprofen/advil/nurofen, paracetamol/acetaminophen/tylenol/panadol, aspirin, naproxen/aleve, codeine
 antihistamine: cetirizine/zyrtec, loratadine/claritin, benadryl
+vitamin: vitamin a; vitamin b; vitamin c; vitamin d; vitamin e
 supplement: vitamin, multivitamin; fish oil/omega 3, probiotic, melatonin; protein powder/whey, creatine
 mobility aid: wheelchair, mobility scooter
   cane/walking stick/walking cane, crutch, walker/walking frame/zimmer frame, rollator; stairlift

@@ -130,7 +130,7 @@ pen: ballpoint/ballpoint pen/biro, fountain pen, gel pen, rollerball, quill; mar
 pencil: colored pencil/coloured pencil/colouring pencil, mechanical pencil/propelling pencil
 paper: printer paper, graph paper, writing paper, photo paper; cardstock, construction paper, cardboard
   tissue paper, tracing paper
-document/paperwork/papers: id/identification/identity document; certificate; contract/agreement, lease, deed, last will
+document/paperwork/papers: id/identification/identity document; certificate; contract/agreement, lease, deed, last will/will
   receipt, invoice, bill; insurance policy, warranty card; manual/user manual/instruction manual/instructions/handbook
   ticket, boarding pass; bank statement, tax return, payslip/pay stub; letter/mail; prescription; blueprint; scroll
   medical record, vaccination card; title deed, car title, vehicle registration; report card, transcript

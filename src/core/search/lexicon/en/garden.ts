@@ -18,7 +18,7 @@ garden tool: lawn mower/mower/grass cutter/grass mower
   wheelbarrow/barrow, garden cart; wood chipper/chipper/garden shredder, log splitter; spreader; post hole digger
 lawn mower: riding mower/ride on mower/lawn tractor, robot mower/robotic mower, push mower
 shovel: snow shovel
-garden furniture: lawn chair; deck chair; adirondack chair; sun lounger/lounger, chaise longue; garden bench
+garden furniture: lawn chair; deck chair; adirondack chair; sun lounger/lounger/sunbed, chaise longue; garden bench
   patio table; picnic table; patio set, bistro set; hammock, porch swing/swing seat
   parasol/patio umbrella/garden umbrella/sun umbrella/garden parasol, shade sail; deck box/garden storage box
   outdoor sofa/patio sofa/garden sofa, conversation set; fire table; umbrella base/parasol base; gazebo

@@ -22,8 +22,10 @@ round, square, oval, rectangular, curved, striped, plaid, floral, plain, pattern
 old, new, vintage, antique, retro, modern, classic, rustic, industrial, farmhouse, boho, mid century
 folding/foldable, portable, adjustable, electric, wireless, waterproof, indoor, outdoor, handmade, spare
 plug in, built in, walk in, all in one, in ear, on ear, clip on, slip on, stick on, iron on, roll on
+usb a, type a, all terrain, all weather, all purpose
 living room/lounge/sitting room, attic/loft, basement/cellar, garden/yard/backyard, hall/hallway
 pantry/larder, laundry room/utility room, bathroom/washroom, guest room/spare room, porch/veranda
+study/office/home office
 set, kit, pack, pair, piece, bundle, collection
 hoover, dyson, kitchenaid, nespresso, polaroid, sonos, karcher, le creuset, pyrex, samsonite, ray ban
 converse, levis, ugg, doc martens, tesla, volvo, toyota, volkswagen/vw, audi, bmw, ford, brompton

@@ -75,7 +75,7 @@ knife: kitchen knife, chefs knife/cooks knife, santoku, cleaver/meat cleaver; pa
 kitchen utensil/kitchen tool/cooking utensil/kitchen gadget: spatula/turner/fish slice/egg flipper/pancake turner, tongs/kitchen tongs
   ladle, scoop, skimmer; whisk/balloon whisk, egg beater/beater; grater/cheese grater, zester, mandoline, spiralizer
   peeler/potato peeler/vegetable peeler, corer
-  colander/pasta strainer, strainer, sieve/sifter/flour sieve, salad spinner; funnel
+  colander/pasta strainer, strainer, sieve/strainer/sifter/flour sieve, salad spinner; funnel
   cutting board/chopping board/chopping block/carving board, butcher block
   can opener/tin opener, bottle opener/beer opener/cap lifter, corkscrew/wine opener, jar opener
   garlic press/garlic crusher; masher/potato masher, ricer; mortar and pestle/pestle and mortar, spice grinder

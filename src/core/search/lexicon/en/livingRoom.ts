@@ -47,7 +47,7 @@ bedroom furniture: bed; wardrobe; chest of drawers; nightstand; dressing table; 
 bed: single bed/twin bed, double bed/full bed/full size bed, queen bed/queen size bed, king bed/king size bed
   bed frame/bedstead, box spring; bunk bed/bunk/bunks, loft bed/high sleeper, cabin bed, trundle bed/trundle
   platform bed, divan; four poster/four poster bed, canopy bed; murphy bed/wall bed; sofa bed, daybed; waterbed
-  crib/cot/baby bed/baby cot, cradle, bassinet, moses basket, toddler bed; hospital bed, adjustable bed
+  crib/cot/baby bed/baby cot, cradle, bassinet/moses basket, toddler bed; hospital bed, adjustable bed
   camp bed/camping cot, folding bed, air mattress/air bed/inflatable mattress/blow up bed/blow up mattress
   sleigh bed, panel bed, upholstered bed, storage bed/ottoman bed; guest bed, rollaway bed
 decoration/decor/home decor/home decoration: wall art/wall decor; ornament/knick knack/trinket/bric a brac

@@ -51,11 +51,11 @@ measuring tool: tape measure/measuring tape/measure tape, ruler, yardstick/meter
   gauge, meter, dial; thermometer, barometer, hygrometer, weather station, rain gauge; scale
   feeler gauge, tire gauge/tyre gauge, pressure gauge; moisture meter; oscilloscope; measuring wheel; sextant
   anemometer; geiger counter
-painting tool/decorating supply: paintbrush, paint roller/roller, paint tray; drop cloth/dust sheet; paint sprayer
-  masking tape
+painting tool/decorating supply/decorating: paintbrush, paint roller/roller, paint tray; drop cloth/dust sheet; paint sprayer
+  masking tape; wallpaper paste
 ladder: stepladder/folding ladder, extension ladder, step stool, loft ladder/attic ladder; scaffold/scaffolding
   rope ladder
-pump: air pump, bike pump/bicycle pump, foot pump, tire inflator/tyre inflator; water pump, sump pump, pond pump
+pump: air pump, bike pump/bicycle pump, foot pump, tire inflator/tyre inflator/tire pump/tyre pump; water pump, sump pump, pond pump
 hardware/ironmongery: fastener/fixing; hinge, bracket; hook, coat hook, picture hook; lock, latch; key; chain; spring
   handle, knob, doorknob/door handle, drawer pull/cabinet pull; caster/castor; door knocker/knocker, doorbell
   bearing, cog/cogwheel/gear wheel; grommet/eyelet, gasket, o ring; drawer slide/drawer runner
@@ -165,7 +165,7 @@ part/spare part/replacement part: cover, sleeve, liner, protector, guard; holder
   refill, insert, attachment; pad; leg; rail; tip; panel; stopper; lever, crank
 pressure washer: karcher
 diy/home improvement: tool; hardware; building material; adhesive
-plumbing: pipe; pipe fitting; valve; faucet; drain; plunger; pipe wrench; drain snake; ptfe tape; water heater
+plumbing: pipe; pipe fitting; valve; faucet; drain; plunger; pipe cutter; pipe wrench; drain snake; ptfe tape; water heater
 emergency supply/emergency kit/survival kit: first aid kit; flashlight; fire extinguisher; generator; emergency blanket
   flare; power bank; candle
 `;

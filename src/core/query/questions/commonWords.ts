@@ -1,0 +1,16 @@
+/** English words that name no thing and set no condition, written as english.ts describes. */
+export const COMMON_WORDS = `came|run|runs|ran|take|takes|bring|brings|look|looks|say|says|said|call|called|count|counts|counted|fall|falls,
+  fell|reach|reaches|reached|appear|appears|exist|exists|become|becomes|became|turn|turns|turned|start|starts,
+  started|starting|begin|begins|beginning|claim|insure|consider|considered|qualify|qualifies,
+  matching|fit|fits|meet|meets|carry|carries|arrive|arrived|receive|received|move|moved|manage|managed|bother,
+  bothered|sort|rank|arrange|rate|rated|estimate|estimated|require|requires|use|uses|using|try|trying|make|makes,
+  enjoy|enjoys|possess|amounts|amounting|totalling|totaling|shall|ought|gonna|wanna|let|lets|thatd|thatll|itll,
+  very|quite|rather|pretty|fairly|somewhat|slightly|especially|particularly|mostly|mainly|simply|basically,
+  specifically|possibly|maybe|perhaps|likely|certainly|completely|totally|entirely|properly|personally,
+  individually|always|often|sometimes|once|anyway|instead|otherwise|however|though|although|because|while|whatever,
+  whichever|wherever|among|amongst|across|along|amid|regarding|concerning|according|based|related|per|via|upon,
+  onto|towards|toward|such|same|various|several|certain|particular|individual|relevant|myself|ourselves|you,
+  he|she|him|someone|somebody|anyone|anybody|everyone|why|how,
+  overview|summary|listing|results|selection|threshold|limit|sum|region|ballpark|area|areas|section|sorts,
+  property|possession|article|articles|apartment|resale|retail|purposes,
+  mine|ours|falling|order|designated|specific|fixed|exact|permanent`;
