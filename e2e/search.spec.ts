@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, cards, expect, field, openApp, test, text, visit } from './fixtures';
+import { button, cards, expect, field, openApp, openTab, test, text, visit } from './fixtures';
 import { shows } from './listSteps';
 
 const HOUSEHOLD = [
@@ -128,6 +128,18 @@ test('another name is a match, and related items are listed but never counted', 
   await expect(cards(page)).toHaveCount(4);
   await expect(totals).toHaveCount(0);
   await expect(button(page, /Add .*furniture/)).toBeVisible();
+});
+
+test('the item picker offers related items under their heading', async ({ page }) => {
+  await start(page, [{ name: 'Dishwasher' }, { name: 'Tent' }]);
+  await openTab(page, 'Reminders');
+  await button(page, 'New reminder').click();
+  await button(page, /^Item: /).click();
+  await field(page, 'Find an item').fill('appliance');
+  const picker = page.getByRole('dialog').last();
+  await expect(picker.getByRole('heading', { name: 'Related' })).toBeVisible();
+  await picker.getByTestId('item-card').click();
+  await expect(button(page, 'Item: Dishwasher')).toBeVisible();
 });
 
 test('every item of a kind is reached', async ({ page }) => {
