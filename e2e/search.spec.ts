@@ -132,6 +132,7 @@ test('another name is a match, and related items are listed but never counted', 
 
 test('the item picker offers related items under their heading', async ({ page }) => {
   await start(page, [{ name: 'Dishwasher' }, { name: 'Tent' }]);
+  await page.evaluate(() => testTools.buyPremium());
   await openTab(page, 'Reminders');
   await button(page, 'New reminder').click();
   await button(page, /^Item: /).click();

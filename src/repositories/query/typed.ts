@@ -1,6 +1,7 @@
 import type { NumberMarks } from '@/core/numbers';
 import { isSearching, queryOf, type ItemQuery } from '@/core/query/query';
 import { withinFilters, withReading, type TypedQuery } from '@/core/query/reading';
+import { loadLexicon } from '@/core/search/lexicon/loading';
 import type { FoundPage } from '@/core/search/results';
 import { wordsOf } from '@/core/search/words';
 import type { Reader } from '@/db/types';
@@ -54,6 +55,7 @@ async function readTyped(
   if (typeof readAs === 'object') return { query: readAs, isApplied: true };
   const { text } = own;
   const { readQuestion } = await import('@/core/query/questions/question');
+  await loadLexicon();
   let question = readQuestion(text, { ...scope, marks });
   if (question && isSearching(question.query)) {
     const brands = await brandsIn(sql, text);
