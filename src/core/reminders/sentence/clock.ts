@@ -21,7 +21,7 @@ const RANGE = phrase(
 const SPOKEN = phrase(
   `${AT}?(?:a )?(half|quarter|five|ten|twenty) (?:(past|to) |(?<=at half ))(${HOUR_12})(?:${HALF})?${NO_NOUN}`,
 );
-const WITH_HALF = phrase(`(?:${AT}|for )?(${HOUR_12})(?:[:.]?(${MINUTES}))?${HALF}`);
+const WITH_HALF = phrase(`(?:${AT}|for |after )?(${HOUR_12})(?:[:.]?(${MINUTES}))?${HALF}`);
 const NOON = phrase(`${AT}?(?:12 ?)?(noon|midday|midnight)${NO_NOUN}`);
 const PLAIN_CLOCKS = [
   phrase(`${AT}(${HOUR_WORD})[ -](fifteen|thirty|forty[ -]five)(?:${HALF})?`),
@@ -33,6 +33,9 @@ const PLAIN_CLOCKS = [
 ];
 /** Numbers that are a time only beside a day or a repeat. */
 const BESIDE_A_DAY = [
+  phrase(
+    `(?<=${TAKEN},? )(?:between |from )?(${HOUR_24})(?:[:.](${MINUTES}))?(?: ?[-–] ?| to | and )${HOUR_24}(?:[:.]${MINUTES})?${AT_END}`,
+  ),
   phrase(`(?<=${TAKEN},? )(${HOUR_24})[:.h](${MINUTES})`),
   phrase(`(${HOUR_24}):(${MINUTES})(?=,? ${TAKEN})`),
   phrase(`(?<=${TAKEN},? )${AT}(${HOUR_24}|${HOUR_WORD})(${MINUTES})?h?`),
@@ -71,7 +74,9 @@ export function takeClock(scanner: Scanner): SaidClock | null {
 export const takeClockBesideDay = (scanner: Scanner): SaidClock | null =>
   takeFirst(scanner, BESIDE_A_DAY);
 
-const PART_BESIDE = phrase(`(?<=${TAKEN},? )(?:in the |at )?(${PART_OF_DAY})s?`);
+const PART_BESIDE = phrase(
+  `(?<=${TAKEN},? )(?:in the |at )?(${PART_OF_DAY}|(?:eve|[ap]m)${AT_END})s?`,
+);
 const PART_AT_END = phrase(
   `in the (morning)${AT_END}|(?:in the|at) (${PART_OF_DAY})s?(?= ${TAKEN})`,
 );
@@ -83,11 +88,20 @@ export function takePartOfDay(scanner: Scanner): string | undefined {
   return part;
 }
 
+const OPENING_PART = new RegExp(`^${PART_OF_DAY}(?=(?:ly)? )`, 'i');
+
+/** "Evening pills at 8" keeps its first word, which still tells which 8 is meant. */
+export const openingPartOfDay = (scanner: Scanner): string | undefined =>
+  OPENING_PART.exec(scanner.sentence)?.[0];
+
 const USUAL_HOURS: Record<string, number> = {
   morning: 9,
+  am: 9,
   lunchtime: 12,
   afternoon: 15,
+  pm: 15,
   evening: 19,
+  eve: 19,
   night: 20,
   bedtime: 22,
 };

@@ -23,7 +23,8 @@ const REPEAT_OF = { days: 'daily', weeks: 'weekly', months: 'monthly', years: 'y
 const UNTIL_DONE = phrase(
   `(?:and )?(?:keep reminding me |remind me |nag me )?until (?:it['’]s |it is )?done`,
 );
-const REMIND_ME = /^(?:please )?(?:remind me|remember|don['’]t forget)(?: to| about| that)? /i;
+const REMIND_ME =
+  /^(?:(?:can|could) you )?(?:please )?(?:remind me|remember|don['’]t forget)(?: to| about| that)? /i;
 
 /** The first time ahead that fits the days that were said. "Every other" counts from there. */
 function firstFitting(said: Said, anchor: LocalTime, now: number): LocalTime | undefined {
@@ -46,12 +47,19 @@ const isOnceInEach = ({ step, months }: Said): boolean =>
   months.length > 0 &&
   (step?.unit === 'years' || (step?.unit === 'months' && step.amount * months.length === 12));
 
+const isOnceToday = ({ step, monthDay, months, start }: Said, now: number): boolean =>
+  !step && !monthDay && months.length === 0 && (!start || start.day === dayAt(now));
+
 function firstTime(said: Said, now: number): LocalTime | undefined {
-  const { start, clock } = said;
+  const { start, clock, eveningClock } = said;
   if (start?.day === null) return undefined;
   const anchor = onDay(start?.day ?? dayAt(now), clock ?? MORNING);
   const hasPassed = instantOf(anchor) <= now;
   if (hasPassed && start?.isWeekday) return firstFitting(said, shift(anchor, 1, 'weeks'), now);
+  if (hasPassed && eveningClock && isOnceToday(said, now)) {
+    const thisEvening = onDay(dayAt(now), eveningClock);
+    if (instantOf(thisEvening) > now) return thisEvening;
+  }
   if (!start || said.step || said.monthDay) return firstFitting(said, anchor, now);
   if (!hasPassed || start.day !== dayAt(now)) return anchor;
   // "Tonight at 1" is tomorrow by the calendar, and a plain "today" is still to come.

@@ -97,10 +97,10 @@ export function takePlaceInMonth(scanner: Scanner): PlaceInMonth | null {
 
 const NO_MONTH = `(?! ${MONTH}\\b(?!${THROUGH}${MONTH}))`;
 const ON_THE_NTH = phrase(
-  `(?:(?:on|by|due|due on|starting|starting on) (?:${WEEKDAY} )?|${WEEKDAY} )the (?=\\d|first)(${ORDINAL})${NO_MONTH}(?! ${WEEKDAY})${NO_NOUN}`,
+  `(?:(?:on|by|before|due|due on|starting|starting on) (?:${WEEKDAY} )?|${WEEKDAY} )the (?=\\d|first)(${ORDINAL})${NO_MONTH}(?! ${WEEKDAY})${NO_NOUN}`,
 );
 const IN_A_REPEAT = phrase(
-  `(?:(?:starting on|starting|on|by|from) (?:the )?|(?<=${TAKEN},? )|(?=\\w+ \\w+,? ${TAKEN}))(${NTH_WEEKDAY}|(?:last|final) day|${ORDINAL}(?: day)?)${NO_MONTH}${NO_NOUN}|on day (${DAY_DIGITS})`,
+  `(?:(?:starting on|starting|on|by|from) (?:the )?|(?<=${TAKEN},? )|(?=(?:\\w+ |\\d)\\w+,? ${TAKEN}))(${NTH_WEEKDAY}|(?:last|final) day|${ORDINAL}(?: day)?)${NO_MONTH}${NO_NOUN}|on day (${DAY_DIGITS})`,
 );
 
 /** "On the 15th"; in a repeat by months also "on the last Friday". */
@@ -119,7 +119,9 @@ const EXCEPT = phrase(
   `(?:except|excluding|but not|apart from) (?:${DURING} |for |from )?(${listOf(MONTH)})`,
 );
 const MONTHS_OF_REPEAT = phrase(`(?:${DURING} |from )?(${severalOf(MONTH)})${NO_DAY}(?: only)?`);
-const IN_MONTH = phrase(`(?:${DURING}|by|next|this) (${MONTH})${NO_DAY}(?: only)?${NO_NOUN}`);
+const IN_MONTH = phrase(
+  `(?:${DURING}|by|next|this|(?:in )?early) (${MONTH})${NO_DAY}(?: only)?${NO_NOUN}`,
+);
 const IN_SEASON = phrase(
   `(?:${DURING}|through|from|all) (?:the )?(${listOf(SEASON)})(?: months)?(?: only)?${NO_NOUN}`,
 );

@@ -1,5 +1,5 @@
 import { WEEKDAYS, type Weekday } from '../model';
-import { NO_ARTICLE, NO_NOUN, phrase, type Scanner } from './scanner';
+import { NO_ARTICLE, NO_NOUN, phrase, TAKEN, type Scanner } from './scanner';
 import {
   EVERY,
   FULL_WEEKDAY,
@@ -102,8 +102,8 @@ const EVERY_WEEKDAY = phrase(
 );
 const PLURAL = `(?=(?:${FULL_WEEKDAY}|${WORKDAY}|weekend)(?:s| ${PART_OF_DAY}s))`;
 const HABITUAL = [
-  phrase(`(?:(?:on|at) (?:the )?|^)${PLURAL}(${DAYS})`),
-  phrase(`${NO_ARTICLE}(?<!for )${PLURAL}(${DAYS})${NO_NOUN}`),
+  phrase(`(?:(?:on|at) (?:the )?|^|(?<=^${TAKEN}+ ))${PLURAL}(${DAYS})`),
+  phrase(`${NO_ARTICLE}(?<!(?:for|(?:in|after) ${NUMBER}) )${PLURAL}(${DAYS})${NO_NOUN}`),
   phrase(`${NO_ARTICLE}(?<!from |this |next )(?:on |from (?=mon))?(${severalOf(DAY)})${NO_NOUN}`),
 ];
 const ON_WEEKDAY = phrase(`(?<!(?:starting|beginning|from) )on (?:an? )?(${DAYS})`);
@@ -132,9 +132,24 @@ export function takeWeekdays(
   };
 }
 
-const TIMES = phrase(
-  `(?:for |repeat )?(?:(${NUMBER}) (?:more )?(?:times|occurrences)|x ?(\\d{1,3})|(\\d{1,3})x)${NO_NOUN}`,
+/** Words for a repeat's occurrences. "For 3 cats" counts none. */
+const OCCASIONS = `(?:session|lesson|classe|visit|appointment|treatment|dose|application|round|cycle|payment|install?ment|deliverie|morning|afternoon|evening)s`;
+const TIMES = [
+  phrase(
+    `(?:for |repeat )?(?:(${NUMBER}) (?:more )?(?:times|occurrences)|x ?(\\d{1,3})|(\\d{1,3})x)(?: in (?:all|total)| total)?${NO_NOUN}`,
+  ),
+  phrase(`(?:for (?:the next )?|(?<=[,${TAKEN}] \\(?))(${NUMBER}) (?:more )?${OCCASIONS}`),
+];
+const COUNT_OF_DAYS = phrase(
+  `(?:for|(?:(?:for|on|over) )?(?:the )?next) (${NUMBER})(?= (?:${FULL_WEEKDAY}|${WORKDAY})s)`,
 );
+
+/** The 4 of "for the next 4 Sundays". */
+export function takeCountOfDays(scanner: Scanner): number | null {
+  const [count] = scanner.take(COUNT_OF_DAYS) ?? [];
+  return count ? numberOf(count) : null;
+}
+
 const FOR_A_WHILE = phrase(
   `for (?:the next (?:(${NUMBER}) )?|(${NUMBER}) )(?:more )?(${UNIT}|nights?)`,
 );
@@ -150,7 +165,7 @@ export interface Extent {
 
 /** "5 times", "for 2 weeks", "after it is done". */
 export function takeExtent(scanner: Scanner): Extent {
-  const times = scanner.take(TIMES)?.find(Boolean);
+  const times = scanner.take(...TIMES)?.find(Boolean);
   const [next, number = next, unit] = scanner.take(FOR_A_WHILE) ?? [];
   return {
     times: times ? numberOf(times) : null,

@@ -1,5 +1,11 @@
 import type { MonthDay, Weekday } from '../model';
-import { clockMeant, takeClock, takeClockBesideDay, takePartOfDay } from './clock';
+import {
+  clockMeant,
+  openingPartOfDay,
+  takeClock,
+  takeClockBesideDay,
+  takePartOfDay,
+} from './clock';
 import {
   later,
   takeDay,
@@ -17,8 +23,10 @@ import {
   takeYearlyMonths,
   YEARLY,
 } from './months';
+import { takePeriod } from './periods';
 import {
   saysTimesAWeek,
+  takeCountOfDays,
   takeExtent,
   takeOpeningStep,
   takeStep,
@@ -37,6 +45,8 @@ export interface Said extends Partial<Extent> {
   start: SaidDay | null;
   endAfter: ReturnType<typeof takeEnd>;
   clock: string | null;
+  /** What else a bare "at 9" can mean. */
+  eveningClock: string | null;
 }
 
 /** Longer phrases are taken first: "first Saturday of every month" holds two shorter ones. */
@@ -49,25 +59,31 @@ export function takeAll(scanner: Scanner, calendar: Calendar, isSouthern: boolea
   const rhythm = takeStep(scanner);
   const implied = place?.step ?? (yearlyDay || yearlyMonths.length > 0 ? YEARLY : null);
   const opening = rhythm.step ? null : takeOpeningStep(scanner);
+  const countOfDays = takeCountOfDays(scanner);
   const { step, weekdays } = takeWeekdays(scanner, rhythm.step ?? implied ?? opening);
   if (needsWeekdays && weekdays.length < 2) return null;
 
   const extent = step && takeExtent(scanner);
   const season = step ? takeSeason(scanner, step, isSouthern) : [];
-  const start = yearlyDay ?? (step && takeStart(scanner, calendar));
-  const endAfter = step && takeEnd(scanner, calendar);
+  const period = step && takePeriod(scanner, calendar, weekdays.length > 0 ? 'days' : step.unit);
+  const periodStart: SaidDay | null = period?.first ? { day: period.first } : null;
+  const start = yearlyDay ?? (step && takeStart(scanner, calendar)) ?? periodStart;
+  const endAfter = period ? () => period.last : step && takeEnd(scanner, calendar);
   const monthDay = place?.monthDay ?? takeLooseMonthDay(scanner, step);
   const day = start ?? (place ? null : takeDay(scanner, calendar));
   const months = [...(place?.months ?? []), ...yearlyMonths, ...season];
   if (months.length === 0 && (step || !day)) months.push(...takeOneMonth(scanner));
   const partOfDay = takePartOfDay(scanner) ?? rhythm.partOfDay ?? day?.partOfDay;
-  const clock = clockMeant(exactClock ?? takeClockBesideDay(scanner), partOfDay);
+  const saidClock = exactClock ?? takeClockBesideDay(scanner);
+  const partMeant = partOfDay ?? (saidClock ? openingPartOfDay(scanner) : '');
+  const clock = clockMeant(saidClock, partMeant);
   const saysWhen = [day, monthDay, clock, ...weekdays, ...months].some(Boolean);
   if (!saysWhen && !rhythm.step) return null;
 
   const nextMonth = later(`${calendar.today.slice(0, 8)}01`, { amount: 1, unit: 'months' });
   return {
     ...extent,
+    times: extent?.times ?? countOfDays,
     step,
     weekdays,
     monthDay,
@@ -75,5 +91,6 @@ export function takeAll(scanner: Scanner, calendar: Calendar, isSouthern: boolea
     start: place?.isNextMonth ? { day: nextMonth } : day,
     endAfter,
     clock,
+    eveningClock: clockMeant(saidClock, partMeant ?? 'evening'),
   };
 }

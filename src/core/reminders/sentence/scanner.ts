@@ -20,6 +20,7 @@ export const phrase = (source: string): RegExp =>
 type Groups = (string | undefined)[];
 
 export interface Scanner {
+  sentence: string;
   has: (pattern: RegExp) => boolean;
   /** Takes the words of the first pattern that matches out of the sentence, and gives its groups. */
   take: (...patterns: RegExp[]) => Groups | null;
@@ -35,6 +36,7 @@ const QUOTED = /"[^"]*"|“[^”]*”/g;
 export function scan(sentence: string, plain: string): Scanner {
   let rest = plain.replace(QUOTED, (quoted) => '_'.repeat(quoted.length));
   return {
+    sentence,
     has: (pattern) => pattern.test(rest),
     take(...patterns) {
       for (const pattern of patterns) {
