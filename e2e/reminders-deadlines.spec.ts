@@ -37,9 +37,30 @@ test('a contract renews by itself, until it is cancelled', async ({ page }) => {
     .getByText(/Sep 30, 2029/)
     .click();
   await button(page, 'Cancelled').click();
+  await button(page, 'After Sep 30, 2028').click();
   await expect(rows(page)).toHaveText([/Contract ends Mon, Dec 31, 2029/]);
   await button(page, 'Undo').click();
   await expect(rows(page)).toHaveText([/Last day to cancel/]);
+});
+
+test('a cancellation that is entered late ends the term for which it was made', async ({
+  page,
+}) => {
+  const [itemId] = await fill(page, [
+    { name: 'Gym', contractEnd: '2027-03-31', renewalMonths: 12 },
+  ]);
+  await page.evaluate(
+    (id) => testTools.reminders.add({ title: 'Hand in the key', itemId: id, leadKind: 'contract' }),
+    itemId,
+  );
+  await reopenOn(page, '2027-04-02');
+  await rows(page)
+    .getByText(/Last day to cancel Fri, Mar 31, 2028/)
+    .click();
+  await button(page, 'Cancelled').click();
+  await button(page, 'By Mar 31, 2027').click();
+  await expect(text(page, /ended Mar 31, 2027.*“Hand in the key” moved to Feb 28/)).toBeVisible();
+  expect(await pendingDays(page)).toEqual([]);
 });
 
 test('a return date takes one tap, and Settings sets its lead times', async ({ page }) => {

@@ -106,7 +106,13 @@ export const reminderCopy = {
     `Renews after ${day} for ${counted(months, 'month')}`,
   cancelled: 'Cancelled',
   cancelledHint: 'Done silences this term. Cancelled means that you have given notice.',
-  endsForGood: (day: string): string => `Cancelled. The contract ends ${day}.`,
+  noticeGiven: {
+    title: 'When did you give notice?',
+    by: (day: string): string => `By ${day}`,
+    after: (day: string): string => `After ${day}`,
+  },
+  endsForGood: (day: string, isPast: boolean): string =>
+    `Cancelled. The contract ${isPast ? 'ended' : 'ends'} ${day}.`,
   alertDays: {
     title: (kind: DeadlineKind): string => `${DEADLINE_COPY[kind].name} alerts`,
     label: (kind: DeadlineKind): string => `How long before ${DEADLINE_COPY[kind].event}`,

@@ -1,4 +1,4 @@
-import { dayAt, instantAt } from '@/core/days';
+import { instantAt } from '@/core/days';
 import type { Day } from '@/core/model';
 import { Refusal } from '@/core/refusal';
 import type { NamedReminder } from '@/core/reminders/model';
@@ -21,15 +21,19 @@ interface Cancellation {
 const goesByContract = ({ source, lead }: NamedReminder): boolean =>
   source === 'contract' || lead?.kind === 'contract';
 
-/** The owner has given notice, so the contract ends with the first term that allows it. */
-export function cancelContract(context: AppContext, deadlineId: string): Promise<Cancellation> {
+/** The owner gave notice on a day, so the contract ends with the first term that allows it. */
+export function cancelContract(
+  context: AppContext,
+  deadlineId: string,
+  noticeDay: Day,
+): Promise<Cancellation> {
   const { db, clock, newId } = context;
   return db.write(async (sql) => {
     const deadline = await requireReminder(sql, deadlineId);
     const item = await readItem(sql, deadline.itemId ?? '');
     if (!item || !isCancellable(deadline)) throw new Refusal(reminderCopy.changed);
     const reminders = (await listItemReminders(sql, item.id)).filter(goesByContract);
-    const end = endIfCancelledOn(deadline, dayAt(clock.now()));
+    const end = endIfCancelledOn(deadline, noticeDay);
     const updatedAt = instantAt(clock.now());
     const cancelled = { contractEnd: end, renewalMonths: null, noticeAmount: null, updatedAt };
     await followDeadlines(context, sql, await writeItems(sql, [{ ...item, ...cancelled }], newId));

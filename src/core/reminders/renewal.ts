@@ -6,9 +6,9 @@ import {
   type Item,
 } from '../model';
 import { deadlineDueAt, deadlineReminder } from './deadlines';
-import { dayOf, shift } from './localTime';
+import { dayOf, onDay, shift } from './localTime';
 import type { Duration, Reminder } from './model';
-import { occurrenceAfter, occurrenceAtOrAfter } from './series';
+import { occurrenceAfter, occurrenceAtOrAfter, passedSince } from './series';
 
 /** What a contract says about its end. Either may be set without the other. */
 interface Renewal {
@@ -47,6 +47,15 @@ export function endIfCancelledOn(deadline: Reminder, day: Day): Day {
   const { amount = 0, unit = 'days' } = deadline.noticePeriod ?? {};
   const lastDay = occurrenceAtOrAfter(deadline, deadlineDueAt(day)) ?? deadline.dueAt;
   return termEndFrom(deadline, dayOf(shift(lastDay, amount, unit)));
+}
+
+/** Of a contract that renews: the latest last day to cancel that has passed, if one has. */
+export function lastDayGone(deadline: Reminder, today: Day): Day | null {
+  if (!deadline.term) return null;
+  const { amount = 0, unit = 'days' } = deadline.noticePeriod ?? {};
+  const first = shift(deadline.anchor, -amount, unit);
+  const { count, latest } = passedSince(deadline, first, onDay(today, '00:00'));
+  return count > 0 ? dayOf(latest) : null;
 }
 
 /**

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import FileX from 'lucide-react-native/icons/file-x';
 import Handshake from 'lucide-react-native/icons/handshake';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { cancelContract } from '@/actions/reminders/cancelling';
 import {
@@ -13,8 +13,9 @@ import {
   snoozeReminder,
   type Change,
 } from '@/actions/reminders/progress';
+import type { Day } from '@/core/model';
 import type { Reminder } from '@/core/reminders/model';
-import { isCancellable } from '@/core/reminders/renewal';
+import { isCancellable, lastDayGone } from '@/core/reminders/renewal';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { commonCopy } from '@/i18n/common';
@@ -26,8 +27,9 @@ import { Column, Inline } from '@/ui/layout';
 import { showError, showToast } from '@/ui/toast';
 
 import { takeBack } from '../lending/takeBack';
-import { announceChange, type Step } from './announce';
+import { announceChange, notingMovedReminders, type Step } from './announce';
 import { DoneEarlier } from './DoneEarlier';
+import { NoticeGiven } from './NoticeGiven';
 import { SnoozeChoices } from './SnoozeChoices';
 
 interface ReminderStepsProps {
@@ -38,10 +40,12 @@ interface ReminderStepsProps {
 /** The ways to deal with a reminder's open occurrence. */
 export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactElement {
   const app = useApp();
-  const { premium, formatDay } = useOwnerSetup();
+  const { premium, formatDay, scope } = useOwnerSetup();
   const { run, errors } = useAction(['until', 'doneOn']);
   const { id, itemId, source, done, repeat, term } = reminder;
   const isOpenCustom = !done && source === 'custom';
+  const lastDay = lastDayGone(reminder, scope.today);
+  const [isAskingWhen, setAskingWhen] = useState(false);
 
   function take(step: Step, job: () => Promise<Change>): void {
     void run(async () => {
@@ -51,12 +55,17 @@ export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactE
     });
   }
 
-  async function cancel(): Promise<void> {
-    const { end, undo } = await cancelContract(app, id);
-    onClose();
-    showToast(copy.endsForGood(formatDay(end)), {
-      label: copy.undo,
-      onPress: () => void undo().catch(showError),
+  function cancel(noticeDay: Day): void {
+    void run(async () => {
+      const { result, moved } = await notingMovedReminders(app, itemId ?? '', () =>
+        cancelContract(app, id, noticeDay),
+      );
+      const ends = copy.endsForGood(formatDay(result.end), result.end < scope.today);
+      onClose();
+      showToast(moved ? `${ends} ${moved.message}` : ends, {
+        label: copy.undo,
+        onPress: () => void result.undo().catch(showError),
+      });
     });
   }
 
@@ -103,7 +112,7 @@ export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactE
               variant="secondary"
               icon={FileX}
               label={copy.cancelled}
-              onPress={() => void run(cancel)}
+              onPress={() => (lastDay ? setAskingWhen(true) : cancel(scope.today))}
             />
           )}
         </Inline>
@@ -115,6 +124,9 @@ export function ReminderSteps({ reminder, onClose }: ReminderStepsProps): ReactE
           />
         )}
       </Column>
+      {isAskingWhen && lastDay && (
+        <NoticeGiven contract={reminder} lastDay={lastDay} onChoose={cancel} />
+      )}
       {premium && !done && (
         <SnoozeChoices
           reminder={reminder}

@@ -28,27 +28,35 @@ export function announceChange(app: AppContext, step: Step, change: Change): voi
   });
 }
 
-/** Saves an item, and says if a reminder that moved with its dates is now overdue or open again. */
-export async function announcingMovedReminders(
+/** Changes an item's dates, and tells of reminders that thereby become overdue or open again. */
+export async function notingMovedReminders<T>(
   app: AppContext,
   itemId: string,
-  save: () => Promise<unknown>,
-): Promise<void> {
+  change: () => Promise<T>,
+): Promise<{ result: T; moved?: { firstId: string; message: string } }> {
   const read = (): Promise<NamedReminder[]> => app.db.read((sql) => listItemReminders(sql, itemId));
   const before = new Map((await read()).map((reminder) => [reminder.id, reminder]));
-  await save();
+  const result = await change();
   const now = localTimeAt(app.clock.now());
   const [first, ...others] = (await read()).filter(({ id, lead, dueAt }) => {
     const was = before.get(id);
     return lead && was && was.dueAt !== dueAt && (was.done || dueAt <= now);
   });
-  if (!first) return;
+  if (!first) return { result };
   const sentence = copy.moved[first.dueAt <= now ? 'overdue' : 'reopened'](
     first.title,
     timeFormats(app.locale).day(dayOf(first.dueAt)),
   );
-  showToast(others.length > 0 ? `${sentence} ${copy.moved.more(others.length)}` : sentence, {
-    label: copy.moved.show,
-    onPress: () => openReminder(first.id),
-  });
+  const message = others.length > 0 ? `${sentence} ${copy.moved.more(others.length)}` : sentence;
+  return { result, moved: { firstId: first.id, message } };
+}
+
+export async function announcingMovedReminders(
+  app: AppContext,
+  itemId: string,
+  save: () => Promise<unknown>,
+): Promise<void> {
+  const { moved } = await notingMovedReminders(app, itemId, save);
+  if (!moved) return;
+  showToast(moved.message, { label: copy.moved.show, onPress: () => openReminder(moved.firstId) });
 }

@@ -99,7 +99,8 @@ export function createHabits(phone: TestPhone, random: Random, habits: Habits) {
     }
     if (open.length === 0 || random.chance(0.25)) return random.pick(anytime)();
     const reminder = random.pick(open);
-    if (reminder.term && random.chance(0.2)) return cancelContract(phone.app, reminder.id);
+    if (reminder.term && random.chance(0.2))
+      return cancelContract(phone.app, reminder.id, dayAt(phone.app.clock.now()));
     return random.pick([...onAny, ...(reminder.source === 'custom' ? onCustom : onDeadline)])(
       reminder,
     );

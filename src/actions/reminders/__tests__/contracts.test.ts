@@ -1,5 +1,6 @@
 import { addItem, editItem } from '@/actions/items';
 import { BLANK_ITEM } from '@/core/item';
+import { lastDayGone } from '@/core/reminders/renewal';
 import { readItem } from '@/repositories/items';
 import { readReminder } from '@/repositories/reminders/rows';
 import { backUp, contentsOf, restore } from '@/testing/backup/roundTrip';
@@ -73,12 +74,27 @@ test.each([
   await completeReminder(app, await deadline());
   await openedAt(time);
   const before = await deadline();
-  const { undo } = await cancelContract(app, before.id);
+  const { undo } = await cancelContract(app, before.id, time.slice(0, 10));
   expect(await deadline()).toMatchObject({ dueAt: `${end}T23:59`, term: null, done: false });
   expect(await item()).toMatchObject({ contractEnd: end, renewalMonths: null });
   await undo();
   expect([await deadline(), await item()]).toMatchObject([before, YEARLY]);
 });
+
+test.each([
+  [YEARLY, '2027-09-30', '2027-10-01'],
+  [{ ...YEARLY, noticeAmount: null }, '2027-12-31', '2028-01-02'],
+])(
+  'notice that was given in time counts when it is entered late',
+  async (terms, lastDay, today) => {
+    await add(terms);
+    expect(lastDayGone(await deadline(), lastDay)).toBeNull();
+    await openedAt(`${today}T08:00`);
+    expect(lastDayGone(await deadline(), today)).toBe(lastDay);
+    await cancelContract(app, `${itemId}:contract`, lastDay);
+    expect(await item()).toMatchObject({ contractEnd: '2027-12-31', renewalMonths: null });
+  },
+);
 
 test('without a renewal, a notice period counts only while it can still be kept', async () => {
   await add({ contractEnd: '2027-05-31', noticeAmount: 3 });
