@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { encodeQuery } from '@/core/query/codec';
+import { DISCOVER_QUERIES } from '@/repositories/discover';
+
 import { button, cards, expect, field, openTab, test, text, visit } from './fixtures';
 import { heading, pendingDays, reopenOn, rows, start } from './reminderFixtures';
 
@@ -93,7 +96,9 @@ test('Discover counts what has expired and drops what is done, which the filter 
   await openTab(page, 'Discover');
   await expect(button(page, 'Milk, Today')).toBeVisible();
   await expect(button(page, 'Drill, In 14 days')).toHaveCount(0);
-  await button(page, 'Show 2 items in the list').click();
+  await button(page, 'Show all in Reminders').click();
+  await expect(rows(page)).toHaveText([/Milk/]);
+  await visit(page, `/?q=${encodeURIComponent(encodeQuery(DISCOVER_QUERIES.due))}`);
   await expect(cards(page)).toHaveText([/Milk/, /Drill/]);
   await openTab(page, 'Discover');
   await button(page, '1 item has expired').click();

@@ -16,6 +16,7 @@ export const discoverCopy = {
   expired: (n: number): string => `${commonCopy.items(n)} ${n === 1 ? 'has' : 'have'} expired`,
   daysLeft: (days: number): string => ['Today', 'Tomorrow'][days] ?? `In ${counted(days, 'day')}`,
   allDeadlines: (n: number): string => `Show ${commonCopy.items(n)} in the list`,
+  allInReminders: 'Show all in Reminders',
   chartBy: 'Show value by',
   chartKinds: { category: 'Category', location: 'Room' },
   chart: {

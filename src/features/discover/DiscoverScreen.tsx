@@ -33,6 +33,7 @@ import { useTheme } from '@/ui/theme';
 
 import { ItemCard } from '../items/ItemCard';
 import { openItem, openList } from '../items/links';
+import { openReminderTab } from '../reminders/links';
 import { ValueChart } from './ValueChart';
 
 function Total({ count, totalMinor }: Discovery): ReactElement {
@@ -71,7 +72,9 @@ function Deadlines({ deadlines, dueItems }: Discovery): ReactElement {
           />
         ))}
       </Card>
-      {dueItems > 0 && (
+      {dueItems === null ? (
+        <Button variant="plain" label={copy.allInReminders} onPress={openReminderTab} />
+      ) : (
         <ListLink label={copy.allDeadlines(dueItems)} query={DISCOVER_QUERIES.due} />
       )}
     </>

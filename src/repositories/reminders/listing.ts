@@ -68,18 +68,30 @@ export function listItemReminders(sql: Reader, itemId: string): Promise<NamedRem
   return selectReminders(sql, 'WHERE r.itemId = ? ORDER BY +done, shownAt', [itemId]);
 }
 
+const OPEN_BETWEEN = `INDEXED BY reminders_open_deadlines
+  WHERE done = 0 AND source <> 'custom' AND dueAt BETWEEN ? AND ? AND ${OF_OWNED_ITEM}`;
+
 export async function listOpenDeadlines(
   sql: Reader,
   [first, last]: [Day, Day],
   limit: number,
 ): Promise<Deadline[]> {
-  const rows = await selectReminders(
-    sql,
-    `INDEXED BY reminders_open_deadlines WHERE done = 0 AND source <> 'custom'
-       AND dueAt BETWEEN ? AND ? AND ${OF_OWNED_ITEM} ORDER BY dueAt LIMIT ?`,
-    [first, deadlineDueAt(last), limit],
-  );
+  const params = [first, deadlineDueAt(last), limit];
+  const rows = await selectReminders(sql, `${OPEN_BETWEEN} ORDER BY dueAt LIMIT ?`, params);
   return rows.filter(isDeadline);
+}
+
+/** The items with an open deadline. Null if one is a last day to cancel, which is no date of theirs. */
+export async function countItemsDue(
+  sql: Reader,
+  [first, last]: [Day, Day],
+): Promise<number | null> {
+  const row = await sql.first<{ count: number | null }>(
+    `SELECT iif(count(noticePeriod), NULL, count(DISTINCT itemId)) AS count
+     FROM reminders ${OPEN_BETWEEN}`,
+    [first, deadlineDueAt(last)],
+  );
+  return row?.count ?? null;
 }
 
 /** Overdue and today's reminders. */

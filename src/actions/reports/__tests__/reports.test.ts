@@ -90,6 +90,19 @@ test('deadlines run from today to the 30th day, nearest first', async () => {
   });
 });
 
+test('the list is not offered where it has as many items as the deadlines, but others', async () => {
+  const context = await createTestContext();
+  const terms = { renewalMonths: 12, noticeAmount: 3 };
+  await fill(context, [
+    { name: 'To cancel', contractEnd: '2027-04-20', ...terms },
+    { name: 'Too late', contractEnd: '2027-01-20', ...terms },
+  ]);
+  expect(await discover(context)).toMatchObject({
+    dueItems: null,
+    deadlines: [{ title: 'To cancel' }],
+  });
+});
+
 test('locations, properties, barcodes and notes print only where ticked, and text stays text', async () => {
   const context = await createTestContext();
   const attachments = [
