@@ -134,6 +134,22 @@ test('the tab groups by month, finds by a row’s words, and a row opens its rem
   await expect(rows(page)).toHaveText([/in 20 daysAlerts need Premium$/]);
 });
 
+test('a loan whose first alert is shared does not give its second as the next', async ({
+  page,
+}) => {
+  await fill(page, [
+    { name: 'Boots', returnBy: '2027-01-12' },
+    { name: 'Ladder', lentTo: 'A neighbour', dueBack: '2027-01-14' },
+  ]);
+  expect(await pendingDays(page)).toEqual(['2027-01-09', '2027-01-11', '2027-01-13']);
+  await openTab(page, 'Reminders');
+  await button(page, 'Options for Ladder').click();
+  await expect(page.getByRole('dialog')).toContainText('Alerts Jan 11 and Jan 13');
+  // A pass queues behind the sheet's reads.
+  await pendingDays(page);
+  await expect(page.getByRole('dialog')).not.toContainText('is set for');
+});
+
 test('a snooze beyond a deadline says that it ends first', async ({ page }) => {
   await fill(page, [{ name: 'Drill', warrantyEnd: '2027-01-09' }]);
   await openTab(page, 'Reminders');

@@ -70,7 +70,7 @@ export function ReminderPanel({
     <>
       <Column gap="xs">
         <ReminderFacts reminder={reminder} now={now} />
-        {armed && (
+        {armed && source === 'custom' && (
           <AppText variant="small" tone="muted">
             {copy.armed(dayAndClock(armed.moment))}
           </AppText>
