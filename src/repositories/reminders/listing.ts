@@ -30,7 +30,10 @@ export interface DueGroupRows {
 }
 
 function narrowing({ source, text }: ReminderFilter, now: LocalTime): Fragment[] {
-  const words = text.split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
+  const words = text
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .slice(0, MOST_WORDS);
   return [...(source ? [fragment`source = ${source}`] : []), ...holdingWords(words, now)];
 }
 

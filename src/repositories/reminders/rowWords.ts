@@ -62,6 +62,7 @@ export function holdingWords(typed: readonly string[], now: LocalTime): Fragment
         words.toLowerCase().split(' ').some(isTyped) ? rows : [],
       ),
       ...(/^\d{4}$/.test(word) ? [fragment`substr(dueAt, 1, 4) = ${word}`] : []),
+      ...(/^\d\d?$/.test(word) ? [fragment`substr(dueAt, 9, 2) + 0 = ${Number(word)}`] : []),
     ];
     return fragment`(${joinFragments(ways, ' OR ')})`;
   });

@@ -253,6 +253,8 @@ describe('custom reminders', () => {
       later: ['Descale 100%'],
     });
     expect(await listed({ text: '% cafe' })).toEqual({ later: ['Descale 100%'] });
+    expect(await listed({ text: 'Wed, Jan 13, 2027' })).toEqual({ week: ['Café machine'] });
+    expect(await listed({ text: '14 jan' })).toEqual({ later: ['Descale 100%'] });
     expect(await listed({ source: 'warranty' })).toEqual({ week: ['Café machine'] });
   });
 });
