@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { DAY, HOUR } from '@/core/reminders/localTime';
 
-import { button, expect, field, openTab, test, text } from './fixtures';
-import { heading, pending, reopenOn, rows, shown, start } from './reminderFixtures';
+import { button, cards, expect, field, openTab, test, text } from './fixtures';
+import { heading, pending, pendingDays, reopenOn, rows, shown, start } from './reminderFixtures';
 
 /** Lets time pass with the page open, between two passes. */
 async function wait(page: Page, span: number) {
@@ -91,4 +91,46 @@ test('an alert that was seen stays seen when the alert time moves later', async 
   await expect(rows(page)).toHaveText([/Drill/]);
   await expect(rows(page)).not.toContainText('missed the alert');
   await expect(heading(page, 'Overdue')).toHaveCount(0);
+});
+
+test.describe(() => {
+  // Chromium takes a zone from only one party at a time.
+  test.use({ timezoneId: '' });
+
+  test('an alert that was seen stays seen after a flight west', async ({ page, context }) => {
+    const browser = await context.newCDPSession(page);
+    const flyTo = (timezoneId) => browser.send('Emulation.setTimezoneOverride', { timezoneId });
+    await flyTo('Europe/Berlin');
+    await page.evaluate(() => testTools.fill([{ name: 'Drill', warrantyEnd: '2027-02-06' }]));
+    await wait(page, 20 * HOUR);
+    await page.evaluate(() => notifications[0].onclick());
+    await expect(page).toHaveURL(/\/item\//);
+
+    await flyTo('America/New_York');
+    expect(await pending(page)).toMatchObject([{ at: Date.parse('2027-02-05T09:00-05:00') }]);
+    await reopenOn(page, '2027-01-08');
+    await expect(rows(page)).toHaveText([/Drill/]);
+    await expect(rows(page)).not.toContainText('missed the alert');
+  });
+});
+
+test('what is no longer owned is quiet, and notifies again once it is', async ({ page }) => {
+  const [itemId] = await page.evaluate(() =>
+    testTools.fill([{ name: 'Bike', contractEnd: '2027-01-31', renewalMonths: 12 }]),
+  );
+  await page.evaluate(
+    (id) => testTools.reminders.add({ title: 'Oil', itemId: id, repeat: 'daily' }),
+    itemId,
+  );
+  await cards(page).click();
+  await button(page, 'More').click();
+  await button(page, /^No longer mine/).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Still mine')).toBeVisible();
+  expect(await pending(page)).toEqual([]);
+
+  await reopenOn(page, '2027-02-10', `/item/${itemId}`);
+  await button(page, 'Still mine').click();
+  await expect(rows(page)).toHaveText([/Oil/, /Last day to cancel Mon, Jan 31, 2028/]);
+  expect((await pendingDays(page)).slice(0, 2)).toEqual(['2027-02-11', '2028-01-01']);
 });
