@@ -133,12 +133,16 @@ export function takeWeekdays(
 }
 
 /** Words for a repeat's occurrences. "For 3 cats" counts none. */
-const OCCASIONS = `(?:session|lesson|classe|visit|appointment|treatment|dose|application|round|cycle|payment|install?ment|deliverie|morning|afternoon|evening)s`;
+const OCCASIONS =
+  '(?:session|lesson|classe|visit|appointment|payment|install?ment|deliverie|morning|afternoon|evening)s';
+/** Without "for", these say how much is done each time. */
+const PORTIONS = '(?:treatment|dose|application|round|cycle)s';
 const TIMES = [
   phrase(
     `(?:for |repeat )?(?:(${NUMBER}) (?:more )?(?:times|occurrences)|x ?(\\d{1,3})|(\\d{1,3})x)(?: in (?:all|total)| total)?${NO_NOUN}`,
   ),
-  phrase(`(?:for (?:the next )?|(?<=[,${TAKEN}] \\(?))(${NUMBER}) (?:more )?${OCCASIONS}`),
+  phrase(`for (?:the next )?(${NUMBER}) (?:more )?(?:${OCCASIONS}|${PORTIONS})`),
+  phrase(`(?<=[,${TAKEN}] \\(?)(${NUMBER}) (?:more )?${OCCASIONS}`),
 ];
 const COUNT_OF_DAYS = phrase(
   `(?:for|(?:(?:for|on|over) )?(?:the )?next) (${NUMBER})(?= (?:${FULL_WEEKDAY}|${WORKDAY})s)`,
