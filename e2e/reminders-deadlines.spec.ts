@@ -4,7 +4,7 @@ import { encodeQuery } from '@/core/query/codec';
 import { DISCOVER_QUERIES } from '@/repositories/discover';
 
 import { button, cards, expect, field, openTab, test, text, visit } from './fixtures';
-import { heading, pendingDays, reopenOn, rows, start } from './reminderFixtures';
+import { heading, pending, pendingDays, reopenOn, rows, start } from './reminderFixtures';
 
 const fill = (page: Page, seeds) => page.evaluate((all) => testTools.fill(all), seeds);
 const tick = (page: Page, name: string) =>
@@ -33,7 +33,10 @@ test('a contract renews by itself, until it is cancelled', async ({ page }) => {
   ]);
   await tick(page, 'Contract');
   await expect(rows(page)).toHaveText([/Sep 30, 2028/]);
-  expect((await pendingDays(page)).slice(0, 3)).toEqual(['2028-08-31', '2028-09-29', '2029-08-31']);
+  expect(await pendingDays(page)).toEqual(['2028-08-31', '2028-09-29']);
+  expect(await pending(page)).toContainEqual(
+    expect.objectContaining({ id: 'refill', moment: '2029-08-31T09:00' }),
+  );
 
   await reopenOn(page, '2029-01-10');
   await rows(page)
