@@ -7,10 +7,11 @@ import { paperFor, type Claim, type ReportLine, type ReportRequest } from '@/cor
 import { reportCopy } from '@/i18n/reports';
 import type { QueryScope } from '@/repositories/query/scope';
 
+import { printable } from '../printable';
 import { exhibitPages } from './exhibits';
 import { itemTable } from './itemTable';
 import { pageStyle } from './pageStyle';
-import { withPictures, type PicturedPage } from './pictures';
+import { withPictures, type PicturedPage, type PlacePicture } from './pictures';
 
 export interface ReportContent {
   scope: QueryScope;
@@ -49,15 +50,11 @@ export function reportPage(
 <div class="quiet">${copy.basis(currency)}</div>
 ${isClaim && markup`<div class="signing quiet"><div>${copy.signedAt}</div><div>${copy.signature}</div></div>`}`;
 
-  const page = withPictures(
-    (place) => markup`<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
-<title>${title}</title><style>${pageStyle(paperFor(locale.region))}</style></head><body>
-<h1>${heading}</h1>
+  const body = (place: PlacePicture): Markup => markup`<h1>${heading}</h1>
 <p class="quiet">${copy.created(formatDay(today))} · ${reportCopy.summary(totals.count, total)}</p>
 ${isClaim && claimDetails(request.claim, formatDay)}
 ${itemTable(lines, closing, { request, catalog, exhibits, locale, formatAmount, formatDay, place })}
-${exhibitPages([...exhibits.values()], place)}</body></html>`,
-  );
-  return { ...page, title };
+${exhibitPages([...exhibits.values()], place)}`;
+  const style = pageStyle(paperFor(locale.region));
+  return { ...withPictures((place) => printable(title, style, body(place))), title };
 }

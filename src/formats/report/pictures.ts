@@ -25,9 +25,9 @@ function pictureHtml(jpeg?: string | null): string {
 }
 
 /** The text comes first, since its size decides how much room the pictures have. */
-export function withPictures(write: (place: PlacePicture) => Markup): PicturedPage {
+export function withPictures(write: (place: PlacePicture) => string): PicturedPage {
   const pictures: Picture[] = [];
-  const { source } = write((picture) => ({ source: `<place ${pictures.push(picture) - 1}>` }));
+  const source = write((picture) => ({ source: `<place ${pictures.push(picture) - 1}>` }));
   const tagBytes = Math.max(pictureHtml('=').length, pictureHtml().length);
   return {
     pictures,
