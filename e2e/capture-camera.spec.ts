@@ -62,9 +62,9 @@ async function saveBeforePicture(page: Page, save: string) {
     route.fulfill({ json: { ...HIT, product: { ...HIT.product, image_url: PICTURE } } }),
   );
   await scanToAdd(page);
-  await expect(text(page, 'Fetching the picture')).toBeVisible();
+  await expect(text(page, 'Fetching the photo')).toBeVisible();
   await button(page, save).click();
-  await expect(text(page, 'Fetching the picture')).toBeHidden();
+  await expect(text(page, 'Fetching the photo')).toBeHidden();
   return async () => (await asked).fulfill({ body: buffer });
 }
 

@@ -61,7 +61,7 @@ test('a free owner is told what fits of an .xlsx, and Premium makes room for all
   await expect(text(page, 'room for 100 of these 120')).toBeVisible();
   await expect(text(page, '1 item would arrive as no longer yours')).toBeVisible();
   await expect(button(page, 'Import the first 100')).toBeVisible();
-  await button(page, 'Get Premium').click();
+  await button(page, 'See Premium').click();
   await button(page, 'Buy Premium').click();
   await expect(button(page, 'Buy Premium')).toBeHidden();
   await button(page, 'Back').click();

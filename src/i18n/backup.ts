@@ -125,7 +125,6 @@ export const driveCopy = {
   locked: 'Google Drive backup is part of Premium.',
   lapsed:
     'Drive backups are paused without Premium. Those that you made stay in your Drive: download one there and restore it from the file.',
-  seePremium: 'See Premium',
   connect: 'Connect Google Drive',
   disconnect: 'Disconnect',
   disconnectQuestion: {

@@ -20,9 +20,8 @@ export const captureCopy = {
   camera: {
     whyTitle: 'Use the camera',
     why: {
-      photo:
-        'The camera photographs your belongings and invoices. The pictures stay on this device.',
-      barcode: 'The camera reads the barcode. It takes no picture.',
+      photo: 'The camera photographs your belongings and invoices. The photos stay on this device.',
+      barcode: 'The camera reads the barcode. It takes no photo.',
     },
     allow: 'Allow camera',
     deniedTitle: 'Camera access is off',
@@ -95,9 +94,9 @@ export const captureCopy = {
     looking: 'Looking up the barcode…',
     found: 'Product found.',
     credit: 'From Open Food Facts: data under ODbL, pictures under CC BY-SA.',
-    fetchingImage: 'Fetching the picture…',
+    fetchingImage: 'Fetching the photo…',
     nameless: 'The product is known, but not its name.',
-    noImage: 'The picture couldn’t be added.',
+    noImage: 'The photo couldn’t be added.',
     unknown: 'This barcode isn’t in the product database. Type the name.',
     busy: 'Open Food Facts is busy. Try again in a minute, or type the name.',
     noAnswer: 'Open Food Facts didn’t answer. Try again, or type the name.',

@@ -23,7 +23,7 @@ export const importCopy = {
     `This file has ${count(n)} sheets. Import them one after another.`,
   firstRow: (row: number): string => `Row ${row} holds`,
   firstRowHolds: { headings: 'Headings', item: 'An item' },
-  noHeadings: 'No heading was recognised. Check the use of each column.',
+  noHeadings: 'No heading was recognized. Check the use of each column.',
   question: (heading: string, cell: string): string =>
     `${quoted(cell)} in ${quoted(heading)} can be read in two ways.`,
   notations: {
@@ -46,7 +46,6 @@ export const importCopy = {
     `${items(n)} would arrive as no longer yours, and stay out of the list and the totals. If that is wrong, leave out ${headings.map(quoted).join(' and ')} under Columns.`,
   fitting: (fit: number, all: number): string =>
     `The free version has room for ${count(fit)} of these ${count(all)}. Import the file again later to add the rest.`,
-  getPremium: 'Get Premium',
   add: (n: number): string => `Import ${items(n)}`,
   addFirst: (n: number): string => `Import the first ${count(n)}`,
   done: {

@@ -36,7 +36,7 @@ export const itemCopy = {
   },
   chooser: {
     title: 'Add an item',
-    photo: { title: 'Photo', hint: 'Take a picture or choose one', button: 'Add with the camera' },
+    photo: { title: 'Photo', hint: 'Take a photo or choose one', button: 'Add with the camera' },
     barcode: { title: 'Barcode', hint: 'Scan the code on the package', button: 'Add by scanning' },
     manual: { title: 'Manual', hint: 'Type the details', button: 'Add by typing' },
   },
@@ -63,7 +63,7 @@ export const itemCopy = {
       `Not saved yet. Check ${labels.join(', ')}.`,
   },
   photoQueue: {
-    question: 'Do these photos show different things?',
+    question: 'Do these photos show different items?',
     split: 'One item for each photo',
     waiting: (n: number): string => `${counted(n, 'more photo')} to name after this one.`,
     skip: 'Skip this photo',

@@ -12,11 +12,11 @@ export const organizeCopy = {
   add: { category: 'New category', location: 'New location', property: 'New property' },
   editTitle: { category: 'Edit category', location: 'Edit location', property: 'Edit property' },
   empty: {
-    category: { emoji: '🏷️', title: 'No categories yet', body: 'Group things by what they are.' },
+    category: { emoji: '🏷️', title: 'No categories yet', body: 'Group items by what they are.' },
     location: {
       emoji: '🏠',
       title: 'No locations yet',
-      body: 'Name the places where you keep things.',
+      body: 'Name the rooms and boxes that hold your items.',
     },
     property: {
       emoji: '📝',

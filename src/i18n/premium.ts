@@ -2,6 +2,7 @@ import { LIMITS } from '@/core/limits';
 
 export const premiumCopy = {
   title: 'Premium',
+  see: 'See Premium',
   pitch: 'Room for everything you own',
   active: 'Premium is active',
   free: 'Free version',

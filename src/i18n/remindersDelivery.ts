@@ -48,7 +48,6 @@ export const deliveryCopy = {
   },
   lapsed:
     'Notifications have stopped because Premium is not active. Your reminders stay, and notify you again once it is.',
-  seePremium: 'See Premium',
   allow: 'Allow notifications',
   askTitle: 'Get this as a notification?',
   notNow: 'Not now',

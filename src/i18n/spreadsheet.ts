@@ -21,7 +21,7 @@ export const COLUMN_LABELS: Record<ColumnUse, string> = {
   valueUpdatedAt: 'Valued at (UTC)',
   createdAt: 'Added to inventory (UTC)',
   id: 'Personal Inventory ID',
-  rowKind: 'Tells places from items',
+  rowKind: 'Tells locations from items',
   property: 'A property',
   leftOut: 'Left out',
 };

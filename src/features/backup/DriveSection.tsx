@@ -12,6 +12,7 @@ import {
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { driveCopy } from '@/i18n/backup';
+import { premiumCopy } from '@/i18n/premium';
 import { readDriveState, type DriveState } from '@/repositories/backup/driveState';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
@@ -125,7 +126,7 @@ export function DriveSection({ job }: { job: BackupJob }): ReactElement {
       <Button
         variant="secondary"
         icon={Lock}
-        label={driveCopy.seePremium}
+        label={premiumCopy.see}
         onPress={() => router.push('/premium')}
       />
     </Card>

@@ -6,6 +6,7 @@ import type { Group, Item } from '@/core/model';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { importCopy as copy } from '@/i18n/importing';
 import { itemCopy } from '@/i18n/items';
+import { premiumCopy } from '@/i18n/premium';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -81,7 +82,7 @@ export function ImportReview({
   const goneHeadings = source.table.columns
     .filter(({ use }) => use === 'goneReason' || use === 'goneOn')
     .map(({ heading }) => heading);
-  const premium = { label: copy.getPremium, onPress: () => router.push('/premium') };
+  const premium = { label: premiumCopy.see, onPress: () => router.push('/premium') };
   return (
     <>
       <Column gap="xs">

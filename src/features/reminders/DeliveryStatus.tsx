@@ -17,6 +17,7 @@ import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
+import { premiumCopy } from '@/i18n/premium';
 import { deliveryCopy as copy } from '@/i18n/remindersDelivery';
 import { countOpenCustom } from '@/repositories/reminders/rows';
 import { readLastCheck } from '@/repositories/reminders/lastCheck';
@@ -71,7 +72,7 @@ function PremiumBanner(): ReactElement | null {
   return (
     <Banner
       tone={hasLapsed ? 'warning' : 'accent'}
-      actions={[{ label: copy.seePremium, onPress: () => router.push('/premium') }]}
+      actions={[{ label: premiumCopy.see, onPress: () => router.push('/premium') }]}
     >
       {hasLapsed ? copy.lapsed : copy.off.needsPremium}
     </Banner>
