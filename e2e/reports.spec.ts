@@ -97,6 +97,7 @@ test('Export offers the current filter and its own picker', async ({ page }) => 
   await openTab(page, 'Discover');
   await button(page, /^Tools, 1 item/).click();
   await button(page, 'Settings').click();
+  await expect(button(page, 'Export PDF')).toHaveAccessibleDescription(/claim.*spreadsheet/);
   await button(page, /^Export/).click();
   const totals = page.getByTestId('export-totals');
   await expect(totals).toHaveText('2 items · $85.00');

@@ -5,6 +5,7 @@ export const settingsCopy = {
   active: 'Active',
   backup: 'Backup & Restore',
   export: 'Export PDF',
+  exportHint: 'A report or claim, or a spreadsheet',
   currency: {
     label: 'Currency',
     question: (to: string): string => `Change the currency to ${to}?`,

@@ -38,6 +38,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon={FileText}
           title={settingsCopy.export}
+          subtitle={settingsCopy.exportHint}
           onPress={() => router.push('/export')}
         />
       </Card>
