@@ -13,3 +13,8 @@ export const OF_OWNED_ITEM = `(itemId IS NULL OR itemId NOT IN (SELECT id ${GONE
 export async function countGone(sql: Reader): Promise<number> {
   return (await sql.first<{ count: number }>(`SELECT count(*) AS count ${GONE}`))?.count ?? 0;
 }
+
+/** For each typed key: an answer without rows takes one trip to SQLite, and a count takes three. */
+export async function hasGone(sql: Reader): Promise<boolean> {
+  return (await sql.first(`SELECT 1 ${GONE} LIMIT 1`)) !== null;
+}

@@ -1,5 +1,5 @@
 import { GROUP_KINDS, type Catalog, type Group, type GroupKind } from '../model';
-import { matchesWords } from '../search/matchesWords';
+import { matchesWords, nameSpellings, typedSpellings } from '../search/matchesWords';
 import { conditionOn, withCondition, type ItemQuery } from './query';
 
 export interface GroupSuggestion {
@@ -12,6 +12,15 @@ export interface GroupSuggestion {
 const MOST_SUGGESTED = 5;
 const MOST_WORDS = 8;
 
+// Every key looks through every name, so each is read only once.
+const spelledNames = new WeakMap<Group, string[]>();
+
+function spellName(group: Group): string[] {
+  const words = spelledNames.get(group) ?? nameSpellings(group.name);
+  spelledNames.set(group, words);
+  return words;
+}
+
 export function suggestGroups(query: ItemQuery, catalog: Catalog): GroupSuggestion[] {
   const words = query.text.split(/\s+/).filter(Boolean);
   // One letter starts too many names to mean any of them.
@@ -20,18 +29,18 @@ export function suggestGroups(query: ItemQuery, catalog: Catalog): GroupSuggesti
     .filter((word) => word.length > 1)
     .join(' ');
   if (telling === '') return [];
+  const typed = typedSpellings(telling);
+  const typedApart = words.slice(0, MOST_WORDS).map(typedSpellings);
   return GROUP_KINDS.filter((kind) => !conditionOn(query, kind))
     .flatMap((kind) =>
       catalog[kind]
-        .filter(({ name }) => matchesWords(telling, name))
+        .filter((group) => matchesWords(typed, spellName(group)))
         .map((group) => ({ kind, group })),
     )
-    .map((match) => ({
-      ...match,
-      rest: words.filter(
-        (word, index) => index >= MOST_WORDS || !matchesWords(word, match.group.path),
-      ),
-    }))
+    .map((match) => {
+      const path = nameSpellings(match.group.path);
+      return { ...match, rest: words.filter((_, at) => !matchesWords(typedApart[at] ?? [], path)) };
+    })
     .sort((a, b) => a.rest.length - b.rest.length || a.group.name.length - b.group.name.length)
     .slice(0, MOST_SUGGESTED)
     .map(({ kind, group, rest }) => ({

@@ -3,14 +3,17 @@ import { spellingsOf } from './forms';
 import { parseTyped } from './typed';
 import { chunksOf, isUnspaced, wordsOf } from './words';
 
-/** Whether any typed word starts a word of the name. */
-export function matchesWords(typed: string, name: string): boolean {
-  const held = chunksOf(foldings(name).join(' '))
+export const typedSpellings = (typed: string): string[] =>
+  parseTyped(typed).flatMap(({ spellings }) => spellings);
+
+export const nameSpellings = (name: string): string[] =>
+  chunksOf(foldings(name).join(' '))
     .map(wordsOf)
     .flatMap((words) => [...words, words.join('')].flatMap(spellingsOf));
-  return parseTyped(typed)
-    .flatMap(({ spellings }) => spellings)
-    .some((text) =>
-      held.some((word) => (isUnspaced(text) ? word.includes(text) : word.startsWith(text))),
-    );
+
+/** Whether any typed word starts a word of the name. */
+export function matchesWords(typed: readonly string[], name: readonly string[]): boolean {
+  return typed.some((text) =>
+    name.some((word) => word.startsWith(text) || (word.includes(text) && isUnspaced(text))),
+  );
 }

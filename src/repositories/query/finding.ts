@@ -3,7 +3,6 @@ import { isSearching, type ItemQuery } from '@/core/query/query';
 import type { FoundPage } from '@/core/search/results';
 import type { Fragment, Reader } from '@/db/types';
 
-import { countGone } from '../owned';
 import { searchPage } from '../search/matching';
 import { readSummaries } from '../summaries';
 import { readTotals } from '../totals';
@@ -26,7 +25,7 @@ export async function findPage(
   const inOrder = (where: Fragment, window: Window): Promise<number[]> =>
     orderedSeqs(sql, where, query, scope, window);
   if (isSearching(query)) {
-    const where = conditions.length > 0 || (await countGone(sql)) > 0 ? filter : null;
+    const where = conditions.length > 0 ? filter : null;
     return searchPage(sql, { text, where, inOrder: sort && inOrder, offset, limit });
   }
   const seqs = await inOrder(filter, { offset, limit: limit + 1 });

@@ -5,7 +5,7 @@ import { parseTyped } from '@/core/search/typed';
 import { fragment, listOf } from '@/db/statements';
 import type { Fragment, Reader } from '@/db/types';
 
-import { OWNED } from '../owned';
+import { hasGone, OWNED } from '../owned';
 import type { Window } from '../query/ordering';
 import { countWhere } from '../totals';
 import { holdersOf } from './lookup';
@@ -15,7 +15,7 @@ import { readRelatives } from './related';
 
 export interface SearchRequest extends Window {
   text: string;
-  /** The filter, over items aliased `i`. */
+  /** The filter, over items aliased `i`. Null for all that is owned. */
   where: Fragment | null;
   /** Reads items in the chosen order. Without one, the best match is first. */
   inOrder: ((where: Fragment, window: Window) => Promise<number[]>) | null;
@@ -108,12 +108,20 @@ async function relatedAfter(
  * where nothing in the whole inventory matches.
  */
 export async function searchPage(sql: Reader, request: SearchRequest): Promise<FoundPage> {
-  const { text, where, inOrder, offset, limit } = request;
+  const { text, inOrder, offset, limit } = request;
   const end = offset + limit + 1;
   await loadLexicon();
-  const found = await outcomeOf(sql, text, end * (where ? SURPLUS : 1));
-  const ranked = await sift(sql, found, where, end);
-  const related = ranked.length < end ? await relatedAfter(sql, found, ranked, request, end) : [];
+  const found = await outcomeOf(sql, text, end * (request.where ? SURPLUS : 1));
+  // Asked second, so that SQLite looks the words up while the typed key is being painted.
+  const where = request.where ?? ((await hasGone(sql)) ? OWNED : null);
+  const ranked = await sift(
+    sql,
+    where === request.where ? found : { rule: found.rule },
+    where,
+    end,
+  );
+  const related =
+    ranked.length < end ? await relatedAfter(sql, found, ranked, { ...request, where }, end) : [];
 
   const rowSeqs =
     inOrder && ranked.length > offset && found.guess?.kind !== 'close'
