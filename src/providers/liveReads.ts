@@ -1,6 +1,15 @@
-import { QueryClient, type Query, type QueryFilters, type QueryKey } from '@tanstack/react-query';
+import {
+  notifyManager,
+  QueryClient,
+  type Query,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 
 import type { Database, Reader } from '@/db/types';
+
+// By default an answer waits for a timer before it is drawn, which can cost it a frame.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 // Every word of the SQL that a read has run. The tables that it depends on are among them.
 const wordsRead = new WeakMap<QueryKey, Set<string>>();

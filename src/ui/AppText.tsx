@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useTheme, type Signal } from './theme';
+import type { Signal } from './theme';
 import { FONTS } from './theme/fonts';
+import { themedStyles } from './theme/themedStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
@@ -23,14 +24,14 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const tones = useTones();
   return (
     <Text
       maxFontSizeMultiplier={LARGEST_SCALE[variant]}
       {...props}
       style={[
         variants[variant],
-        { color: color ?? colors[tone] },
+        color ? { color } : tones[tone],
         centered && styles.centered,
         style,
       ]}
@@ -65,5 +66,13 @@ const variants = StyleSheet.create({
     textTransform: 'uppercase',
   },
 });
+
+const useTones = themedStyles(({ colors }) => ({
+  text: { color: colors.text },
+  muted: { color: colors.muted },
+  accent: { color: colors.accent },
+  danger: { color: colors.danger },
+  warning: { color: colors.warning },
+}));
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

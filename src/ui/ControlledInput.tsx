@@ -11,6 +11,7 @@ export function ControlledInput({
   ...input
 }: TextInputProps & { ref?: Ref<TextInput> }): ReactElement {
   const [justTyped, setJustTyped] = useState<string | null>(null);
+  if (justTyped === value) setJustTyped(null);
   // eslint-disable-next-line react-hooks/set-state-in-effect -- It joins the layer's own update.
   useLayoutEffect(() => setJustTyped(null), [justTyped]);
   return (

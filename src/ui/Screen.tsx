@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,6 +35,34 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+const Header = memo(function Header({
+  title,
+  tab,
+  actions,
+}: Pick<ScreenProps, 'title' | 'tab' | 'actions'>): ReactElement {
+  return (
+    <Inline gap="none" style={[layout.page, styles.header, tab && styles.tabHeader]}>
+      {!tab && <IconButton icon={ArrowLeft} label={commonCopy.back} onPress={goBack} />}
+      <AppText
+        variant={tab ? 'title' : 'heading'}
+        role="heading"
+        numberOfLines={1}
+        style={layout.grow}
+      >
+        {title}
+      </AppText>
+      {actions}
+      {tab && (
+        <IconButton
+          icon={Settings}
+          label={settingsCopy.title}
+          onPress={() => router.push('/settings')}
+        />
+      )}
+    </Inline>
+  );
+});
+
 export function Screen({
   title,
   tab,
@@ -59,27 +87,7 @@ export function Screen({
       style={[layout.grow, { backgroundColor: colors.page }]}
     >
       <View style={[layout.grow, clearance]}>
-        {title !== undefined && (
-          <Inline gap="none" style={[layout.page, styles.header, tab && styles.tabHeader]}>
-            {!tab && <IconButton icon={ArrowLeft} label={commonCopy.back} onPress={goBack} />}
-            <AppText
-              variant={tab ? 'title' : 'heading'}
-              role="heading"
-              numberOfLines={1}
-              style={layout.grow}
-            >
-              {title}
-            </AppText>
-            {actions}
-            {tab && (
-              <IconButton
-                icon={Settings}
-                label={settingsCopy.title}
-                onPress={() => router.push('/settings')}
-              />
-            )}
-          </Inline>
-        )}
+        {title !== undefined && <Header title={title} tab={tab} actions={actions} />}
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -104,7 +112,7 @@ interface FooterProps {
   children: ReactNode;
 }
 
-export function Footer({ raisedBy = 0, children }: FooterProps): ReactElement {
+export const Footer = memo(function Footer({ raisedBy = 0, children }: FooterProps): ReactElement {
   const [height, setHeight] = useState(0);
   return (
     <View
@@ -117,7 +125,7 @@ export function Footer({ raisedBy = 0, children }: FooterProps): ReactElement {
       <ToastFloor height={raisedBy + height} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: space.xs },

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 
 import { commonCopy } from '@/i18n/common';
@@ -23,6 +23,29 @@ interface SearchBoxProps extends Pick<
   ref?: Ref<TextInput>;
 }
 
+const Magnifier = memo(function Magnifier(): ReactElement {
+  return (
+    <View style={styles.start}>
+      <Search size={20} color={useTheme().colors.muted} />
+    </View>
+  );
+});
+
+const ClearButton = memo(function ClearButton({
+  onChangeText,
+}: Pick<SearchBoxProps, 'onChangeText'>): ReactElement {
+  return (
+    <View style={styles.end}>
+      <IconButton
+        icon={X}
+        tone="muted"
+        label={commonCopy.clearText}
+        onPress={() => onChangeText('')}
+      />
+    </View>
+  );
+});
+
 export function SearchBox({ label, accessory, ...input }: SearchBoxProps): ReactElement {
   const { colors, scheme } = useTheme();
   return (
@@ -39,21 +62,12 @@ export function SearchBox({ label, accessory, ...input }: SearchBoxProps): React
         {...input}
         style={[useFieldBox(), inputStyles.text, styles.input, { color: colors.text }]}
       />
-      <View style={styles.start}>
-        <Search size={20} color={colors.muted} />
-      </View>
-      <View style={styles.end}>
-        {input.value === '' ? (
-          accessory
-        ) : (
-          <IconButton
-            icon={X}
-            tone="muted"
-            label={commonCopy.clearText}
-            onPress={() => input.onChangeText('')}
-          />
-        )}
-      </View>
+      <Magnifier />
+      {input.value === '' ? (
+        <View style={styles.end}>{accessory}</View>
+      ) : (
+        <ClearButton onChangeText={input.onChangeText} />
+      )}
     </View>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { AppText } from './AppText';
-import { CONTENT_WIDTH, space, useTheme } from './theme';
+import { CONTENT_WIDTH, space } from './theme';
+import { themedStyles } from './theme/themedStyles';
 
 interface FlowProps extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -25,20 +26,16 @@ export function Inline({
   return <Column {...props} gap={gap} style={[layout.inline, wrap && layout.wrap, style]} />;
 }
 
-export function useCardStyle(): {
-  backgroundColor: string;
-  borderColor: string;
-  borderWidth: number;
-  borderRadius: number;
-} {
-  const { colors, radius } = useTheme();
-  return {
+const useCardStyles = themedStyles(({ colors, radius }) => ({
+  card: {
     backgroundColor: colors.card,
     borderColor: colors.border,
     borderWidth: 1,
     borderRadius: radius.card,
-  };
-}
+  },
+}));
+
+export const useCardStyle = (): ViewStyle => useCardStyles().card;
 
 /** `flush` is for rows, which bring their own padding. */
 export function Card({ flush, style, ...props }: FlowProps & { flush?: boolean }): ReactElement {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { LIMITS } from '@/core/limits';
 import { isChanged, isNarrowed } from '@/core/query/query';
@@ -27,6 +27,7 @@ import { useQueryLink } from './useQueryLink';
 import { useLostSort } from './views/useLostSort';
 
 const copy = itemCopy.list;
+const openPremium = (): void => router.push('/premium');
 
 export function ItemListScreen(): ReactElement {
   useQueryLink();
@@ -39,11 +40,33 @@ export function ItemListScreen(): ReactElement {
   const typing = useKeyboardOpen();
   const [choosing, setChoosing] = useState(false);
   const [focus, setFocus] = useState<SheetFocus | null>(null);
-  const openPremium = (): void => router.push('/premium');
   const hasAnyToNarrow =
     isNarrowed(found.data?.query ?? query) ||
     Boolean(found.data?.rows.length || view || found.error);
 
+  // Kept, so that a typed key draws neither the header nor the footer again.
+  const counter = useMemo(
+    () =>
+      count !== undefined && (
+        <Button
+          variant="plain"
+          label={copy.freeCounter(count, LIMITS.freeItems)}
+          spokenLabel={copy.freeCounterLabel(count, LIMITS.freeItems)}
+          onPress={openPremium}
+        />
+      ),
+    [count],
+  );
+  const addButton = useMemo(
+    () => (
+      <Button
+        icon={Plus}
+        label={copy.add}
+        onPress={isFull ? openPremium : () => setChoosing(true)}
+      />
+    ),
+    [isFull],
+  );
   const frame = selection.ids
     ? {
         title: selectionCopy.title(selection.ids.size),
@@ -58,21 +81,8 @@ export function ItemListScreen(): ReactElement {
             ? viewCopy.changed(view.name)
             : view.name
           : copy.title,
-        actions: count !== undefined && (
-          <Button
-            variant="plain"
-            label={copy.freeCounter(count, LIMITS.freeItems)}
-            spokenLabel={copy.freeCounterLabel(count, LIMITS.freeItems)}
-            onPress={openPremium}
-          />
-        ),
-        footer: !typing && (
-          <Button
-            icon={Plus}
-            label={copy.add}
-            onPress={isFull ? openPremium : () => setChoosing(true)}
-          />
-        ),
+        actions: counter,
+        footer: !typing && addButton,
       };
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/ui/AppText';
@@ -13,7 +13,11 @@ interface LineButtonProps {
 }
 
 /** A button in the size of the small text that it stands beside, so that several fit on a line. */
-export function LineButton({ label, spokenLabel, onPress }: LineButtonProps): ReactElement {
+export const LineButton = memo(function LineButton({
+  label,
+  spokenLabel,
+  onPress,
+}: LineButtonProps): ReactElement {
   return (
     <Tappable
       label={spokenLabel ?? label}
@@ -25,6 +29,6 @@ export function LineButton({ label, spokenLabel, onPress }: LineButtonProps): Re
       </AppText>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { paddingHorizontal: space.sm } });

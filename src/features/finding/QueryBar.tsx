@@ -1,34 +1,63 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
-import { ALL_ITEMS, isChanged, withCondition, type SavedView } from '@/core/query/query';
+import {
+  ALL_ITEMS,
+  isChanged,
+  withCondition,
+  type ItemQuery,
+  type SavedView,
+} from '@/core/query/query';
 import { flawOf } from '@/core/query/subjects';
 import { filterCopy } from '@/i18n/filters';
-import { conditionWords, sortWords } from '@/i18n/queryWords';
+import { conditionWords, sortWords, type Vocabulary } from '@/i18n/queryWords';
 import { viewCopy } from '@/i18n/views';
 import { Chip, ChipScroller } from '@/ui/Chip';
 
 import type { SheetFocus } from './filters/FilterSheet';
-import { useListState } from './listState';
+import { useListState, type ListState } from './listState';
 import { useVocabulary } from './useVocabulary';
 import { ViewChip } from './views/ViewChip';
 import { ViewsSheet } from './views/ViewsSheet';
 
-/** The one row of chips above the list. What is in force comes first, and then what could be. */
-export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }): ReactElement {
-  const { query, views, view: open, openView, show, change } = useListState();
-  const words = useVocabulary(query);
+interface QueryBarProps {
+  onFilter: (focus: SheetFocus) => void;
+}
+
+interface ChipsProps
+  extends
+    QueryBarProps,
+    Pick<ItemQuery, 'conditions' | 'sort'>,
+    Pick<ListState, 'views' | 'view' | 'openView' | 'show' | 'change'> {
+  sortLabel: string;
+  isViewChanged: boolean;
+  words: Vocabulary;
+}
+
+// It is not given the search text, so that a typed key does not draw it again.
+const Chips = memo(function Chips({
+  conditions,
+  sort,
+  sortLabel,
+  views,
+  view: open,
+  isViewChanged,
+  words,
+  openView,
+  show,
+  change,
+  onFilter,
+}: ChipsProps): ReactElement {
   const [choosing, setChoosing] = useState(false);
-  const { conditions, sort } = query;
   const active = conditions.length;
   const chipOf = (view: SavedView): ReactElement => (
     <ViewChip
       key={view.id}
       view={view}
       open={view === open}
-      changed={view === open && isChanged(view, query)}
+      changed={view === open && isViewChanged}
       onOpen={openView}
       onLeave={show}
     />
@@ -49,8 +78,8 @@ export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }
     <Chip
       key="sort"
       icon={ArrowDownUp}
-      label={sort ? sortWords(query, words) : filterCopy.sort.title}
-      spokenLabel={filterCopy.sort.spoken(sortWords(query, words))}
+      label={sort ? sortLabel : filterCopy.sort.title}
+      spokenLabel={filterCopy.sort.spoken(sortLabel)}
       selected={sort !== null}
       onPress={() => onFilter('sort')}
       onRemove={sort ? () => change((current) => ({ ...current, sort: null })) : undefined}
@@ -74,5 +103,20 @@ export function QueryBar({ onFilter }: { onFilter: (focus: SheetFocus) => void }
       </ChipScroller>
       {choosing && <ViewsSheet onClose={() => setChoosing(false)} />}
     </>
+  );
+});
+
+/** The one row of chips above the list. What is in force comes first, and then what could be. */
+export function QueryBar({ onFilter }: QueryBarProps): ReactElement {
+  const { query, views, view, openView, show, change } = useListState();
+  const words = useVocabulary(query);
+  return (
+    <Chips
+      {...{ views, view, words, openView, show, change, onFilter }}
+      conditions={query.conditions}
+      sort={query.sort}
+      sortLabel={sortWords(query, words)}
+      isViewChanged={view !== undefined && isChanged(view, query)}
+    />
   );
 }

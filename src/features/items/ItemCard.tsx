@@ -1,19 +1,18 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { FoundItem, Span } from '@/core/search/results';
 import { useOwnerSetup } from '@/hooks/useApp';
 import { DEADLINE_COPY } from '@/i18n/deadlines';
-import { itemCopy } from '@/i18n/items';
 import { lendingCopy } from '@/i18n/lending';
 import { ownershipCopy } from '@/i18n/ownership';
 import { AppText } from '@/ui/AppText';
-import { Column, Inline, layout, useCardStyle } from '@/ui/layout';
+import { layout, useCardStyle } from '@/ui/layout';
 import { CheckMark } from '@/ui/ListRow';
-import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { space, useTheme } from '@/ui/theme';
 
+import { Filing, linesFor, Worth } from './cardParts';
 import { HiddenMatches } from './HiddenMatches';
 import { Highlighted } from './Highlighted';
 import { Thumbnail } from './Thumbnail';
@@ -25,14 +24,11 @@ interface ItemCardProps {
   grid?: boolean;
   /** Set while items are being picked. */
   selected?: boolean;
+  style?: ViewStyle;
 }
 
-/** The characters that a line holds even on a narrow card. */
-const SHORT_LINE = 12;
-
-/** A text is cut short only where that cannot hide why the item was found. */
-const linesFor = (lines: number, spans?: readonly Span[]): number | undefined =>
-  spans?.some(([, end]) => end > lines * SHORT_LINE) ? undefined : lines;
+const ifAny = (spans?: readonly Span[]): readonly Span[] | undefined =>
+  spans?.length ? spans : undefined;
 
 export const ItemCard = memo(function ItemCard({
   item,
@@ -40,8 +36,9 @@ export const ItemCard = memo(function ItemCard({
   onLongPress,
   grid,
   selected,
+  style,
 }: ItemCardProps): ReactElement {
-  const { money, scope } = useOwnerSetup();
+  const { scope } = useOwnerSetup();
   const { colors } = useTheme();
   const hasExpired = item.expiryDate !== null && item.expiryDate < scope.today;
   const status = item.goneReason
@@ -49,36 +46,24 @@ export const ItemCard = memo(function ItemCard({
     : hasExpired && DEADLINE_COPY.expiry.ended;
   const picking = selected !== undefined;
   const name = (
-    <AppText variant="strong" numberOfLines={linesFor(2, item.marks?.name)}>
+    <AppText
+      variant="strong"
+      numberOfLines={linesFor(2, item.marks?.name)}
+      style={!grid && styles.name}
+    >
       <Highlighted text={item.name} spans={item.marks?.name} />
     </AppText>
   );
   const about = (
     <>
-      {(status || item.categoryName || item.locationPath) && (
-        <Inline wrap style={styles.places}>
-          {status && (
-            <AppText variant="smallStrong" tone="danger">
-              {status}
-            </AppText>
-          )}
-          {item.categoryName && (
-            <Pill color={item.categoryColor}>
-              <Highlighted text={item.categoryName} spans={item.marks?.categoryName} />
-            </Pill>
-          )}
-          {item.locationPath && (
-            <AppText
-              variant="small"
-              tone="muted"
-              numberOfLines={linesFor(1, item.marks?.locationPath)}
-              style={layout.shrink}
-            >
-              <Highlighted text={item.locationPath} spans={item.marks?.locationPath} />
-            </AppText>
-          )}
-        </Inline>
-      )}
+      <Filing
+        status={status}
+        categoryName={item.categoryName}
+        categoryColor={item.categoryColor}
+        categorySpans={ifAny(item.marks?.categoryName)}
+        locationPath={item.locationPath}
+        locationSpans={ifAny(item.marks?.locationPath)}
+      />
       {item.lentTo ? (
         <AppText
           variant="smallStrong"
@@ -91,13 +76,12 @@ export const ItemCard = memo(function ItemCard({
       {item.marks && <HiddenMatches matches={item.marks.others} />}
     </>
   );
-  const value = item.valueMinor !== null && (
-    <AppText variant="control">{money.format(item.valueMinor)}</AppText>
-  );
-  const pieces = item.quantity > 1 && (
-    <AppText variant="small" tone="muted">
-      {itemCopy.list.pieces(item.quantity)}
-    </AppText>
+  const worth = (
+    <Worth
+      valueMinor={item.valueMinor}
+      quantity={item.quantity}
+      style={grid ? styles.tileValue : styles.value}
+    />
   );
   return (
     <Tappable
@@ -112,30 +96,29 @@ export const ItemCard = memo(function ItemCard({
         styles.card,
         grid ? styles.tile : [layout.inline, styles.row],
         selected && { borderColor: colors.accent },
+        style,
       ]}
     >
-      <Thumbnail item={item} size={grid ? undefined : 56} />
+      <Thumbnail
+        thumbPath={item.thumbPath}
+        categoryIcon={item.categoryIcon}
+        size={grid ? undefined : 56}
+      />
       {grid ? (
-        <Column gap="xs" style={styles.tileWords}>
+        <View style={styles.tileWords}>
           {name}
           {about}
-          <View style={styles.tileValue}>
-            {value}
-            {pieces}
-          </View>
-        </Column>
+          {worth}
+        </View>
       ) : (
-        <Column gap="xs" grow>
+        <View style={styles.words}>
           {/* The value shares only the name's line, so that a long place still fits beneath. */}
-          <Inline wrap style={styles.headline}>
-            <View style={styles.name}>{name}</View>
-            <Inline gap="xs" style={styles.value}>
-              {value}
-              {pieces}
-            </Inline>
-          </Inline>
+          <View style={styles.headline}>
+            {name}
+            {worth}
+          </View>
           {about}
-        </Column>
+        </View>
       )}
       {picking && (
         <View style={styles.mark}>
@@ -150,11 +133,16 @@ const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.md },
   row: { paddingVertical: space.sm, paddingLeft: space.sm },
   tile: { flexGrow: 1, gap: space.sm },
-  places: { rowGap: 2 },
-  tileWords: { flexGrow: 1 },
-  headline: { alignItems: 'flex-start', rowGap: 0 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  value: { marginLeft: 'auto' },
+  words: { flex: 1, gap: space.xs },
+  tileWords: { flexGrow: 1, gap: space.xs },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.sm,
+  },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
+  value: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
   tileValue: {
     flexDirection: 'row',
     flexWrap: 'wrap',

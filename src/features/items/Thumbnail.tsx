@@ -1,5 +1,5 @@
 import Package from 'lucide-react-native/icons/package';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ItemSummary } from '@/core/model';
@@ -9,14 +9,14 @@ import { useTheme } from '@/ui/theme';
 
 import { FilePicture } from './FilePicture';
 
-interface ThumbnailProps {
-  item: Pick<ItemSummary, 'thumbPath' | 'categoryIcon'>;
+interface ThumbnailProps extends Pick<ItemSummary, 'thumbPath' | 'categoryIcon'> {
   /** Without one it fills the width, for a grid. */
   size?: number;
 }
 
-export function Thumbnail({
-  item: { thumbPath, categoryIcon },
+export const Thumbnail = memo(function Thumbnail({
+  thumbPath,
+  categoryIcon,
   size,
 }: ThumbnailProps): ReactElement {
   const { colors, radius } = useTheme();
@@ -26,7 +26,7 @@ export function Thumbnail({
     <View
       style={[
         layout.centered,
-        layout.clipped,
+        thumbPath !== null && layout.clipped,
         frame,
         { backgroundColor: colors.quiet, borderRadius: radius.control },
       ]}
@@ -40,4 +40,4 @@ export function Thumbnail({
       )}
     </View>
   );
-}
+});

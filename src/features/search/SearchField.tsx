@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
@@ -17,7 +17,10 @@ interface SearchFieldProps {
   onChange: (text: string) => void;
 }
 
-export function SearchField({ text, onChange }: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField({
+  text,
+  onChange,
+}: SearchFieldProps): ReactElement {
   const app = useApp();
   const frame = useRef<View>(null);
   const input = useRef<TextInput>(null);
@@ -40,4 +43,4 @@ export function SearchField({ text, onChange }: SearchFieldProps): ReactElement 
       )}
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement, type Ref } from 'react';
 import { FlatList, InteractionManager, Platform, View } from 'react-native';
 
+import { useAfterPaint } from '../useAfterPaint';
 import type { ListProps } from './types';
 
 // Without a deadline, further rows wait for an idle callback, which a browser may withhold for good.
@@ -23,9 +24,12 @@ export function List<Entry>({
   ...props
 }: ListProps<Entry>): ReactElement {
   const renderCell = useCallback(
-    (row: { item: Entry }) => (
-      <View style={{ width: `${100 / numColumns}%` }}>{renderItem(row)}</View>
-    ),
+    (row: { item: Entry }) =>
+      numColumns === 1 ? (
+        renderItem(row)
+      ) : (
+        <View style={{ width: `${100 / numColumns}%` }}>{renderItem(row)}</View>
+      ),
     [numColumns, renderItem],
   );
   return (
@@ -44,4 +48,20 @@ export function List<Entry>({
       keyboardShouldPersistTaps="handled"
     />
   );
+}
+
+interface TopFirstListProps<Entry> extends Omit<ListProps<Entry>, 'keyExtractor'> {
+  /** The most entries that the screen can show at once. */
+  screenful: number;
+}
+
+/** For entries that change at each typed key: the first screenful is painted before the rest. */
+export function TopFirstList<Entry>({
+  data,
+  screenful,
+  ...props
+}: TopFirstListProps<Entry>): ReactElement {
+  const earlier = useAfterPaint(data);
+  const shown = data.map((entry, place) => (place < screenful ? entry : (earlier[place] ?? entry)));
+  return <List {...props} data={shown} />;
 }

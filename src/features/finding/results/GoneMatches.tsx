@@ -4,9 +4,10 @@ import { NO_LONGER_OWNED } from '@/core/ownership';
 import { isSearching, withCondition, type ItemQuery } from '@/core/query/query';
 import type { Reader } from '@/db/types';
 import { ownershipCopy as copy } from '@/i18n/ownership';
-import { countGone } from '@/repositories/owned';
+import { hasGone } from '@/repositories/owned';
 import { countMatches } from '@/repositories/query/counts';
 import type { QueryScope } from '@/repositories/query/scope';
+import { useAfterPaint } from '@/ui/useAfterPaint';
 
 import type { ListMoves } from '../listState';
 import { useQueryRead } from '../useQueryRead';
@@ -15,7 +16,7 @@ import { UnlistedLine } from './UnlistedLine';
 const amongGone = (query: ItemQuery): ItemQuery => withCondition(query, 'gone', NO_LONGER_OWNED);
 
 async function countGoneMatches(sql: Reader, query: ItemQuery, scope: QueryScope): Promise<number> {
-  return (await countGone(sql)) && countMatches(sql, amongGone(query), scope);
+  return (await hasGone(sql)) ? countMatches(sql, amongGone(query), scope) : 0;
 }
 
 export function GoneMatches({
@@ -25,7 +26,7 @@ export function GoneMatches({
   query: ItemQuery;
   onChange: ListMoves['change'];
 }): ReactNode {
-  const { data: count } = useQueryRead(countGoneMatches, query);
+  const { data: count } = useQueryRead(countGoneMatches, useAfterPaint(query));
   if (!count) return null;
   return (
     <UnlistedLine

@@ -1,11 +1,11 @@
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { rememberSearch } from '@/actions/search';
 import { asksAboutGone } from '@/core/ownership';
 import { canonicalForm, isNarrowed, isSearching } from '@/core/query/query';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
-import { List } from '@/ui/List';
+import { TopFirstList } from '@/ui/List';
 import type { ListHandle } from '@/ui/List/types';
 import { CONTENT_WIDTH, space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
@@ -33,6 +33,9 @@ interface ResultsProps {
 }
 
 const NARROWEST_TILE = 170;
+const LOWEST = { row: 82, tile: 160 };
+/** The header, search field, chips, summary line, footer and tabs take at least this. */
+const AROUND_ROWS = 300;
 
 export const Results = memo(function Results({
   found,
@@ -43,8 +46,10 @@ export const Results = memo(function Results({
   const app = useApp();
   const { query, rows, related, guess, typedText, isSelection } = found;
   const grid = useOwnerSetup().settings.layout === 'grid';
-  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
+  const screen = useWindowDimensions();
+  const width = Math.min(screen.width, CONTENT_WIDTH);
   const columns = grid ? Math.max(2, Math.floor(width / NARROWEST_TILE)) : 1;
+  const lines = Math.ceil((screen.height - AROUND_ROWS) / (grid ? LOWEST.tile : LOWEST.row));
   const cells = useMemo(() => withRelated(rows, related, columns), [rows, related, columns]);
   const isFiltered = query.conditions.length > 0;
   const isUnmatched = guess !== null || (rows.length === 0 && related.length > 0 && !isFiltered);
@@ -71,25 +76,25 @@ export const Results = memo(function Results({
       if (item === 'blank') return null;
       if (item === 'heading') return <RelatedHeading columns={columns} />;
       return (
-        <View style={styles.cell}>
-          <ItemCard
-            item={item}
-            grid={grid}
-            selected={ids?.has(item.id)}
-            onPress={ids ? toggle : open}
-            onLongPress={toggle}
-          />
-        </View>
+        <ItemCard
+          item={item}
+          grid={grid}
+          selected={ids?.has(item.id)}
+          onPress={ids ? toggle : open}
+          onLongPress={toggle}
+          style={styles.card}
+        />
       );
     },
     [columns, grid, ids, open, toggle],
   );
 
   return (
-    <List
+    <TopFirstList
       ref={list}
       data={cells}
       numColumns={columns}
+      screenful={lines * columns}
       renderItem={renderItem}
       onEndReached={onEndReached}
       contentContainerStyle={styles.content}
@@ -122,7 +127,7 @@ export const Results = memo(function Results({
       }
       ListEmptyComponent={<NoResults query={query} />}
       ListFooterComponent={isUnmatched ? <AddSearched text={query.text} /> : null}
-      ListFooterComponentStyle={styles.cell}
+      ListFooterComponentStyle={styles.footer}
     />
   );
 });
@@ -132,5 +137,6 @@ const HALF_GAP = space.xs;
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.lg - HALF_GAP, paddingBottom: space.md },
   header: { paddingHorizontal: HALF_GAP },
-  cell: { flexGrow: 1, padding: HALF_GAP },
+  card: { margin: HALF_GAP },
+  footer: { padding: HALF_GAP },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isNarrowed } from '@/core/query/query';
@@ -9,6 +9,7 @@ import { findTotals } from '@/repositories/query/finding';
 import { Inline } from '@/ui/layout';
 import { LiveText } from '@/ui/LiveText';
 import { space } from '@/ui/theme';
+import { useAfterPaint } from '@/ui/useAfterPaint';
 
 import { LineButton } from '../LineButton';
 import { useListState } from '../listState';
@@ -18,8 +19,8 @@ import type { Found } from '../useFoundItems';
 import { useQueryRead } from '../useQueryRead';
 import { ViewControls } from '../views/ViewControls';
 
-/** The count and value of every match. They are asked for once the first rows are drawn. */
-function Totals({ found: { query, reading } }: { found: Found }): ReactElement {
+/** The count and value of every match. */
+const Totals = memo(function Totals({ found: { query, reading } }: { found: Found }): ReactElement {
   const { money } = useOwnerSetup();
   const { data: totals, error } = useQueryRead(findTotals, query);
   const sought = reading?.isApplied ? query.text : '';
@@ -36,6 +37,22 @@ function Totals({ found: { query, reading } }: { found: Found }): ReactElement {
         : totals && filterCopy.totals(totals.count, money.format(totals.totalMinor), sought)}
     </LiveText>
   );
+});
+
+/** The rows are painted first, and counted after. */
+function TrailingTotals({ found }: { found: Found }): ReactElement {
+  return <Totals found={useAfterPaint(found)} />;
+}
+
+function DeclineReading(): ReactElement {
+  const { readTextAs } = useListState();
+  return (
+    <LineButton
+      label={filterCopy.reading.decline}
+      spokenLabel={filterCopy.reading.declineSpoken}
+      onPress={() => readTextAs('declined')}
+    />
+  );
 }
 
 /** What is listed, and what can be done with it. */
@@ -46,19 +63,12 @@ export function SummaryLine({
   found: Found;
   selection: Selection;
 }): ReactElement {
-  const { readTextAs } = useListState();
   const hasMatches = !found.guess && found.rows.length > 0;
   return (
     <Inline wrap gap="none" style={styles.line}>
-      {hasMatches && <Totals found={found} />}
+      {hasMatches && <TrailingTotals found={found} />}
       <Inline wrap gap="none" style={styles.buttons}>
-        {found.reading?.isApplied && (
-          <LineButton
-            label={filterCopy.reading.decline}
-            spokenLabel={filterCopy.reading.declineSpoken}
-            onPress={() => readTextAs('declined')}
-          />
-        )}
+        {found.reading?.isApplied && <DeclineReading />}
         {!selection.ids && <ViewControls />}
         {hasMatches && <SelectButton query={found.query} selection={selection} />}
       </Inline>

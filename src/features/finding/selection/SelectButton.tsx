@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 
 import type { ItemQuery } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
@@ -26,7 +26,8 @@ export function SelectButton({
     enabled: idList.length > 0,
   });
   const { run } = useAction();
-  if (!ids) return <LineButton label={copy.start} onPress={() => add([])} />;
+  const start = useCallback(() => add([]), [add]);
+  if (!ids) return <LineButton label={copy.start} onPress={start} />;
   const apply = async (): Promise<void> =>
     (hasAll ? remove : add)(await db.read((sql) => findAllIds(sql, query, scope)));
   return <LineButton label={hasAll ? copy.none : copy.all} onPress={() => void run(apply)} />;

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 
 import { addView, updateView } from '@/actions/views';
 import { isChanged, isNarrowed } from '@/core/query/query';
@@ -15,6 +15,7 @@ export function ViewControls(): ReactElement {
   const app = useApp();
   const { query, view, openView } = useListState();
   const [naming, setNaming] = useState(false);
+  const startNaming = useCallback(() => setNaming(true), []);
   const { run } = useAction();
   async function update(id: string): Promise<void> {
     await updateView(app, id, query);
@@ -23,12 +24,12 @@ export function ViewControls(): ReactElement {
   return (
     <>
       {!view && (isNarrowed(query) || query.sort) && (
-        <LineButton label={viewCopy.save} onPress={() => setNaming(true)} />
+        <LineButton label={viewCopy.save} onPress={startNaming} />
       )}
       {view && isChanged(view, query) && (
         <>
           <LineButton label={viewCopy.update} onPress={() => void run(() => update(view.id))} />
-          <LineButton label={viewCopy.saveAsNew} onPress={() => setNaming(true)} />
+          <LineButton label={viewCopy.saveAsNew} onPress={startNaming} />
           <LineButton label={viewCopy.revert} onPress={() => openView(view.id)} />
         </>
       )}
