@@ -4,4 +4,6 @@ import { installPackages } from './lib/install.mjs';
 installPackages();
 // The Hermes compiler has no build for Linux on Arm.
 const withoutHermes = process.platform === 'linux' && process.arch === 'arm64';
-exportApp(['ios', 'android'], 'build/phone', {}, withoutHermes ? ['--no-bytecode'] : []);
+// Source maps take the debug information out of the bytecode.
+const flags = ['--source-maps', ...(withoutHermes ? ['--no-bytecode'] : [])];
+exportApp(['ios', 'android'], 'build/phone', {}, flags);

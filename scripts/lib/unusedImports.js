@@ -1,18 +1,30 @@
 // Metro bundles all that a package imports. By package, the large imports that we never call.
 const UNUSED = {
-  zod: /\/(locales\/index|[\w-]*json-schema[\w-]*|compile|(de)?serialize|memoizer|visit)\.c?js$/,
-  'expo-router': /^expo-symbols$/,
-  'gifted-charts-core': /^\.\/((Line|Bubble|Pie|Radar|CandleStick)Chart|PopulationPyramid)/,
-  'react-native-reanimated':
-    /\/(default(Animations|Transitions)|screenTransition|PerformanceMonitor)$|\/(layoutReanimation|common)\/web/,
-  'react-native-svg': /^\.\/xml$/,
-  'read-excel-file': /\/parseSheetData\//,
-  '@pdf-lib/upng': /^pako$/,
+  '@pdf-lib/upng': [/^pako$/],
+  '@tanstack/query-core': [/\/(hydration|queriesObserver|streamedQuery)\.c?js$/],
+  'expo-router': [/^expo-symbols$/, /\/experimental-stack$/],
+  'expo-sqlite': [/^\.\/hooks$/],
+  'gifted-charts-core': [/^\.\/((Line|Bubble|Pie|Radar|CandleStick)Chart|PopulationPyramid)/],
+  'react-native-reanimated': [
+    /\/(layoutReanimation|common)\/web/,
+    /\/(defaultAnimations|defaultTransitions|Keyframe|screenTransition|decay|interpolateColor)$/,
+    /\/(FlatList|ScrollView|PerformanceMonitor|platformFunctions)$/,
+    /\/use(Animated(Keyboard|ScrollHandler|Sensor)|ComposedEventHandler|FrameCallback|ScrollOffset)$/,
+  ],
+  'react-native-svg': [
+    /^\.\/(xml|transformToRn|Fe\w+NativeComponent)$/,
+    /^\.\/elements\/filters\//,
+  ],
+  'read-excel-file': [/\/parseSheetData\//],
+  zod: [
+    /json-schema[\w-]*\.c?js$/,
+    /\/(locales\/index|compile|(de)?serialize|memoizer|visit)\.c?js$/,
+  ],
 };
 
 const CALLED_ONLY_IN_DEVELOPMENT = {
-  'expo-sqlite': /^expo\/devtools$/,
-  'react-native-reanimated': /\/(validate-worklets-version|jestUtils)$/,
+  'expo-sqlite': [/^expo\/devtools$/],
+  'react-native-reanimated': [/\/(validate-worklets-version|jestUtils)$/],
 };
 
 const LEFT_OUT = [
@@ -21,8 +33,10 @@ const LEFT_OUT = [
 ].flatMap(Object.entries);
 
 /** Whether the import of `name` by the file or folder `importer` can be an empty module. */
-exports.isUnusedImport = (name, importer) =>
-  LEFT_OUT.some(
-    ([library, part]) =>
-      part.test(name) && `${importer.replaceAll('\\', '/')}/`.includes(`/node_modules/${library}/`),
+exports.isUnusedImport = (name, importer) => {
+  const path = `${importer.replaceAll('\\', '/')}/`;
+  return LEFT_OUT.some(
+    ([library, parts]) =>
+      path.includes(`/node_modules/${library}/`) && parts.some((part) => part.test(name)),
   );
+};
