@@ -61,5 +61,5 @@ export async function countByGroup(
 }
 
 export function countInPlaces(sql: Reader, ids: string[]): Promise<Record<string, number>> {
-  return countByGroup(sql, 'location', directlyIn('location', ...ids));
+  return countByGroup(sql, 'location', fragment`${directlyIn('location', ...ids)} AND ${OWNED}`);
 }

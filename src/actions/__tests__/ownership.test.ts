@@ -4,7 +4,7 @@ import { BLANK_ITEM } from '@/core/item';
 import { PremiumNeeded } from '@/core/refusal';
 import { FIRST_ROWS } from '@/core/reminders/dueGroups';
 import { readDiscovery } from '@/repositories/discover';
-import { countByGroup } from '@/repositories/groups';
+import { countByGroup, countInPlaces } from '@/repositories/groups';
 import { readItem } from '@/repositories/items';
 import { countOptions } from '@/repositories/query/counts';
 import { findPage, findTotals } from '@/repositories/query/finding';
@@ -36,6 +36,10 @@ async function whatCounts(app) {
       pages,
       discover: await readDiscovery(sql, scope),
       places: await countByGroup(sql, 'location'),
+      boxes: await countInPlaces(
+        sql,
+        scope.catalog.location.map(({ id }) => id),
+      ),
       reminders: await listDueGroups(sql, ALL_REMINDERS, '2027-01-06T12:00', FIRST_ROWS),
       due: await countDue(sql, '2027-03-01'),
       armed: await sql.all('SELECT notificationId FROM armed_alerts ORDER BY 1'),
