@@ -9,6 +9,7 @@ export const lendingCopy = {
     `Optional. The day shows in Reminders${premium ? '' : ', and alerts need Premium'}.`,
   returned: 'Returned',
   isBack: (name: string): string => `“${name}” is back`,
+  willEnd: (borrower: string): string => `This ends the loan to ${borrower}.`,
   operators: { set: 'Anyone', unset: 'No one' },
   conditions: { set: 'Lent out', unset: 'Not lent' },
 };

@@ -8,6 +8,7 @@ import { namesFor } from '@/testing/inventory';
 
 import { duplicateItem, editItem } from '../items';
 import { endLoan, lendItem } from '../lending';
+import { markAsGone } from '../ownership';
 import { buyPremium } from '../premium';
 import { syncNotifications } from '../reminders/syncing';
 
@@ -54,6 +55,12 @@ test('an overdue loan is still overdue after its return is undone', async () => 
   await (await endLoan(app, id)).undo();
   expect(await item()).toMatchObject(LOAN);
   expect(await deadline()).toMatchObject({ done: false });
+});
+
+test('giving a lent item away ends its loan', async () => {
+  await markAsGone(app, await item(), 'givenAway', '2027-01-06');
+  expect(await item()).toMatchObject({ goneReason: 'givenAway', lentTo: null, dueBack: null });
+  expect(await deadline()).toBeNull();
 });
 
 test('an edit and a backup keep the loan, and a duplicate does not', async () => {

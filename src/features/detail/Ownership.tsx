@@ -5,6 +5,7 @@ import type { Item } from '@/core/model';
 import type { GoneReason } from '@/core/ownership';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
+import { lendingCopy } from '@/i18n/lending';
 import { ownershipCopy as copy } from '@/i18n/ownership';
 import { AppText } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
@@ -36,7 +37,7 @@ export function GoneSheet({ item, onClose }: { item: Item; onClose: () => void }
       />
       <DateField label={copy.day} value={day} error={errors.goneOn} onChange={setDay} />
       <AppText variant="small" tone="muted">
-        {copy.effect}
+        {item.lentTo ? `${copy.effect} ${lendingCopy.willEnd(item.lentTo)}` : copy.effect}
       </AppText>
     </FormSheet>
   );
