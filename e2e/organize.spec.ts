@@ -155,7 +155,8 @@ test.describe('with a garage in the house', () => {
     await pick(page, 'Reassign to', 'Cabin');
     await expect(text(page, /1 location inside it will be kept.*: in Cabin/)).toBeVisible();
     await button(page, 'Reassign and delete').click();
-    await expect(button(page, 'Cabin 3 items 1 location inside')).toBeVisible();
+    await expect(button(page, 'Cabin 3 items')).toBeVisible();
+    await expect(button(page, 'Garage 1 item · in Cabin')).toBeVisible();
   });
 
   test('the picker lists a typed path, and offers deeper ones on one level', async ({ page }) => {

@@ -16,7 +16,8 @@ async function openGarage(page) {
   );
   await choose(page, 'Locations');
   await expect(field(page, 'Find a location')).toHaveCount(0);
-  await button(page, 'Garage 3 items 2 locations inside').click();
+  await expect(button(page, 'Edit Garage › Box 2')).toBeVisible();
+  await button(page, 'Garage 3 items').click();
 }
 
 test('a room opens into its boxes and things, and so does a box', async ({ page }) => {

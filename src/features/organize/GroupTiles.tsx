@@ -74,7 +74,7 @@ function Tile({
   );
 }
 
-/** Boxes are found by typing, or on their room's page. */
+/** Among many places, boxes are found by typing, or on their room's page. */
 export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
   const app = useApp();
   const { width, fontScale } = useWindowDimensions();
@@ -83,6 +83,7 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
     background: true,
   });
   const { field, matches, placeholder } = useGroupSearch(kind);
+  const foldsBoxes = Boolean(field);
   const presets = (
     <Presets
       presets={GROUP_PRESETS[kind]}
@@ -98,14 +99,14 @@ export function GroupTiles({ kind, onEdit }: GroupTilesProps): ReactElement {
           const counts = withChildren(data, groups);
           return (
             <List
-              data={matches ?? groups.filter(isTopLevel)}
+              data={matches ?? (foldsBoxes ? groups.filter(isTopLevel) : groups)}
               numColumns={width / fontScale < NARROWEST_FOR_TWO ? 1 : 2}
               renderItem={({ item }) => (
                 <Tile
                   kind={kind}
                   group={item}
                   count={counts[item.id] ?? 0}
-                  boxCount={childrenOf(groups, item.id).length}
+                  boxCount={foldsBoxes ? childrenOf(groups, item.id).length : 0}
                   onEdit={onEdit}
                 />
               )}
