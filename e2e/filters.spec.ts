@@ -309,7 +309,7 @@ test('a selection outlasts searches, and says what is no longer listed', async (
   );
 });
 
-test('a selected row that midnight takes off the list is not deleted unannounced', async ({
+test('a selected row that midnight takes off the list is not deleted or moved unannounced', async ({
   page,
 }) => {
   await page.evaluate(() => testTools.fill([{ name: 'Cream', expiryDate: '2027-01-06' }]));
@@ -321,6 +321,12 @@ test('a selected row that midnight takes off the list is not deleted unannounced
   await expect(text(page, '1 not listed here')).toBeVisible();
   await button(page, 'Delete').click();
   await expect(page.getByRole('dialog')).toContainText('1 selected item is not listed');
+  await button(page, 'Cancel').click();
+  await button(page, 'Move').click();
+  await choose(page, 'Cabin');
+  await expect(page.getByRole('dialog', { name: /^Set the location/ })).toContainText(
+    '1 selected item is not listed',
+  );
 });
 
 test('a sort by a deleted property leaves its view, with one notice', async ({ page }) => {

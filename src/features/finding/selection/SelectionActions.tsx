@@ -43,6 +43,9 @@ function TargetSheet({ kind, count, ...sheet }: TargetSheetProps): ReactElement 
   );
 }
 
+const withWarning = (unlisted: number, message: string): string =>
+  unlisted > 0 ? `${copy.unlistedWarning(unlisted)} ${message}` : message;
+
 export function SelectionActions({
   ids,
   countUnlisted,
@@ -57,28 +60,24 @@ export function SelectionActions({
   const [moving, setMoving] = useState<GroupKind | null>(null);
   const { run, busy } = useAction();
 
-  async function withWarning(message: string): Promise<string> {
-    const unlisted = await countUnlisted();
-    return unlisted > 0 ? `${copy.unlistedWarning(unlisted)} ${message}` : message;
-  }
-
   async function move(kind: GroupKind, groupId: string | null): Promise<void> {
     const target = (await app.db.read((sql) => listGroups(sql, kind))).find(
       ({ id }) => id === groupId,
     );
+    const unlisted = await countUnlisted();
     const question = {
       title: copy.changeTitle(kind, ids.length, target?.path),
-      message: await withWarning(copy.changeMessage(kind)),
+      message: withWarning(unlisted, copy.changeMessage(kind)),
       confirm: copy.change,
     };
-    if (ids.length > 1 && !(await confirm(question))) return;
+    if ((ids.length > 1 || unlisted > 0) && !(await confirm(question))) return;
     await moveItems(app, ids, kind, groupId);
     showToast(copy.changed(ids.length));
     onDone();
   }
 
   async function remove(): Promise<void> {
-    const message = await withWarning(deleteCopy.message(ids.length));
+    const message = withWarning(await countUnlisted(), deleteCopy.message(ids.length));
     if (!(await confirmDelete(copy.deleteTitle(ids.length), message))) return;
     const deletion = await deleteWithUndo(app, ids);
     announceDeletion(copy.deleted(deletion.count), deletion);
