@@ -329,6 +329,24 @@ test('a selected row that midnight takes off the list is not deleted or moved un
   );
 });
 
+test('a selection that waits in Export loses what has since been deleted', async ({ page }) => {
+  await filterByTools(page);
+  for (const name of ['Select', 'Select all']) await button(page, name).click();
+  await expect(text(page, '4 selected')).toBeVisible();
+  await button(page, 'Export').click();
+  await choose(page, 'Damage claim');
+  await button(page, 'Back').click();
+  await button(page, 'Select').click();
+  await cards(page).filter({ hasText: 'Lathe' }).click();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(button(page, 'Add item')).toBeVisible();
+
+  await cards(page).filter({ hasText: 'Drill' }).click();
+  for (const name of ['More', 'Export PDF', 'Pick items']) await button(page, name).click();
+  await expect(button(page, 'Done, 3 picked')).toBeVisible();
+});
+
 test('a sort by a deleted property leaves its view, with one notice', async ({ page }) => {
   await button(page, 'Filters').click();
   await unfold(page, 'Year');

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 
 import { isNarrowed } from '@/core/query/query';
+import { useOwnerSetup } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
 import { conditionWords } from '@/i18n/queryWords';
 import { reportCopy as copy } from '@/i18n/reports';
+import { readSelectionTotals } from '@/repositories/reports';
 import { Button } from '@/ui/Button';
 import { Card, Section } from '@/ui/layout';
 import { CheckRow } from '@/ui/ListRow';
@@ -15,6 +18,19 @@ import type { ItemChoice } from './useExportForm';
 interface SelectionFieldProps {
   value: ItemChoice;
   onChange: (choice: ItemChoice) => void;
+}
+
+/** Counts what is stored, since a picked item may have been deleted while the form waited. */
+function DoneButton({
+  ids,
+  onPress,
+}: {
+  ids: readonly string[];
+  onPress: () => void;
+}): ReactElement {
+  const { scope } = useOwnerSetup();
+  const { data } = useLiveRead(readSelectionTotals, [{ ids }, scope], { keepPrevious: true });
+  return <Button label={copy.pickDone(data?.count ?? ids.length)} onPress={onPress} />;
 }
 
 export function SelectionField({ value, onChange }: SelectionFieldProps): ReactElement {
@@ -61,7 +77,7 @@ export function SelectionField({ value, onChange }: SelectionFieldProps): ReactE
           title={copy.pick}
           searchLabel={copy.findItems}
           pickedIds={ids}
-          footer={<Button label={copy.pickDone(ids.length)} onPress={() => setPicking(false)} />}
+          footer={<DoneButton ids={ids} onPress={() => setPicking(false)} />}
           onPick={toggle}
           onClose={() => setPicking(false)}
         />
