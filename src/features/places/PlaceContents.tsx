@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { childrenOf, isTopLevel } from '@/core/locations';
@@ -30,6 +30,7 @@ interface PlaceContentsProps {
 }
 
 const AFTER_ROWS = { background: true, keepPrevious: true };
+const IN_FIRST_FRAME = 3;
 const THINGS_HEADING = { id: 'things' };
 type Entry = Group | ItemSummary | typeof THINGS_HEADING;
 
@@ -53,6 +54,8 @@ export function PlaceContents({ place, onAddBox }: PlaceContentsProps): ReactEle
   const totals = useLiveRead(findTotals, [query, scope], AFTER_ROWS);
   const counts = useLiveRead(countInPlaces, [boxes.map(({ id }) => id)], AFTER_ROWS).data;
   const things = read.data?.pages.flatMap(({ rows }) => rows) ?? [];
+  const entries = things.length > 0 ? [...boxes, THINGS_HEADING, ...things] : boxes;
+  const drawn = useDeferredValue(Infinity, IN_FIRST_FRAME);
 
   function draw(entry: Entry): ReactElement {
     if ('path' in entry) return <BoxCard box={entry} count={counts && (counts[entry.id] ?? 0)} />;
@@ -70,7 +73,7 @@ export function PlaceContents({ place, onAddBox }: PlaceContentsProps): ReactEle
 
   return (
     <List<Entry>
-      data={things.length > 0 ? [...boxes, THINGS_HEADING, ...things] : boxes}
+      data={entries.slice(0, drawn)}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <View style={styles.cell}>{draw(item)}</View>}
       onEndReached={read.loadMore}
