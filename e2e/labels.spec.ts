@@ -5,7 +5,7 @@ import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 import { showToCamera, WITH_FAKE_CAMERA } from '@/testing/browser/fakeCamera';
 
-import { button, expect, field, openApp, pick, test, text, visit } from './fixtures';
+import { button, cards, expect, field, openApp, pick, test, text, visit } from './fixtures';
 import { choose, shows } from './listSteps';
 
 test.use({ launchOptions: WITH_FAKE_CAMERA, permissions: ['camera'] });
@@ -120,4 +120,21 @@ test('among labels the owner chooses by name, and none becomes a barcode', async
   await expect(text(page, 'That is a location’s label')).toBeVisible();
   await button(page, 'Close').click();
   await expect(field(page, 'Barcode')).toHaveValue('');
+});
+
+test('while selecting, a label lists its place and a tag selects its item', async ({ page }) => {
+  const links = await stock(page, ['Box 1', 'Box 2']);
+  await page.evaluate(() => testTools.fill([{ name: 'Projector', barcode: 'TAG-7' }]));
+  async function scanWhileSelecting(code) {
+    await showToCamera(code, 'QRCode');
+    await visit(page);
+    await button(page, 'Select').click();
+    await cards(page).filter({ hasText: 'Toy of Box 1' }).click();
+    await button(page, 'Find by barcode').click();
+  }
+  await scanWhileSelecting(links['Box 2']);
+  await shows(page, 'Toy of Box 2');
+  await expect(text(page, '1 not listed here')).toBeVisible();
+  await scanWhileSelecting('TAG-7');
+  await expect(text(page, '2 selected')).toBeVisible();
 });

@@ -15,12 +15,22 @@ import { Scanner } from './Scanner';
 
 const copy = captureCopy.barcode;
 
+/** What becomes of the item or place that a code names. */
+export interface ScanTargets {
+  onItem: (id: string) => void;
+  onPlace: (id: string) => void;
+}
+
+const OPENING: ScanTargets = { onItem: openItem, onPlace: openPlace };
+
 interface ScanToFindProps {
   onScanned: (searchText: string) => void;
+  targets?: ScanTargets;
 }
 
 function ScanSheet({
   onScanned,
+  targets = OPENING,
   onClose,
 }: ScanToFindProps & { onClose: () => void }): ReactElement {
   const [scan, setScan] = useState<Scan | null>(null);
@@ -28,12 +38,12 @@ function ScanSheet({
 
   function open(id: string): void {
     onClose();
-    openItem(id);
+    targets.onItem(id);
   }
 
   function visit(placeId: string): void {
     onClose();
-    openPlace(placeId);
+    targets.onPlace(placeId);
   }
 
   function add(code: ScannedCode): void {
@@ -70,12 +80,12 @@ function ScanSheet({
   );
 }
 
-export function ScanToFind({ onScanned }: ScanToFindProps): ReactElement {
+export function ScanToFind(props: ScanToFindProps): ReactElement {
   const [scanning, setScanning] = useState(false);
   return (
     <>
       <IconButton icon={ScanBarcode} label={copy.findTitle} onPress={() => setScanning(true)} />
-      {scanning && <ScanSheet onScanned={onScanned} onClose={() => setScanning(false)} />}
+      {scanning && <ScanSheet {...props} onClose={() => setScanning(false)} />}
     </>
   );
 }

@@ -21,6 +21,7 @@ import { useListState } from './listState';
 import { QueryBar } from './QueryBar';
 import { Results } from './results/Results';
 import { SelectionBar } from './selection/SelectionBar';
+import { useGatheringScans } from './selection/useGatheringScans';
 import { useSelection } from './selection/useSelection';
 import { useFoundItems } from './useFoundItems';
 import { useQueryLink } from './useQueryLink';
@@ -34,6 +35,7 @@ export function ItemListScreen(): ReactElement {
   useLostSort();
   const { query, typed, view, type, change } = useListState();
   const selection = useSelection(typed);
+  const scanTargets = useGatheringScans(selection);
   const found = useFoundItems(selection.reviewed);
   const { count, isFull } = useItemAllowance();
   // With the keyboard up, a small phone has room for the results or for the buttons, not both.
@@ -87,7 +89,7 @@ export function ItemListScreen(): ReactElement {
 
   return (
     <Screen tab scroll={false} {...frame}>
-      <SearchField text={typed.query.text} onChange={type} />
+      <SearchField text={typed.query.text} onChange={type} scanTargets={scanTargets} />
       {hasAnyToNarrow && <QueryBar onFilter={setFocus} />}
       <Loaded read={found}>
         {(data) => (

@@ -8,18 +8,20 @@ import { layout } from '@/ui/layout';
 import { SearchBox } from '@/ui/SearchBox';
 import { showError } from '@/ui/toast';
 
-import { ScanToFind } from '../capture/ScanToFind';
+import { ScanToFind, type ScanTargets } from '../capture/ScanToFind';
 import { RecentSearches } from './RecentSearches';
 import { useFocusWithin } from './useFocusWithin';
 
 interface SearchFieldProps {
   text: string;
   onChange: (text: string) => void;
+  scanTargets?: ScanTargets;
 }
 
 export const SearchField = memo(function SearchField({
   text,
   onChange,
+  scanTargets,
 }: SearchFieldProps): ReactElement {
   const app = useApp();
   const frame = useRef<View>(null);
@@ -35,7 +37,7 @@ export const SearchField = memo(function SearchField({
           ref={input}
           {...handlers}
           onSubmitEditing={() => void rememberSearch(app, text).catch(showError)}
-          accessory={<ScanToFind onScanned={onChange} />}
+          accessory={<ScanToFind onScanned={onChange} targets={scanTargets} />}
         />
       </View>
       {hasFocus && text === '' && (
