@@ -34,6 +34,17 @@ test('six rows fit under three conditions, and five that show a date', async ({ 
     await expect(button(page, name)).toBeInViewport(whole);
 });
 
+test('a card shows the box after a long room’s name', async ({ page }) => {
+  const location = 'Grandmother’s summer house by the lake › Box 59';
+  await page.evaluate((seed) => testTools.fill([seed]), { name: 'Oar', location });
+  const place = cards(page).getByText(location);
+  await expect(place).toBeVisible();
+  const cutOff = await place.evaluate(
+    (line) => line.scrollWidth > line.clientWidth || line.scrollHeight > line.clientHeight,
+  );
+  expect(cutOff).toBe(false);
+});
+
 test('recent searches show only while the empty field has focus', async ({ page }) => {
   const search = field(page, 'Search');
   const recent = page.getByRole('group', { name: 'Recent searches' });

@@ -52,7 +52,7 @@ export const Filing = memo(function Filing({
         <AppText
           variant="small"
           tone="muted"
-          numberOfLines={linesFor(1, locationSpans)}
+          numberOfLines={linesFor(2, locationSpans)}
           style={layout.shrink}
         >
           <Highlighted text={locationPath} spans={locationSpans} />
