@@ -87,6 +87,7 @@ test('the views sheet opens views, and keeps its tools behind Edit', async ({ pa
   await button(page, 'Views').click();
   await button(page, 'Add No photo').click();
   await expect(button(page, 'No photo, 180 items')).toBeVisible();
+  await expect(button(page, 'No photo, 180 items').getByText('No photo')).toHaveCount(1);
   await expect(button(page, 'Duplicate No photo')).toBeHidden();
   await button(page, 'Edit views').click();
   await button(page, 'Duplicate No photo').click();

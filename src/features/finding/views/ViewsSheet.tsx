@@ -90,10 +90,11 @@ function ViewRow({
   onOpen: () => void;
 }): ReactElement {
   const { data: matches } = useQueryRead(countMatches, query);
+  const words = queryWords(query, useVocabulary(query));
   return (
     <ListRow
       title={name}
-      subtitle={queryWords(query, useVocabulary(query))}
+      subtitle={words === name ? undefined : words}
       detail={matches === undefined ? undefined : commonCopy.items(matches)}
       onPress={onOpen}
     />
