@@ -11,15 +11,15 @@ import type { Database, Reader } from '@/db/types';
 // By default an answer waits for a timer before it is drawn, which can cost it a frame.
 notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
-// Every word of the SQL that a read has run. The tables that it depends on are among them.
-const wordsRead = new WeakMap<QueryKey, Set<string>>();
+// The SQL that a read has run, which names the tables that it depends on.
+const statementsRun = new WeakMap<QueryKey, Set<string>>();
 
 /** Notes what a read touches, so that nobody has to list its tables and keep the list right. */
 export function watchedReader(sql: Reader, key: QueryKey): Reader {
-  const words = wordsRead.get(key) ?? new Set();
-  wordsRead.set(key, words);
+  const statements = statementsRun.get(key) ?? new Set();
+  statementsRun.set(key, statements);
   function noted(statement: string): string {
-    for (const word of statement.match(/\w+/g) ?? []) words.add(word);
+    statements.add(statement);
     return statement;
   }
   return {
@@ -43,8 +43,9 @@ export function createLiveClient(db: Database): QueryClient {
     },
   });
   db.onChange((tables) => {
+    const changed = new RegExp(`\\b(${[...tables].join('|')})\\b`);
     const predicate = ({ queryKey }: Query): boolean =>
-      [...tables].some((table) => wordsRead.get(queryKey)?.has(table));
+      [...(statementsRun.get(queryKey) ?? [])].some((statement) => changed.test(statement));
     // Kept, these would flash their old rows when their screen comes back.
     client.removeQueries({ predicate, type: 'inactive' });
     readAgain(client, { predicate });

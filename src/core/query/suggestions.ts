@@ -13,11 +13,11 @@ const MOST_SUGGESTED = 5;
 const MOST_WORDS = 8;
 
 // Every key looks through every name, so each is read only once.
-const spelledNames = new WeakMap<Group, string[]>();
+const spelled = { name: new WeakMap<Group, string[]>(), path: new WeakMap<Group, string[]>() };
 
-function spellName(group: Group): string[] {
-  const words = spelledNames.get(group) ?? nameSpellings(group.name);
-  spelledNames.set(group, words);
+function spell(group: Group, part: keyof typeof spelled): string[] {
+  const words = spelled[part].get(group) ?? nameSpellings(group[part]);
+  spelled[part].set(group, words);
   return words;
 }
 
@@ -34,11 +34,11 @@ export function suggestGroups(query: ItemQuery, catalog: Catalog): GroupSuggesti
   return GROUP_KINDS.filter((kind) => !conditionOn(query, kind))
     .flatMap((kind) =>
       catalog[kind]
-        .filter((group) => matchesWords(typed, spellName(group)))
+        .filter((group) => matchesWords(typed, spell(group, 'name')))
         .map((group) => ({ kind, group })),
     )
     .map((match) => {
-      const path = nameSpellings(match.group.path);
+      const path = spell(match.group, 'path');
       return { ...match, rest: words.filter((_, at) => !matchesWords(typedApart[at] ?? [], path)) };
     })
     .sort((a, b) => a.rest.length - b.rest.length || a.group.name.length - b.group.name.length)

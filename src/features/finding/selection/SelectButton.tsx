@@ -1,6 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 
-import type { ItemQuery } from '@/core/query/query';
+import { ALL_ITEMS, type ItemQuery } from '@/core/query/query';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
 import { useLiveRead } from '@/hooks/useLiveRead';
@@ -22,7 +22,7 @@ export function SelectButton({
   const { db } = useApp();
   const { scope } = useOwnerSetup();
   const { ids, idList, add, remove } = selection;
-  const { data: hasAll } = useLiveRead(holdsEveryMatch, [idList, query, scope], {
+  const { data: hasAll } = useLiveRead(holdsEveryMatch, [idList, ids ? query : ALL_ITEMS, scope], {
     enabled: idList.length > 0,
   });
   const { run } = useAction();
