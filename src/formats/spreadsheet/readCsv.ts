@@ -1,5 +1,5 @@
 import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding-browser.js';
-import { analyse } from 'chardet';
+import { detect } from 'chardet';
 import Papa from 'papaparse';
 
 import { Refusal } from '@/core/refusal';
@@ -7,32 +7,39 @@ import type { Advance, SheetRow, Worksheet } from '@/core/spreadsheet/model';
 import { importCopy } from '@/i18n/importing';
 import type { FileReader } from '@/services/files/types';
 
+import { joinChunks } from '../zip/writer';
 import { countKnownHeadings } from './headings';
 import { requireWithin, rowCollector } from './rows';
 import { HEADING_SEARCH_ROWS } from './table';
 
 const PIECE_BYTES = 64 * 1024;
 // Without a JIT, chardet takes about 16 ms for each kilobyte.
-const SAMPLE_BYTES = 2048;
+const SAMPLE_BYTES = 512;
+const LAST_ASCII = 0x7f;
 const SEPARATORS = [',', ';', '\t', '|'];
 const LINE_END = /\r\n|\r(?!$)/g;
 const BINARY = /^%PDF|(?:[\0-\x08][^\0-\x08]{0,40}){10}/;
 
-/** Encodings differ only beyond ASCII, so the sample is taken from where that begins. */
+/**
+ * Encodings differ only beyond ASCII, so the sample is taken from where that begins, and ends
+ * between two letters. It is repeated, since chardet gives little weight to a few accents.
+ */
 async function sampleOf(file: FileReader, advance: Advance): Promise<Uint8Array> {
   for (let offset = 0; offset < file.size; offset += PIECE_BYTES) {
-    const at = (await file.read(offset, PIECE_BYTES)).findIndex((byte) => byte > 0x7f);
-    if (at >= 0) return file.read(offset + at - (at % (SAMPLE_BYTES / 2)), SAMPLE_BYTES);
+    const at = (await file.read(offset, PIECE_BYTES)).findIndex((byte) => byte > LAST_ASCII);
+    if (at >= 0) {
+      const bytes = await file.read(offset + at - (at % (SAMPLE_BYTES / 2)), 4 * SAMPLE_BYTES);
+      const end = bytes.findIndex((byte, index) => index >= SAMPLE_BYTES && byte <= LAST_ASCII);
+      const sample = end < 0 ? bytes : bytes.subarray(0, end);
+      return joinChunks([sample, sample, sample, sample]);
+    }
     await advance(0);
   }
   return file.read(0, SAMPLE_BYTES);
 }
 
 function encodingOf(sample: Uint8Array): string {
-  const guesses = analyse(sample);
-  // Flawless UTF-8 with under four accents gets 80, and plain English around them can outvote that.
-  const best = guesses.find(({ name, confidence }) => name === 'UTF-8' && confidence >= 80);
-  const encoding = normalizeEncoding((best ?? guesses[0])?.name ?? '');
+  const encoding = normalizeEncoding(detect(sample) ?? '');
   if (!encoding || encoding === 'replacement') throw new Refusal(importCopy.refusals.notATable);
   return encoding;
 }
