@@ -71,21 +71,32 @@ export async function guessUses(
     }
   });
   const isTaken = (use: SheetColumn['use']): boolean => columns.some((other) => other.use === use);
-  for (const { column, use, rank } of claims.sort((a, b) => a.rank - b.rank)) {
+  claims.sort((a, b) => a.rank - b.rank);
+  // "Item/Description" is the name before it is a note.
+  const naming = claims.filter(({ use }) => use === 'name');
+  for (const { column, use, rank } of [...naming, ...claims]) {
     if (column.use === 'property' && (takesSeveralColumns(use) || !isTaken(use))) {
       Object.assign(column, { use, rank });
     }
   }
-  if (isTaken('name')) return { columns };
+
+  const isWorded = (column: SheetColumn): boolean =>
+    !column.heading.includes('#') && sampleOf(column).some(hasLetters);
+  // "Item" may as well number the rows.
+  const headed = columns.find(({ use }) => use === 'name');
+  if (headed && (isOwn || isWorded(headed))) return { columns };
 
   const spare = filled.filter(({ use }) => use === 'property');
-  const isWorded = (column: SheetColumn): boolean => sampleOf(column).some(hasLetters);
-  const [named] = [
+  const named = [
+    ...naming.map(({ column }) => column).filter(isWorded),
     ...namingColumns(filled),
+    headed,
     ...spare.filter(isWorded),
     ...filled.filter(isWorded),
     ...spare,
-  ];
-  if (named) named.use = 'name';
-  return { columns, guessedName: named?.heading };
+  ].find(Boolean);
+  if (!named || named === headed) return { columns };
+  if (headed) headed.use = 'property';
+  named.use = 'name';
+  return { columns, guessedName: named.heading };
 }

@@ -17,3 +17,17 @@ test('UTF-8 keeps its letters wherever the sample of it ends', async () => {
     expect((await read(`Name,Notes\nBox,${notes}`)).items).toMatchObject([{ notes }]);
   }
 });
+
+test.each([
+  ['Item #,Item/Description\nA-1,Sofa', 'Sofa'],
+  ['Item,Description\n1,Sofa', 'Sofa'],
+  ['Artikel,Produkt\n4711,Sofa', 'Sofa'],
+  ['Shop,Name/Description\nCorner store,Sofa', 'Sofa'],
+  ['Title,Author\n1984,Orwell', '1984'],
+])('the names are found in %j', async (file, name) => {
+  expect((await read(file)).items).toMatchObject([{ name }]);
+});
+
+test.each(['Anz.', 'No. of items', 'Bottles', 'Piezas'])('%s is a quantity', async (heading) => {
+  expect((await read(`Name,${heading}\nRioja,6`)).items).toMatchObject([{ quantity: 6 }]);
+});
