@@ -71,6 +71,7 @@ export const importCopy = {
       total: 'it is a total',
       nameless: 'it has no name',
     },
+    maybeTotal: (row: number): string => `Row ${row}: it is taken as an item, but may be a total.`,
     tooWide: (row: number): string =>
       `Row ${row}: it has more cells than there are headings. Check that none has slipped.`,
     guessedName: (heading: string): string => `${quoted(heading)} was taken for the items’ names.`,

@@ -92,3 +92,7 @@ export const GONE_WORDS: Record<NonNullable<ItemFields['goneReason']>, string> =
 
 export const TOTAL_LABEL =
   /^(?:grand|sub|sous|zwischen|gesamt|end)?[ -]?(?:total(?:s|es)?|totaux|sum(?:me|a)?|somme|(?:ins)?gesamt|ergebnis) ?(?:(?:estimated|inventory|purchase|current|replacement) )?(?:value|cost|price|amount|items|wert|preis|betrag|g[eé]n[eé]ral|totale?)? ?:?$/i;
+
+/** With the name of a room or a category before or after it. */
+export const SUBTOTAL_LABEL =
+  /^(?:(?:sub|sous)?[ -]?total|(?:zwischen|gesamt)?summe|gesamt|suma)\b|\b(?:(?:sub)?totals?|(?:zwischen)?summe|gesamt|ergebnis) ?:?$/i;

@@ -1,7 +1,7 @@
 import type { Cell, SheetColumn, SheetRow, Worksheet } from '@/core/spreadsheet/model';
 import { cleanLine } from '@/core/text';
 import { importCopy } from '@/i18n/importing';
-import { TOTAL_LABEL } from '@/i18n/spreadsheetHeadings';
+import { SUBTOTAL_LABEL, TOTAL_LABEL } from '@/i18n/spreadsheetHeadings';
 import { yieldToScreen } from '@/services/pacing';
 
 import { guessUses } from './columns';
@@ -31,10 +31,12 @@ export function leftOutRemark({ number, cells }: SheetRow, why: keyof typeof say
   return say.leftOut(number, cells.filter((cell) => cell !== '').join(' · '), say.why[why]);
 }
 
+const widthOf = (cells: readonly Cell[]): number => cells.filter((cell) => cell !== '').length;
+
 /** The row near the top that names the most fields. A title may name one, but it is narrow. */
 export async function findHeadings({ rows }: Worksheet): Promise<{ at: number; known: number }> {
   const top = rows.slice(0, HEADING_SEARCH_ROWS);
-  const widths = top.map(({ cells }) => cells.filter((cell) => cell !== '').length);
+  const widths = top.map(({ cells }) => widthOf(cells));
   const isWide = (at: number): boolean => 2 * (widths[at] ?? 0) > Math.max(...widths);
   let best = { at: widths.findIndex((_, at) => isWide(at)), known: 0 };
   for (const [at, { cells }] of top.entries()) {
@@ -46,9 +48,15 @@ export async function findHeadings({ rows }: Worksheet): Promise<{ at: number; k
   return best;
 }
 
-function isTotal(cells: readonly Cell[]): boolean {
+/** "Total Kitchen" fills fewer cells than the item above it, and "Total Recall" does not. */
+function totalIn(cells: readonly Cell[], above: SheetRow | undefined): 'sure' | 'maybe' | null {
   const isWording = (cell: Cell): boolean => cell !== '' && !FIGURE.test(String(cell));
-  return TOTAL_LABEL.test(String(cells.find(isWording))) && cells.filter(isWording).length === 1;
+  const label = String(cells.find(isWording));
+  const isBare = TOTAL_LABEL.test(label);
+  if (!(isBare || SUBTOTAL_LABEL.test(label)) || cells.filter(isWording).length > 1) return null;
+  if (isBare) return 'sure';
+  const width = widthOf(cells);
+  return width > 1 && width < widthOf(above?.cells ?? []) ? 'sure' : 'maybe';
 }
 
 export async function tableOf(sheet: Worksheet, hasHeadings = true): Promise<Table> {
@@ -62,7 +70,9 @@ export async function tableOf(sheet: Worksheet, hasHeadings = true): Promise<Tab
 
   await visitPaced(sheet.rows.slice(hasHeadings ? at + 1 : 0), (row) => {
     const { cells, number } = row;
-    if (isTotal(cells)) return remarks.push(leftOutRemark(row, 'total'));
+    const total = totalIn(cells, rows.at(-1));
+    if (total === 'sure') return remarks.push(leftOutRemark(row, 'total'));
+    if (total === 'maybe') remarks.push(say.maybeTotal(number));
     if (headings.length > 1 && headings.every((heading, index) => heading === cells[index])) {
       return remarks.push(leftOutRemark(row, 'headingsAgain'));
     }

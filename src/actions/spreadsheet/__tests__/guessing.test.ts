@@ -31,3 +31,18 @@ test.each([
 test.each(['Anz.', 'No. of items', 'Bottles', 'Piezas'])('%s is a quantity', async (heading) => {
   expect((await read(`Name,${heading}\nRioja,6`)).items).toMatchObject([{ quantity: 6 }]);
 });
+
+test.each(['Kitchen total', 'Subtotal Kitchen', 'Summe Küche', 'Total Cuisine'])(
+  'the row “%s” is no item',
+  async (label) => {
+    const { items, remarks } = await read(`Name,Qty,Price\nPlate,8,5\n${label},,40\nBed,1,600`);
+    expect(items).toMatchObject([{ name: 'Plate' }, { name: 'Bed' }]);
+    expect(remarks).toEqual([expect.stringContaining('it is a total')]);
+  },
+);
+
+test('a full row that is only named like a total is kept, and pointed out', async () => {
+  const { items, remarks } = await read('Title,Year\nAlien,1979\nTotal Recall,1990');
+  expect(items).toHaveLength(2);
+  expect(remarks).toEqual([expect.stringContaining('Row 3')]);
+});
