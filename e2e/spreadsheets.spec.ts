@@ -28,7 +28,7 @@ test('a spreadsheet is previewed, corrected, imported and undone', async ({ page
   await choose(page, file);
   await expect(text(page, 'Row 4: Qty “some” goes into the notes')).toBeVisible();
   const first = page.getByTestId('import-item').first();
-  await expect(first).toHaveText('Stühle× 6 · Mar 4, 2022 · $84.50');
+  await expect(first).toHaveText('Stühle× 6 · Mar 4, 2022 · $84.50 each');
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
 

@@ -43,3 +43,11 @@ export function decimalMarkClue(cell: Cell, hasThreeDecimals: boolean): Clue {
   if (!/^[1-9]\d{0,2}[.,]\d{3}$/.test(digits)) return { shows: mark };
   return { open: true, likely: hasThreeDecimals ? undefined : other };
 }
+
+/** The likeliest number in a cell by itself, to compare columns by. An empty cell gives 0. */
+export function likelyNumber(cell: Cell): number {
+  if (typeof cell === 'number') return cell;
+  const clue = decimalMarkClue(cell, false);
+  const hasComma = clue && ('shows' in clue ? clue.shows : clue.likely) === 'comma';
+  return Number(cell.replace(hasComma ? /[^\d,]/g : /[^\d.]/g, '').replace(',', '.'));
+}

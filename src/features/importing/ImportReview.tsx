@@ -24,13 +24,14 @@ function FirstItems({ items, made }: ImportPreview): ReactElement {
   const pathIn = (groups: Group[], id: string | null): string | undefined =>
     groups.find((group) => group.id === id)?.path;
   function factsOf(item: Item): string {
-    const amount = item.purchasePriceMinor ?? item.currentValueMinor;
+    const minor = item.purchasePriceMinor ?? item.currentValueMinor;
+    const amount = minor !== null && money.format(minor);
     return [
       item.quantity > 1 && itemCopy.list.pieces(item.quantity),
       pathIn(scope.catalog.category.concat(made.category), item.categoryId),
       pathIn(scope.catalog.location.concat(made.location), item.locationId),
       item.purchaseDate && formatDay(item.purchaseDate),
-      amount !== null && money.format(amount),
+      amount && item.quantity > 1 ? itemCopy.detail.each(amount) : amount,
     ]
       .filter(Boolean)
       .join(' · ');

@@ -7,6 +7,7 @@ import {
   type SheetColumn,
   type SheetRow,
 } from '@/core/spreadsheet/model';
+import { likelyNumber } from '@/core/spreadsheet/numberCells';
 import { COLUMN_LABELS } from '@/i18n/spreadsheet';
 import { NAMING_HEADINGS, VAGUE_HEADINGS } from '@/i18n/spreadsheetHeadings';
 
@@ -42,6 +43,34 @@ function fitsCells({ use }: Candidate, heading: string, cells: readonly Cell[]):
   return (COLUMN_SPECS[use].type === 'day') === cells.some(looksLikeDay);
 }
 
+/** Amounts are per piece. One that is another column times the quantity gives way to that. */
+function passOverLineTotals(
+  columns: readonly SheetColumn[],
+  cellsOf: (column: SheetColumn) => Cell[],
+): void {
+  const counted = columns.find(({ use }) => use === 'quantity');
+  if (!counted) return;
+  const numbersIn = (column: SheetColumn): number[] => cellsOf(column).map(likelyNumber);
+  const pieces = numbersIn(counted);
+  for (const column of columns) {
+    const { use } = column;
+    if (!isField(use) || COLUMN_SPECS[use].type !== 'amount') continue;
+    const lines = numbersIn(column)
+      .map((total, at) => ({ total, at, count: pieces[at] || 1 }))
+      .filter(({ total }) => total > 0);
+    if (!lines.some(({ count }) => count > 1)) continue;
+    const perPiece = columns.find((other) => {
+      if (other === column || other === counted) return false;
+      const each = numbersIn(other);
+      return lines.every(
+        ({ total, at, count }) => Math.abs(total / count - (each[at] ?? 0)) < 0.01,
+      );
+    });
+    if (perPiece?.use === 'property') perPiece.use = use;
+    if (perPiece) column.use = 'property';
+  }
+}
+
 /** Gives each field the column that fits it best. Any other column with values is a property. */
 export async function guessUses(
   bare: readonly BareColumn[],
@@ -53,10 +82,9 @@ export async function guessUses(
     rank: 0,
   }));
   const filled = columns.filter(({ example }) => example !== '');
-  const sampleOf = ({ index, example }: SheetColumn): Cell[] => [
-    example,
-    ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[index] ?? ''),
-  ];
+  const topOf = ({ index }: SheetColumn): Cell[] =>
+    rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells[index] ?? '');
+  const sampleOf = (column: SheetColumn): Cell[] => [column.example, ...topOf(column)];
   const isOwn = isOwnExport(bare);
   const isSortly = bare.some(({ heading }) => keyOf(heading) === 'entryname');
 
@@ -79,6 +107,7 @@ export async function guessUses(
       Object.assign(column, { use, rank });
     }
   }
+  if (!isOwn) passOverLineTotals(filled, topOf);
 
   const isWorded = (column: SheetColumn): boolean =>
     !column.heading.includes('#') && sampleOf(column).some(hasLetters);

@@ -46,3 +46,12 @@ test('a full row that is only named like a total is kept, and pointed out', asyn
   expect(items).toHaveLength(2);
   expect(remarks).toEqual([expect.stringContaining('Row 3')]);
 });
+
+test.each([
+  ['Name;Qty;Price;Value\nChair;6;$245.50;$1,473.00\nDesk;1;$90;$90', null],
+  ['Name;Menge;Einzeln;Betrag\nStuhl;6;245,50;1.473\nTisch;;90;90', null],
+  ['Name;Qty;Price;Value\nChair;2;245.50;491\nDesk;1;90;40', 49_100],
+])('a row’s total is not multiplied again in %j', async (file, currentValueMinor) => {
+  const { items } = await read(file);
+  expect(items[0]).toMatchObject({ purchasePriceMinor: 24_550, currentValueMinor });
+});
