@@ -58,6 +58,7 @@ export const importCopy = {
   remarks: {
     cell: (row: number, heading: string, cell: string, cause: string): string =>
       `Row ${row}: ${heading} ${quoted(cell)} goes into the notes. ${cause}`,
+    digitsLost: 'The spreadsheet program has cut its last digits. An .xlsx may still have them.',
     noBorrower: 'The row doesn’t say who has the item.',
     notesCut: (row: number, limit: number): string =>
       `Row ${row}: the notes are cut after ${count(limit)} characters.`,

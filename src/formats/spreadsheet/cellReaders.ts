@@ -18,7 +18,8 @@ import { yesOrNo } from './properties';
 // How far ahead a year of two digits may lie.
 const YEARS_AHEAD = { deadline: 60, other: 20 };
 const LONGEST_VALUE = 200;
-const DASH = /^[-–—]+$/;
+// The accounting format shows nothing as "$ -".
+const DASH = /^[\p{Sc}\s]*[-–—]+[\p{Sc}\s]*$/u;
 const ID = z.guid();
 const INSTANT = z.iso.datetime();
 

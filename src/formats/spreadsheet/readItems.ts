@@ -21,6 +21,7 @@ import { valueColumnsOf, type ValueColumn } from './valueColumns';
 // Sortly's Entry Type, and Homebox's link.
 const PLACE_ROW = /^folder$|\/location\//i;
 const DRAWN_LINE = /^[-=_*~`]{3,}$/;
+const ROUNDED_CODE = /^\d[.,]\d+E\+\d\d$/;
 const CURRENCY_SIGN = /\p{Sc}|\b[A-Z]{3}\b/u;
 
 const { remarks: say } = importCopy;
@@ -118,11 +119,13 @@ export async function itemsOf(
       remarks.push(say.cell(row.number, heading, text, cause));
     }
 
-    for (const { column, property, read } of values) {
+    for (const { column, spec, property, read } of values) {
       const cell = row.cells[column.index] ?? '';
       if (cell === '') continue;
       const parsed = read(cell);
-      if (!parsed.ok) {
+      if (spec.type === 'line' && !finding.isOwn && ROUNDED_CODE.test(String(cell))) {
+        keepInNotes(column.heading, String(cell), say.digitsLost);
+      } else if (!parsed.ok) {
         const { problem } = parsed;
         if (problem.kind === 'required') continue;
         keepInNotes(column.heading, String(cell), describeProblem(problem));

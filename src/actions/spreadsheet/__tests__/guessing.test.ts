@@ -55,3 +55,11 @@ test.each([
   const { items } = await read(file);
   expect(items[0]).toMatchObject({ purchasePriceMinor: 24_550, currentValueMinor });
 });
+
+test('a code that a spreadsheet has rounded is pointed out, and an empty amount is not', async () => {
+  const { items, remarks } = await read('Name,ISBN,Value\nNovel,9.78207E+12,$ -');
+  expect(items).toMatchObject([
+    { barcode: null, currentValueMinor: null, notes: 'ISBN: 9.78207E+12' },
+  ]);
+  expect(remarks).toEqual([expect.stringContaining('cut its last digits')]);
+});
