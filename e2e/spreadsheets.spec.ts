@@ -46,6 +46,15 @@ test('a spreadsheet is previewed, corrected, imported and undone', async ({ page
   await expect(text(page, 'Imported 2 items')).toBeVisible();
   await button(page, 'Show items').click();
   await expect(cards(page)).toHaveCount(2);
+
+  await button(page, 'Settings').click();
+  await button(page, 'Import a spreadsheet').click();
+  await expect(text(page, 'You imported 2 items from “Household.csv”')).toBeVisible();
+  await button(page, 'Undo import').click();
+  await button(page, 'Take out').click();
+  await expect(text(page, 'You imported 2 items')).toBeHidden();
+  await visit(page);
+  await expect(text(page, 'No items yet')).toBeVisible();
 });
 
 test('a free owner is told what fits of an .xlsx, and Premium makes room for all', async ({

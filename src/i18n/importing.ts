@@ -50,10 +50,18 @@ export const importCopy = {
   addFirst: (n: number): string => `Import the first ${count(n)}`,
   done: {
     title: (n: number): string => `Imported ${items(n)}`,
-    body: 'Undo takes them out again, with the locations, categories and properties made for them.',
+    body: 'Undo takes them out again, with the locations, categories and properties made for them. It stays on this screen until your next import, or until you close the app.',
     show: 'Show items',
     undo: 'Undo import',
     undone: 'The import was undone.',
+  },
+  last: {
+    added: (n: number, file: string): string => `You imported ${items(n)} from ${quoted(file)}.`,
+    question: (n: number): Record<'title' | 'message' | 'confirm', string> => ({
+      title: `Take out ${items(n)} again?`,
+      message: 'Any photos, invoices and changes made since the import are deleted too.',
+      confirm: 'Take out',
+    }),
   },
   remarks: {
     cell: (row: number, heading: string, cell: string, cause: string): string =>

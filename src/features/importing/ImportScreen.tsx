@@ -45,10 +45,15 @@ function Buttons({ flow }: { flow: ImportFlow }): ReactElement {
 
 export function ImportScreen(): ReactElement {
   const flow = useImport();
-  const { preview, receipt, refusal } = flow;
+  const { preview, receipt, last, refusal } = flow;
   return (
     <Screen title={copy.title} footer={<Buttons flow={flow} />}>
       {refusal && <Banner tone="danger">{refusal}</Banner>}
+      {last && !preview && (
+        <Banner actions={[{ label: copy.done.undo, onPress: flow.undo }]}>
+          {copy.last.added(last.ids.length, last.fileName)}
+        </Banner>
+      )}
       {receipt ? (
         <Placeholder emoji="✅" title={copy.done.title(receipt.ids.length)} body={copy.done.body} />
       ) : preview ? (
