@@ -28,7 +28,7 @@ export async function readDeleteImpact(
 ): Promise<DeleteImpact> {
   const items =
     kind === 'property'
-      ? ((await countHolders(sql))[id] ?? 0)
+      ? ((await countHolders(sql, { withGone: true }))[id] ?? 0)
       : await countWhere(sql, directlyIn(kind, id));
   const views = await listViews(sql);
   const naming = (...ids: (string | null | undefined)[]): string[] =>

@@ -10,6 +10,8 @@ const GONE = 'FROM items WHERE goneReason IS NOT NULL';
 /** The reminders that count. The others are kept, for when the mark is taken off. */
 export const OF_OWNED_ITEM = `(itemId IS NULL OR itemId NOT IN (SELECT id ${GONE}))`;
 
+export const GONE_SEQS = `(SELECT seq ${GONE})`;
+
 export async function countGone(sql: Reader): Promise<number> {
   return (await sql.first<{ count: number }>(`SELECT count(*) AS count ${GONE}`))?.count ?? 0;
 }

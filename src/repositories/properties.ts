@@ -4,6 +4,7 @@ import { insertRows, upsertRows } from '@/db/statements';
 import type { Reader, Writer } from '@/db/types';
 
 import { propertyKeys } from './keys';
+import { GONE_SEQS } from './owned';
 
 export const PROPERTY_VALUE_COLUMNS = [
   'itemSeq',
@@ -50,9 +51,13 @@ export function listHeldValues(sql: Reader, propertyId: string): Promise<HeldVal
   );
 }
 
-export async function countHolders(sql: Reader): Promise<Record<string, number>> {
+export async function countHolders(
+  sql: Reader,
+  { withGone = false } = {},
+): Promise<Record<string, number>> {
   const rows = await sql.all<{ propertyId: string; count: number }>(
-    'SELECT propertyId, count(*) AS count FROM property_values GROUP BY propertyId',
+    `SELECT propertyId, count(*) AS count FROM property_values
+     ${withGone ? '' : `WHERE itemSeq NOT IN ${GONE_SEQS}`} GROUP BY propertyId`,
   );
   return Object.fromEntries(rows.map(({ propertyId, count }) => [propertyId, count]));
 }

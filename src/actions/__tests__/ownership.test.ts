@@ -3,9 +3,11 @@ import { queryOf } from '@/core/query/query';
 import { BLANK_ITEM } from '@/core/item';
 import { PremiumNeeded } from '@/core/refusal';
 import { FIRST_ROWS } from '@/core/reminders/dueGroups';
+import { itemsWithBarcode } from '@/repositories/barcodes';
 import { readDiscovery } from '@/repositories/discover';
 import { countByGroup, countInPlaces } from '@/repositories/groups';
 import { readItem } from '@/repositories/items';
+import { countHolders } from '@/repositories/properties';
 import { countOptions } from '@/repositories/query/counts';
 import { findPage, findTotals } from '@/repositories/query/finding';
 import { readScope } from '@/repositories/query/scope';
@@ -40,6 +42,8 @@ async function whatCounts(app) {
         sql,
         scope.catalog.location.map(({ id }) => id),
       ),
+      holders: await countHolders(sql),
+      scanned: (await itemsWithBarcode(sql, 'M-18')).map(({ name }) => name),
       reminders: await listDueGroups(sql, ALL_REMINDERS, '2027-01-06T12:00', FIRST_ROWS),
       due: await countDue(sql, '2027-03-01'),
       armed: await sql.all('SELECT notificationId FROM armed_alerts ORDER BY 1'),
@@ -49,7 +53,8 @@ async function whatCounts(app) {
 
 test('what is no longer owned counts nowhere, until the mark is taken off', async () => {
   const app = await createTestContext({ premium: true });
-  await fill(app, [{ name: 'Drill bits', location: 'Garage', currentValueMinor: 900 }]);
+  const values = { Series: 'M-18' };
+  await fill(app, [{ name: 'Drill bits', location: 'Garage', currentValueMinor: 900, values }]);
   const without = await whatCounts(app);
   const [id] = await fill(app, [
     {
@@ -57,6 +62,7 @@ test('what is no longer owned counts nowhere, until the mark is taken off', asyn
       location: 'Garage',
       currentValueMinor: 9000,
       warrantyEnd: '2027-01-20',
+      values,
     },
   ]);
   await addReminder(app, { title: 'Oil it', itemId: id, day: '2027-02-01', repeat: 'monthly' });

@@ -28,9 +28,7 @@ export function OwnedItems({
   const { owned, notOwned } = captureCopy.barcode;
   return (
     <Column gap="sm">
-      <Banner actions={actions}>
-        {items.some(({ goneReason }) => !goneReason) ? owned(code.text) : notOwned(code.text)}
-      </Banner>
+      <Banner actions={actions}>{items.length > 0 ? owned(code.text) : notOwned(code.text)}</Banner>
       {items.map((item) => (
         <ItemCard key={item.id} item={item} onPress={onOpen} />
       ))}
