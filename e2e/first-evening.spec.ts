@@ -86,6 +86,8 @@ test('several photos become one item each, in the same place, even across a rest
   await button(page, 'Add Garage').click();
   await expect(button(page, 'Location: Garage')).toBeVisible();
   await field(page, 'Name').fill('Spade');
+  await button(page, 'Skip this photo').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save and name the next').click();
   await expect(text(page, '2 more photos to name')).toBeVisible();
   await button(page, 'Skip this photo').click();

@@ -4,6 +4,7 @@ import type { ItemEntry } from '@/core/itemEntry';
 import type { PhotoFile } from '@/core/model';
 import { itemCopy } from '@/i18n/items';
 import { Banner } from '@/ui/Banner';
+import { confirmDiscard } from '@/ui/confirm';
 
 import type { EntryProps } from '../entry/types';
 
@@ -20,10 +21,13 @@ export function PhotoQueue({
   onChange,
   onSkip,
 }: EntryProps & { onSkip: () => void }): ReactElement | null {
-  const { photos, waitingPhotos = [] } = entry;
+  const { name, photos, waitingPhotos = [] } = entry;
+  async function skip(): Promise<void> {
+    if (name === '' || (await confirmDiscard())) onSkip();
+  }
   if (waitingPhotos.length > 0) {
     return (
-      <Banner actions={[{ label: copy.skip, onPress: onSkip }]}>
+      <Banner actions={[{ label: copy.skip, onPress: () => void skip() }]}>
         {copy.waiting(waitingPhotos.length)}
       </Banner>
     );
