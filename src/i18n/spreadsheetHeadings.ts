@@ -80,6 +80,8 @@ export const SERIAL_HEADINGS = `serial number, serial, serial no, s/n, seriennum
 export const CODE_WORDS =
   /seri[ae]|mod[eè]l|isbn|sku|code|c[oó]digo|(?:\b(?:id|no|nr|ref|tag)|number|nummer|#)\.?$|^n[uú]m[eé]ro/i;
 
+export const PIECES = /^[x×] ?| ?(?:[x×]|pcs?|pi[eè]ces?|stk?|stück|uds?|unidades|piezas)\.?$/i;
+
 export const YES_WORDS = 'yes, y, true, x, ja, j, wahr, oui, vrai, sí, verdadero';
 export const NO_WORDS = 'no, n, false, nein, falsch, non, faux, falso';
 

@@ -10,7 +10,7 @@ import { readDayCell } from '@/core/spreadsheet/dayCells';
 import type { Cell, ColumnSpec, Notation } from '@/core/spreadsheet/model';
 import { MARKS, numberText, readAmountCell } from '@/core/spreadsheet/numberCells';
 import { parseLine, parseText } from '@/core/text';
-import { GONE_WORDS } from '@/i18n/spreadsheetHeadings';
+import { GONE_WORDS, PIECES } from '@/i18n/spreadsheetHeadings';
 
 import { keyOf, keysOf } from './headings';
 import { yesOrNo } from './properties';
@@ -68,7 +68,10 @@ function plainReader(
     case 'text':
       return (cell) => parseText(String(cell), spec.limit);
     case 'whole':
-      return (cell) => parseWholeNumber(numberText(cell, marks), marks, spec);
+      return (cell) => {
+        const text = numberText(cell, marks);
+        return parseWholeNumber(text.replace(PIECES, '') || text, marks, spec);
+      };
     case 'number':
       return (cell) => parseNumber(numberText(cell, marks), marks);
     case 'amount': {

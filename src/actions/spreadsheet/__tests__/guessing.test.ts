@@ -63,3 +63,9 @@ test('a code that a spreadsheet has rounded is pointed out, and an empty amount 
   ]);
   expect(remarks).toEqual([expect.stringContaining('cut its last digits')]);
 });
+
+test('a quantity may name its pieces, but no other unit', async () => {
+  const { items, remarks } = await read('Name,Qty\nA,6 Stk.\nB,2x\nC,× 3\nD,4 pcs\nE,5 kg\nF,x');
+  expect(items.map(({ quantity }) => quantity)).toEqual([6, 2, 3, 4, 1, 1]);
+  expect(remarks).toHaveLength(2);
+});
