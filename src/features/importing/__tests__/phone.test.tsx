@@ -1,7 +1,6 @@
 import { Buffer } from 'node:buffer';
 
 import { createTestContext } from '@/testing/context';
-import { previewOf } from '@/testing/spreadsheets';
 import { xlsxOf } from '@/testing/xlsx';
 
 // Hermes has no workers, so fflate cannot unpack anything large in the background.
@@ -11,6 +10,7 @@ jest.mock('worker_threads', () => ({}));
 async function namesIn(file) {
   const app = await createTestContext({ premium: true });
   globalThis.Buffer = undefined;
+  const { previewOf } = await import('@/testing/spreadsheets');
   const { items } = await previewOf(app, file).finally(() => (globalThis.Buffer = Buffer));
   return items.map(({ name }) => name);
 }
