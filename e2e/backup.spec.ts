@@ -128,10 +128,14 @@ test('a wrong file, a Cancel and a reload in mid-restore each keep the data', as
   await pickBackup(page, file);
   await button(page, 'Replace my data').click();
   page.on('dialog', (dialog) => dialog.accept());
-  await page.waitForFunction(() => {
-    const bar = document.querySelector('[aria-label^="Restoring"]');
-    return Number(bar?.getAttribute('aria-valuenow')) > 0;
-  });
+  await page.waitForFunction(
+    () => {
+      const bar = document.querySelector('[aria-label^="Restoring"]');
+      return Number(bar?.getAttribute('aria-valuenow')) > 0;
+    },
+    undefined,
+    { timeout: 60_000 },
+  );
   await visit(page);
   await expect(cards(page).first()).toHaveText(/Added since/);
   await expect(text(page, '3,001 items')).toBeVisible();

@@ -16,8 +16,6 @@ export const DEADLINE_FIELDS = Object.fromEntries(
 ) as Record<DeadlineKind, DeadlineField>;
 export const DEADLINE_KINDS = Object.keys(DEADLINE_FIELDS) as readonly DeadlineKind[];
 
-export type ValueSource = NonNullable<ItemFields['valueSource']>;
-
 /** Paths are relative to the file store. Stored files never change, so items may share them. */
 export interface PhotoFile {
   filePath: string;

@@ -71,7 +71,8 @@ export function TapArea({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TAP_SIZE, minWidth: TAP_SIZE },
+  // In a browser, a second click that selected the label would not count as a press.
+  target: { minHeight: TAP_SIZE, minWidth: TAP_SIZE, userSelect: 'none' },
   pressed: { opacity: 0.65 },
   disabled: { opacity: 0.45 },
 });

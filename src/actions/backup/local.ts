@@ -20,14 +20,16 @@ export function createLocalBackup(
   });
 }
 
+/** Any type, since a renamed backup is still one. */
+export const PICKABLE_AS_BACKUP = ['*/*'];
+
 /** Null if the owner picks nothing or declines. */
 export function restoreFromFile(
   context: AppContext,
   controls: RestoreControls,
 ): Promise<Manifest | null> {
   return withFiles(context, async (hold) => {
-    // Any type, since a renamed backup is still one.
-    const picked = await hold.pick(['*/*']);
+    const picked = await hold.pick(PICKABLE_AS_BACKUP);
     return picked && restoreFrom(context, hold, picked.path, controls);
   });
 }

@@ -9,9 +9,10 @@ import { recoveryCopy } from '@/i18n/recovery';
 import { isIndexTable, markIndexStale } from '@/repositories/search/outdating';
 import { hasSettings } from '@/repositories/settings';
 
-import { restoreFromFile } from '../backup/local';
-import type { RestoreControls } from '../backup/restoring';
+import { PICKABLE_AS_BACKUP } from '../backup/local';
+import { restoreFrom, type RestoreControls } from '../backup/restoring';
 import type { AppContext } from '../context';
+import { withFiles } from '../files/release';
 import { changeSettings, prepareSettings } from '../settings';
 import { INVENTORY, removeDatabase, REPLACEMENT, withDriver, type ClosedApp } from './opening';
 import { setAsideUnknownFiles } from './setAside';
@@ -118,11 +119,20 @@ export async function startEmpty(app: ClosedApp): Promise<void> {
 }
 
 /** Null if the owner picks nothing or declines. */
-export function restoreToNewFile(
+export async function restoreToNewFile(
   app: ClosedApp,
   controls: RestoreControls,
 ): Promise<Manifest | null> {
-  return replaceInventory(app, async (replacement) =>
-    restoreFromFile(await beginEmpty(app, replacement), controls),
-  );
+  const picking = app.files.hold();
+  try {
+    // First, since a browser opens its picker only just after a tap.
+    const picked = await picking.pick(PICKABLE_AS_BACKUP);
+    if (!picked) return null;
+    return await replaceInventory(app, async (replacement) => {
+      const context = await beginEmpty(app, replacement);
+      return withFiles(context, (hold) => restoreFrom(context, hold, picked.path, controls));
+    });
+  } finally {
+    await Promise.allSettled(picking.end().map((path) => app.files.remove(path)));
+  }
 }
