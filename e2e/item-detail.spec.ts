@@ -37,3 +37,17 @@ test('several pieces tell the price of each from the total', async ({ page }) =>
   for (const fact of ['Quantity', '$25.00 each $150.00 in total', '$40.00 each $240.00 in total'])
     await expect(text(page, fact)).toBeVisible();
 });
+
+test('large text breaks no amount or name', async ({ page }) => {
+  await openItem(page, { name: 'Laptop', currentValueMinor: 120_000, lentTo: 'Neighbour' });
+  await page.addStyleTag({ content: '[dir=auto] { font-size: 26px !important }' });
+  for (const word of ['$1,200.00', 'Neighbour']) {
+    const lines = await text(page, word).evaluate(({ lastChild }, { length }) => {
+      const range = new Range();
+      range.selectNodeContents(lastChild);
+      range.setStart(lastChild, lastChild.length - length);
+      return new Set([...range.getClientRects()].map(({ top }) => top)).size;
+    }, word);
+    expect(lines, word).toBe(1);
+  }
+});

@@ -12,7 +12,8 @@ import { DEADLINE_COPY, deadlineCopy } from '@/i18n/deadlines';
 import { itemCopy } from '@/i18n/items';
 import { showPropertyValue } from '@/i18n/propertyValues';
 import { AppText } from '@/ui/AppText';
-import { Card, Inline, layout, Section } from '@/ui/layout';
+import { Card, Inline, Section } from '@/ui/layout';
+import { space } from '@/ui/theme';
 
 /** Those that have no section of their own. Deadlines stand among the item's reminders. */
 type DetailField = Exclude<TypedField, 'notes' | keyof DatedItem>;
@@ -25,11 +26,11 @@ function Facts({ title, facts }: { title: string; facts: readonly Fact[] }): Rea
     <Section title={title}>
       <Card>
         {known.map(([label, value]) => (
-          <Inline key={label} gap="lg" style={styles.fact}>
+          <Inline key={label} wrap gap="none" style={styles.fact}>
             <AppText tone="muted" style={styles.label}>
               {label}
             </AppText>
-            <AppText selectable style={[layout.grow, styles.value]}>
+            <AppText selectable style={styles.value}>
               {value}
             </AppText>
           </Inline>
@@ -113,7 +114,7 @@ export function ItemFacts({ item }: { item: Item }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  fact: { alignItems: 'flex-start' },
-  label: { maxWidth: '50%' },
-  value: { textAlign: 'right' },
+  fact: { columnGap: space.lg },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, flexShrink: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { FoundItem, Span } from '@/core/search/results';
 import { useOwnerSetup } from '@/hooks/useApp';
@@ -129,6 +129,9 @@ export const ItemCard = memo(function ItemCard({
   );
 });
 
+/** A value that would leave the name less of its line goes beneath it. */
+const NAME_PERCENT = 50 * PixelRatio.getFontScale();
+
 const styles = StyleSheet.create({
   card: { gap: space.md, padding: space.md },
   row: { paddingVertical: space.sm, paddingLeft: space.sm },
@@ -141,7 +144,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: space.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', minWidth: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: `${NAME_PERCENT}%`, minWidth: 0 },
   value: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginLeft: 'auto' },
   tileValue: {
     flexDirection: 'row',

@@ -29,11 +29,11 @@ export function StatusRow({
 }: StatusRowProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <Inline gap="none" style={styles.row}>
+    <Inline wrap gap="none" style={styles.row}>
       <Tappable
         label={spokenLabel ?? null}
         onPress={onPress}
-        style={[layout.grow, layout.inline, styles.status]}
+        style={[layout.words, layout.inline, styles.status]}
       >
         <Glyph size={22} color={colors.accent} />
         <Column grow gap="none">
@@ -47,6 +47,6 @@ export function StatusRow({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingRight: space.sm },
+  row: { justifyContent: 'flex-end', paddingRight: space.sm },
   status: { gap: space.md, paddingLeft: space.lg, paddingVertical: space.md },
 });

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { deleteWithUndo } from '@/actions/deleting/deleteItems';
 import { moveItems } from '@/actions/items';
@@ -111,14 +112,14 @@ export function SelectionActions({
     },
   ];
   return (
-    <Inline gap="none">
+    <Inline wrap gap="xs">
       {actions.map(({ label, Glyph, color, onPress }) => (
         <Tappable
           key={label}
           label={label}
           disabled={busy || ids.length === 0}
           onPress={onPress}
-          style={[layout.grow, layout.centered]}
+          style={[layout.centered, styles.action]}
         >
           <Glyph size={22} color={color} />
           <AppText variant="pill" color={color} centered>
@@ -137,3 +138,5 @@ export function SelectionActions({
     </Inline>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
