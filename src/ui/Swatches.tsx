@@ -2,10 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipCloud } from './Chip';
 import type { Option } from './ChoiceField';
 import { Field } from './Field';
-import { layout } from './layout';
+import { Inline, layout } from './layout';
 import { Tappable } from './Tappable';
 import { ROUND } from './theme';
 import { inkOn } from './theme/color';
@@ -25,7 +24,7 @@ export function Swatches<Value>({
 }: SwatchesProps<Value>): ReactElement {
   return (
     <Field label={label}>
-      <ChipCloud label={label}>
+      <Inline wrap gap="none" role="radiogroup" aria-label={label} style={styles.rows}>
         {options.map((option) => (
           <Tappable
             key={option.label}
@@ -33,7 +32,7 @@ export function Swatches<Value>({
             label={option.label}
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            style={layout.centered}
+            style={[layout.centered, styles.sixth]}
           >
             <View style={[styles.swatch, layout.centered, { backgroundColor: option.color }]}>
               {option.value === value && (
@@ -42,9 +41,13 @@ export function Swatches<Value>({
             </View>
           </Tappable>
         ))}
-      </ChipCloud>
+      </Inline>
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ swatch: { width: 40, height: 40, borderRadius: ROUND } });
+const styles = StyleSheet.create({
+  rows: { maxWidth: 336 },
+  sixth: { width: '16.6%' },
+  swatch: { width: 40, height: 40, borderRadius: ROUND },
+});
