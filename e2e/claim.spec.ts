@@ -7,7 +7,7 @@ import { openPrinted, printPdf, readAsPdf } from './printPdf';
 const tickOf = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const oneLine = (printed) => printed.replace(/\s+/g, ' ');
 
-/** Each seed has `shots` photos, and `papers` that are a PDF or a picture of some size. */
+/** Each seed has `shots` photos of a `shape`, and `papers` that are a PDF or a picture of some size. */
 async function fillWithEvidence(page, seeds) {
   await openApp(page);
   await page.evaluate(async (wanted) => {
@@ -16,9 +16,9 @@ async function fillWithEvidence(page, seeds) {
     const store = (blob, ending) => hold.adopt('stored', ending, URL.createObjectURL(blob));
     const draw = async (width, height) =>
       store(await testTools.capture.drawPhoto(width, height, (hue += 37)), 'jpg');
-    async function shot() {
-      const filePath = await draw(800, 600);
-      return { filePath, thumbPath: filePath, width: 800, height: 600 };
+    async function shot([width, height]) {
+      const filePath = await draw(width, height);
+      return { filePath, thumbPath: filePath, width, height };
     }
     async function paper({ size, kind = 'invoice', name }) {
       const filePath = await (size ? draw(...size) : store(new Blob(['%PDF-']), 'pdf'));
@@ -31,8 +31,8 @@ async function fillWithEvidence(page, seeds) {
       };
     }
     const items = [];
-    for (const { shots = 0, papers = [], ...fields } of wanted) {
-      const photos = await Promise.all(Array.from({ length: shots }, shot));
+    for (const { shots = 0, shape = [800, 600], papers = [], ...fields } of wanted) {
+      const photos = await Promise.all(Array.from({ length: shots }, () => shot(shape)));
       items.push({ ...fields, photos, attachments: await Promise.all(papers.map(paper)) });
     }
     await testTools.fill(items);
@@ -151,6 +151,20 @@ test('a claim for 60 items keeps each with its photo', async ({ page }, info) =>
   expect(oneLine(all)).toMatch(
     /Total for 60 items \$600\.00.*Appendix 3: Bill 60 Invoice for item 60/,
   );
+});
+
+test('an upright photo prints as large as a wide one, above its caption', async ({ page }) => {
+  await fillWithEvidence(page, [
+    { name: 'Bike', shots: 1 },
+    { name: 'Vase', shots: 1, shape: [600, 800] },
+  ]);
+  await openClaim(page);
+  const paper = await openPrinted(page);
+  const { width, height } = await paper.locator('img').first().boundingBox();
+  const upright = await paper.locator('img').last().boundingBox();
+  expect(upright.width).toBeCloseTo(height, 0);
+  expect(upright.height).toBeCloseTo(width, 0);
+  expect(upright.x).toBe((await paper.getByText('Item 2, photo 1').boundingBox()).x);
 });
 
 for (const [what, last] of [

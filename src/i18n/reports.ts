@@ -36,7 +36,7 @@ export const reportCopy = {
     locations: 'Locations',
   },
   firstPhotos: (most: number): string => `The first of each item, up to ${count(most)} in a PDF`,
-  allPhotos: 'All of each item',
+  allPhotos: 'Every photo of each item',
   attachmentRule: 'Photographed ones are appended. PDFs are listed, for you to send along.',
   privacy: 'Locations, notes and properties can tell a reader where valuables are kept.',
   claimTitle: 'Claim details',

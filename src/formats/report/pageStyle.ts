@@ -29,12 +29,13 @@ th { border-bottom: 1.2pt solid #111; font-size: 8.5pt; white-space: nowrap }
 .figure { text-align: right; white-space: nowrap }
 .item { width: 100% }
 .wide { padding-top: 0 }
-.cover { float: left; margin-right: 7pt }
+.cover { float: left; width: 49pt }
+.cover ~ div { margin-left: 49pt }
 .photo { display: block; object-fit: contain; background: #f3f3f3 }
 .cover .photo { width: 42pt; height: 42pt }
-.pair { display: flex; gap: 10pt }
-figure { margin: 0 }
-figure .photo { width: 208pt; height: 156pt }
+.pair { display: flex; align-items: flex-end; gap: 10pt; margin-top: 3pt }
+figure { width: 208pt; margin: 0 }
+figure .photo { max-width: 208pt; max-height: 208pt }
 .enclosures { margin-top: 20pt }
 ul { margin: 0; padding: 0; list-style: none }
 li { margin-top: 4pt }
