@@ -226,6 +226,18 @@ test('a claim waits while an item is mended, until its PDF is made', async ({ pa
   await expect(field(page, 'Claimant')).toBeEmpty();
 });
 
+test('picks that were given up do not join an item’s own PDF', async ({ page }) => {
+  await fillWithEvidence(page, [{ name: 'Bike' }, { name: 'Helmet' }]);
+  await openClaim(page);
+  await choose(page, 'Picked items');
+  for (const name of [/Bike/, /Helmet/]) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Done, 2 picked').click();
+  await choose(page, 'All items');
+  for (const name of ['Back', 'Back', 'Bike', 'More', 'Export PDF'])
+    await button(page, name).click();
+  await expect(page.getByTestId('export-totals')).toHaveText('1 item · $0.00');
+});
+
 test('Start over and closing the app both forget the claimant', async ({ page }) => {
   await fillWithEvidence(page, [{ name: 'Bike' }]);
   await openClaim(page);

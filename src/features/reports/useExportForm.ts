@@ -46,8 +46,9 @@ const hasDetails = ({ claim }: ExportForm): boolean => Object.values(claim).some
 function withHanded(form: ExportForm, ids: readonly string[] | null): ExportForm {
   if (!ids) return form;
   // Export PDF on one of the picked items is the shortest way back from mending it.
-  const isBack = ids.length === 1 && ids.every((id) => form.items.ids.includes(id));
-  return { ...form, items: { scope: 'picked', ids: isBack ? form.items.ids : ids } };
+  const picked = form.items.scope === 'picked' ? form.items.ids : [];
+  const isBack = ids.length === 1 && ids.every((id) => picked.includes(id));
+  return isBack ? form : { ...form, items: { scope: 'picked', ids } };
 }
 
 interface ExportFormState {
