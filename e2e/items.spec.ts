@@ -56,6 +56,15 @@ test('acceptance 3: at 100 items, "+" opens Premium and no editor', async ({ pag
   await expect(button(page, 'Manual')).toBeVisible();
 });
 
+test('Premium says that sold items count towards the limit', async ({ page }) => {
+  await openApp(page, '/premium');
+  await page.evaluate(async () => {
+    await testTools.fillGenerated(99);
+    await testTools.fill([{ name: 'Bike', goneReason: 'sold' }]);
+  });
+  await expect(text(page, 'counting those that are no longer yours')).toBeVisible();
+});
+
 test('a save that the free limit blocks keeps what was typed', async ({ page }) => {
   await openApp(page, '/item/new');
   await field(page, 'Name').fill('One too many');

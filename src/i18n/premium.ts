@@ -6,7 +6,8 @@ export const premiumCopy = {
   pitch: 'Room for everything you own',
   active: 'Premium is active',
   free: 'Free version',
-  atLimit: `You have reached the ${LIMITS.freeItems} items of the free version. They all stay, and you can still edit them.`,
+  atLimit: (withGone: boolean): string =>
+    `You have reached the ${LIMITS.freeItems} items of the free version${withGone ? ', counting those that are no longer yours' : ''}. They all stay, and you can still edit them.`,
   benefits: [
     { emoji: '📦', title: 'No item limit', body: `The free version holds ${LIMITS.freeItems}.` },
     {

@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { buyPremium, restorePurchase } from '@/actions/premium';
 import { useAction } from '@/hooks/useAction';
 import { useApp, useOwnerSetup } from '@/hooks/useApp';
+import { useLiveRead } from '@/hooks/useLiveRead';
 import { commonCopy } from '@/i18n/common';
 import { premiumCopy } from '@/i18n/premium';
+import { hasGone } from '@/repositories/owned';
 import { AppText, Emoji } from '@/ui/AppText';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -19,6 +21,7 @@ export function PremiumScreen(): ReactElement {
   const app = useApp();
   const { premium } = useOwnerSetup();
   const { isFull } = useItemAllowance();
+  const { data: withGone = false } = useLiveRead(hasGone, [], { enabled: isFull });
   const { run, busy } = useAction();
   const { data: offer } = useQuery({ queryKey: ['offer'], queryFn: () => app.billing.getOffer() });
 
@@ -44,7 +47,7 @@ export function PremiumScreen(): ReactElement {
   return (
     <Screen title={premiumCopy.title} footer={footer}>
       <AppText variant="title">{premium ? premiumCopy.active : premiumCopy.pitch}</AppText>
-      {isFull && <Banner tone="warning">{premiumCopy.atLimit}</Banner>}
+      {isFull && <Banner tone="warning">{premiumCopy.atLimit(withGone)}</Banner>}
       <Card gap="lg">
         {premiumCopy.benefits.map(({ emoji, title, body }) => (
           <Inline key={title} gap="lg">
