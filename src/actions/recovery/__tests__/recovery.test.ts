@@ -276,13 +276,14 @@ describe('a repair', () => {
   });
 
   test.each([/CREATE TABLE/, /INSERT INTO main.items /])(
-    'outlasts a cancelled restore after the storage filled at %s',
+    'outlasts an attempt to restore after the storage filled at %s',
     async (statement) => {
       const { app, launch, before, damage } = await installed();
       damage(overwriting('search_*'));
       await repairInventory(app);
       const makeRoom = fillStorageAt(app, statement);
       await expect(launch()).rejects.toThrow('QuotaExceeded');
+      app.files.nextPick = 'package.json';
       await expect(restoreToNewFile(app, YES)).rejects.toThrow('already been recovered');
       makeRoom();
       await expectWhole(await launch(), before);

@@ -1,17 +1,15 @@
 import { Buffer } from 'node:buffer';
 
 import { createTestContext } from '@/testing/context';
+import { previewOf } from '@/testing/spreadsheets';
 import { xlsxOf } from '@/testing/xlsx';
 
 // Hermes has no workers, so fflate cannot unpack anything large in the background.
 jest.mock('worker_threads', () => ({}));
 
-/** The libraries load and run in here, without the Buffer that only Node has. */
 async function namesIn(file) {
   const app = await createTestContext({ premium: true });
-  globalThis.Buffer = undefined;
-  const { previewOf } = await import('@/testing/spreadsheets');
-  const { items } = await previewOf(app, file).finally(() => (globalThis.Buffer = Buffer));
+  const { items } = await previewOf(app, file);
   return items.map(({ name }) => name);
 }
 
