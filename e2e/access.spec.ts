@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 
 import { pathOf, ROUTES } from '@/testing/routes';
 
-import { button, cards, expect, field, openApp, test, text, visit } from './fixtures';
+import { button, cards, expect, field, openApp, test, visit } from './fixtures';
 
 const LONG_NAME =
   'Großmutters handbemalte Porzellanteekanne mit Goldrand aus der Königlich-Sächsischen Manufaktur, Jahrgang 1911, repariert';
