@@ -3,6 +3,7 @@ import { createElement, useEffect, type ComponentType, type ReactNode } from 're
 import { useApp } from '@/hooks/useApp';
 import { ReadFailure, Spinner } from '@/ui/Loaded';
 import { Screen } from '@/ui/Screen';
+import { afterPaint } from '@/ui/useAfterPaint';
 
 import { fetchDeferredCode, screenCode } from './deferredCode';
 import type { LaterScreen } from './laterScreens';
@@ -24,11 +25,12 @@ export function DeferredSafekeeping(): ReactNode {
   return screens && createElement(screens.safekeeping());
 }
 
-/** Fetches the rest of the app once the first rows are read, so that it works offline later. */
+/** Fetches the rest of the app once the first rows are painted, so that it works offline later. */
 export function useFetchAhead(): void {
   const { db } = useApp();
   useEffect(() => {
-    db.read(async () => undefined, { background: true }).then(fetchDeferredCode, fetchDeferredCode);
+    const fetchNext = (): void => void afterPaint(() => void fetchDeferredCode());
+    db.read(async () => undefined, { background: true }).then(fetchNext, fetchNext);
     addEventListener('online', fetchDeferredCode);
     return () => removeEventListener('online', fetchDeferredCode);
   }, [db]);
