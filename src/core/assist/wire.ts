@@ -25,6 +25,9 @@ export const ASSIST_LIMITS = {
 
 export const MAX_BASE64_LENGTH = Math.ceil(ASSIST_LIMITS.fileBytes / 3) * 4;
 
+// Looks for a flaw, since a pattern that spans megabytes can overflow the engine's stack.
+const isBase64 = (text: string): boolean => !/^$|^=|[^A-Za-z0-9+/=]|=[^=]|===/.test(text);
+
 export const ERROR_STATUS = {
   bad_request: 400,
   no_credits: 402,
@@ -54,9 +57,7 @@ export type CreditsRequest = z.infer<typeof creditsRequest>;
 const sentFile = z
   .object({
     mime: z.enum(['image/jpeg', 'application/pdf']),
-    data: z
-      .string()
-      .check(z.maxLength(MAX_BASE64_LENGTH), z.regex(/^[A-Za-z0-9+/]+={0,2}$/, 'Not base64')),
+    data: z.string().check(z.maxLength(MAX_BASE64_LENGTH), z.refine(isBase64, 'Not base64')),
   })
   .check(z.refine(({ mime, data }) => mime !== 'image/jpeg' || /^\/9j\//.test(data), 'Not a JPEG'));
 export type SentFile = z.infer<typeof sentFile>;
