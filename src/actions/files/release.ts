@@ -1,4 +1,5 @@
 import { aFewAtOnce } from '@/core/concurrency';
+import type { Reader } from '@/db/types';
 import { unnamedPaths } from '@/repositories/filePaths';
 import { isTemporary } from '@/services/files/paths';
 import type { FileHold } from '@/services/files/types';
@@ -16,9 +17,12 @@ export async function releaseFiles(
 ): Promise<void> {
   // Holds before rows: a hold ends only after its job has written the rows.
   const free = files.unheld(paths);
+  // And holds again after them: a delete that can be undone may have come while the read waited.
+  const stillUnused = async (sql: Reader): Promise<string[]> =>
+    files.unheld(await unnamedPaths(sql, free));
   const unused = free.every(isTemporary)
     ? free
-    : await db.read((sql) => unnamedPaths(sql, free), { background: true }).catch(() => []);
+    : await db.read(stillUnused, { background: true }).catch(() => []);
   await aFewAtOnce(unused, FILES_AT_ONCE, (path) => files.remove(path).catch(ignore));
 }
 

@@ -1,4 +1,4 @@
-import { sweepFiles } from '@/actions/files/release';
+import { releaseFiles, sweepFiles } from '@/actions/files/release';
 import { deleteGroup } from '@/actions/groups';
 import { checkEntitlement } from '@/actions/premium';
 import { saveProperty } from '@/actions/properties';
@@ -40,6 +40,20 @@ test('files stay while Undo is on offer, and go after', async () => {
   expect(await app.files.list('stored')).toHaveLength(3);
   await undo.letGo();
   expect(await app.files.list('stored')).toEqual([]);
+});
+
+test('a sweep that began before the delete leaves the files that Undo needs', async () => {
+  const { app, ids } = await furnished();
+  const before = await contentsOf(app);
+  let deletion;
+  // A background read waits behind writes, so a delete can come between its asking and its running.
+  const read = async (job) => {
+    deletion = await deleteWithUndo(app, ids);
+    return app.db.read(job);
+  };
+  await releaseFiles({ ...app, db: { ...app.db, read } }, await app.files.list('stored'));
+  await deletion.undo.bringBack();
+  expect(await contentsOf(app)).toEqual(before);
 });
 
 test('Undo passes the free limit, and leaves an item that took a deleted one’s key', async () => {
