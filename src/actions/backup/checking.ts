@@ -4,7 +4,6 @@ import { BACKUP_LIMITS, COUNTED, type Counts, type RecordKind } from '@/core/bac
 import type { JobControls } from '@/core/backup/progress';
 import {
   categoryRecord,
-  filesOf,
   isStoredValue,
   itemRecord,
   locationRecord,
@@ -13,6 +12,7 @@ import {
   viewRecord,
   type OwnerSettings,
 } from '@/core/backup/records';
+import { pathsOf } from '@/core/files';
 import { findMisnested, isTopLevel } from '@/core/locations';
 import type { Item, PropertyDef } from '@/core/model';
 import type { SavedView } from '@/core/query/query';
@@ -147,7 +147,7 @@ export async function checkData(
     for (const item of items) {
       tally('photos', item.photos.length);
       tally('attachments', item.attachments.length);
-      filesOf(item).forEach((name) => fileNames.add(name));
+      pathsOf(item).forEach((name) => fileNames.add(name));
     }
     requireAtMost(backupCopy.refusals.files, fileNames.size, BACKUP_LIMITS.files);
     return onPart({ items });

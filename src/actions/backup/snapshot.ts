@@ -2,7 +2,8 @@ import { strToU8 } from 'fflate';
 
 import { partPath, type Counts, type Manifest, type RecordKind } from '@/core/backup/format';
 import type { JobControls } from '@/core/backup/progress';
-import { filesOf, settingsRecord } from '@/core/backup/records';
+import { settingsRecord } from '@/core/backup/records';
+import { pathsOf } from '@/core/files';
 import type { Database, Reader } from '@/db/types';
 import { requireCountsFit, requirePartFits, requireRecordFits } from '@/formats/backupRefusals';
 import type { ZipWriter } from '@/formats/zip/writer';
@@ -94,7 +95,7 @@ export async function writeSnapshot(
   // In the order of their keys, which breaks ties in every list.
   await eachItemBatch(sql, async (seqs) => {
     const items = await readItems(sql, seqs);
-    items.flatMap(filesOf).forEach((name) => fileNames.add(name));
+    items.flatMap(pathsOf).forEach((name) => fileNames.add(name));
     await add('items', items, false);
   });
   await endPart('items');

@@ -134,13 +134,6 @@ export function isStoredValue(type: PropertyType, value: string): boolean {
   return type !== 'boolean' || value === YES || value === NO;
 }
 
-export function filesOf({ photos, attachments }: Item): string[] {
-  return [
-    ...photos.flatMap(({ filePath, thumbPath }) => [filePath, thumbPath]),
-    ...attachments.map(({ filePath }) => filePath),
-  ];
-}
-
 export function withFilesRenamed(item: Item, rename: (name: string) => string): Item {
   return {
     ...item,

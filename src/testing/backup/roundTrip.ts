@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { createLocalBackup, restoreFromFile } from '@/actions/backup/local';
 import type { RestoreControls } from '@/actions/backup/restoring';
 import type { Manifest } from '@/core/backup/format';
-import { filesOf, withFilesRenamed } from '@/core/backup/records';
+import { withFilesRenamed } from '@/core/backup/records';
+import { pathsOf } from '@/core/files';
 import { readCatalog } from '@/repositories/catalog';
 import { readItems, seqsWhere } from '@/repositories/items';
 import { readSettings } from '@/repositories/settings';
@@ -40,7 +41,7 @@ export async function contentsOf({ db, files }: TestContext) {
     reminders: await sql.all('SELECT * FROM reminders ORDER BY id'),
   }));
   const contents = new Map<string, string>();
-  for (const path of items.flatMap(filesOf)) {
+  for (const path of items.flatMap(pathsOf)) {
     if (await files.uri(path)) contents.set(path, (await files.bytes(path)).toString('base64'));
   }
   const { currency, theme, design, accentColor, layout, alertTime, alertDays } = settings;
